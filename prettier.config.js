@@ -1,0 +1,10 @@
+export default {
+  printWidth: 100,
+  singleQuote: true,
+  bracketSameLine: true,
+  trailingComma: 'es5',
+  plugins: ['prettier-plugin-tailwindcss'],
+  overrides: [
+    { files: 'apps/mobile/**', options: { tailwindConfig: './apps/mobile/tailwind.config.js' } },
+  ],
+};

@@ -1,0 +1,51 @@
+import { build } from 'esbuild';
+import { createHash } from 'node:crypto';
+import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { EXPO_ENVIRONMENT, run } from './run';
+
+const WEB_STAMP = 'dist/.web-sources';
+const NOT_SOURCES = ['node_modules', 'test', 'android', 'ios', 'dist', 'expo-env.d.ts'];
+
+function sourcesUnder(folder: string): string[] {
+  return readdirSync(folder, { withFileTypes: true })
+    .filter(({ name }) => !name.startsWith('.') && !NOT_SOURCES.includes(name))
+    .flatMap((entry) =>
+      entry.isDirectory()
+        ? sourcesUnder(path.join(folder, entry.name))
+        : [path.join(folder, entry.name)]
+    );
+}
+
+function buildWebApp(): void {
+  const hash = createHash('sha256');
+  for (const file of [
+    'package-lock.json',
+    ...sourcesUnder('apps/mobile'),
+    ...sourcesUnder('packages'),
+  ])
+    hash.update(file).update(readFileSync(file));
+  const sources = hash.digest('hex');
+  if (existsSync(WEB_STAMP) && readFileSync(WEB_STAMP, 'utf8') === sources) return;
+  run('npx', ['expo', 'export', '--platform', 'web', '--output-dir', path.resolve('dist/web')], {
+    cwd: 'apps/mobile',
+    env: EXPO_ENVIRONMENT,
+  });
+  writeFileSync(WEB_STAMP, sources);
+}
+
+await build({
+  entryPoints: { docvault: 'apps/server/src/docvault.ts' },
+  outdir: 'dist',
+  bundle: true,
+  platform: 'node',
+  target: 'node20',
+  format: 'esm',
+  external: ['better-sqlite3', 'pg-native'],
+  // Bundled CommonJS packages still call `require` for Node's own modules.
+  banner: {
+    js: "#!/usr/bin/env node\nimport { createRequire as requireFrom } from 'node:module';\nconst require = requireFrom(import.meta.url);",
+  },
+});
+buildWebApp();

@@ -1,0 +1,15 @@
+import { spawnSync, type SpawnSyncOptions } from 'node:child_process';
+
+export const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+
+/** Runs a command in the open, and ends this script if it fails. */
+export function run(command: string, args: string[], options: SpawnSyncOptions = {}): void {
+  const { status, error } = spawnSync(command, args, {
+    stdio: 'inherit',
+    ...options,
+    env: { ...process.env, ...options.env },
+  });
+  if (status === 0) return;
+  console.error(`Failed: ${command} ${args.join(' ')}`, error?.message ?? '');
+  process.exit(1);
+}
