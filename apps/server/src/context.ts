@@ -1,0 +1,30 @@
+import type { FastifyBaseLogger } from 'fastify';
+
+import type { SignedTokens } from './auth/signedTokens';
+import type { Clock } from './clock';
+import type { Database } from './database/schema';
+import type { Keyring } from './encryption/keyring';
+import type { SendMail } from './mail';
+import type { Realtime } from './realtime';
+import type { Settings } from './settings';
+
+/** What services are handed, as their first argument. */
+export interface Context {
+  settings: Settings;
+  db: Database;
+  keys: Keyring;
+  tokens: SignedTokens;
+  clock: Clock;
+  log: FastifyBaseLogger;
+  sendMail: SendMail;
+  realtime: Realtime;
+}
+
+/** Runs `work` in a transaction, with a context whose `db` is that transaction. Calls may nest. */
+export function inTransaction<Result>(
+  context: Context,
+  work: (context: Context) => Promise<Result>
+): Promise<Result> {
+  if (context.db.isTransaction) return work(context);
+  return context.db.transaction().execute((db) => work({ ...context, db }));
+}

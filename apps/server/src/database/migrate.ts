@@ -1,0 +1,15 @@
+import { Migrator, type Migration } from 'kysely';
+
+import * as accounts from './migrations/accounts';
+import type { Database } from './schema';
+
+// A released migration is never edited: add another.
+const migrations: Record<string, Migration> = {
+  '001-accounts': accounts,
+};
+
+export async function migrate(db: Database): Promise<void> {
+  const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
+  const { error } = await migrator.migrateToLatest();
+  if (error) throw error;
+}

@@ -1,0 +1,10 @@
+import type { Kysely, Selectable } from 'kysely';
+
+import type { AccountTables } from '../auth/tables';
+
+export type Tables = AccountTables;
+
+/** The database, or a transaction in it. */
+export type Database = Kysely<Tables>;
+
+export type Row<Table extends keyof Tables> = Selectable<Tables[Table]>;

@@ -1,0 +1,78 @@
+import { ApiError } from '@docvault/protocol';
+import cookie from '@fastify/cookie';
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import swagger from '@fastify/swagger';
+import Fastify, { type FastifyInstance } from 'fastify';
+import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
+
+import { sendError } from './errors';
+import { isForeign } from './origin';
+import { toTimestamp } from '../clock';
+import type { Settings } from '../settings';
+
+/** Fastify, with what every route shares. */
+export async function createApp(
+  settings: Settings,
+  writeLog: (line: string) => void
+): Promise<FastifyInstance> {
+  const app = Fastify({
+    logger: { level: 'warn', stream: { write: writeLog } },
+    disableRequestLogging: true,
+    trustProxy: settings.trustProxy,
+    routerOptions: { maxParamLength: 1024 },
+    frameworkErrors: sendError,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  // Replies are typed and built field by field; checking them again would double a long list's cost.
+  app.setSerializerCompiler(() => (reply) => JSON.stringify(reply));
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler(() => {
+    throw new ApiError('notFound', 'Not found');
+  });
+  app.addHook('onRequest', (request, reply, done) => {
+    reply.header('cache-control', 'no-store');
+    done(
+      isForeign(settings, request.headers)
+        ? new ApiError('forbidden', 'This trial server answers only its own address')
+        : undefined
+    );
+  });
+
+  const hosted = settings.mode === 'hosted';
+  await app.register(helmet, {
+    strictTransportSecurity: hosted,
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'self'"],
+        // libsodium is WebAssembly, and React Native for the web writes its styles at run time.
+        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        imgSrc: ["'self'", 'data:', 'blob:'],
+        mediaSrc: ["'self'", 'blob:'],
+        objectSrc: ["'none'"],
+        baseUri: ["'none'"],
+        formAction: ["'self'"],
+        frameAncestors: ["'none'"],
+      },
+    },
+  });
+  await app.register(cookie);
+  await app.register(rateLimit, {
+    global: false,
+    allowList: () => settings.loopbackTrial,
+    errorResponseBuilder: (_request, { ttl }) =>
+      new ApiError('tooManyRequests', 'Too many requests', toTimestamp(Date.now() + ttl)),
+  });
+  await app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Document Vault', version: '1' },
+      components: { securitySchemes: { accessToken: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+  app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());
+  return app;
+}

@@ -1,0 +1,28 @@
+import { ApiError } from '@docvault/protocol';
+import fastifyStatic from '@fastify/static';
+import type { FastifyInstance } from 'fastify';
+
+const hidden = { schema: { hide: true } };
+
+export async function serveWebApp(app: FastifyInstance, root: string): Promise<void> {
+  app.get('/', hidden, (_request, reply) => reply.redirect('/app'));
+  await app.register(
+    async (web) => {
+      // Bundles and assets carry their hash in their names.
+      await web.register(fastifyStatic, {
+        root,
+        index: false,
+        maxAge: '1y',
+        immutable: true,
+        allowedPath: (file) => /\.(?!html$)\w+$/.test(file),
+      });
+      // Every other address under the prefix is a screen of the one page.
+      web.setNotFoundHandler((request, reply) => {
+        if (request.method !== 'GET' && request.method !== 'HEAD')
+          throw new ApiError('notFound', 'Not found');
+        return reply.code(200).sendFile('index.html', root, { cacheControl: false });
+      });
+    },
+    { prefix: '/app' }
+  );
+}

@@ -1,0 +1,49 @@
+import { Failure, type ClientEvents, type ServerEvents, type Topic } from '@docvault/protocol';
+import type { Server as HttpServer } from 'node:http';
+import { Server, type DefaultEventsMap, type Socket } from 'socket.io';
+
+import type { Caller } from './auth/sessions';
+import { isForeign } from './http/origin';
+import type { Settings } from './settings';
+
+export type CallerSocket = Socket<ClientEvents, ServerEvents, DefaultEventsMap, Caller>;
+
+export const userRoom = (userId: string): string => `user:${userId}`;
+const sessionRoom = (sessionId: string): string => `session:${sessionId}`;
+
+/** The Socket.IO server: who is connected, and how to reach them. */
+export class Realtime {
+  readonly io: Server<ClientEvents, ServerEvents, DefaultEventsMap, Caller>;
+
+  constructor(
+    http: HttpServer,
+    settings: Settings,
+    authenticate: (token: string) => Promise<Caller>
+  ) {
+    this.io = new Server(http, {
+      serveClient: false,
+      allowRequest: (request, answer) => answer(null, !isForeign(settings, request.headers)),
+    });
+    this.io.use((socket, next) => {
+      authenticate(String(socket.handshake.auth.token)).then(
+        (caller) => {
+          socket.data = caller;
+          next();
+        },
+        (error: unknown) => next(new Error(error instanceof Failure ? error.code : 'internal'))
+      );
+    });
+    this.io.on('connection', (socket) =>
+      socket.join([userRoom(socket.data.userId), sessionRoom(socket.data.sessionId)])
+    );
+  }
+
+  /** Tells a user's devices to read `topic` again. Call it after the commit. */
+  changed(userId: string, topic: Topic): void {
+    this.io.to(userRoom(userId)).emit('changed', { topic });
+  }
+
+  endSessions(sessionIds: string[]): void {
+    if (sessionIds.length > 0) this.io.in(sessionIds.map(sessionRoom)).disconnectSockets(true);
+  }
+}

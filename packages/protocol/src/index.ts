@@ -1,0 +1,6 @@
+export * from './account';
+export * from './endpoint';
+export * from './errors';
+export * from './limits';
+export * from './primitives';
+export * from './realtime';

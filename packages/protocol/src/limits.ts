@@ -1,0 +1,21 @@
+export const KiB = 2 ** 10;
+export const MiB = 2 ** 20;
+export const GiB = 2 ** 30;
+
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+export const limits = {
+  pageItems: 5000,
+  chunkBytes: 8 * MiB,
+  fileBytes: 2 * GiB - 1,
+  nameCharacters: 255,
+  folderDepth: 64,
+  fetchedDocumentBytes: 50 * MiB,
+  noteBytes: MiB,
+  vaultItems: 10_000,
+  vaultItemBytes: 64 * KiB,
+  vaultBytes: 64 * MiB,
+} as const;
