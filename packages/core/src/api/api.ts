@@ -1,0 +1,88 @@
+import { authApi, Failure, hasCode, type Page } from '@docvault/protocol';
+
+import type { Call } from './transport';
+import type { Platform } from '../platform';
+
+export interface Api {
+  /** Calls an endpoint as the signed-in user. It rejects with a `Failure`, `offline` included. */
+  call: Call;
+  /** For what does not go through `call`. Pass a token that was refused to get another. */
+  accessToken(refused?: string): Promise<string>;
+}
+
+interface ApiParts {
+  platform: Platform;
+  send: Call;
+  firstToken: string | undefined;
+  /** Aborted once this sign-in is over. */
+  ended: AbortSignal;
+  onRefused(reason: 'signedOut' | 'accountDeleted'): Promise<void>;
+}
+
+export function createApi({ platform, send, firstToken, ended, onRefused }: ApiParts): Api {
+  let token = firstToken;
+  let refreshing: Promise<string> | undefined;
+
+  function requireSignedIn(): void {
+    if (ended.aborted) throw new Failure('signedOut');
+  }
+
+  // Only these two answers of our own server end a sign-in; a network fault never does.
+  async function noteRefusal(error: unknown): Promise<never> {
+    if (hasCode(error, 'accountDeleted')) await onRefused('accountDeleted');
+    if (hasCode(error, 'signedOut')) await onRefused('signedOut');
+    throw error;
+  }
+
+  async function refresh(): Promise<string> {
+    requireSignedIn();
+    const refreshToken = platform.refreshTokenInCookie
+      ? null
+      : await platform.keystore.get('refreshToken');
+    const issued = await send(authApi.refresh, { body: refreshToken ? { refreshToken } : {} });
+    requireSignedIn();
+    if (issued.refreshToken) await platform.keystore.set('refreshToken', issued.refreshToken);
+    token = issued.accessToken;
+    return token;
+  }
+
+  async function accessToken(refused?: string): Promise<string> {
+    requireSignedIn();
+    if (token && token !== refused) return token;
+    refreshing ??= platform
+      .exclusive('refresh', refresh)
+      .catch(noteRefusal)
+      .finally(() => (refreshing = undefined));
+    return refreshing;
+  }
+
+  const call: Call = async (endpoint, input, options = {}) => {
+    const sendWith = (bearer: string): ReturnType<typeof send<typeof endpoint>> =>
+      send(endpoint, input, {
+        ...options,
+        headers: { ...options.headers, Authorization: `Bearer ${bearer}` },
+      });
+    const first = await accessToken();
+    return sendWith(first)
+      .catch(async (error: unknown) => {
+        if (!hasCode(error, 'unauthorized')) throw error;
+        return sendWith(await accessToken(first));
+      })
+      .catch(noteRefusal);
+  };
+
+  return { call, accessToken };
+}
+
+export async function allPages<Item>(
+  readPage: (cursor: string | undefined) => Promise<Page<Item>>
+): Promise<Item[]> {
+  let items: Item[] = [];
+  let cursor: string | undefined;
+  do {
+    const page = await readPage(cursor);
+    items = items.concat(page.items);
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+  return items;
+}
