@@ -41,6 +41,7 @@ export default defineConfig([
   native,
   // `prettier --check` does this job, and also covers what is not code.
   { rules: { 'prettier/prettier': 'off' } },
+  { rules: { 'import/no-named-as-default-member': 'off' } },
   {
     files: ['**/*.js'],
     languageOptions: { globals: { process: 'readonly', __dirname: 'readonly' } },

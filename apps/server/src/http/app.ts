@@ -18,7 +18,6 @@ export async function createApp(
 ): Promise<FastifyInstance> {
   const app = Fastify({
     logger: { level: 'warn', stream: { write: writeLog } },
-    disableRequestLogging: true,
     trustProxy: settings.trustProxy,
     routerOptions: { maxParamLength: 1024 },
     frameworkErrors: sendError,
