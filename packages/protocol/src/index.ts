@@ -1,4 +1,5 @@
 export * from './account';
+export * from './drive';
 export * from './endpoint';
 export * from './errors';
 export * from './limits';

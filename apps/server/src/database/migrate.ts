@@ -1,11 +1,13 @@
 import { Migrator, type Migration } from 'kysely';
 
 import * as accounts from './migrations/accounts';
+import * as drive from './migrations/drive';
 import type { Database } from './schema';
 
 // A released migration is never edited: add another.
 const migrations: Record<string, Migration> = {
   '001-accounts': accounts,
+  '003-drive': drive,
 };
 
 export async function migrate(db: Database): Promise<void> {

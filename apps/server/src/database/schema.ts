@@ -1,8 +1,9 @@
 import type { Kysely, Selectable } from 'kysely';
 
 import type { AccountTables } from '../auth/tables';
+import type { DriveTables } from '../drive/tables';
 
-export type Tables = AccountTables;
+export type Tables = AccountTables & DriveTables;
 
 /** The database, or a transaction in it. */
 export type Database = Kysely<Tables>;

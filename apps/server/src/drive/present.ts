@@ -1,0 +1,71 @@
+import type { File, Folder } from '@docvault/protocol';
+
+import { toTimestamp } from '../clock';
+import type { Row } from '../database/schema';
+import type { SealingKey } from '../encryption/sealingKey';
+
+export type FileDetails = Pick<File, 'name' | 'mime' | 'sha256'>;
+
+/** All that `presentFile` needs of a row. */
+export const FILE_COLUMNS = [
+  'files.id',
+  'files.ownerId',
+  'files.folderId',
+  'files.details',
+  'files.sizeBytes',
+  'files.source',
+  'files.connectorAccountId',
+  'files.createdAt',
+  'files.updatedAt',
+  'files.trashedAt',
+] as const;
+export type ListedFile = Omit<
+  Row<'files'>,
+  'nameHash' | 'contentHash' | 'wrappedKey' | 'trashedWith' | 'version'
+>;
+
+export function sealFileDetails(
+  key: SealingKey,
+  id: string,
+  { name, mime, sha256 }: FileDetails
+): Buffer {
+  return key.seal('files.details', id, JSON.stringify({ name, mime, sha256 }));
+}
+
+export function openFileDetails(
+  key: SealingKey,
+  { id, details }: Pick<Row<'files'>, 'id' | 'details'>
+): FileDetails {
+  return JSON.parse(key.openText('files.details', id, details)) as FileDetails;
+}
+
+/** `key` is that of the file's owner. */
+export function presentFile(key: SealingKey, row: ListedFile): File {
+  const { name, mime, sha256 } = openFileDetails(key, row);
+  return {
+    id: row.id,
+    ownerId: row.ownerId,
+    folderId: row.folderId,
+    name,
+    mime,
+    sizeBytes: row.sizeBytes,
+    sha256,
+    syncState: 'synced',
+    source: row.source,
+    connectorAccountId: row.connectorAccountId,
+    createdAt: toTimestamp(row.createdAt),
+    updatedAt: toTimestamp(row.updatedAt),
+    trashedAt: toTimestamp(row.trashedAt),
+  };
+}
+
+export function presentFolder(key: SealingKey, row: Row<'folders'>): Folder {
+  return {
+    id: row.id,
+    ownerId: row.ownerId,
+    parentId: row.parentId,
+    name: key.openText('folders.name', row.id, row.name),
+    createdAt: toTimestamp(row.createdAt),
+    trashedAt: toTimestamp(row.trashedAt),
+  };
+}
