@@ -1,0 +1,106 @@
+import {
+  Failure,
+  type Challenge,
+  type ConnectorDef,
+  type ConnectorField,
+  type FieldValues,
+  type RunError,
+} from '@docvault/protocol';
+
+/** A plain string is the same in every language. */
+export type Text = string | { en: string; fr: string };
+
+export interface Field extends Omit<ConnectorField, 'label' | 'help' | 'choices'> {
+  label: Text;
+  help?: Text;
+  choices?: { value: string; label: Text }[];
+}
+
+export interface Definition extends Omit<ConnectorDef, 'name' | 'fields' | 'help'> {
+  name: Text;
+  fields: Field[];
+  help?: Text;
+}
+
+/** What a connector is handed for one run. */
+export interface Run {
+  /** A value for each field of the definition, already checked; '' for an optional one left out. */
+  credentials: FieldValues;
+  /** The reply to the last challenge, if this run continues one; `{}` after an approval. */
+  answers: FieldValues | undefined;
+  /** False in an automatic run, which must never make a service send a code. */
+  userPresent: boolean;
+  /** Aborted when the run stalls or is ended from outside: close connections and child processes. */
+  signal: AbortSignal;
+  /**
+   * What the last run left, or undefined. Assign any JSON to `value`: it is sealed and kept when the
+   * run ends, also after a failure.
+   */
+  state: { value: unknown };
+  /** Saves asking for details of a known document. The runner checks every document anyway. */
+  seen(reference: string): Promise<boolean>;
+  /** Puts off the stall limit during long work that yields nothing. */
+  progress(): void;
+}
+
+/** What the service itself says of a document. The rest is read from the PDF. */
+export interface DocumentFacts {
+  type?: 'invoice' | 'tax' | 'payslip' | 'insurance' | 'other';
+  issuer?: string;
+  amountCents?: number;
+  currency?: string;
+  issuedOn?: string;
+}
+
+export interface FoundDocument {
+  kind: 'document';
+  /** Lasting, and unique across the service: add the customer where numbers are per customer. */
+  reference: string;
+  /** A file name. The runner cleans it and adds `.pdf`. */
+  name: string;
+  facts?: DocumentFacts;
+  /** It may be anything, as in a mailbox: what is not a PDF, or reads as terms, is left out. */
+  unsorted?: boolean;
+  /** Called at most once, before the connector is resumed, and only for an unseen reference. */
+  download(): Promise<Uint8Array>;
+}
+
+export interface FoundTransaction {
+  reference: string;
+  /** YYYY-MM-DD */
+  date: string;
+  label: string;
+  /** Negative for a debit. */
+  amountCents: number;
+  category?: string;
+}
+
+/** Yield the same account again for each further page of transactions. */
+export interface FoundBankAccount {
+  kind: 'bankAccount';
+  reference: string;
+  label: string;
+  /** In full; only a masked form is stored. */
+  iban?: string;
+  balanceCents: number;
+  currency: string;
+  transactions: FoundTransaction[];
+}
+
+export type Found = FoundDocument | FoundBankAccount;
+
+export interface Connector {
+  definition: Definition;
+  /** Throws a `RunFailure`. Any other error ends the run as `failed`, and its text is dropped. */
+  fetch(run: Run): AsyncIterable<Found>;
+}
+
+/** Carries a code and no text, since a provider's words may quote the credentials. */
+export class RunFailure extends Failure<RunError> {
+  constructor(
+    code: RunError,
+    readonly challenge?: Challenge
+  ) {
+    super(code);
+  }
+}

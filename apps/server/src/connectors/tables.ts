@@ -1,0 +1,35 @@
+import type { ConnectorCategory, ConnectorState, RunError } from '@docvault/protocol';
+import type { Generated } from 'kysely';
+
+export interface ConnectorTables {
+  connectorAccounts: {
+    id: string;
+    ownerId: string;
+    slug: string;
+    /** As the catalogue gave them, which may since have dropped the service. */
+    name: string;
+    category: ConnectorCategory;
+    /** Sealed by the device. Null, like `nonce`, once disconnected. */
+    encryptedCredentials: Buffer | null;
+    nonce: Buffer | null;
+    state: ConnectorState;
+    /** The run that holds the claim. No other may write. */
+    runId: string | null;
+    /** When that run last showed progress. */
+    progressAt: number | null;
+    /** Runs that have failed in a row, within one round of retries. */
+    failures: Generated<number>;
+    nextRetryAt: number | null;
+    lastRunAt: number | null;
+    lastSuccessAt: number | null;
+    lastError: RunError | null;
+    /** JSON, sealed under the owner's key. */
+    challenge: Buffer | null;
+    /** Sealed under the `stateKey` that comes with each run. */
+    savedState: Buffer | null;
+    docCount: Generated<number>;
+    createdAt: number;
+  };
+  /** `id` is a keyed hash of the service and its reference for a document. */
+  fetchedReferences: { id: string; connectorAccountId: string };
+}
