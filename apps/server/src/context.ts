@@ -2,6 +2,8 @@ import type { FastifyBaseLogger } from 'fastify';
 
 import type { SignedTokens } from './auth/signedTokens';
 import type { Clock } from './clock';
+import type { ActiveRuns } from './connectors/activeRuns';
+import type { Catalogue } from './connectors/catalogue';
 import type { Database } from './database/schema';
 import type { Keyring } from './encryption/keyring';
 import type { SendMail } from './mail';
@@ -18,6 +20,8 @@ export interface Context {
   log: FastifyBaseLogger;
   sendMail: SendMail;
   realtime: Realtime;
+  catalogue: Catalogue;
+  runs: ActiveRuns;
 }
 
 /** Runs `work` in a transaction, with a context whose `db` is that transaction. Calls may nest. */

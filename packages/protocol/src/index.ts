@@ -1,4 +1,6 @@
 export * from './account';
+export * from './connectorFields';
+export * from './connectors';
 export * from './drive';
 export * from './endpoint';
 export * from './errors';

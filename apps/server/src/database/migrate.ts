@@ -1,6 +1,7 @@
 import { Migrator, type Migration } from 'kysely';
 
 import * as accounts from './migrations/accounts';
+import * as connectors from './migrations/connectors';
 import * as drive from './migrations/drive';
 import type { Database } from './schema';
 
@@ -8,6 +9,7 @@ import type { Database } from './schema';
 const migrations: Record<string, Migration> = {
   '001-accounts': accounts,
   '003-drive': drive,
+  '004-connectors': connectors,
 };
 
 export async function migrate(db: Database): Promise<void> {

@@ -1,9 +1,10 @@
 import type { Kysely, Selectable } from 'kysely';
 
 import type { AccountTables } from '../auth/tables';
+import type { ConnectorTables } from '../connectors/tables';
 import type { DriveTables } from '../drive/tables';
 
-export type Tables = AccountTables & DriveTables;
+export type Tables = AccountTables & DriveTables & ConnectorTables;
 
 /** The database, or a transaction in it. */
 export type Database = Kysely<Tables>;
