@@ -7,3 +7,4 @@ export * from './errors';
 export * from './limits';
 export * from './primitives';
 export * from './realtime';
+export * from './vault';

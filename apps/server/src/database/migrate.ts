@@ -3,11 +3,13 @@ import { Migrator, type Migration } from 'kysely';
 import * as accounts from './migrations/accounts';
 import * as connectors from './migrations/connectors';
 import * as drive from './migrations/drive';
+import * as vault from './migrations/vault';
 import type { Database } from './schema';
 
 // A released migration is never edited: add another.
 const migrations: Record<string, Migration> = {
   '001-accounts': accounts,
+  '002-vault': vault,
   '003-drive': drive,
   '004-connectors': connectors,
 };

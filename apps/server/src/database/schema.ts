@@ -3,8 +3,9 @@ import type { Kysely, Selectable } from 'kysely';
 import type { AccountTables } from '../auth/tables';
 import type { ConnectorTables } from '../connectors/tables';
 import type { DriveTables } from '../drive/tables';
+import type { VaultTables } from '../vault/tables';
 
-export type Tables = AccountTables & DriveTables & ConnectorTables;
+export type Tables = AccountTables & VaultTables & DriveTables & ConnectorTables;
 
 /** The database, or a transaction in it. */
 export type Database = Kysely<Tables>;
