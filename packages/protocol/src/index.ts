@@ -5,6 +5,8 @@ export * from './drive';
 export * from './endpoint';
 export * from './errors';
 export * from './limits';
+export * from './notes';
 export * from './primitives';
 export * from './realtime';
+export * from './sharing';
 export * from './vault';

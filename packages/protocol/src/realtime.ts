@@ -1,9 +1,12 @@
+import type { NoteClientEvents, NoteServerEvents } from './notes';
+import type { ShareServerEvents } from './sharing';
+
 /** What a `changed` event asks a device to read again. */
 export type Topic =
   'account' | 'banks' | 'connectors' | 'drive' | 'notes' | 'papers' | 'shares' | 'vault';
 
-export interface ServerEvents {
+export interface ServerEvents extends NoteServerEvents, ShareServerEvents {
   changed: (event: { topic: Topic }) => void;
 }
 
-export type ClientEvents = Record<never, never>;
+export type ClientEvents = NoteClientEvents;

@@ -3,6 +3,8 @@ import { Migrator, type Migration } from 'kysely';
 import * as accounts from './migrations/accounts';
 import * as connectors from './migrations/connectors';
 import * as drive from './migrations/drive';
+import * as notes from './migrations/notes';
+import * as shares from './migrations/shares';
 import * as vault from './migrations/vault';
 import type { Database } from './schema';
 
@@ -12,6 +14,8 @@ const migrations: Record<string, Migration> = {
   '002-vault': vault,
   '003-drive': drive,
   '004-connectors': connectors,
+  '006-notes': notes,
+  '007-shares': shares,
 };
 
 export async function migrate(db: Database): Promise<void> {

@@ -3,9 +3,16 @@ import type { Kysely, Selectable } from 'kysely';
 import type { AccountTables } from '../auth/tables';
 import type { ConnectorTables } from '../connectors/tables';
 import type { DriveTables } from '../drive/tables';
+import type { NoteTables } from '../notes/tables';
+import type { ShareTables } from '../sharing/tables';
 import type { VaultTables } from '../vault/tables';
 
-export type Tables = AccountTables & VaultTables & DriveTables & ConnectorTables;
+export type Tables = AccountTables &
+  VaultTables &
+  DriveTables &
+  ConnectorTables &
+  NoteTables &
+  ShareTables;
 
 /** The database, or a transaction in it. */
 export type Database = Kysely<Tables>;
