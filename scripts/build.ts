@@ -36,7 +36,10 @@ function buildWebApp(): void {
 }
 
 await build({
-  entryPoints: { docvault: 'apps/server/src/docvault.ts' },
+  entryPoints: {
+    docvault: 'apps/server/src/docvault.ts',
+    pdfReader: 'apps/server/src/reading/pdfReader.ts',
+  },
   outdir: 'dist',
   bundle: true,
   platform: 'node',

@@ -7,6 +7,7 @@ import type { Catalogue } from './connectors/catalogue';
 import type { Database } from './database/schema';
 import type { Keyring } from './encryption/keyring';
 import type { SendMail } from './mail';
+import type { PdfReaders } from './reading/readers';
 import type { Realtime } from './realtime';
 import type { Settings } from './settings';
 
@@ -20,6 +21,7 @@ export interface Context {
   log: FastifyBaseLogger;
   sendMail: SendMail;
   realtime: Realtime;
+  readers: PdfReaders;
   catalogue: Catalogue;
   runs: ActiveRuns;
 }

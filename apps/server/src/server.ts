@@ -21,6 +21,7 @@ import { createRouter } from './http/router';
 import { serveWebApp } from './http/webApp';
 import { Jobs } from './jobs';
 import { createMailer } from './mail';
+import { PdfReaders } from './reading/readers';
 import { Realtime } from './realtime';
 import type { Settings } from './settings';
 
@@ -56,6 +57,7 @@ export async function startServer(
     tokens: new SignedTokens(keys.master.derive('tokens'), clock),
     sendMail: createMailer(settings, print),
     realtime: new Realtime(app.server, settings, (token) => authenticate(context, token)),
+    readers: new PdfReaders(),
     catalogue: new Catalogue(),
     runs: new ActiveRuns(),
   };
@@ -64,6 +66,7 @@ export async function startServer(
   async function stop(): Promise<void> {
     // Closing the transport, unlike a disconnect, lets clients reconnect by themselves.
     context.realtime.io.engine.close();
+    context.readers.stop();
     await app.close();
     await jobs.stop();
     await db.destroy();

@@ -1,4 +1,5 @@
 export * from './account';
+export * from './banks';
 export * from './connectorFields';
 export * from './connectors';
 export * from './drive';
@@ -6,6 +7,7 @@ export * from './endpoint';
 export * from './errors';
 export * from './limits';
 export * from './notes';
+export * from './papers';
 export * from './primitives';
 export * from './realtime';
 export * from './sharing';

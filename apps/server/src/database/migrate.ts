@@ -4,6 +4,7 @@ import * as accounts from './migrations/accounts';
 import * as connectors from './migrations/connectors';
 import * as drive from './migrations/drive';
 import * as notes from './migrations/notes';
+import * as papers from './migrations/papers';
 import * as shares from './migrations/shares';
 import * as vault from './migrations/vault';
 import type { Database } from './schema';
@@ -14,6 +15,7 @@ const migrations: Record<string, Migration> = {
   '002-vault': vault,
   '003-drive': drive,
   '004-connectors': connectors,
+  '005-papers': papers,
   '006-notes': notes,
   '007-shares': shares,
 };

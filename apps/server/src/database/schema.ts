@@ -1,9 +1,11 @@
 import type { Kysely, Selectable } from 'kysely';
 
 import type { AccountTables } from '../auth/tables';
+import type { BankTables } from '../banks/tables';
 import type { ConnectorTables } from '../connectors/tables';
 import type { DriveTables } from '../drive/tables';
 import type { NoteTables } from '../notes/tables';
+import type { PaperTables } from '../papers/tables';
 import type { ShareTables } from '../sharing/tables';
 import type { VaultTables } from '../vault/tables';
 
@@ -11,6 +13,8 @@ export type Tables = AccountTables &
   VaultTables &
   DriveTables &
   ConnectorTables &
+  PaperTables &
+  BankTables &
   NoteTables &
   ShareTables;
 

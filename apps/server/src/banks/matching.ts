@@ -1,0 +1,113 @@
+import { DAY } from '@docvault/protocol';
+import { sql } from 'kysely';
+
+import { namesIssuer, wordsOf } from './issuerMatch';
+import { openWording } from './wording';
+import { inTransaction, type Context } from '../context';
+import { lockOwner } from '../database/lockOwner';
+import type { Database, Row } from '../database/schema';
+import type { SealingKey } from '../encryption/sealingKey';
+
+const DAYS_APART = 5;
+
+interface Invoice {
+  id: string;
+  issuer: Buffer;
+  amountCents: number;
+  currency: string;
+  issuedOn: string;
+  trashedAt: number | null;
+}
+type Payment = Row<'transactions'> & { currency: string };
+
+const dayOf = (date: string): number => Date.parse(date) / DAY;
+const slot = (side: Invoice | Payment, day: number): string =>
+  `${side.currency} ${Math.abs(side.amountCents)} ${day}`;
+
+function invoicesOf(db: Database, ownerId: string): Promise<Invoice[]> {
+  return db
+    .selectFrom('papers')
+    .innerJoin('files', 'files.id', 'papers.fileId')
+    .select(['papers.id', 'issuer', 'amountCents', 'currency', 'issuedOn', 'files.trashedAt'])
+    .where('papers.ownerId', '=', ownerId)
+    .where('papers.type', '=', 'invoice')
+    .where('issuer', 'is not', null)
+    .where('amountCents', 'is not', null)
+    .where('issuedOn', 'is not', null)
+    .orderBy('issuedOn')
+    .orderBy('papers.id')
+    .$castTo<Invoice>()
+    .execute();
+}
+
+/** The transactions that are linked, or have the amount of some paper. */
+function paymentsOf(db: Database, ownerId: string): Promise<Payment[]> {
+  const amounts = db
+    .selectFrom('papers')
+    .select(sql<number>`abs(${sql.ref('papers.amountCents')})`.as('cents'))
+    .where('papers.ownerId', '=', ownerId);
+  return db
+    .selectFrom('transactions')
+    .innerJoin('bankAccounts', 'bankAccounts.id', 'transactions.bankAccountId')
+    .selectAll('transactions')
+    .select('bankAccounts.currency')
+    .where('bankAccounts.ownerId', '=', ownerId)
+    .where((row) =>
+      row.or([
+        row('paperId', 'is not', null),
+        row(sql<number>`abs(${sql.ref('transactions.amountCents')})`, 'in', amounts),
+      ])
+    )
+    .orderBy('transactions.id')
+    .execute();
+}
+
+/** Gives the invoice's id for each transaction's id: one to one, nearest date first. */
+function pair(key: SealingKey, invoices: Invoice[], payments: Payment[]): Map<string, string> {
+  const slots = new Map<string, { payment: Payment; label?: string[] }[]>();
+  for (const payment of payments) {
+    const name = slot(payment, dayOf(payment.date));
+    if (!slots.get(name)?.push({ payment })) slots.set(name, [{ payment }]);
+  }
+  const links = new Map<string, string>();
+
+  function link(invoice: Invoice, offset: number): boolean {
+    const candidates = slots.get(slot(invoice, dayOf(invoice.issuedOn) + offset));
+    if (!candidates) return false;
+    const issuer = wordsOf(key.openText('papers.issuer', invoice.id, invoice.issuer));
+    const index = candidates.findIndex((candidate) =>
+      namesIssuer((candidate.label ??= wordsOf(openWording(key, candidate.payment).label)), issuer)
+    );
+    const [found] = index < 0 ? [] : candidates.splice(index, 1);
+    if (found) links.set(found.payment.id, invoice.id);
+    return found !== undefined;
+  }
+
+  // Trashed invoices choose last: they take nobody's payment, and come back linked if restored.
+  for (const trashed of [false, true]) {
+    let unlinked = invoices.filter(({ trashedAt }) => (trashedAt !== null) === trashed);
+    for (let days = 0; days <= DAYS_APART; days++)
+      for (const offset of new Set([days, -days]))
+        unlinked = unlinked.filter((invoice) => !link(invoice, offset));
+  }
+  return links;
+}
+
+/** Works out all of an owner's links anew, so that they do not depend on what arrived first. */
+export async function matchInvoices(context: Context, ownerId: string): Promise<void> {
+  const changed = await inTransaction(context, async ({ db, keys }) => {
+    await lockOwner(db, ownerId);
+    const payments = await paymentsOf(db, ownerId);
+    if (payments.length === 0) return false;
+    const links = pair(await keys.of(db, ownerId), await invoicesOf(db, ownerId), payments);
+    const outdated = payments.filter(({ id, paperId }) => paperId !== (links.get(id) ?? null));
+    for (const { id } of outdated)
+      await db
+        .updateTable('transactions')
+        .set({ paperId: links.get(id) ?? null })
+        .where('id', '=', id)
+        .execute();
+    return outdated.length > 0;
+  });
+  if (changed) context.realtime.changed(ownerId, 'banks');
+}

@@ -1,0 +1,90 @@
+import { anyOf } from './text';
+
+export interface Money {
+  cents: number;
+  /** The code of the currency written beside it, or `$`, which several countries share. */
+  currency: string | undefined;
+  start: number;
+  end: number;
+}
+
+const CODES =
+  'eur usd gbp chf cad aud nzd sgd hkd sek nok dkk pln czk huf inr jpy cny brl mxn zar aed';
+const SIGNS: Record<string, string> = {
+  '€': 'EUR',
+  euro: 'EUR',
+  euros: 'EUR',
+  '£': 'GBP',
+  '₹': 'INR',
+  rs: 'INR',
+  $: '$',
+  us$: 'USD',
+  ca$: 'CAD',
+  c$: 'CAD',
+  a$: 'AUD',
+  au$: 'AUD',
+  nz$: 'NZD',
+  r$: 'BRL',
+  ...Object.fromEntries(CODES.split(' ').map((code) => [code, code.toUpperCase()])),
+};
+const WORDS = CODES.replaceAll(' ', '|');
+export const CURRENCY = `(?:[€£₹]|(?:(?<![a-z])(?:us|ca|c|au|a|nz|r))?\\$|(?<![a-z])(?:euros?|rs|${WORDS})(?![a-z]))`;
+
+// Thousands are grouped by one separator throughout; India groups by two.
+const UNITS = String.raw`[1-9]\d{0,2}(?<group>[ .,'])\d{3}(?:\k<group>\d{3}){0,2}|\d{1,2}(?:,\d\d)+,\d{3}|\d{1,10}`;
+const AMOUNT = new RegExp(
+  String.raw`(?<open>\()?(?<minus>(?<![\w-])- ?)?(?:(?<before>${CURRENCY})\.? ?(?<innerMinus>- ?)?|(?<![\w/]|\d[.,:'-]))` +
+    String.raw`(?<units>${UNITS})(?:(?<point>[.,€])(?<decimals>\d\d?)|[.,]--?)?(?![.,/:-]?\d| ?%)` +
+    String.raw`(?: ?(?<after>${CURRENCY})(?! ?\d))?(?<close>\)|-$| cr$)?`,
+  'g'
+);
+
+/** The sums in folded text. A number counts only with two decimals or a currency beside it. */
+export function amountsIn(folded: string): Money[] {
+  return [...folded.matchAll(AMOUNT)].flatMap(({ groups = {}, index, 0: whole }) => {
+    const { open, minus, innerMinus, before, after, close, units = '', point, decimals } = groups;
+    const sign = point === '€' ? point : (after ?? before);
+    if (!sign && decimals?.length !== 2) return [];
+    // "1,250 €" is a thousand to some and a unit price to others.
+    if (!decimals && after && groups.group === ',' && SIGNS[after] === 'EUR') return [];
+    const cents = Number(units.replace(/\D/g, '') + (decimals ?? '').padEnd(2, '0'));
+    const isNegative = minus ?? innerMinus ?? (close === ')' ? open : close);
+    return {
+      cents: isNegative ? 0 - cents : cents,
+      currency: sign && SIGNS[sign],
+      start: index,
+      end: index + whole.length,
+    };
+  });
+}
+
+export function currenciesIn(folded: string): string[] {
+  return (folded.match(new RegExp(CURRENCY, 'g')) ?? []).flatMap((sign) => SIGNS[sign] ?? []);
+}
+
+const DOLLARS: [string, RegExp][] = [
+  ['USD', anyOf('usd', 'us ?\\$', 'us dollars?')],
+  ['CAD', anyOf('cad', 'canada', 'hst', 'tvq', 'qst')],
+  ['AUD', anyOf('aud', 'australia', 'abn')],
+  ['NZD', anyOf('nzd', 'new zealand')],
+  ['SGD', anyOf('sgd', 'singapore')],
+  ['HKD', anyOf('hkd', 'hong kong')],
+  ['MXN', anyOf('mxn', 'mexico')],
+];
+const EURO_AREA = anyOf(
+  'siret',
+  'siren',
+  'rcs',
+  '(?:fr|de|nl|be|es|it|ie|at|lu|pt) ?\\d{2}[\\d ]{7,}'
+);
+
+/** The currency of a total: the one written beside it, or else the only one in the document. */
+export function currencyOf(written: string | undefined, document: string): string | null {
+  const named = [...new Set(currenciesIn(document))];
+  const dollar = DOLLARS.find(([, clue]) => clue.test(document))?.[0] ?? 'USD';
+  const codes = new Set(
+    (written ? [written] : named).map((code) => (code === '$' ? dollar : code))
+  );
+  if (codes.size === 0) return EURO_AREA.test(document) ? 'EUR' : null;
+  return codes.size === 1 ? ([...codes][0] ?? null) : null;
+}

@@ -1,0 +1,112 @@
+import { MiB, SECOND } from '@docvault/protocol';
+import { Semaphore } from 'async-mutex';
+import { fork, type ChildProcess } from 'node:child_process';
+import { createRequire } from 'node:module';
+import path from 'node:path';
+import { pathToFileURL } from 'node:url';
+
+import { UNREAD, type Reading } from './reading';
+
+const READERS = 2;
+const START_WITHIN = 30 * SECOND;
+const DEFAULT_CAPS = { readMs: 10 * SECOND, memoryBytes: 400 * MiB, idleMs: 20 * SECOND };
+
+function launch(memoryBytes: number): ChildProcess {
+  // The build puts `pdfReader.js` beside the bundled command. From source, tsx must compile it.
+  const extension = path.extname(import.meta.url);
+  const execArgv =
+    extension === '.ts'
+      ? ['--import', pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href]
+      : [];
+  return fork(new URL(`pdfReader${extension}`, import.meta.url), [String(memoryBytes)], {
+    execArgv,
+    // A reader parses strangers' files: it gets none of the server's settings, and cannot log.
+    env: {},
+    stdio: 'ignore',
+    serialization: 'advanced',
+  });
+}
+
+/** The reader's next message, or undefined if it dies or is late. */
+function nextMessage<Message>(reader: ChildProcess, ms: number): Promise<Message | undefined> {
+  return new Promise((resolve) => {
+    const settle = (message?: Message): void => {
+      clearTimeout(timer);
+      reader.off('message', settle).off('exit', fail).off('error', fail);
+      resolve(message);
+    };
+    const fail = (): void => settle();
+    const timer = setTimeout(fail, ms);
+    reader.on('message', settle).on('exit', fail).on('error', fail);
+  });
+}
+
+/**
+ * A small pool of processes that read PDFs. Threads would not do: their memory limit leaves out
+ * buffers, which is where a compressed stream swells.
+ */
+export class PdfReaders {
+  readonly #turns = new Semaphore(READERS);
+  readonly #alive = new Set<ChildProcess>();
+  readonly #idle = new Map<ChildProcess, NodeJS.Timeout>();
+  readonly #caps: typeof DEFAULT_CAPS;
+  #stopped = false;
+
+  constructor(caps: Partial<typeof DEFAULT_CAPS> = {}) {
+    this.#caps = { ...DEFAULT_CAPS, ...caps };
+  }
+
+  get size(): number {
+    return this.#alive.size;
+  }
+
+  /** A PDF that is damaged, locked, too slow or too large gives `UNREAD`. */
+  read(pdf: Uint8Array): Promise<Reading> {
+    return this.#turns.runExclusive(async () => {
+      if (this.#stopped) throw new Error('The server is stopping');
+      const reader = this.#takeIdle() ?? (await this.#start());
+      reader.send(pdf);
+      const reading = await nextMessage<Reading>(reader, this.#caps.readMs);
+      if (this.#stopped) throw new Error('The server is stopping');
+      if (reading) this.#rest(reader);
+      else this.#end(reader);
+      return reading ?? UNREAD;
+    });
+  }
+
+  stop(): void {
+    this.#stopped = true;
+    for (const reader of this.#alive) this.#end(reader);
+  }
+
+  async #start(): Promise<ChildProcess> {
+    const reader = launch(this.#caps.memoryBytes);
+    this.#alive.add(reader);
+    reader.on('exit', () => this.#end(reader)).on('error', () => this.#end(reader));
+    if (await nextMessage(reader, START_WITHIN)) return reader;
+    this.#end(reader);
+    throw new Error('The PDF reader did not start');
+  }
+
+  #takeIdle(): ChildProcess | undefined {
+    const [reader] = this.#idle.keys();
+    if (reader) this.#wake(reader);
+    return reader;
+  }
+
+  #rest(reader: ChildProcess): void {
+    const timer = setTimeout(() => this.#end(reader), this.#caps.idleMs);
+    this.#idle.set(reader, timer);
+  }
+
+  #wake(reader: ChildProcess): void {
+    clearTimeout(this.#idle.get(reader));
+    this.#idle.delete(reader);
+  }
+
+  #end(reader: ChildProcess): void {
+    this.#wake(reader);
+    this.#alive.delete(reader);
+    reader.kill('SIGKILL');
+  }
+}

@@ -1,0 +1,77 @@
+import { textOf, type Line } from './layout';
+import { amountsIn, currencyOf } from './money';
+import type { Role } from './sumLabels';
+import { labelledSums, type Sum } from './sums';
+
+const sizes = (sums: { cents: number }[]): number[] => [
+  ...new Set(sums.map(({ cents }) => Math.abs(cents)).filter((cents) => cents > 0)),
+];
+const addUp = (amounts: number[]): number => amounts.reduce((sum, cents) => sum + cents, 0);
+const only = (amounts: number[]): number | undefined =>
+  new Set(amounts).size === 1 ? amounts[0] : undefined;
+
+/** The size of the grand total, where labels and arithmetic leave one answer. */
+function chooseTotal(sums: Sum[], printed: number[]): number | undefined {
+  const of = (...roles: Role[]): number[] => sizes(sums.filter(({ role }) => roles.includes(role)));
+  const settled = of('due', 'paid');
+  const taxes = [...of('tax'), addUp(of('tax'))].filter((cents) => cents > 0);
+  const withTax = (net: number): number[] =>
+    taxes.map((tax) => net + tax).filter((cents) => printed.includes(cents));
+  const computed = of('net').flatMap(withTax);
+
+  // Sections have totals too. The whole is their sum, or the one that is to be paid.
+  function wholeOf(totals: number[]): number | undefined {
+    const largest = Math.max(...totals);
+    if (totals.length === 1 || largest * 2 === addUp(totals)) return largest;
+    const confirmed = totals.filter((cents) => settled.includes(cents));
+    return only(confirmed) ?? (computed.includes(largest) ? largest : undefined);
+  }
+
+  // What is to be paid may differ from the total only by a sum that the page accounts for.
+  const explains = (total: number) => (due: number) => due <= total || of('carried').length > 0;
+
+  if (of('gross').length > 0) {
+    const gross = wholeOf(of('gross'));
+    if (gross === undefined) return only(settled.filter((cents) => cents === addUp(of('gross'))));
+    return of('due').every(explains(gross)) ? gross : undefined;
+  }
+  if (of('total').length > 0) {
+    const totals = of('total')
+      .filter((cents) => !of('tax').includes(cents))
+      .map((cents) =>
+        computed.includes(cents) || settled.includes(cents)
+          ? cents
+          : (only(withTax(cents)) ?? cents)
+      );
+    const total = totals.length > 0 ? wholeOf([...new Set(totals)]) : undefined;
+    return total !== undefined && of('due').every(explains(total)) ? total : undefined;
+  }
+  const confirmed = only(computed.filter((cents) => settled.includes(cents)));
+  if (confirmed !== undefined) return confirmed;
+  if (settled.length === 1 && of('carried').length === 0) return settled[0];
+  return only(computed.filter((cents) => settled.length > 0 || cents === Math.max(...printed)));
+}
+
+/** The total with tax, whatever was paid before or is left to pay. */
+export function readTotal(
+  lines: Line[],
+  isCreditNote: boolean
+): { amountCents: number; currency: string } | undefined {
+  const document = textOf(lines);
+  const all = labelledSums(lines);
+  // A conversion into a second currency comes after the invoice's own total.
+  const written = all.find(
+    ({ role, currency }) => currency && ['gross', 'total', 'due', 'paid'].includes(role)
+  )?.currency;
+  const currency = currencyOf(written, document);
+  const sums = all.filter(
+    (sum) => !sum.currency || currencyOf(sum.currency, document) === currency
+  );
+  const size = chooseTotal(sums, sizes(amountsIn(document)));
+  if (size === undefined || !currency) return undefined;
+  const stated = sums.filter(
+    ({ role, cents }) => Math.abs(cents) === size && ['gross', 'total', 'due'].includes(role)
+  );
+  const isNegative = isCreditNote || (stated.length > 0 && stated.every(({ cents }) => cents < 0));
+  return { amountCents: isNegative ? -size : size, currency };
+}

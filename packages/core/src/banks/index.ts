@@ -1,0 +1,89 @@
+import { BankAccount, banksApi, limits, MonthSpending, Transaction } from '@docvault/protocol';
+import { z } from 'zod';
+
+import { allPages } from '../api/api';
+import { createResource, type Resource } from '../api/resource';
+import type { Account } from '../session/account';
+
+const FIRST_TRANSACTIONS = 100;
+
+export function createBankAccounts(account: Account): Resource<BankAccount[]> {
+  return createResource(account, {
+    cacheKey: 'banks',
+    schema: z.array(BankAccount),
+    topics: ['banks'],
+    async load() {
+      const accounts = await allPages((cursor) =>
+        account.api.call(banksApi.list, { query: { cursor } })
+      );
+      return accounts.sort((a, b) => a.label.localeCompare(b.label));
+    },
+  });
+}
+
+export interface Total {
+  currency: string;
+  amountCents: number;
+}
+
+/** One total for each currency, the largest first: nothing is converted. */
+export function totalBalances(accounts: BankAccount[]): Total[] {
+  const totals = new Map<string, number>();
+  for (const { currency, balanceCents } of accounts)
+    totals.set(currency, (totals.get(currency) ?? 0) + balanceCents);
+  return [...totals]
+    .map(([currency, amountCents]) => ({ currency, amountCents }))
+    .sort((a, b) => b.amountCents - a.amountCents);
+}
+
+const Statement = z.object({
+  months: z.array(MonthSpending),
+  transactions: z.array(Transaction),
+  hasMore: z.boolean(),
+});
+export type Statement = z.infer<typeof Statement>;
+
+export interface OpenStatement extends Resource<Statement> {
+  showMore(): Promise<void>;
+}
+
+/** One account's spending and latest transactions. Close it when it leaves the screen. */
+export function openStatement(account: Account, id: string): OpenStatement {
+  const { call } = account.api;
+  const params = { id };
+  let wanted = FIRST_TRANSACTIONS;
+
+  async function latest(): Promise<Omit<Statement, 'months'>> {
+    let transactions: Transaction[] = [];
+    let cursor: string | undefined;
+    do {
+      const limit = Math.min(wanted - transactions.length, limits.pageItems);
+      const page = await call(banksApi.transactions, { params, query: { cursor, limit } });
+      transactions = transactions.concat(page.items);
+      cursor = page.nextCursor ?? undefined;
+    } while (cursor && transactions.length < wanted);
+    return { transactions, hasMore: cursor !== undefined };
+  }
+
+  const resource = createResource(account, {
+    cacheKey: `statement/${id}`,
+    schema: Statement,
+    // A link is hidden while its invoice is in the trash.
+    topics: ['banks', 'drive'],
+    async load() {
+      const [spending, shown] = await Promise.all([call(banksApi.spending, { params }), latest()]);
+      return { ...spending, ...shown };
+    },
+  });
+
+  return {
+    ...resource,
+    async showMore() {
+      const { value } = resource.state.getState();
+      if (!value?.hasMore) return;
+      // Each read starts from the top, so that links stay fresh; doubling keeps that linear.
+      wanted = Math.max(wanted, value.transactions.length * 2);
+      await resource.refresh();
+    },
+  };
+}

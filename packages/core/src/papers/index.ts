@@ -1,0 +1,2 @@
+export * from './papers';
+export * from './typedAmount';

@@ -1,0 +1,79 @@
+import { z } from 'zod';
+
+import type { Endpoints } from './endpoint';
+import { ById, CalendarDate, Id, pageOf, PageQuery, Timestamp } from './primitives';
+
+export const BankAccount = z.object({
+  id: Id,
+  ownerId: Id,
+  connectorAccountId: Id,
+  label: z.string(),
+  /** Empty for an account that has no IBAN. */
+  ibanMasked: z.string(),
+  balanceCents: z.number(),
+  currency: z.string(),
+  updatedAt: Timestamp,
+});
+export type BankAccount = z.infer<typeof BankAccount>;
+
+export const Category = z.enum([
+  'groceries',
+  'dining',
+  'transport',
+  'travel',
+  'energy',
+  'telecom',
+  'insurance',
+  'health',
+  'housing',
+  'taxes',
+  'subscriptions',
+  'shopping',
+  'cash',
+  'fees',
+  'transfer',
+  'income',
+  'other',
+]);
+export type Category = z.infer<typeof Category>;
+
+export const Transaction = z.object({
+  id: Id,
+  bankAccountId: Id,
+  date: CalendarDate,
+  label: z.string(),
+  /** Negative for a debit. */
+  amountCents: z.number(),
+  /** A `Category`, or the bank's own word. */
+  category: z.string(),
+  paperId: Id.nullable(),
+});
+export type Transaction = z.infer<typeof Transaction>;
+
+export const MonthSpending = z.object({ month: z.string(), spentCents: z.number() });
+export type MonthSpending = z.infer<typeof MonthSpending>;
+
+export const banksApi = {
+  list: {
+    method: 'GET',
+    path: '/banks',
+    summary: 'Bank accounts',
+    query: PageQuery,
+    reply: pageOf(BankAccount),
+  },
+  transactions: {
+    method: 'GET',
+    path: '/banks/:id/transactions',
+    summary: 'An account’s transactions, latest first',
+    params: ById,
+    query: PageQuery,
+    reply: pageOf(Transaction),
+  },
+  spending: {
+    method: 'GET',
+    path: '/banks/:id/spending',
+    summary: 'The debits of each of the six months up to the latest transaction',
+    params: ById,
+    reply: z.object({ months: z.array(MonthSpending) }),
+  },
+} satisfies Endpoints;
