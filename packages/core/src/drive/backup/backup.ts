@@ -1,0 +1,230 @@
+import { Mutex } from 'async-mutex';
+import { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { createLibrary, type Candidate } from './library';
+import { createQuotaGuard } from './quotaGuard';
+import { coalesce } from '../../api/coalesce';
+import type { Account } from '../../session/account';
+import type { DriveActions } from '../actions';
+import type { Listing } from '../listing/listing';
+import type { CameraRoll, LibraryAccess, Outbox } from '../platform';
+import { createUploadQueue, type UploadQueue } from '../uploads/queue';
+
+const SETTINGS = 'backup/settings';
+const FOLDER_NAME = 'Photos';
+/** Only the next few assets are queued; a scan finds the others again. */
+const QUEUED_AT_ONCE = 12;
+
+const Settings = z.object({
+  /** Null while backup is off. */
+  scope: z.enum(['new', 'all']).nullable().default(null),
+  wifiOnly: z.boolean().default(true),
+  folderId: z.string().nullable().default(null),
+  /** Stands in for "new only" where limited access hid some of the existing assets. */
+  notBefore: z.number().nullable().default(null),
+});
+type Settings = z.infer<typeof Settings>;
+
+export type BackupScope = NonNullable<Settings['scope']>;
+export type BackupPause = 'noAccess' | 'offline' | 'wifi' | 'quotaReserve' | 'deviceFull';
+
+export interface BackupState extends Settings {
+  /** Undefined until the system has been asked. */
+  access: LibraryAccess | undefined;
+  /** Photos and videos still to send, without the failed ones. */
+  waiting: number;
+  pause: BackupPause | undefined;
+  /** Why the camera roll could not be read. */
+  error: unknown;
+}
+
+export interface Backup {
+  state: StoreApi<BackupState>;
+  queue: UploadQueue;
+  /** Asks for access, and stays off if it is denied. */
+  turnOn(scope: BackupScope): Promise<void>;
+  turnOff(): Promise<void>;
+  setWifiOnly(wifiOnly: boolean): Promise<void>;
+  /** Gives up on a queued asset for good. */
+  dismiss(id: string): Promise<void>;
+  /** Looks for new assets and sends what it can. It waits for no timer and never rejects. */
+  run(): Promise<void>;
+}
+
+interface BackupParts {
+  account: Account;
+  outbox: Outbox;
+  cameraRoll: CameraRoll;
+  listing: Listing;
+  actions: DriveActions;
+}
+
+export function createBackup(parts: BackupParts): Backup {
+  const { account, outbox, cameraRoll, listing, actions } = parts;
+  const { platform, storage, ended } = account;
+  const library = createLibrary(account, cameraRoll);
+  const quota = createQuotaGuard(account);
+  const admissions = new Mutex();
+  // Scans, queueing and changes of scope take turns.
+  const turns = new Mutex();
+  /** Oldest first, taken from the end. */
+  let backlog: Candidate[] = [];
+  const state = createStore<BackupState>(() => ({
+    ...Settings.parse({}),
+    access: undefined,
+    waiting: 0,
+    pause: undefined,
+    error: undefined,
+  }));
+  turns.runExclusive(async () =>
+    state.setState(Settings.parse(JSON.parse((await storage.get(SETTINGS)) ?? '{}')))
+  );
+
+  async function saveSettings(change: Partial<Settings>): Promise<void> {
+    await storage.set(SETTINGS, JSON.stringify(Settings.parse({ ...state.getState(), ...change })));
+    state.setState(change);
+  }
+
+  const canRead = (): boolean => ['all', 'limited'].includes(state.getState().access ?? '');
+
+  function hold(): BackupPause | undefined {
+    const { online, unmetered } = platform.network.current();
+    if (!canRead()) return 'noAccess';
+    if (!online) return 'offline';
+    if (state.getState().wifiOnly && !unmetered) return 'wifi';
+    return quota.isShort() ? 'quotaReserve' : undefined;
+  }
+
+  /** The same folder wherever the user moves it, or a new one once it is trashed. */
+  async function folder(): Promise<string> {
+    await listing.loaded;
+    const known = state.getState().folderId;
+    if (known && listing.state.getState().tree.get(known)) return known;
+    const folderId = await actions.ensureFolder(FOLDER_NAME);
+    await saveSettings({ folderId });
+    return folderId;
+  }
+
+  const queue: UploadQueue = createUploadQueue(account, outbox, {
+    source: 'cameraBackup',
+    transfersAtOnce: 2,
+    copiesAtOnce: false,
+    isHeld: () => !state.getState().scope || hold() !== undefined,
+    admit: ({ id }, sizeBytes) =>
+      admissions.runExclusive(async () => {
+        await quota.admit(id, sizeBytes, queue.state.getState().uploads);
+        return folder();
+      }),
+    async onSynced({ sourceRef = '' }) {
+      await library.noteBackedUp([sourceRef]);
+      await listing.refresh();
+    },
+    explain(reason) {
+      if (reason === 'storageFull') return 'quotaReserve';
+      if (reason !== 'folderGone') return reason;
+      // The folder was trashed elsewhere a moment ago: the next attempt makes another.
+      state.setState({ folderId: null });
+      return 'notFound';
+    },
+  });
+
+  const unsent = (): ReturnType<typeof queue.state.getState>['uploads'] =>
+    queue.state.getState().uploads.filter((upload) => upload.state !== 'failed');
+
+  function publish(): void {
+    const queued = unsent();
+    const waiting = backlog.length + queued.length;
+    const lack = (['deviceFull', 'quotaReserve'] as const).find((code) =>
+      queued.some(({ reason }) => reason === code)
+    );
+    const { scope, access } = state.getState();
+    const matters = scope && access && (waiting > 0 || !canRead());
+    state.setState({ waiting, pause: matters ? (hold() ?? lack) : undefined });
+  }
+
+  function inTurn(work: () => Promise<void>): () => Promise<void> {
+    return coalesce(() =>
+      turns
+        .runExclusive(async () => {
+          await queue.loaded;
+          if (!ended.aborted) await work();
+        })
+        .catch((error: unknown) => state.setState({ error }))
+        .finally(publish)
+    );
+  }
+
+  const topUp = inTurn(async () => {
+    const room = QUEUED_AT_ONCE - unsent().length;
+    if (room > 0 && backlog.length > 0) await queue.add(backlog.splice(-room).reverse(), null);
+  });
+
+  const scan = inTurn(async () => {
+    state.setState({ access: await cameraRoll.access(), error: undefined });
+    const { scope, notBefore } = state.getState();
+    const found = scope && canRead() ? await library.findNew(notBefore) : [];
+    const queued = new Set(queue.state.getState().uploads.map(({ sourceRef }) => sourceRef));
+    backlog = found
+      .filter(({ sourceRef }) => !queued.has(sourceRef) && !library.isSettled(sourceRef))
+      .reverse();
+  });
+
+  async function run(): Promise<void> {
+    await scan();
+    queue.wake();
+    do {
+      await queue.idle();
+      await topUp();
+    } while (queue.isBusy());
+  }
+
+  async function stop(): Promise<void> {
+    await saveSettings({ scope: null });
+    backlog = [];
+    for (const { id } of queue.state.getState().uploads) await queue.cancel(id);
+    publish();
+  }
+
+  queue.state.subscribe(() => {
+    publish();
+    if (backlog.length > 0) topUp();
+  });
+  account.profile.state.subscribe(() => {
+    if (state.getState().pause !== 'quotaReserve' || quota.isShort()) return;
+    if (!queue.isBusy()) queue.wake();
+  });
+  const stops = [platform.network.subscribe(publish), cameraRoll.onChange(run)];
+  ended.addEventListener('abort', () => stops.forEach((unwatch) => unwatch()));
+  run();
+
+  return {
+    state,
+    queue,
+    run,
+    turnOff: () => turns.runExclusive(stop),
+    async turnOn(scope) {
+      const access = await cameraRoll.askAccess();
+      state.setState({ access });
+      if (!canRead()) return;
+      await turns.runExclusive(async () => {
+        if (scope === state.getState().scope) return;
+        await stop();
+        await library.leaveOutExisting(scope === 'new');
+        const isPartial = scope === 'new' && access === 'limited';
+        await saveSettings({ scope, notBefore: isPartial ? platform.clock.now() : null });
+      });
+      run();
+    },
+    async setWifiOnly(wifiOnly) {
+      await turns.runExclusive(() => saveSettings({ wifiOnly }));
+      queue.wake();
+      publish();
+    },
+    async dismiss(id) {
+      const sourceRef = queue.state.getState().uploads.find((each) => each.id === id)?.sourceRef;
+      if (sourceRef) await library.dismiss(sourceRef);
+      await queue.cancel(id);
+    },
+  };
+}

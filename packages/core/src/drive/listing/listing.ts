@@ -1,0 +1,70 @@
+import { changesApi } from '@docvault/protocol';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { entryOf } from './entry';
+import { createSavedTree } from './savedTree';
+import { DriveTree } from './tree';
+import { coalesce } from '../../api/coalesce';
+import type { Account } from '../../session/account';
+
+export interface ListingState {
+  /** Changed in place: each change sets a new state object. */
+  tree: DriveTree;
+  /** False until the cache or the server has answered. */
+  known: boolean;
+  /** Why the last refresh failed. */
+  error: unknown;
+}
+
+export interface Listing {
+  state: StoreApi<ListingState>;
+  loaded: Promise<void>;
+  /** Reads the change feed to its end. A failure also goes into the state. */
+  refresh(): Promise<void>;
+}
+
+/** The user's own files and folders: shown from the cache at once, and kept current by the feed. */
+export function createListing(account: Account): Listing {
+  const saved = createSavedTree(account);
+  let tree = new DriveTree();
+  let cursor: string | undefined;
+  const state = createStore<ListingState>(() => ({ tree, known: false, error: undefined }));
+
+  const loaded = saved.read().then((copy) => {
+    if (!copy) return;
+    for (const entry of copy.entries) tree.put(entry);
+    cursor = copy.cursor;
+    state.setState({ known: true });
+  });
+
+  const refresh = coalesce(async () => {
+    await loaded;
+    const before = { cursor, tree };
+    const changedIds: string[] = [];
+    try {
+      for (let hasMore = true; hasMore;) {
+        const page = await account.api.call(changesApi.list, { query: { cursor } });
+        if (page.reset) tree = new DriveTree();
+        for (const change of page.changes) {
+          changedIds.push(change.id);
+          if (change.type === 'deleted' || change.trashedAt) tree.remove(change.id);
+          else tree.put(entryOf(change));
+        }
+        ({ cursor, hasMore } = page);
+        state.setState({ tree, known: true, error: undefined });
+      }
+    } catch (error) {
+      state.setState({ error });
+      throw error;
+    } finally {
+      const isSameTree = tree === before.tree;
+      if (cursor && (cursor !== before.cursor || !isSameTree))
+        await saved.write(cursor, tree.all(), isSameTree ? changedIds : undefined);
+    }
+  });
+
+  const follow = (): Promise<void> => refresh().catch(() => undefined);
+  account.live.onChanged('drive', follow);
+  follow();
+  return { state, loaded, refresh };
+}

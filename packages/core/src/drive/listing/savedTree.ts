@@ -1,0 +1,88 @@
+import type { DriveEntry } from './entry';
+import type { Account } from '../../session/account';
+
+// The number is the version of the row format.
+const PREFIX = 'cache/drive-1/';
+const HEAD = `${PREFIX}head`;
+
+interface Head {
+  cursor: string;
+  shards: string[];
+}
+
+type Row = [DriveEntry['type'], string, string | null, string, string, number, number];
+
+const toRow = ({ type, id, parentId, name, mime, sizeBytes, addedAt }: DriveEntry): Row => [
+  type,
+  id,
+  parentId,
+  name,
+  mime,
+  sizeBytes,
+  addedAt,
+];
+
+function toEntry([type, id, parentId, name, mime, sizeBytes, addedAt]: Row): DriveEntry {
+  return { type, id, parentId, name, mime, sizeBytes, addedAt };
+}
+
+const shardOf = (id: string): string => PREFIX + id.slice(0, 2);
+
+export interface SavedTree {
+  read(): Promise<{ cursor: string; entries: DriveEntry[] } | undefined>;
+  /** Never rejects. Without `changedIds`, it replaces everything. */
+  write(cursor: string, entries: Iterable<DriveEntry>, changedIds?: string[]): Promise<void>;
+}
+
+/**
+ * The tree in up to 256 shards, so that a change rewrites little. The cursor is written last: after
+ * a crash the feed repeats some changes, which is harmless.
+ */
+export function createSavedTree({ storage, platform }: Account): SavedTree {
+  let savedCursor: string | undefined;
+  let hasRoom = true;
+
+  const readHead = async (): Promise<Head | null> =>
+    JSON.parse((await storage.get(HEAD)) ?? 'null') as Head | null;
+
+  async function read(): ReturnType<SavedTree['read']> {
+    const head = await readHead();
+    if (!head) return undefined;
+    const shards = await storage.getMany(head.shards);
+    if (shards.includes(null)) return undefined;
+    const entries = shards.flatMap((shard) => (JSON.parse(shard ?? '') as Row[]).map(toEntry));
+    savedCursor = head.cursor;
+    return { cursor: head.cursor, entries };
+  }
+
+  const write: SavedTree['write'] = async (cursor, entries, changedIds) => {
+    const shards = new Map<string, DriveEntry[]>();
+    for (const id of changedIds ?? []) shards.set(shardOf(id), []);
+    const changed = [...shards.keys()];
+    for (const entry of entries) {
+      const key = shardOf(entry.id);
+      if (!shards.get(key)?.push(entry)) shards.set(key, [entry]);
+    }
+    // Another tab may have written since, or the cache been given up for room.
+    const isOurs = changedIds && savedCursor && (await readHead())?.cursor === savedCursor;
+    if (!isOurs) await storage.remove([HEAD]);
+    for (const key of isOurs ? changed : shards.keys())
+      await storage.set(key, JSON.stringify(shards.get(key)?.map(toRow)));
+    const kept = [...shards].filter(([, held]) => held.length > 0).map(([key]) => key);
+    await storage.set(HEAD, JSON.stringify({ cursor, shards: kept } satisfies Head));
+    savedCursor = cursor;
+  };
+
+  async function giveUp(): Promise<void> {
+    hasRoom = false;
+    await storage.remove((await storage.keys()).filter((key) => key.startsWith(PREFIX)));
+  }
+
+  return {
+    read: () => platform.exclusive(PREFIX, read).catch(() => undefined),
+    async write(...change) {
+      if (!hasRoom) return;
+      await platform.exclusive(PREFIX, () => write(...change).catch(giveUp)).catch(() => undefined);
+    },
+  };
+}
