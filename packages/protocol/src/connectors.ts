@@ -86,9 +86,9 @@ export const ConnectorAccount = z.object({
   id: Id,
   ownerId: Id,
   slug: z.string(),
-  /** The service's name and category, so that a list needs no catalogue. */
+  /** The service's name and category, or its slug and null if the catalogue has dropped it. */
   name: z.string(),
-  category: ConnectorCategory,
+  category: ConnectorCategory.nullable(),
   /** Null, like `nonce`, once disconnected. */
   encryptedCredentials: Bytes.nullable(),
   nonce: Bytes.nullable(),
