@@ -4,6 +4,7 @@ import type { SignedTokens } from './auth/signedTokens';
 import type { Clock } from './clock';
 import type { ActiveRuns } from './connectors/activeRuns';
 import type { Catalogue } from './connectors/catalogue';
+import type { ChunkStore } from './content/chunkStore';
 import type { Database } from './database/schema';
 import type { Keyring } from './encryption/keyring';
 import type { SendMail } from './mail';
@@ -15,6 +16,7 @@ import type { Settings } from './settings';
 export interface Context {
   settings: Settings;
   db: Database;
+  chunks: ChunkStore;
   keys: Keyring;
   tokens: SignedTokens;
   clock: Clock;

@@ -1,5 +1,7 @@
 import { account } from './account/routes';
 import { auth } from './auth/routes';
+import { drive } from './drive/routes';
 import type { Feature } from './feature';
+import { uploads } from './uploads/routes';
 
-export const features: Feature[] = [auth, account];
+export const features: Feature[] = [auth, account, drive, uploads];

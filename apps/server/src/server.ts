@@ -9,6 +9,7 @@ import { SignedTokens } from './auth/signedTokens';
 import { systemClock, type Clock } from './clock';
 import { ActiveRuns } from './connectors/activeRuns';
 import { Catalogue } from './connectors/catalogue';
+import { openChunkStore } from './content/openStore';
 import type { Context } from './context';
 import { checkIdentity, recordIdentity } from './database/identity';
 import { migrate } from './database/migrate';
@@ -51,6 +52,7 @@ export async function startServer(
   const context: Context = {
     settings,
     db,
+    chunks: openChunkStore(settings),
     keys,
     clock,
     log: app.log,

@@ -25,6 +25,16 @@ const Variables = z.object({
   DOCVAULT_DATABASE_URL: z
     .url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// address' })
     .optional(),
+  DOCVAULT_S3_ENDPOINT: z
+    .url({ protocol: /^https?$/, error: 'must be an http:// or https:// address' })
+    .optional(),
+  DOCVAULT_S3_BUCKET: z
+    .string()
+    .regex(/^[\w.-]+$/, "must be a bucket's name")
+    .optional(),
+  DOCVAULT_S3_REGION: z.string().default('us-east-1'),
+  DOCVAULT_S3_ACCESS_KEY_ID: z.string().optional(),
+  DOCVAULT_S3_SECRET_ACCESS_KEY: z.string().optional(),
 });
 
 const REQUIRED_WHEN_HOSTED = [
@@ -33,6 +43,21 @@ const REQUIRED_WHEN_HOSTED = [
   'DOCVAULT_SMTP_URL',
   'DOCVAULT_MAIL_FROM',
 ] as const;
+
+const REQUIRED_FOR_S3 = [
+  'DOCVAULT_S3_ENDPOINT',
+  'DOCVAULT_S3_BUCKET',
+  'DOCVAULT_S3_ACCESS_KEY_ID',
+  'DOCVAULT_S3_SECRET_ACCESS_KEY',
+] as const;
+
+export interface S3Settings {
+  endpoint: string;
+  bucket: string;
+  region: string;
+  accessKeyId: string;
+  secretAccessKey: string;
+}
 
 export interface Settings {
   mode: 'local' | 'hosted';
@@ -49,12 +74,24 @@ export interface Settings {
   /** Addresses and domains that may create an account; anyone when absent. */
   allowedSignUps: string[] | undefined;
   databaseUrl: string | undefined;
+  /** File content goes to the data folder when absent. */
+  s3: S3Settings | undefined;
   /** Base addresses that replace a provider's own, by connector slug. */
   providerUrls: Record<string, string>;
 }
 
 function refuse(problems: string[]): never {
   throw new Failure('badSettings', problems.join('\n'));
+}
+
+function readS3Settings(variables: z.infer<typeof Variables>): S3Settings | undefined {
+  const values = REQUIRED_FOR_S3.map((name) => variables[name]);
+  if (!values.some(Boolean)) return undefined;
+  const [endpoint, bucket, accessKeyId, secretAccessKey] = values;
+  if (endpoint && bucket && accessKeyId && secretAccessKey)
+    return { endpoint, bucket, region: variables.DOCVAULT_S3_REGION, accessKeyId, secretAccessKey };
+  const missing = REQUIRED_FOR_S3.filter((name) => !variables[name]);
+  return refuse(missing.map((name) => `${name}: is required with the other S3 settings`));
 }
 
 export function readSettings(environment: NodeJS.ProcessEnv, { lan = false } = {}): Settings {
@@ -91,6 +128,7 @@ export function readSettings(environment: NodeJS.ProcessEnv, { lan = false } = {
       .split(/[\s,;]+/)
       .map((entry) => entry.replace(/^@/, '')),
     databaseUrl: variables.DOCVAULT_DATABASE_URL,
+    s3: readS3Settings(variables),
     providerUrls: Object.fromEntries(
       given
         .filter(([name]) => name.startsWith(PROVIDER_URL_PREFIX))

@@ -3,6 +3,7 @@ import { z } from 'zod';
 /** Every refusal that the server can give, with its HTTP status. */
 export const errorStatus = {
   invalidRequest: 400,
+  tooDeep: 400,
   invalidCode: 401,
   invalidTotp: 401,
   totpRequired: 401,
@@ -16,6 +17,7 @@ export const errorStatus = {
   chunkMismatch: 409,
   chunksMissing: 409,
   conflict: 409,
+  folderCycle: 409,
   loginFailed: 409,
   nameTaken: 409,
   notDue: 409,

@@ -1,4 +1,4 @@
-import type { File, Folder } from '@docvault/protocol';
+import type { DriveItem, File, Folder } from '@docvault/protocol';
 
 import { toTimestamp } from '../clock';
 import type { Row } from '../database/schema';
@@ -68,4 +68,12 @@ export function presentFolder(key: SealingKey, row: Row<'folders'>): Folder {
     createdAt: toTimestamp(row.createdAt),
     trashedAt: toTimestamp(row.trashedAt),
   };
+}
+
+export type ItemRow = Row<'files'> | Row<'folders'>;
+
+export function presentItem(key: SealingKey, row: ItemRow): DriveItem {
+  return 'details' in row
+    ? { type: 'file', ...presentFile(key, row) }
+    : { type: 'folder', ...presentFolder(key, row) };
 }

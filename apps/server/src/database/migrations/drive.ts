@@ -15,12 +15,12 @@ function driveTable(db: Migrating, name: string): CreateTableBuilder<string, str
     .addColumn('version', 'bigint', required);
 }
 
-/** Leaves out the rows where `column` is null, so that writing those costs nothing more. */
+/** By owner and `column`. It leaves out the rows where `column` is null, so that writing those costs nothing more. */
 async function addSparseIndex(db: Migrating, table: string, column: string): Promise<void> {
   await db.schema
     .createIndex(`${table}_${column}`)
     .on(table)
-    .column(column)
+    .columns(['ownerId', column])
     .where(sql.ref(column), 'is not', null)
     .execute();
 }
@@ -30,7 +30,7 @@ export async function up(db: Migrating): Promise<void> {
     .addColumn('parentId', 'text', inFolder)
     .addColumn('name', 'bytea', required)
     .execute();
-  await addIndex(db, 'folders', ['parentId', 'ownerId', 'version', 'id']);
+  await addIndex(db, 'folders', ['parentId', 'ownerId', 'createdAt', 'id']);
   await driveTable(db, 'files')
     .addColumn('folderId', 'text', inFolder)
     .addColumn('details', 'bytea', required)
@@ -41,8 +41,8 @@ export async function up(db: Migrating): Promise<void> {
     .addColumn('connectorAccountId', 'text')
     .addColumn('updatedAt', 'bigint', required)
     .execute();
-  await addIndex(db, 'files', ['folderId', 'ownerId', 'version', 'id']);
-  await addIndex(db, 'files', ['ownerId', 'createdAt', 'id']);
+  await addIndex(db, 'files', ['folderId', 'ownerId', 'createdAt', 'id']);
+  await addIndex(db, 'files', ['ownerId', 'createdAt']);
   await addIndex(db, 'files', ['contentHash']);
   await addSparseIndex(db, 'files', 'connectorAccountId');
   for (const table of ['folders', 'files']) {

@@ -1,0 +1,74 @@
+import { ApiError, DAY, KiB } from '@docvault/protocol';
+import { randomUUID } from 'node:crypto';
+
+import { ChunkCipher, type Pieces } from './chunkCipher';
+import { chunkLength, type Content } from './content';
+import type { Context } from '../context';
+import type { Row } from '../database/schema';
+
+/** Up to here, a row is cheaper than an object: it is synced by a commit that happens anyway. */
+const INLINE_BYTES = 128 * KiB;
+
+/** A chunk that took longer is refused, so that an older object with no row is surely an orphan. */
+export const LONGEST_WRITE = DAY / 2;
+
+/** When the writing of a chunk began, or NaN for a name that this server did not make. */
+export function writtenAt(chunkId: string): number {
+  return Number(/^(\d+)-[\da-f-]{36}$/.exec(chunkId)?.[1]);
+}
+
+/** Encrypts and stores a chunk. It counts for nothing until `recordChunk` commits. */
+export async function writeChunk(
+  context: Context,
+  content: Content,
+  position: number,
+  plain: Pieces
+): Promise<Row<'chunks'>> {
+  const id = `${context.clock.now()}-${randomUUID()}`;
+  const chunk = { id, ownerId: content.ownerId, fileId: content.id, position, content: null };
+  const length = chunkLength(content, position);
+  const cipher = new ChunkCipher(content.key, chunk, length);
+  if (length <= INLINE_BYTES) {
+    const sealed: Buffer[] = [];
+    for await (const piece of cipher.seal(plain)) sealed.push(piece);
+    return { ...chunk, content: Buffer.concat(sealed) };
+  }
+  try {
+    await context.chunks.write(chunk, cipher.seal(plain), cipher.sealedLength);
+  } catch (error) {
+    await abandonChunk(context, chunk);
+    throw error;
+  }
+  return chunk;
+}
+
+/** False when another chunk already has that place: the first write wins. */
+export async function recordChunk({ db, clock }: Context, chunk: Row<'chunks'>): Promise<boolean> {
+  if (clock.now() - writtenAt(chunk.id) > LONGEST_WRITE)
+    throw new ApiError('conflict', 'The chunk took too long to arrive; send it again');
+  const { numInsertedOrUpdatedRows } = await db
+    .insertInto('chunks')
+    .values(chunk)
+    .onConflict((conflict) => conflict.doNothing())
+    .executeTakeFirstOrThrow();
+  return numInsertedOrUpdatedRows === 1n;
+}
+
+/** Frees the room of a chunk that was written and not recorded. */
+export async function abandonChunk(
+  { db, chunks, log }: Context,
+  chunk: Row<'chunks'>
+): Promise<void> {
+  if (chunk.content) return;
+  try {
+    // A commit whose answer was lost may have gone through all the same.
+    const recorded = await db
+      .selectFrom('chunks')
+      .select('id')
+      .where('id', '=', chunk.id)
+      .executeTakeFirst();
+    if (!recorded) await chunks.remove(chunk);
+  } catch (error) {
+    log.warn({ err: error }, 'An unused chunk is left for the daily sweep');
+  }
+}

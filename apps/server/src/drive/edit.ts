@@ -1,0 +1,86 @@
+import { ApiError, type Topic } from '@docvault/protocol';
+import { sql } from 'kysely';
+
+import type { Place } from './names';
+import { inTransaction, type Context } from '../context';
+import { lockOwner } from '../database/lockOwner';
+import type { Row } from '../database/schema';
+import type { SealingKey } from '../encryption/sealingKey';
+import { requireAccess } from '../sharing/access';
+
+/** A transaction in which one owner's drive is locked. */
+export interface DriveEdit extends Context {
+  owner: Row<'users'>;
+  ownerKey: SealingKey;
+  /** What every row that changes is stamped with, for the change feed. */
+  version: number;
+}
+
+/** Runs `work` with the owner's drive locked, then tells their devices about `topics`. */
+export async function editDrive<Result>(
+  context: Context,
+  ownerId: string,
+  topics: Topic[],
+  work: (edit: DriveEdit) => Promise<Result>
+): Promise<Result> {
+  const result = await inTransaction(context, async (transaction) => {
+    const owner = await lockOwner(transaction.db, ownerId);
+    const ownerKey = await context.keys.of(transaction.db, ownerId);
+    return work({ ...transaction, owner, ownerKey, version: owner.changeCounter });
+  });
+  for (const topic of topics) context.realtime.changed(ownerId, topic);
+  return result;
+}
+
+/** The folder that a user names, which may be someone else's, or their own root. */
+export async function requirePlace(
+  context: Context,
+  userId: string,
+  folderId: string | null | undefined,
+  right: 'read' | 'write' | 'own'
+): Promise<Place> {
+  if (!folderId) return { ownerId: userId, folderId: null };
+  const { ownerId } = await requireAccess(context, userId, { type: 'folder', id: folderId }, right);
+  return { ownerId, folderId };
+}
+
+/** A move changes who can see an item, so like sharing it is for the owner, within their drive. */
+export async function requireMove(
+  edit: DriveEdit,
+  userId: string,
+  destinationId: string | null
+): Promise<void> {
+  if (userId !== edit.owner.id) throw new ApiError('forbidden', 'Only the owner can move this');
+  await requirePlace(edit, userId, destinationId, 'own');
+}
+
+/** `folderId`, or the root if that folder has been trashed or deleted meanwhile. */
+export async function survivingPlace(
+  { db, owner }: DriveEdit,
+  folderId: string | null
+): Promise<Place> {
+  const folder =
+    folderId === null
+      ? undefined
+      : await db
+          .selectFrom('folders')
+          .select('id')
+          .where('id', '=', folderId)
+          .where('ownerId', '=', owner.id)
+          .where('trashedAt', 'is', null)
+          .executeTakeFirst();
+  return { ownerId: owner.id, folderId: folder?.id ?? null };
+}
+
+export async function isIdUsed({ db }: Context, id: string): Promise<boolean> {
+  const { rows } = await sql`
+    select id from files where id = ${id}
+    union all select id from folders where id = ${id}
+    union all select id from uploads where id = ${id}
+    union all select id from "deletedItems" where id = ${id}
+  `.execute(db);
+  return rows.length > 0;
+}
+
+/** An id is never given twice, or a new item could inherit what pointed at an old one. */
+export const idTaken = (): ApiError => new ApiError('conflict', 'This id is already in use');

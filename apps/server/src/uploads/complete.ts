@@ -1,0 +1,54 @@
+import { ApiError, type File } from '@docvault/protocol';
+
+import type { RunningHashes } from './runningHash';
+import { rememberSourceRef } from './sourceRefs';
+import { discardUploads, noSuchUpload, requireUpload, type UploadDetails } from './uploads';
+import { unlockContent } from '../content/content';
+import type { Context } from '../context';
+import { editDrive, requirePlace } from '../drive/edit';
+import { presentFile } from '../drive/present';
+import { addUsage } from '../drive/quota';
+import { insertFile } from '../drive/storeFile';
+
+/** A file is its list of chunks, so this copies nothing. */
+export async function completeUpload(
+  context: Context,
+  hashes: RunningHashes,
+  userId: string,
+  id: string
+): Promise<File> {
+  const upload = await requireUpload(context, userId, id);
+  const { ownerId, sizeBytes } = upload;
+  if (!('uploaderId' in upload))
+    return presentFile(await context.keys.of(context.db, ownerId), upload);
+
+  const content = await unlockContent(context, upload);
+  const running = hashes.of(content);
+  if (!(await running.catchUp(context, content)))
+    throw new ApiError('chunksMissing', 'Some chunks have not arrived');
+
+  return editDrive(context, ownerId, ['drive', 'account'], async (edit) => {
+    const { db, ownerKey } = edit;
+    const { numDeletedRows } = await db
+      .deleteFrom('uploads')
+      .where('id', '=', id)
+      .where('wrappedKey', '=', upload.wrappedKey)
+      .executeTakeFirstOrThrow();
+    if (numDeletedRows === 0n) {
+      const meanwhile = await requireUpload(edit, userId, id);
+      if ('uploaderId' in meanwhile) throw noSuchUpload();
+      return presentFile(ownerKey, meanwhile);
+    }
+    if (ownerId !== userId) await requirePlace(edit, userId, upload.folderId, 'write');
+    if (upload.sourceRefHash) {
+      await rememberSourceRef(edit, userId, upload.sourceRefHash);
+      // Another upload of the same original, as from before a reinstall, would double it.
+      await discardUploads(edit, 'sourceRefHash', '=', upload.sourceRefHash);
+    }
+    await addUsage(edit, ownerId, { used: sizeBytes, reserved: -sizeBytes });
+    const details = JSON.parse(
+      ownerKey.openText('uploads.details', id, upload.details)
+    ) as UploadDetails;
+    return insertFile(edit, { ...upload, ...details, sha256: running.digest() });
+  });
+}

@@ -1,0 +1,51 @@
+import { limits } from '@docvault/protocol';
+import { createHash } from 'node:crypto';
+import { expect } from 'vitest';
+
+import type { httpClient, TestServer } from './server';
+
+type Client = ReturnType<typeof httpClient>;
+
+export const sha256 = (bytes: Uint8Array) => createHash('sha256').update(bytes).digest('hex');
+
+export const chunkOf = (bytes: Buffer, n: number) =>
+  bytes.subarray(n * limits.chunkBytes, (n + 1) * limits.chunkBytes);
+
+export function startUpload(user: Client, name: string, sizeBytes: number, fields: object = {}) {
+  return user.post('/uploads', { name, mime: 'application/octet-stream', sizeBytes, ...fields });
+}
+
+/** Uploads a file through the API, and gives the File. */
+export async function uploadFile(
+  user: Client,
+  name: string,
+  content: Buffer | string = name,
+  fields: object = {}
+) {
+  const bytes = Buffer.from(content);
+  const started = await startUpload(user, name, bytes.length, fields);
+  expect(started.status, started.code).toBe(201);
+  const { id } = started.body;
+  for (let n = 0; n * limits.chunkBytes < bytes.length; n++)
+    await user.put(`/uploads/${id}/chunks/${n}`, chunkOf(bytes, n));
+  const completed = await user.post(`/uploads/${id}/complete`);
+  expect(completed.status, completed.code).toBe(200);
+  return completed.body;
+}
+
+export async function createFolder(user: Client, name: string, parentId?: string) {
+  const created = await user.post('/folders', { name, parentId });
+  expect(created.status, created.code).toBe(201);
+  return created.body;
+}
+
+/** The sorted names in a list. */
+export async function namesAt(user: Client, route: string): Promise<string[]> {
+  return (await user.get(route)).body.items.map(({ name }: { name: string }) => name).sort();
+}
+
+export async function storedObjects(server: TestServer, ownerId: string) {
+  const ids: string[] = [];
+  for await (const page of server.context.chunks.list(ownerId)) ids.push(...page);
+  return ids;
+}
