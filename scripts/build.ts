@@ -1,6 +1,6 @@
 import { build } from 'esbuild';
 import { createHash } from 'node:crypto';
-import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { cpSync, existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { EXPO_ENVIRONMENT, run } from './run';
@@ -51,4 +51,5 @@ await build({
     js: "#!/usr/bin/env node\nimport { createRequire as requireFrom } from 'node:module';\nconst require = requireFrom(import.meta.url);",
   },
 });
+cpSync('apps/server/src/connectors/woob/bridge', 'dist/bridge', { recursive: true });
 buildWebApp();

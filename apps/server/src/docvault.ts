@@ -1,16 +1,9 @@
-import { Failure } from '@docvault/protocol';
-import { parseArgs } from 'node:util';
-
-import { serve } from './commands/serve';
+import { runCommand } from './commands/commandLine';
 
 try {
-  const { values, positionals } = parseArgs({
-    allowPositionals: true,
-    options: { lan: { type: 'boolean' } },
-  });
-  if (positionals[0] !== 'serve') throw new Failure('usage', 'Usage: docvault serve [--lan]');
-  await serve(values);
+  await runCommand(process.argv.slice(2));
 } catch (error) {
-  console.error(error instanceof Failure ? error.message : error);
+  // An error with a code is ours or the system's, and its message is enough. Any other is a bug.
+  console.error(error instanceof Error && 'code' in error ? error.message || error.code : error);
   process.exitCode = 1;
 }

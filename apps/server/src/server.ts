@@ -11,13 +11,12 @@ import { ActiveRuns } from './connectors/activeRuns';
 import { Catalogue } from './connectors/catalogue';
 import { openChunkStore } from './content/openStore';
 import type { Context } from './context';
-import { checkIdentity, recordIdentity } from './database/identity';
+import { recordIdentity, unlockData } from './database/identity';
 import { migrate } from './database/migrate';
 import { openDatabase } from './database/open';
-import { Keyring } from './encryption/keyring';
-import { loadMasterKey } from './encryption/masterKey';
+import { joinOtherNodes } from './database/socketAdapter';
 import { features } from './features';
-import { createApp } from './http/app';
+import { closeGracefully, createApp } from './http/app';
 import { createRouter } from './http/router';
 import { serveWebApp } from './http/webApp';
 import { Jobs } from './jobs';
@@ -46,9 +45,12 @@ export async function startServer(
   { print, clock = systemClock, webRoot }: Surroundings
 ): Promise<RunningServer> {
   await mkdir(settings.dataDir, { recursive: true, mode: 0o700 });
-  const keys = new Keyring(await loadMasterKey(settings));
-  const app = await createApp(settings, (line) => print(line.trimEnd()));
   const db = openDatabase(settings);
+  const keys = await unlockData(db, settings).catch(async (error: unknown) => {
+    await db.destroy();
+    throw error;
+  });
+  const app = await createApp(settings, (line) => print(line.trimEnd()));
   const context: Context = {
     settings,
     db,
@@ -64,20 +66,22 @@ export async function startServer(
     runs: new ActiveRuns(),
   };
   const jobs = new Jobs(context);
+  let leaveOtherNodes: (() => Promise<void>) | undefined;
 
   async function stop(): Promise<void> {
     // Closing the transport, unlike a disconnect, lets clients reconnect by themselves.
     context.realtime.io.engine.close();
     context.readers.stop();
-    await app.close();
+    await closeGracefully(app);
     await jobs.stop();
+    await leaveOtherNodes?.();
     await db.destroy();
   }
 
   try {
-    await checkIdentity(db, settings, keys.master);
     await migrate(db);
-    await recordIdentity(db, settings, keys.master);
+    await recordIdentity(db, settings, keys);
+    if (settings.databaseUrl) leaveOtherNodes = await joinOtherNodes(context, settings.databaseUrl);
 
     const route = createRouter(app, context);
     route(serverApi.health, async () => ({ status: 'ok' as const }));

@@ -13,7 +13,7 @@ import { batches } from '../database/batches';
 const READ_BYTES = 16 * SEALED_SEGMENT_BYTES;
 
 /** A new name survives a power cut only once the folder that holds it is synced. */
-async function syncFolder(folder: string): Promise<void> {
+export async function syncFolder(folder: string): Promise<void> {
   const handle = await open(folder, 'r');
   try {
     await handle.sync();

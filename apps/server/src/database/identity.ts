@@ -1,51 +1,60 @@
 import { Failure } from '@docvault/protocol';
+import { existsSync } from 'node:fs';
 
 import type { Database, Row } from './schema';
-import type { SealingKey } from '../encryption/sealingKey';
+import { Keyring } from '../encryption/keyring';
+import { loadMasterKey, localKeyFile } from '../encryption/masterKey';
 import type { Settings } from '../settings';
 
-function expectedFacts({ mode }: Settings, master: SealingKey): Row<'serverFacts'>[] {
-  return [
-    { name: 'mode', value: mode },
-    { name: 'masterKeyCheck', value: master.hash('masterKeyCheck', '') },
-  ];
+const keyCheckOf = (keys: Keyring): string => keys.master.hash('masterKeyCheck', '');
+
+function refuse(reason: string): never {
+  throw new Failure('badSettings', reason);
 }
 
-/** Refuses data of the other mode or of another master key. It only reads. */
-export async function checkIdentity(
-  db: Database,
-  settings: Settings,
-  master: SealingKey
-): Promise<void> {
+async function readFacts(db: Database): Promise<Map<Row<'serverFacts'>['name'], string>> {
   const tables = await db.introspection.getTables();
-  if (!tables.some(({ name }) => name === 'serverFacts')) return;
-  const stored = await db.selectFrom('serverFacts').selectAll().execute();
-  const differing = expectedFacts(settings, master).find((fact) =>
-    stored.some(({ name, value }) => name === fact.name && value !== fact.value)
-  );
-  if (!differing) return;
-  const wrongMode =
-    settings.mode === 'hosted'
-      ? 'This data belongs to local mode. Run `docvault promote` to host it.'
-      : 'This data belongs to hosted mode. Set DOCVAULT_MODE=hosted.';
-  throw new Failure(
-    'badSettings',
-    differing.name === 'mode'
-      ? wrongMode
-      : 'The master key is not the one that this data was encrypted with.'
-  );
+  const recorded = tables.some(({ name }) => name === 'serverFacts');
+  const rows = recorded ? await db.selectFrom('serverFacts').selectAll().execute() : [];
+  return new Map(rows.map(({ name, value }) => [name, value]));
+}
+
+/** Refuses data of the other mode or of another master key, before anything is written. */
+export async function unlockData(db: Database, settings: Settings): Promise<Keyring> {
+  const facts = await readFacts(db);
+  const mode = facts.get('mode') ?? settings.mode;
+  if (mode !== settings.mode) {
+    refuse(
+      mode === 'local'
+        ? 'This data belongs to local mode. Run `docvault promote` to host it.'
+        : 'This data belongs to hosted mode. Set DOCVAULT_MODE=hosted.'
+    );
+  }
+  if (mode === 'hosted' && existsSync(localKeyFile(settings))) {
+    refuse(
+      `Hosted mode keeps no key in the data folder. Move ${localKeyFile(settings)} elsewhere.`
+    );
+  }
+  const check = facts.get('masterKeyCheck');
+  const keys = new Keyring(await loadMasterKey(settings, { mayDraw: !check }));
+  if (check && check !== keyCheckOf(keys))
+    refuse('The master key is not the one that this data was encrypted with.');
+  return keys;
 }
 
 export async function recordIdentity(
   db: Database,
   settings: Settings,
-  master: SealingKey
+  keys: Keyring
 ): Promise<void> {
   await db
     .insertInto('serverFacts')
-    .values(expectedFacts(settings, master))
+    .values([
+      { name: 'mode', value: settings.mode },
+      { name: 'masterKeyCheck', value: keyCheckOf(keys) },
+    ])
     .onConflict((conflict) => conflict.doNothing())
     .execute();
-  // Another node may have been first.
-  await checkIdentity(db, settings, master);
+  // Another node may have been first, with other settings.
+  await unlockData(db, settings);
 }

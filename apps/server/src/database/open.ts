@@ -28,19 +28,21 @@ function sqliteDialect(file: string): Dialect {
   });
 }
 
-function postgresDialect(connectionString: string): Dialect {
+export function openPool(connectionString: string): pg.Pool {
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
   types.setTypeParser(pg.types.builtins.NUMERIC, Number);
   const pool = new pg.Pool({ connectionString, types });
   // The pool replaces an idle connection that breaks; unheard, the event would end the process.
   pool.on('error', () => undefined);
-  return new PostgresDialect({ pool });
+  return pool;
 }
 
 export function openDatabase(settings: Settings): Database {
   const { databaseUrl } = settings;
   return new Kysely<Tables>({
-    dialect: databaseUrl ? postgresDialect(databaseUrl) : sqliteDialect(sqliteFile(settings)),
+    dialect: databaseUrl
+      ? new PostgresDialect({ pool: openPool(databaseUrl) })
+      : sqliteDialect(sqliteFile(settings)),
   });
 }

@@ -7,14 +7,18 @@ import path from 'node:path';
 import { KEY_BYTES } from './sealingKey';
 import type { Settings } from '../settings';
 
-export function localKeyFile({ dataDir }: Settings): string {
+export function localKeyFile({ dataDir }: Pick<Settings, 'dataDir'>): string {
   return path.join(dataDir, 'master.key');
 }
 
-async function readOrDrawLocalKey(settings: Settings): Promise<string> {
-  const file = localKeyFile(settings);
+async function readLocalKey(file: string, mayDraw: boolean): Promise<string> {
   if (!existsSync(file)) {
-    await writeFile(file, randomBytes(KEY_BYTES).toString('base64url'), {
+    if (!mayDraw)
+      throw new Failure(
+        'badSettings',
+        `${file} is missing, and this data cannot be read without it.`
+      );
+    await writeFile(file, randomBytes(KEY_BYTES).toString('base64'), {
       mode: 0o600,
       flag: 'wx',
       flush: true,
@@ -23,13 +27,16 @@ async function readOrDrawLocalKey(settings: Settings): Promise<string> {
   return readFile(file, 'utf8');
 }
 
-export async function loadMasterKey(settings: Settings): Promise<Buffer> {
-  const text = settings.masterKey ?? (await readOrDrawLocalKey(settings));
-  const key = Buffer.from(text, 'base64');
+export async function loadMasterKey(
+  settings: Settings,
+  { mayDraw }: { mayDraw: boolean }
+): Promise<Buffer> {
+  const text = settings.masterKey ?? (await readLocalKey(localKeyFile(settings), mayDraw));
+  const key = Buffer.from(text, /^[\da-f]{64}$/i.test(text) ? 'hex' : 'base64');
   if (key.length !== KEY_BYTES) {
     throw new Failure(
       'badSettings',
-      'The master key must be 32 bytes in base64, as from `openssl rand -base64 32`'
+      'DOCVAULT_MASTER_KEY: must be 32 bytes in base64 or hex, as from `openssl rand -base64 32`'
     );
   }
   return key;

@@ -1,4 +1,4 @@
-import { ApiError } from '@docvault/protocol';
+import { ApiError, SECOND } from '@docvault/protocol';
 import cookie from '@fastify/cookie';
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
@@ -74,4 +74,14 @@ export async function createApp(
   });
   app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());
   return app;
+}
+
+/** Lets requests that are under way finish, for a while. Uploads that are cut resume later. */
+export async function closeGracefully(app: FastifyInstance): Promise<void> {
+  // Node closes only the connections that are idle when it is asked.
+  const sweep = setInterval(() => app.server.closeIdleConnections(), 50);
+  const deadline = setTimeout(() => app.server.closeAllConnections(), 8 * SECOND);
+  await app.close();
+  clearInterval(sweep);
+  clearTimeout(deadline);
 }

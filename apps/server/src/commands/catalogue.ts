@@ -1,0 +1,25 @@
+import { installCatalogue, type InstallRequest } from '../connectors/woob/install';
+import { labelOf } from '../connectors/woob/labels';
+import { readSettings } from '../settings';
+
+export async function installCatalogueCommand(request: InstallRequest): Promise<void> {
+  const { services, leftOut, commit } = await installCatalogue(
+    readSettings(process.env).dataDir,
+    request,
+    console.log
+  );
+  for (const { module, leftOut: reason } of leftOut) console.log(`  ${module} ${reason}`);
+  const categories = services.map((service) => labelOf(service).category);
+  const counts = [...new Set(categories)]
+    .sort()
+    .map((category) => `${category} ${categories.filter((each) => each === category).length}`);
+  console.log(
+    `${services.length} services loaded (${counts.join(', ')}); ${leftOut.length} left out.`
+  );
+  console.log(
+    commit
+      ? `The modules are at commit ${commit}.`
+      : 'The modules are not from git, so they have no commit.'
+  );
+  console.log('None has been confirmed against its live service.');
+}

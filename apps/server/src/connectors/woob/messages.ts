@@ -1,0 +1,37 @@
+import { CalendarDate, Challenge, runErrors } from '@docvault/protocol';
+import { z } from 'zod';
+
+const Cents = z.int();
+
+/** What the bridge says during a run. */
+export const BridgeMessage = z.discriminatedUnion('kind', [
+  z.object({
+    kind: z.literal('bankAccount'),
+    ref: z.string(),
+    label: z.string(),
+    iban: z.string().optional(),
+    balanceCents: Cents,
+    currency: z.string(),
+    transactions: z.array(
+      z.object({ ref: z.string(), date: CalendarDate, label: z.string(), amountCents: Cents })
+    ),
+  }),
+  /** The bridge then waits for `{download}`. */
+  z.object({
+    kind: z.literal('document'),
+    reference: z.string(),
+    name: z.string(),
+    type: z.string().optional(),
+    issuedOn: CalendarDate.optional(),
+    amountCents: Cents.optional(),
+    currency: z.string().optional(),
+  }),
+  z.object({ kind: z.literal('content'), base64: z.string() }),
+  z.object({ kind: z.literal('partFailed') }),
+  z.object({
+    kind: z.literal('end'),
+    state: z.string(),
+    failure: z.object({ code: z.enum(runErrors), challenge: Challenge.optional() }).optional(),
+  }),
+]);
+export type BridgeMessage = z.infer<typeof BridgeMessage>;
