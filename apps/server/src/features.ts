@@ -2,6 +2,9 @@ import { account } from './account/routes';
 import { auth } from './auth/routes';
 import { drive } from './drive/routes';
 import type { Feature } from './feature';
+import { notes } from './notes/routes';
+import { publicLinks } from './sharing/publicRoutes';
+import { sharing } from './sharing/routes';
 import { uploads } from './uploads/routes';
 
-export const features: Feature[] = [auth, account, drive, uploads];
+export const features: Feature[] = [auth, account, drive, uploads, notes, sharing, publicLinks];

@@ -1,4 +1,10 @@
-import { Failure, type ClientEvents, type ServerEvents, type Topic } from '@docvault/protocol';
+import {
+  Failure,
+  NOTE_MESSAGE_BYTES,
+  type ClientEvents,
+  type ServerEvents,
+  type Topic,
+} from '@docvault/protocol';
 import type { Server as HttpServer } from 'node:http';
 import { Server, type DefaultEventsMap, type Socket } from 'socket.io';
 
@@ -22,6 +28,7 @@ export class Realtime {
   ) {
     this.io = new Server(http, {
       serveClient: false,
+      maxHttpBufferSize: NOTE_MESSAGE_BYTES,
       allowRequest: (request, answer) => answer(null, !isForeign(settings, request.headers)),
     });
     this.io.use((socket, next) => {

@@ -55,7 +55,7 @@ const publicLink = {
   method: 'GET',
   open: true,
   params: z.object({ token: z.string() }),
-  query: z.object({ id: Id.optional() }),
+  query: z.object({ id: Id.optional(), download: z.string().optional() }),
 } as const;
 
 export const sharesApi = {

@@ -6,6 +6,7 @@ import { accountDeleted, startSession } from './sessions';
 import { requireSecondFactor } from './twoFactor';
 import { getUser } from '../account/users';
 import { inTransaction, type Context } from '../context';
+import { bindInvitations } from '../sharing/invitations';
 
 interface Proof {
   code: string;
@@ -50,6 +51,7 @@ export async function signIn(
   return inTransaction(context, async (transaction) => {
     await spendEmailCode(transaction, email, code);
     const userId = known?.id ?? (await createUser(transaction, email));
+    await bindInvitations(transaction, userId, email);
     return {
       ...(await startSession(transaction, userId)),
       user: await getUser(transaction, userId),

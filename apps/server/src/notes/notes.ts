@@ -1,0 +1,136 @@
+import {
+  ApiError,
+  FIRST_NOTE_VERSION,
+  limits,
+  previewOf,
+  type Note,
+  type notesApi,
+  type Parsed,
+} from '@docvault/protocol';
+import { randomUUID } from 'node:crypto';
+
+import { announceNoteChange, audienceOf, editorsOf } from './audience';
+import { toTimestamp } from '../clock';
+import { inTransaction, type Context } from '../context';
+import { lockOwner } from '../database/lockOwner';
+import type { Row } from '../database/schema';
+import type { SealingKey } from '../encryption/sealingKey';
+import { notFound, requireAccess, type Right } from '../sharing/access';
+import { announceRevoked } from '../sharing/announce';
+
+export function presentNote(key: SealingKey, row: Row<'notes'>): Note {
+  return {
+    id: row.id,
+    ownerId: row.ownerId,
+    title: key.openText('notes.title', row.id, row.title),
+    content: key.openText('notes.content', row.id, row.content),
+    version: row.version,
+    updatedAt: toTimestamp(row.updatedAt),
+  };
+}
+
+/** The columns that follow from a note's text. */
+export function sealContent(
+  key: SealingKey,
+  id: string,
+  content: string
+): Pick<Row<'notes'>, 'content' | 'preview' | 'sizeBytes'> {
+  const bytes = Buffer.from(content);
+  if (bytes.length > limits.noteBytes) throw new ApiError('tooLarge', 'A note holds at most 1 MiB');
+  return {
+    content: key.seal('notes.content', id, bytes),
+    preview: key.seal('notes.preview', id, previewOf(content)),
+    sizeBytes: bytes.length,
+  };
+}
+
+export const noteRow = ({ db }: Context, id: string): Promise<Row<'notes'>> =>
+  db.selectFrom('notes').selectAll().where('id', '=', id).executeTakeFirstOrThrow(notFound);
+
+/** The caller has checked access. */
+export async function readNote(context: Context, id: string): Promise<Note> {
+  const row = await noteRow(context, id);
+  return presentNote(await context.keys.of(context.db, row.ownerId), row);
+}
+
+/** Runs `change` in turn with every other change to the note and to its shares, on any node. */
+export async function changeNote<Result>(
+  context: Context,
+  { userId, id, right }: { userId: string; id: string; right: Right },
+  change: (transaction: Context, key: SealingKey) => Promise<Result>
+): Promise<{ result: Result; audience: string[] }> {
+  const note = { type: 'note', id } as const;
+  return inTransaction(context, async (transaction) => {
+    const { ownerId, role } = await requireAccess(transaction, userId, note, right);
+    await lockOwner(transaction.db, ownerId);
+    // A revocation may have held the lock.
+    if (role !== 'owner') await requireAccess(transaction, userId, note, right);
+    const audience = await audienceOf(transaction, id);
+    const key = await transaction.keys.of(transaction.db, ownerId);
+    return { audience, result: await change(transaction, key) };
+  });
+}
+
+export async function getNote(context: Context, userId: string, id: string): Promise<Note> {
+  await requireAccess(context, userId, { type: 'note', id }, 'read');
+  return readNote(context, id);
+}
+
+export async function createNote(
+  context: Context,
+  ownerId: string,
+  { id = randomUUID(), title, content }: Parsed<typeof notesApi.create>['body']
+): Promise<Note> {
+  const { db, keys, clock } = context;
+  const key = await keys.of(db, ownerId);
+  await db
+    .insertInto('notes')
+    .values({
+      id,
+      ownerId,
+      title: key.seal('notes.title', id, title),
+      ...sealContent(key, id, content),
+      version: FIRST_NOTE_VERSION,
+      editBytes: 0,
+      updatedAt: clock.now(),
+    })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  const row = await noteRow(context, id);
+  if (row.ownerId !== ownerId) throw new ApiError('conflict', 'This id is in use');
+  announceNoteChange(context, [ownerId]);
+  return presentNote(key, row);
+}
+
+export async function renameNote(
+  context: Context,
+  userId: string,
+  id: string,
+  title: string
+): Promise<Note> {
+  const { result, audience } = await changeNote(
+    context,
+    { userId, id, right: 'write' },
+    async ({ db, clock }, key) => {
+      const row = await db
+        .updateTable('notes')
+        .set({ title: key.seal('notes.title', id, title), updatedAt: clock.now() })
+        .where('id', '=', id)
+        .returningAll()
+        .executeTakeFirstOrThrow(notFound);
+      return presentNote(key, row);
+    }
+  );
+  editorsOf(context, id, audience).emit('note:renamed', { noteId: id, title });
+  announceNoteChange(context, audience);
+  return result;
+}
+
+export async function deleteNote(context: Context, userId: string, id: string): Promise<void> {
+  const { audience } = await changeNote(context, { userId, id, right: 'own' }, ({ db }) =>
+    db.deleteFrom('notes').where('id', '=', id).execute()
+  );
+  const item = { itemType: 'note', noteId: id, fileId: null, folderId: null } as const;
+  for (const inviteeUserId of audience) announceRevoked(context, { ...item, inviteeUserId });
+  announceNoteChange(context, audience);
+}

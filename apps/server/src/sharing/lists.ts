@@ -1,0 +1,101 @@
+import { Id, type Page, type PageQuery, type ReceivedShare, type Share } from '@docvault/protocol';
+import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
+import { z } from 'zod';
+
+import { locate, requireAccess, notFound } from './access';
+import { itemIdOf } from './announce';
+import { presentShare } from './present';
+import type { Context } from '../context';
+import { readCursor, toPage } from '../database/paging';
+import type { Row, Tables } from '../database/schema';
+import { openFileDetails } from '../drive/present';
+
+const ITEM_TYPES = ['file', 'folder', 'note'] as const;
+const SortKey = z.tuple([z.int(), Id]);
+const sortKeyOf = ({ createdAt, id }: Row<'shares'>): unknown => [createdAt, id];
+
+function after(
+  cursor: string | undefined
+): (share: ExpressionBuilder<Tables, 'shares'>) => Expression<SqlBool> {
+  const [createdAt, id] = readCursor(cursor, SortKey) ?? [-1, ''];
+  return (share) =>
+    share(share.refTuple('shares.createdAt', 'shares.id'), '>', share.tuple(createdAt, id));
+}
+
+async function requireOwnItem(context: Context, userId: string, id: string): Promise<void> {
+  const places = await Promise.all(ITEM_TYPES.map((type) => locate(context.db, { type, id })));
+  if (places.some((place) => place?.ownerId === userId)) return;
+  const type = ITEM_TYPES[places.findIndex(Boolean)];
+  if (!type) throw notFound();
+  await requireAccess(context, userId, { type, id }, 'own');
+}
+
+export async function listShares(
+  context: Context,
+  userId: string,
+  origin: string,
+  { itemId, cursor, limit }: PageQuery & { itemId?: string }
+): Promise<Page<Share>> {
+  const { db, keys } = context;
+  let shares = db
+    .selectFrom('shares')
+    .selectAll()
+    .where('ownerId', '=', userId)
+    .where('revokedAt', 'is', null)
+    .where(after(cursor));
+  if (itemId) {
+    await requireOwnItem(context, userId, itemId);
+    shares = shares.where((share) =>
+      share.or(ITEM_TYPES.map((type) => share(`${type}Id`, '=', itemId)))
+    );
+  }
+  const rows = await shares
+    .orderBy('createdAt')
+    .orderBy('id')
+    .limit(limit + 1)
+    .execute();
+  const key = await keys.of(db, userId);
+  return toPage(rows, limit, sortKeyOf, (row) => presentShare(key, origin, row));
+}
+
+export async function listReceivedShares(
+  { db, keys }: Context,
+  userId: string,
+  origin: string,
+  { cursor, limit }: PageQuery
+): Promise<Page<ReceivedShare>> {
+  const rows = await db
+    .selectFrom('shares')
+    .where(after(cursor))
+    .innerJoin('users', 'users.id', 'shares.ownerId')
+    .leftJoin('files', 'files.id', 'shares.fileId')
+    .leftJoin('folders', 'folders.id', 'shares.folderId')
+    .leftJoin('notes', 'notes.id', 'shares.noteId')
+    .selectAll('shares')
+    .select(['email', 'files.details', 'files.sizeBytes', 'folders.name', 'notes.title'])
+    .where('inviteeUserId', '=', userId)
+    .where('revokedAt', 'is', null)
+    .where('deletionRequestedAt', 'is', null)
+    .where('files.trashedAt', 'is', null)
+    .where('folders.trashedAt', 'is', null)
+    .orderBy('shares.createdAt')
+    .orderBy('shares.id')
+    .limit(limit + 1)
+    .execute();
+
+  const received: (Row<'shares'> & { share: ReceivedShare })[] = [];
+  for (const row of rows) {
+    const key = await keys.of(db, row.ownerId);
+    const id = itemIdOf(row);
+    const file = row.details && openFileDetails(key, { id, details: row.details });
+    const name =
+      file?.name ??
+      (row.name
+        ? key.openText('folders.name', id, row.name)
+        : key.openText('notes.title', id, row.title!));
+    const facts = { name, mime: file?.mime ?? null, sizeBytes: row.sizeBytes };
+    const share = { ...presentShare(key, origin, row), ...facts, ownerEmail: row.email };
+    received.push({ ...row, share });
+  }
+  return toPage(received, limit, sortKeyOf, ({ share }) => share);
+}

@@ -1,0 +1,44 @@
+const en = {
+  language: 'en',
+  viewOnly: 'Shared with you, view only',
+  download: 'Download',
+  downloadText: 'Download as text',
+  open: 'Open',
+  back: 'Back',
+  folder: 'Folder',
+  emptyFolder: 'This folder is empty.',
+  untitled: 'Untitled note',
+  gone: 'This link is no longer available',
+  goneHint: 'Its owner revoked it or removed the item. Ask them for a new link.',
+  unknown: 'There is nothing at this address',
+  unknownHint: 'Check that the whole link was copied, or ask for a new one.',
+  units: ['B', 'KB', 'MB', 'GB'],
+};
+export type Words = typeof en;
+
+const fr: Words = {
+  language: 'fr',
+  viewOnly: 'Partagé avec vous, en lecture seule',
+  download: 'Télécharger',
+  downloadText: 'Télécharger le texte',
+  open: 'Ouvrir',
+  back: 'Retour',
+  folder: 'Dossier',
+  emptyFolder: 'Ce dossier est vide.',
+  untitled: 'Note sans titre',
+  gone: 'Ce lien n’est plus disponible',
+  goneHint: 'Son propriétaire l’a révoqué ou a supprimé l’élément. Demandez-lui un nouveau lien.',
+  unknown: 'Il n’y a rien à cette adresse',
+  unknownHint: 'Vérifiez que le lien a été copié en entier, ou demandez-en un nouveau.',
+  units: ['o', 'Ko', 'Mo', 'Go'],
+};
+
+/** Browsers list languages by preference, so the first of our two wins. */
+export const wordsFor = (acceptLanguage = ''): Words =>
+  /(?:^|,)\s*(en|fr)\b/.exec(acceptLanguage.toLowerCase())?.[1] === 'fr' ? fr : en;
+
+export function formatSize({ language, units }: Words, bytes: number): string {
+  const power = Math.floor(Math.log2(Math.max(bytes, 1)) / 10);
+  const amount = (bytes / 1024 ** power).toLocaleString(language, { maximumFractionDigits: 1 });
+  return `${amount}\u00a0${units[power]}`;
+}
