@@ -1,10 +1,22 @@
 import { account } from './account/routes';
 import { auth } from './auth/routes';
+import { banks } from './banks/routes';
 import { drive } from './drive/routes';
 import type { Feature } from './feature';
 import { notes } from './notes/routes';
+import { papers } from './papers/routes';
 import { publicLinks } from './sharing/publicRoutes';
 import { sharing } from './sharing/routes';
 import { uploads } from './uploads/routes';
 
-export const features: Feature[] = [auth, account, drive, uploads, notes, sharing, publicLinks];
+export const features: Feature[] = [
+  auth,
+  account,
+  drive,
+  uploads,
+  notes,
+  sharing,
+  publicLinks,
+  papers,
+  banks,
+];

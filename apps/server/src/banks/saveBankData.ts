@@ -85,14 +85,16 @@ async function saveTransactions(
 /** Adds or updates one account and its transactions. Call `matchInvoices` once the run is over. */
 export async function saveBankData(
   context: Context,
-  { ownerId, connectorAccountId }: { ownerId: string; connectorAccountId: string },
+  { ownerId, connectorAccountId, slug }: Record<'ownerId' | 'connectorAccountId' | 'slug', string>,
   fetched: FetchedBankAccount
 ): Promise<void> {
   const { reference, label, iban, balanceCents, currency, transactions } =
     FetchedBankAccount.parse(fetched);
   const key = await context.keys.of(context.db, ownerId);
-  const id = idFor(key, connectorAccountId, reference);
+  // By service, so that a bank that is connected again takes over the accounts that were kept.
+  const id = idFor(key, slug, reference);
   const latest = {
+    connectorAccountId,
     label: key.seal('bankAccounts.label', id, label),
     ibanMasked: key.seal('bankAccounts.ibanMasked', id, maskIban(iban ?? '')),
     balanceCents,
@@ -103,7 +105,7 @@ export async function saveBankData(
     await lockOwner(context.db, ownerId);
     await context.db
       .insertInto('bankAccounts')
-      .values({ id, ownerId, connectorAccountId, ...latest })
+      .values({ id, ownerId, ...latest })
       .onConflict((conflict) => conflict.column('id').doUpdateSet(latest))
       .execute();
     for (let start = 0; start < transactions.length; start += BATCH) {

@@ -1,0 +1,157 @@
+import {
+  ApiError,
+  limits,
+  type NewPaper,
+  type Page,
+  type Paper,
+  type PaperFields,
+  type PaperQuery,
+} from '@docvault/protocol';
+import type { SelectQueryBuilder } from 'kysely';
+import { buffer } from 'node:stream/consumers';
+import { z } from 'zod';
+
+import { insertPaper, sealIssuer } from './insertPaper';
+import { matchInvoices } from '../banks/matching';
+import { toTimestamp } from '../clock';
+import { readContent } from '../content/read';
+import { inTransaction, type Context } from '../context';
+import { lockOwner } from '../database/lockOwner';
+import { readCursor, toPage } from '../database/paging';
+import type { Database, Row, Tables } from '../database/schema';
+import { openFileDetails } from '../drive/present';
+import type { SealingKey } from '../encryption/sealingKey';
+import { UNREAD, type InvoiceFields } from '../reading/reading';
+
+type PaperRow = Row<'papers'> & Pick<Row<'files'>, 'details'>;
+
+const notFound = (): ApiError => new ApiError('notFound', 'Not found');
+
+/** A paper whose file is in the trash is hidden with it. */
+function visiblePapers(
+  db: Database,
+  ownerId: string
+): SelectQueryBuilder<Tables, 'papers' | 'files', PaperRow> {
+  return db
+    .selectFrom('papers')
+    .innerJoin('files', 'files.id', 'papers.fileId')
+    .selectAll('papers')
+    .select('files.details')
+    .where('papers.ownerId', '=', ownerId)
+    .where('files.trashedAt', 'is', null);
+}
+
+function presentPaper(key: SealingKey, { details, ...row }: PaperRow): Paper {
+  const { name, mime } = openFileDetails(key, { id: row.fileId, details });
+  return {
+    ...row,
+    fileName: name,
+    mime,
+    issuer: row.issuer && key.openText('papers.issuer', row.id, row.issuer),
+    createdAt: toTimestamp(row.createdAt),
+  };
+}
+
+export async function listPapers(
+  { db, keys }: Context,
+  ownerId: string,
+  { type, slug, cursor, limit }: PaperQuery
+): Promise<Page<Paper>> {
+  const after = readCursor(cursor, z.tuple([z.int(), z.guid()]));
+  let query = visiblePapers(db, ownerId);
+  if (type) query = query.where('papers.type', '=', type);
+  if (slug) query = query.where('papers.slug', '=', slug);
+  if (after)
+    query = query.where(({ eb, refTuple, tuple }) =>
+      eb(refTuple('papers.createdAt', 'papers.id'), '<', tuple(...after))
+    );
+  const rows = await query
+    .orderBy('papers.createdAt', 'desc')
+    .orderBy('papers.id', 'desc')
+    .limit(limit + 1)
+    .execute();
+  const key = await keys.of(db, ownerId);
+  return toPage(
+    rows,
+    limit,
+    (row) => [row.createdAt, row.id],
+    (row) => presentPaper(key, row)
+  );
+}
+
+export async function getPaper({ db, keys }: Context, ownerId: string, id: string): Promise<Paper> {
+  const row = await visiblePapers(db, ownerId).where('papers.id', '=', id).executeTakeFirst();
+  if (!row) throw notFound();
+  return presentPaper(await keys.of(db, ownerId), row);
+}
+
+function ownFile(db: Database, ownerId: string, id: string): Promise<Row<'files'>> {
+  return db
+    .selectFrom('files')
+    .selectAll()
+    .where('id', '=', id)
+    .where('ownerId', '=', ownerId)
+    .where('trashedAt', 'is', null)
+    .executeTakeFirstOrThrow(notFound);
+}
+
+async function readInvoice(context: Context, file: Row<'files'>): Promise<InvoiceFields> {
+  const { name, mime } = openFileDetails(await context.keys.of(context.db, file.ownerId), file);
+  const isPdf = mime === 'application/pdf' || /\.pdf$/i.test(name);
+  if (!isPdf || file.sizeBytes > limits.fetchedDocumentBytes) return UNREAD;
+  return context.readers.read(await buffer(await readContent(context, file)));
+}
+
+async function writeFields(
+  { db, keys }: Context,
+  ownerId: string,
+  id: string,
+  { issuer, ...plain }: PaperFields
+): Promise<void> {
+  const sealed =
+    issuer === undefined ? {} : { issuer: sealIssuer(await keys.of(db, ownerId), id, issuer) };
+  await db
+    .updateTable('papers')
+    .set({ id, ...plain, ...sealed })
+    .where('id', '=', id)
+    .execute();
+}
+
+async function announce(context: Context, ownerId: string, id: string): Promise<Paper> {
+  await matchInvoices(context, ownerId);
+  context.realtime.changed(ownerId, 'papers');
+  return getPaper(context, ownerId, id);
+}
+
+/** A file is one paper: filing it again edits that paper, unless the same request is repeated. */
+export async function createPaper(
+  context: Context,
+  ownerId: string,
+  { id, fileId, ...given }: NewPaper
+): Promise<Paper> {
+  const file = await ownFile(context.db, ownerId, fileId);
+  const read = given.type === 'invoice' ? await readInvoice(context, file) : UNREAD;
+  const paperId = await inTransaction(context, async (context) => {
+    await lockOwner(context.db, ownerId);
+    await ownFile(context.db, ownerId, fileId);
+    const papers = context.db.selectFrom('papers').select('id');
+    const filed = await papers.where('fileId', '=', fileId).executeTakeFirst();
+    if (filed && filed.id !== id) await writeFields(context, ownerId, filed.id, given);
+    if (filed) return filed.id;
+    if (id && (await papers.where('id', '=', id).executeTakeFirst()))
+      throw new ApiError('conflict', 'id: already names another paper');
+    return insertPaper(context, { ...read, ...given, id, ownerId, fileId });
+  });
+  return announce(context, ownerId, paperId);
+}
+
+export async function updatePaper(
+  context: Context,
+  ownerId: string,
+  id: string,
+  fields: PaperFields
+): Promise<Paper> {
+  await getPaper(context, ownerId, id);
+  await writeFields(context, ownerId, id, fields);
+  return announce(context, ownerId, id);
+}
