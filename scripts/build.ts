@@ -30,7 +30,7 @@ function buildWebApp(): void {
   if (existsSync(WEB_STAMP) && readFileSync(WEB_STAMP, 'utf8') === sources) return;
   run('npx', ['expo', 'export', '--platform', 'web', '--output-dir', path.resolve('dist/web')], {
     cwd: 'apps/mobile',
-    env: EXPO_ENVIRONMENT,
+    env: { ...EXPO_ENVIRONMENT, DOCVAULT_WEB_BASE: '/app' },
   });
   writeFileSync(WEB_STAMP, sources);
 }

@@ -1,6 +1,8 @@
 import { ApiError } from '@docvault/protocol';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
+import { createReadStream } from 'node:fs';
+import path from 'node:path';
 
 const hidden = { schema: { hide: true } };
 
@@ -20,7 +22,10 @@ export async function serveWebApp(app: FastifyInstance, root: string): Promise<v
       web.setNotFoundHandler((request, reply) => {
         if (request.method !== 'GET' && request.method !== 'HEAD')
           throw new ApiError('notFound', 'Not found');
-        return reply.code(200).sendFile('index.html', root, { cacheControl: false });
+        return reply
+          .code(200)
+          .type('text/html; charset=utf-8')
+          .send(createReadStream(path.join(root, 'index.html')));
       });
     },
     { prefix: '/app' }

@@ -71,13 +71,14 @@ export function httpClient(url: string, token: () => string | undefined = () => 
 /** The real server on loopback, with its own data, stopped when the test ends. */
 export async function startTestServer(
   env: Record<string, string> = {},
-  { clock = new TestClock() } = {}
+  { clock = new TestClock(), webRoot }: { clock?: TestClock; webRoot?: string } = {}
 ) {
   const dataDir = env.DOCVAULT_DATA_DIR ?? (await scratchFolder());
   const printed: string[] = [];
   const start = (port: number) =>
     startServer(readSettings({ DOCVAULT_DATA_DIR: dataDir, DOCVAULT_PORT: String(port), ...env }), {
       clock,
+      webRoot,
       print: (text) => printed.push(text),
     });
 

@@ -1,0 +1,24 @@
+import '~/global.css';
+
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { Providers } from '~/components/shell/Providers';
+import { RouteGuard } from '~/components/shell/RouteGuard';
+import { useColors } from '~/hooks/useColors';
+import { useStartup } from '~/hooks/useStartup';
+
+export default function RootLayout(): ReactElement {
+  const ready = useStartup();
+  const { page } = useColors();
+  return (
+    <Providers>
+      {ready && (
+        <Stack
+          screenOptions={{ headerShown: false, contentStyle: { backgroundColor: page } }}
+          screenLayout={(screen) => <RouteGuard {...screen} />}
+        />
+      )}
+    </Providers>
+  );
+}

@@ -1,0 +1,101 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { Icon, IconTile, type IconName } from './Icon';
+import { Text } from './Text';
+
+import type { Tone } from '~/constants/theme';
+
+interface TouchableProps {
+  onPress?(): unknown;
+  onLongPress?(): unknown;
+  className: string;
+  children: ReactNode;
+}
+
+/** A button named by its own text when it has something to do, and otherwise a plain box. */
+export function Touchable({
+  onPress,
+  onLongPress,
+  className,
+  children,
+}: TouchableProps): ReactElement {
+  if (!onPress) return <View className={className}>{children}</View>;
+  return (
+    <Pressable
+      role="button"
+      onPress={() => onPress()}
+      onLongPress={onLongPress && (() => onLongPress())}
+      className={`${className} active:opacity-60`}>
+      {children}
+    </Pressable>
+  );
+}
+
+export function Card({ children }: { children: ReactNode }): ReactElement {
+  return <View className="gap-3 rounded-card bg-card p-4">{children}</View>;
+}
+
+interface FigureProps {
+  label: string;
+  /** Several values, such as one total per currency, go one under the other. */
+  value: string | string[];
+  caption?: string;
+  icon: IconName;
+  onPress?(): unknown;
+}
+
+function Figures({ value }: Pick<FigureProps, 'value'>): ReactNode {
+  return [value].flat().map((figure) => (
+    <Text key={figure} variant="figure" numberOfLines={1} adjustsFontSizeToFit>
+      {figure}
+    </Text>
+  ));
+}
+
+/** The tinted total above a list. */
+export function SummaryCard({ label, value, caption, icon, onPress }: FigureProps): ReactElement {
+  return (
+    <Touchable
+      onPress={onPress}
+      className="flex-row items-center gap-4 rounded-card bg-accentTint p-4">
+      <View className="flex-1 gap-1">
+        <Text variant="label" tone="accent">
+          {label}
+        </Text>
+        <Figures value={value} />
+        {caption ? (
+          <Text variant="small" tone="neutral">
+            {caption}
+          </Text>
+        ) : null}
+      </View>
+      <Icon name={icon} size={28} color="accentText" />
+    </Touchable>
+  );
+}
+
+/** One of two side by side in a `flex-row`. */
+export function StatCard({
+  label,
+  value,
+  caption,
+  icon,
+  tone,
+  onPress,
+}: FigureProps & { tone?: Tone }): ReactElement {
+  return (
+    <Touchable onPress={onPress} className="flex-1 gap-0.5 rounded-card bg-card p-4">
+      <IconTile name={icon} tone={tone} size={36} />
+      <Text variant="label" tone="muted" className="mt-2.5">
+        {label}
+      </Text>
+      <Figures value={value} />
+      {caption ? (
+        <Text variant="caption" tone="muted">
+          {caption}
+        </Text>
+      ) : null}
+    </Touchable>
+  );
+}

@@ -1,0 +1,82 @@
+import { useFocusEffect, useNavigation } from 'expo-router';
+import { useCallback, type ReactElement, type ReactNode } from 'react';
+import { BackHandler, Platform, View } from 'react-native';
+
+import { Banner } from './Banner';
+import { Button, type ButtonProps } from './Button';
+import { Page, Screen, type ScreenProps } from './Screen';
+import { Title } from './Title';
+
+import { t } from '~/services/i18n';
+import { confirm } from '~/stores/overlays';
+import { goBack } from '~/utils/navigation';
+
+interface FormProps {
+  title: string;
+  subtitle?: string;
+  submit: ButtonProps;
+  /** A failure that belongs to no one field. */
+  error?: string;
+  /** Under the main button. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+/** A form with no bar of its own, for use inside a tab or a `Screen`. */
+export function Form({
+  title,
+  subtitle,
+  submit,
+  error,
+  footer,
+  children,
+}: FormProps): ReactElement {
+  return (
+    <Page>
+      <View className="mb-2">
+        <Title title={title} subtitle={subtitle} />
+      </View>
+      {children}
+      {error ? <Banner tone="error" message={error} /> : null}
+      <View className="mt-2 gap-2">
+        <Button {...submit} />
+        {footer}
+      </View>
+    </Page>
+  );
+}
+
+async function askToLeave(): Promise<void> {
+  const leave = await confirm({
+    title: t('common.discard.title'),
+    message: t('common.discard.message'),
+    confirmLabel: t('common.discard.confirm'),
+    destructive: true,
+  });
+  if (leave) goBack();
+}
+
+interface FormScreenProps extends FormProps, Pick<ScreenProps, 'actions'> {
+  /** Whether going back would lose what was typed. The user is then asked first. */
+  dirty?: boolean;
+}
+
+export function FormScreen({ dirty, actions, ...form }: FormScreenProps): ReactElement {
+  const navigation = useNavigation();
+  useFocusEffect(
+    useCallback(() => {
+      navigation.setOptions({ gestureEnabled: !dirty });
+      if (!dirty || Platform.OS !== 'android') return undefined;
+      const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+        askToLeave();
+        return true;
+      });
+      return () => listener.remove();
+    }, [dirty, navigation])
+  );
+  return (
+    <Screen actions={actions} onBack={dirty ? askToLeave : goBack}>
+      <Form {...form} />
+    </Screen>
+  );
+}

@@ -1,0 +1,82 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { RefreshControl, View } from 'react-native';
+
+import { Banner } from './Banner';
+import { EmptyState, ErrorState, Skeleton, type EmptyStateProps } from './States';
+
+import { GUTTER } from '~/constants/theme';
+import { useAction } from '~/hooks/useAction';
+import { useColors } from '~/hooks/useColors';
+import { describeError, t } from '~/services/i18n';
+
+interface ListProps<Item> extends Pick<FlashListProps<Item>, 'getItemType' | 'onEndReached'> {
+  /** Undefined while loading. */
+  items: readonly Item[] | undefined;
+  /** With items, it shows as a notice above them; without, in their place. */
+  error?: unknown;
+  onRefresh(): unknown;
+  keyOf(item: Item): string;
+  renderItem(item: Item): ReactElement | null;
+  /** The title, search field and so on. It scrolls with the rows. */
+  header?: ReactNode;
+  footer?: ReactNode;
+  empty: EmptyStateProps;
+}
+
+function Gap(): ReactElement {
+  return <View className="h-2" />;
+}
+
+export function List<Item>({
+  items,
+  error,
+  onRefresh,
+  keyOf,
+  renderItem,
+  header,
+  footer,
+  empty,
+  ...rest
+}: ListProps<Item>): ReactElement {
+  const colors = useColors();
+  const refresh = useAction(onRefresh);
+  const waiting = error ? <ErrorState error={error} onRetry={onRefresh} /> : <Skeleton />;
+  return (
+    <FlashList
+      {...rest}
+      data={items ?? []}
+      keyExtractor={keyOf}
+      renderItem={({ item }) => renderItem(item)}
+      ItemSeparatorComponent={Gap}
+      // It would keep the old first row in place, and so hide a new one above it.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: GUTTER }}
+      refreshControl={
+        <RefreshControl
+          refreshing={refresh.busy}
+          onRefresh={refresh.run}
+          tintColor={colors.muted}
+          colors={[colors.accent]}
+          progressBackgroundColor={colors.raised}
+        />
+      }
+      ListHeaderComponent={
+        <View className="gap-4 pb-4 pt-2">
+          {header}
+          {items && error ? (
+            <Banner
+              tone="neutral"
+              icon="cloud-offline"
+              title={t('common.savedCopy')}
+              message={describeError(error)}
+            />
+          ) : null}
+        </View>
+      }
+      ListEmptyComponent={items ? <EmptyState {...empty} /> : waiting}
+      ListFooterComponent={footer ? <View className="gap-4 pt-4">{footer}</View> : null}
+    />
+  );
+}

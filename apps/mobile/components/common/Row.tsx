@@ -1,0 +1,123 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Switch } from 'react-native-paper';
+
+import { Touchable } from './Card';
+import { Icon, IconTile, type IconName } from './Icon';
+import { Text } from './Text';
+
+import type { Tone } from '~/constants/theme';
+import { useColors } from '~/hooks/useColors';
+
+interface RowProps {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  tone?: Tone;
+  /** In place of the icon. */
+  leading?: ReactNode;
+  /** An amount as text, or a badge. Nothing that can be pressed. */
+  trailing?: ReactNode;
+  /** Buttons of their own, beside the row's. */
+  action?: ReactNode;
+  /** Under the subtitle, such as a progress bar. */
+  children?: ReactNode;
+  onPress?(): unknown;
+  onLongPress?(): unknown;
+}
+
+export function Row({
+  title,
+  subtitle,
+  icon,
+  tone,
+  leading,
+  trailing,
+  action,
+  children,
+  ...presses
+}: RowProps): ReactElement {
+  return (
+    <View className="flex-row items-center rounded-card bg-card">
+      <Touchable
+        {...presses}
+        className={`min-h-[68px] flex-1 flex-row items-center gap-3 py-3 pl-3 ${action ? '' : 'pr-4'}`}>
+        {leading ?? (icon && <IconTile name={icon} tone={tone} />)}
+        <View className="flex-1 gap-0.5">
+          <Text variant="strong" numberOfLines={1}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="small" tone="muted" numberOfLines={2}>
+              {subtitle}
+            </Text>
+          ) : null}
+          {children}
+        </View>
+        {typeof trailing === 'string' ? <Text variant="strong">{trailing}</Text> : trailing}
+      </Touchable>
+      {action ? <View className="flex-row items-center px-1">{action}</View> : null}
+    </View>
+  );
+}
+
+interface SettingsRowProps extends Pick<RowProps, 'title' | 'subtitle' | 'tone' | 'trailing'> {
+  icon: IconName;
+  onPress?(): unknown;
+}
+
+export function SettingsRow({
+  title,
+  subtitle,
+  icon,
+  tone,
+  trailing,
+  onPress,
+}: SettingsRowProps): ReactElement {
+  return (
+    <Touchable
+      onPress={onPress}
+      className="min-h-16 flex-row items-center gap-3 rounded-card border border-hairline py-3 pl-3 pr-4">
+      <IconTile square name={icon} tone={tone} size={40} />
+      <View className="flex-1 gap-0.5">
+        <Text variant="strong" tone={tone === 'error' ? 'error' : 'ink'}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="small" tone="muted">
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {trailing}
+      {onPress && <Icon name="chevron-right" size={16} color="muted" />}
+    </Touchable>
+  );
+}
+
+interface SwitchRowProps extends Pick<SettingsRowProps, 'title' | 'subtitle' | 'icon'> {
+  value: boolean;
+  onChange(value: boolean): unknown;
+  disabled?: boolean;
+}
+
+export function SwitchRow({ value, onChange, disabled, ...row }: SwitchRowProps): ReactElement {
+  const { accent } = useColors();
+  return (
+    <SettingsRow
+      {...row}
+      trailing={
+        <Switch
+          aria-label={row.title}
+          color={accent}
+          hitSlop={12}
+          value={value}
+          disabled={disabled}
+          onValueChange={(next) => {
+            onChange(next);
+          }}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,71 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { RoundButton } from './Button';
+import { Text } from './Text';
+
+import { t } from '~/services/i18n';
+import { goBack } from '~/utils/navigation';
+
+export interface ScreenProps {
+  /** In the bar. Leave it out where the content starts with a large title. */
+  title?: string;
+  /** Round buttons at the end of the bar. */
+  actions?: ReactNode;
+  onBack?(): unknown;
+  /** Puts the children in a `Page`. Without it they fill the screen, as a `List` must. */
+  scroll?: boolean;
+  children: ReactNode;
+}
+
+/** The frame of every screen outside the tabs: safe areas, the keyboard, and a bar with a way back. */
+export function Screen({
+  title,
+  actions,
+  onBack = goBack,
+  scroll,
+  children,
+}: ScreenProps): ReactElement {
+  return (
+    <SafeFrame>
+      <View className="min-h-14 flex-row items-center gap-1 px-3">
+        <RoundButton icon="arrow-left" label={t('common.back')} onPress={onBack} />
+        <View className="flex-1">
+          {title ? (
+            <Text variant="heading" numberOfLines={1}>
+              {title}
+            </Text>
+          ) : null}
+        </View>
+        {actions}
+      </View>
+      {scroll ? <Page>{children}</Page> : children}
+    </SafeFrame>
+  );
+}
+
+export function SafeFrame({ children }: { children: ReactNode }): ReactElement {
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <View className="flex-1 bg-page" style={{ paddingTop: top, paddingBottom: bottom }}>
+      {/* Android draws edge to edge, so there too the window no longer shrinks for the keyboard. */}
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        {children}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+/** Scrolling content within the page's gutter. */
+export function Page({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <ScrollView
+      className="flex-1"
+      contentContainerClassName="grow gap-4 px-6 pb-8 pt-2"
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={Platform.OS === 'ios' ? 'interactive' : 'none'}>
+      {children}
+    </ScrollView>
+  );
+}

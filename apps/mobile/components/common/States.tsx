@@ -1,0 +1,86 @@
+import { hasCode } from '@docvault/protocol';
+import { useEffect, type ReactElement } from 'react';
+import { View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { Button, type ButtonProps } from './Button';
+import { IconTile, type IconName } from './Icon';
+import { Text } from './Text';
+
+import type { Tone } from '~/constants/theme';
+import { useAction } from '~/hooks/useAction';
+import { describeError, t } from '~/services/i18n';
+
+export interface EmptyStateProps {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  message?: string;
+  action?: ButtonProps;
+}
+
+export function EmptyState({ icon, tone, title, message, action }: EmptyStateProps): ReactElement {
+  return (
+    <View className="items-center gap-2 px-4 py-12">
+      <IconTile name={icon} tone={tone} size={72} />
+      <Text variant="heading" className="mt-2 text-center">
+        {title}
+      </Text>
+      {message ? (
+        <Text tone="muted" className="text-center">
+          {message}
+        </Text>
+      ) : null}
+      {action && (
+        <View className="mt-4">
+          <Button {...action} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+interface ErrorStateProps {
+  error: unknown;
+  onRetry(): unknown;
+}
+
+export function ErrorState({ error, onRetry }: ErrorStateProps): ReactElement {
+  const { run, busy } = useAction(onRetry);
+  const offline = hasCode(error, 'offline');
+  return (
+    <EmptyState
+      icon={offline ? 'cloud-offline' : 'alert'}
+      tone={offline ? 'neutral' : 'error'}
+      title={t('common.loadFailed')}
+      message={describeError(error)}
+      action={{ label: t('common.retry'), variant: 'secondary', onPress: run, busy }}
+    />
+  );
+}
+
+export function Skeleton({ rows = 5 }: { rows?: number }): ReactElement {
+  const opacity = useSharedValue(1);
+  useEffect(() => {
+    opacity.set(withRepeat(withTiming(0.45, { duration: 800 }), -1, true));
+  }, [opacity]);
+  const pulse = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  return (
+    <Animated.View accessible role="progressbar" aria-label={t('common.loading')} style={pulse}>
+      {Array.from({ length: rows }, (_, row) => (
+        <View key={row} className="mb-2 flex-row items-center gap-3 rounded-card bg-card p-3">
+          <View className="size-11 rounded-full bg-hairline" />
+          <View className="flex-1 gap-2">
+            <View className="h-3.5 w-3/5 rounded-full bg-hairline" />
+            <View className="h-3 w-2/5 rounded-full bg-hairline" />
+          </View>
+        </View>
+      ))}
+    </Animated.View>
+  );
+}

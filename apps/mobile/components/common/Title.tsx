@@ -1,0 +1,46 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Text } from './Text';
+
+interface TitleProps {
+  title: string;
+  subtitle?: string;
+  /** Round buttons beside the title. */
+  children?: ReactNode;
+}
+
+export function Title({ title, subtitle, children }: TitleProps): ReactElement {
+  return (
+    <View className="gap-1">
+      <View className="min-h-11 flex-row items-center gap-2">
+        <Text variant="title" className="flex-1">
+          {title}
+        </Text>
+        {children}
+      </View>
+      {subtitle ? <Text tone="muted">{subtitle}</Text> : null}
+    </View>
+  );
+}
+
+interface SectionProps {
+  title: string;
+  /** A text button beside the heading. */
+  action?: ReactNode;
+  children?: ReactNode;
+}
+
+export function Section({ title, action, children }: SectionProps): ReactElement {
+  return (
+    <View className="gap-2">
+      <View className="min-h-11 flex-row items-center">
+        <Text variant="heading" className="flex-1">
+          {title}
+        </Text>
+        {action ? <View className="-mr-3">{action}</View> : null}
+      </View>
+      {children}
+    </View>
+  );
+}

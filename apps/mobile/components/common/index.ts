@@ -1,0 +1,17 @@
+export { Badge } from './Badge';
+export { Banner } from './Banner';
+export { Button, RoundButton } from './Button';
+export { Card, StatCard, SummaryCard, Touchable } from './Card';
+export { Chips } from './Chips';
+export { DateField } from './DateField';
+export { Form, FormScreen } from './FormScreen';
+export { Icon, IconTile, type IconName } from './Icon';
+export { Field, Input, SearchField, verbatim } from './Input';
+export { List } from './List';
+export { Progress, Spinner } from './Progress';
+export { Row, SettingsRow, SwitchRow } from './Row';
+export { Page, SafeFrame, Screen } from './Screen';
+export { Sheet } from './Sheet';
+export { EmptyState, ErrorState, Skeleton } from './States';
+export { Text } from './Text';
+export { Section, Title } from './Title';

@@ -1,0 +1,54 @@
+import Octicons from '@expo/vector-icons/Octicons';
+import { StatusBar } from 'expo-status-bar';
+import { vars } from 'nativewind';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { PaperProvider } from 'react-native-paper';
+
+import { MenuSheet } from './MenuSheet';
+import { QuestionDialog } from './QuestionDialog';
+import { Toasts } from './Toasts';
+
+import type { IconName } from '~/components/common';
+import { paperThemes } from '~/config/paperTheme';
+import { COLUMN_WIDTH, palettes } from '~/constants/theme';
+import { useScheme } from '~/hooks/useColors';
+import { useOverlays } from '~/stores/overlays';
+
+const colorVariables = { light: vars(palettes.light), dark: vars(palettes.dark) };
+
+const paperSettings: ComponentProps<typeof PaperProvider>['settings'] = {
+  icon: ({ name, color, size }) => (
+    <Octicons aria-hidden name={name as IconName} color={color} size={size} />
+  ),
+};
+
+function Overlays(): ReactElement {
+  const { question, menu } = useOverlays();
+  return (
+    <>
+      {menu && <MenuSheet menu={menu} />}
+      {question && <QuestionDialog question={question} />}
+    </>
+  );
+}
+
+/** The theme, and the layers that dialogs, sheets and toasts are drawn in. */
+export function Providers({ children }: { children: ReactNode }): ReactElement {
+  const scheme = useScheme();
+  return (
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: palettes[scheme].page }}>
+      <View className="flex-1 items-center" style={colorVariables[scheme]}>
+        <View className="w-full flex-1 overflow-hidden" style={{ maxWidth: COLUMN_WIDTH }}>
+          <PaperProvider theme={paperThemes[scheme]} settings={paperSettings}>
+            {children}
+            <Overlays />
+          </PaperProvider>
+          <Toasts />
+        </View>
+      </View>
+      <StatusBar style="auto" />
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,81 @@
+import { useState, type ReactElement } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { Dialog, Portal } from 'react-native-paper';
+
+import { Button, Input, Text } from '~/components/common';
+import { radii } from '~/constants/theme';
+import { useAction } from '~/hooks/useAction';
+import { describeError, t } from '~/services/i18n';
+import type { Question } from '~/stores/overlays';
+
+function QuestionForm({ question }: { question: Question }): ReactElement {
+  const field = 'onSubmit' in question ? question : undefined;
+  const [text, setText] = useState(field?.initialValue ?? '');
+  const submit = useAction(
+    async () => {
+      await field?.onSubmit(text);
+      question.answer(true);
+    },
+    { inline: true }
+  );
+  const blank = field !== undefined && text.trim() === '';
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled">
+      <View role="dialog" aria-label={question.title} className="gap-4 p-6">
+        <View className="gap-2">
+          <Text variant="heading">{question.title}</Text>
+          {question.message ? <Text tone="muted">{question.message}</Text> : null}
+        </View>
+        {field && (
+          <Input
+            autoFocus
+            selectTextOnFocus
+            {...(field.inputProps as object)}
+            label={field.label}
+            secret={field.secret}
+            value={text}
+            onChangeText={setText}
+            onSubmitEditing={() => blank || submit.run()}
+            error={submit.error ? describeError(submit.error) : undefined}
+          />
+        )}
+        <View className="mt-2 gap-2">
+          <Button
+            label={question.confirmLabel}
+            variant={question.destructive ? 'danger' : 'primary'}
+            busy={submit.busy}
+            disabled={blank}
+            onPress={submit.run}
+          />
+          <Button
+            label={t('common.cancel')}
+            variant="secondary"
+            onPress={() => question.answer(false)}
+          />
+        </View>
+      </View>
+    </ScrollView>
+  );
+}
+
+export function QuestionDialog({ question }: { question: Question }): ReactElement {
+  return (
+    <Portal>
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        <View className="flex-1">
+          <Dialog
+            visible
+            // A stray touch must not throw typed text away.
+            dismissable={!('onSubmit' in question)}
+            dismissableBackButton
+            onDismiss={() => question.answer(false)}
+            style={{ borderRadius: radii.control, maxHeight: '90%' }}>
+            <View style={{ marginTop: 0, flexShrink: 1 }}>
+              <QuestionForm key={question.title} question={question} />
+            </View>
+          </Dialog>
+        </View>
+      </KeyboardAvoidingView>
+    </Portal>
+  );
+}

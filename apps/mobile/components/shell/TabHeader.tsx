@@ -1,0 +1,26 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Wordmark } from './Wordmark';
+
+import { RoundButton } from '~/components/common';
+import { t } from '~/services/i18n';
+
+export function TabHeader(): ReactElement {
+  return (
+    <View className="bg-page" style={{ paddingTop: useSafeAreaInsets().top }}>
+      <View className="h-14 flex-row items-center pl-6 pr-3">
+        <View className="flex-1">
+          <Wordmark />
+        </View>
+        <RoundButton
+          icon="gear"
+          label={t('common.areas.settings')}
+          onPress={() => router.push('/settings')}
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,56 @@
+import type { Keystore, KeystoreSlot, Network, NetworkState, Platform } from '@docvault/core';
+import NetInfo from '@react-native-community/netinfo';
+import * as SecureStore from 'expo-secure-store';
+import { AppState, Platform as System } from 'react-native';
+import { createStore } from 'zustand/vanilla';
+
+import { deviceStorage } from './deviceStorage';
+import { t } from './i18n';
+import { backoffMs, clock, createLocks, uuidFrom } from './platformParts';
+import { sodium } from './sodium';
+
+function guardOf(slot: KeystoreSlot): SecureStore.SecureStoreOptions {
+  // Background work needs the other two while the phone is locked.
+  if (slot !== 'vaultKey')
+    return { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+  return {
+    // An entry that asks for biometrics cannot share a service with those that do not.
+    keychainService: 'docvault.biometric',
+    keychainAccessible: SecureStore.WHEN_PASSCODE_SET_THIS_DEVICE_ONLY,
+    requireAuthentication: true,
+    authenticationPrompt: t('common.unlockVaultPrompt'),
+  };
+}
+
+const keystore: Keystore = {
+  get: (slot) => SecureStore.getItemAsync(slot, guardOf(slot)),
+  set: (slot, value) => SecureStore.setItemAsync(slot, value, guardOf(slot)),
+  remove: (slot) => SecureStore.deleteItemAsync(slot, guardOf(slot)),
+};
+
+function watchNetwork(): Network {
+  // Left alone, NetInfo asks a third party whether the internet can be reached.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  const state = createStore<NetworkState>(() => ({ online: true, unmetered: false }));
+  NetInfo.addEventListener(({ isConnected, type }) => {
+    const online = isConnected !== false;
+    const unmetered = ['wifi', 'ethernet'].includes(type);
+    const last = state.getState();
+    if (online !== last.online || unmetered !== last.unmetered)
+      state.setState({ online, unmetered });
+  });
+  return { current: state.getState, subscribe: state.subscribe };
+}
+
+export const platform: Platform = {
+  storage: deviceStorage,
+  keystore,
+  clock,
+  network: watchNetwork(),
+  randomId: () => uuidFrom(sodium.randombytes_buf(16)),
+  exclusive: createLocks(),
+  retryDelayMs: (attempt) =>
+    System.OS === 'android' && AppState.currentState !== 'active' ? null : backoffMs(attempt),
+  refreshTokenInCookie: false,
+  allowsPrivateHttp: __DEV__,
+};

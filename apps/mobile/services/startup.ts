@@ -1,0 +1,6 @@
+import type { Account } from '@docvault/core';
+
+/** Starts what runs for as long as the app is open and signed in. Each part stops at `account.ended`. */
+export function startAccount(account: Account): void {
+  account.live.connect();
+}
