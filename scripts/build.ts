@@ -1,8 +1,8 @@
-import { build } from 'esbuild';
 import { createHash } from 'node:crypto';
-import { cpSync, existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { bundleServer } from './bundleServer';
 import { EXPO_ENVIRONMENT, run } from './run';
 
 const WEB_STAMP = 'dist/.web-sources';
@@ -35,21 +35,5 @@ function buildWebApp(): void {
   writeFileSync(WEB_STAMP, sources);
 }
 
-await build({
-  entryPoints: {
-    docvault: 'apps/server/src/docvault.ts',
-    pdfReader: 'apps/server/src/reading/pdfReader.ts',
-  },
-  outdir: 'dist',
-  bundle: true,
-  platform: 'node',
-  target: 'node20',
-  format: 'esm',
-  external: ['better-sqlite3', 'pg-native'],
-  // Bundled CommonJS packages still call `require` for Node's own modules.
-  banner: {
-    js: "#!/usr/bin/env node\nimport { createRequire as requireFrom } from 'node:module';\nconst require = requireFrom(import.meta.url);",
-  },
-});
-cpSync('apps/server/src/connectors/woob/bridge', 'dist/bridge', { recursive: true });
+await bundleServer('dist');
 buildWebApp();

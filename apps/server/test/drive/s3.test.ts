@@ -1,0 +1,78 @@
+import { DAY, limits, MiB } from '@docvault/protocol';
+import { randomBytes, randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { Readable } from 'node:stream';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+
+import { chunkFolder } from '../../src/content/openStore';
+import { readSettings } from '../../src/settings';
+import { chunkOf, sha256, startUpload, storedObjects, uploadFile } from '../support/drive';
+import { hasPrograms } from '../support/programs';
+import { startSeaweed } from '../support/seaweed';
+import { startTestServer } from '../support/server';
+
+test('S3 settings come together or not at all', () => {
+  expect(() => readSettings({ DOCVAULT_S3_BUCKET: 'papers' })).toThrow(
+    /DOCVAULT_S3_ENDPOINT: is required/
+  );
+});
+
+describe.skipIf(!hasPrograms('weed'))('on an S3 store', () => {
+  let seaweed: Awaited<ReturnType<typeof startSeaweed>>;
+  beforeAll(async () => {
+    seaweed = await startSeaweed();
+  });
+  afterAll(() => seaweed.stop());
+
+  test('a file goes up out of order, comes down whole and by range, and is removed', async () => {
+    const server = await startTestServer(seaweed.env);
+    const user = await server.signIn();
+    const bytes = randomBytes(limits.chunkBytes + MiB);
+    const { id } = (await startUpload(user, 'film.mp4', bytes.length)).body;
+    expect((await user.put(`/uploads/${id}/chunks/1`, Buffer.alloc(5))).status).toBe(400);
+    for (const n of [1, 0]) await user.put(`/uploads/${id}/chunks/${n}`, chunkOf(bytes, n));
+    expect((await user.post(`/uploads/${id}/complete`)).body.sha256).toBe(sha256(bytes));
+    expect(sha256((await user.get(`/files/${id}/content`)).bytes)).toBe(sha256(bytes));
+    const part = await user.get(`/files/${id}/content`, { range: 'bytes=8000000-8999999' });
+    expect(sha256(part.bytes)).toBe(sha256(bytes.subarray(8e6, 9e6)));
+    expect(await storedObjects(server, user.id)).toHaveLength(2);
+    expect(existsSync(chunkFolder(server))).toBe(false);
+
+    await user.delete(`/files/${id}`);
+    await user.delete('/trash');
+    await server.advance(DAY);
+    expect(await storedObjects(server, user.id)).toEqual([]);
+  });
+
+  test("removing an owner takes every page of their objects, and nobody else's", async () => {
+    const server = await startTestServer(seaweed.env);
+    const other = await server.signIn();
+    await uploadFile(other, 'kept', randomBytes(MiB));
+    const ownerId = randomUUID();
+    const lane = async () => {
+      for (let n = 0; n < 101; n++)
+        await server.context.chunks.write(
+          { ownerId, id: randomUUID() },
+          Readable.from([Buffer.of(1)]),
+          1
+        );
+    };
+    await Promise.all(Array.from({ length: 10 }, lane));
+    expect(await storedObjects(server, ownerId)).toHaveLength(1010);
+    await server.context.chunks.removeOwner(ownerId);
+    expect(await storedObjects(server, ownerId)).toEqual([]);
+    expect(await storedObjects(server, other.id)).toHaveLength(1);
+  });
+
+  test('a store that refuses gives an error, and the chunk is not counted', async () => {
+    const server = await startTestServer({
+      ...seaweed.env,
+      DOCVAULT_S3_SECRET_ACCESS_KEY: 'mistyped',
+    });
+    const user = await server.signIn();
+    const { id } = (await startUpload(user, 'a.bin', MiB)).body;
+    expect((await user.put(`/uploads/${id}/chunks/0`, randomBytes(MiB))).code).toBe('internal');
+    expect((await user.get(`/uploads/${id}`)).body.received).toEqual([]);
+    expect(server.printed.join()).toContain('403 SignatureDoesNotMatch');
+  });
+});
