@@ -7,13 +7,13 @@ const Cents = z.int();
 export const BridgeMessage = z.discriminatedUnion('kind', [
   z.object({
     kind: z.literal('bankAccount'),
-    ref: z.string(),
+    reference: z.string(),
     label: z.string(),
     iban: z.string().optional(),
     balanceCents: Cents,
     currency: z.string(),
     transactions: z.array(
-      z.object({ ref: z.string(), date: CalendarDate, label: z.string(), amountCents: Cents })
+      z.object({ reference: z.string(), date: CalendarDate, label: z.string(), amountCents: Cents })
     ),
   }),
   /** The bridge then waits for `{download}`. */

@@ -64,7 +64,7 @@ def transactions_of(backend: Module, account: Account) -> Iterator[Message]:
         identity = f"{day(entry.date)}/{cents(entry.amount)}/{entry.id or label}"
         repeats[identity] += 1
         yield {
-            "ref": f"{identity}/{repeats[identity]}",
+            "reference": f"{identity}/{repeats[identity]}",
             "date": day(entry.date),
             "label": label,
             "amountCents": cents(entry.amount),
@@ -79,7 +79,7 @@ def send_accounts(backend: Module) -> None:
                 transactions.extend(transactions_of(backend, account))
             send(
                 kind="bankAccount",
-                ref=account.id,
+                reference=account.id,
                 label=text(account.label) or account.id,
                 iban=text(account.iban),
                 balanceCents=cents(account.balance) or 0,
