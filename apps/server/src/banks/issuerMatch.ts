@@ -9,12 +9,12 @@ const SHORTEST_CUT = 10;
 
 /** The words of a name or a label. Digits glued to letters make a word of their own. */
 export function wordsOf(text: string): string[] {
-  const undotted = fold(text).replace(/(?<![a-z])(?:[a-z]\.){2,}(?:[a-z](?![a-z]))?/g, (initials) =>
-    initials.replaceAll('.', '').concat(' ')
-  );
-  const words: string[] = undotted.match(/\p{L}+|\d+/gu) ?? [];
-  const telling = words.filter((word) => !IGNORED.has(word));
-  return telling.length > 0 ? telling : words;
+  const undotted = fold(text)
+    .replace(/\bs\.a r\.l\b/, 'sarl')
+    .replace(/(?<![a-z])(?:[a-z]\.){2,}(?:[a-z](?![a-z]))?/g, (initials) =>
+      initials.replaceAll('.', '').concat(' ')
+    );
+  return (undotted.match(/\p{L}+|\d+/gu) ?? []).filter((word) => !IGNORED.has(word));
 }
 
 /** How many letters of the name a label must keep: into its second telling word. */

@@ -33,6 +33,7 @@ const DAY = String.raw`(?<day>\d\d?)(?: ?(?:er|st|nd|rd|th))?`;
 const YEAR = String.raw`(?<year>(?:19|20)\d\d|\d\d)`;
 
 const FORMS = [
+  String.raw`(?<=date ?: ?)(?<year>20\d\d)(?<month>\d\d)(?<day>\d\d)`,
   String.raw`(?<year>20\d\d)[-/.](?<month>\d\d?)[-/.](?<day>\d\d?)`,
   String.raw`(?<first>\d\d?) ?(?<mark>[-/.]) ?(?<second>\d\d?) ?\k<mark> ?${YEAR}`,
   String.raw`${DAY}[-./ ]{0,2}(?:de |of )?(?<name>${MONTH})[-.,/ ]{0,3}(?:de )?(?<year>(?:19|20)\d\d|(?<=[-/])\d\d)`,

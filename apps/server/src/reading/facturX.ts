@@ -54,7 +54,9 @@ function textAt(root: unknown, path: string): string {
 
 function decode(xml: Uint8Array): string {
   const prolog = Buffer.from(xml.subarray(0, 100)).toString('latin1');
-  return new TextDecoder(/encoding=["']([\w-]+)/.exec(prolog)?.[1]).decode(xml);
+  return new TextDecoder(
+    /encoding=["'](?:iso-8859|windows)/i.test(prolog) ? 'latin1' : 'utf-8'
+  ).decode(xml);
 }
 
 function readSyntax(root: unknown, paths: Paths): InvoiceFields {

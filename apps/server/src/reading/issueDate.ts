@@ -5,7 +5,7 @@ import { anyOf } from './text';
 const ending = (...phrases: string[]): RegExp => new RegExp(`${anyOf(...phrases).source}$`);
 const DOCUMENT =
   "(?:de |d'|du )?(?:la |l'|votre )?(?:facture|facturation|emission|avoir|recu|document)";
-const NUMBERED = '(?: [^ ]+){0,5} (?:du|en date du|dated?|of|vom|van)';
+const NUMBERED = '(?: [^ ]+){0,5} (?:du|en date du|dated?|of|vo[mn]|van)';
 
 // What stands just before the date, surest first.
 const LABELS = [
@@ -14,11 +14,12 @@ const LABELS = [
     '(?:emise?|etablie?|editee?|facturee?|delivree?) le',
     '(?:invoice|issue|issued|bill|billing|receipt|statement|document|credit note) date',
     'date (?:of )?(?:issued?|invoice)|(?:issued|invoiced|billed)(?: on)?|tax point(?: date)?',
-    '(?:rechnungs|beleg|ausstellungs|factuur)datum|fecha de (?:la )?(?:factura|emision)|data fattura'
+    '(?:rechnungs|beleg|ausstellungs|factuur ?)datum|fecha de (?:la )?(?:factura|emision)|data fattura'
   ),
   ending(`(?:avoir|credit note|gutschrift|(?:rechnungs)?korrektur(?:rechnung)?)${NUMBERED}`),
   ending(`(?:facture|recu|invoice|[a-z]*rechnung|factuur)${NUMBERED}`),
   /^(?:date|dated|datum|fecha|data|le|(?:fait )?a [a-z' -]{2,30} le|[a-z' -]{2,30}, (?:le|den))$/,
+  /^(?:facture|avoir|recu|(?:tax )?invoice|receipt|credit note)(?: (?:n[o°]|#)? ?[^ ]*\d[^ ]*)?$/,
   ending('date paid|paid(?: on)?|payment date|payee? le|date (?:du|de) paiement'),
 ];
 const ABOUT_AN_INVOICE = 2;

@@ -12,13 +12,14 @@ const ENOUGH = 3;
 type Sign = keyof typeof WEIGHT;
 
 const SELLER =
-  /^(?:vendeur|vendu par|[ée]metteur|[ée]mis par|fournisseur|prestataire|seller|sold by|supplier|vendor|(?:bill(?:ed)? |invoice |receipt )?from|issued by|verk[äa]ufer|lieferant)\s*(?::\s*(.*)|$)/i;
+  /^(?:vendeur|vendu par|[ée]metteur|[ée]mis par|fournisseur|prestataire|seller|sold by|supplier|vendor|(?:bill(?:ed)? |invoice |receipt )?from|issued by|verk[äa]ufer|lieferant|rechnungsersteller)\s*(?::\s*(.*)|$)/i;
 const SELLER_IN_SENTENCE =
   /(?:(?:receipt|invoice) from|payable to|à l['’]ordre de|vendu par|sold by)\s*:?\s+(.+)/i;
 const BUYER =
   /^(?:(?:bill(?:ed)?|ship(?:ped)?|sold|invoice(?:d)?|deliver(?:ed)?) to\b.*|to|client|customer|buyer|acheteur|destinataire|titulaire.*|factur[e]+r? a|adressee? a|adresse de (?:facturation|livraison)|(?:billing|shipping|delivery) address|kaufer.*|kunde) ?(?::.*)?$/;
 const LEGAL_NOTICE =
   /^(.{2,60}?)[\s,–—-]+(?:(?:S\.?A\.?(?:S\.?U?|R\.?L\.?)?|EURL|SNC|SCA|soci[ée]t[ée] [\p{L} ]{5,40}?)[\s,–—-]+(?:au capital|RCS|SIRE[NT])|au capital|(?:is )?(?:a company )?registered in)/iu;
+const NAMELESS_NOTICE = /^(?:[a-z.]{2,8} )?au capital/;
 const FORMS = LEGAL_FORMS.map((form) => [...form].join('\\.?')).join('|');
 const WITH_LEGAL_FORM = new RegExp(
   `^(.{2,50}?,? (?:${FORMS})\\.?|(?:sarl|sas|sasu|eurl|sci) [^,|–-]{2,40}?)(?:$|\\s*[,|•·]|\\s[–-]\\s)`,
@@ -27,7 +28,7 @@ const WITH_LEGAL_FORM = new RegExp(
 const NOT_A_NAME = anyOf(
   'page|date|total|client|customer|numero|number|no|n°|ref|reference|tel|tva|vat|iban|bic|siret|rcs|capital',
   'rue|avenue|boulevard|street|road|cedex|monsieur|madame|mr|mrs|mme|m|bonjour|hello|merci|thanks?',
-  'votre|vos|your|original|duplicata|copy|paid|payee?|banque|bank|description|designation'
+  'votre|vos|your|original|duplicata|copy|paid|payee?|description|designation|details|information|eur|usd|gbp'
 );
 const MAIL_HOSTS = /^(?:gmail|yahoo|outlook|hotmail|icloud|wanadoo|laposte|example)$/;
 const BLOCK_LINES = 3;
@@ -40,6 +41,8 @@ function isName(text: string): boolean {
     !/\d{3}|^\d+,? /.test(folded) &&
     folded.split(' ').length <= 7 &&
     !NOT_A_NAME.test(folded) &&
+    !SELLER.test(text) &&
+    !BUYER.test(folded) &&
     !INVOICE_WORDS.test(folded) &&
     datesIn(folded).length === 0
   );
@@ -53,19 +56,19 @@ function keyOf(name: string): string {
   return words.filter((word) => !LEGAL_FORMS.includes(word)).join('');
 }
 
-function cellsUnder(lines: Line[], index: number, cell: Cell, count: number): Cell[] {
-  const below = count > 0 ? neighbour(lines, index, cell, 1) : undefined;
-  if (!below) return [];
-  return [
-    below.cell,
-    ...cellsUnder(lines, lines.indexOf(below.line, index), below.cell, count - 1),
-  ];
+/** The next few cells of a column, down (1) or up (-1). */
+function blockFrom(lines: Line[], index: number, cell: Cell, direction: 1 | -1): Cell[] {
+  const block: Cell[] = [];
+  let next = neighbour(lines, index, cell, direction);
+  while (next && block.push(next.cell) < BLOCK_LINES)
+    next = neighbour(lines, next.index, next.cell, direction);
+  return block;
 }
 
 function* signsIn(lines: Line[]): Generator<[string | undefined, Sign | 'buyer']> {
   for (const [index, line] of lines.entries())
     for (const [column, cell] of line.cells.entries()) {
-      const block = (): Cell[] => cellsUnder(lines, index, cell, BLOCK_LINES);
+      const block = (): Cell[] => blockFrom(lines, index, cell, 1);
       const seller = SELLER.exec(cell.text);
       if (seller) {
         const beside = line.cells[column + 1];
@@ -80,6 +83,11 @@ function* signsIn(lines: Line[]): Generator<[string | undefined, Sign | 'buyer']
           yield [text, 'buyer'];
       yield [SELLER_IN_SENTENCE.exec(cell.text)?.[1], 'labelled'];
       yield [LEGAL_NOTICE.exec(cell.text)?.[1]?.split(/ [–—|•-] |, /)[0], 'legalNotice'];
+      if (NAMELESS_NOTICE.test(cell.folded))
+        yield [
+          blockFrom(lines, index, cell, -1).find(({ text }) => isName(text))?.text,
+          'legalNotice',
+        ];
       yield [WITH_LEGAL_FORM.exec(cell.text)?.[1], 'legalForm'];
       if (
         line.page === 1 &&
@@ -102,7 +110,7 @@ export function readIssuer(lines: Line[]): string | null {
     .filter((site) => !MAIL_HOSTS.test(site));
   const names = new Map<string, { name: string; signs: Set<Sign | 'buyer'> }>();
   for (const [text, sign] of signsIn(lines)) {
-    const name = Issuer.safeParse(text).data;
+    const name = Issuer.safeParse(text?.replace(/,\s*$/, '')).data;
     const key = name && isName(name) && keyOf(name);
     if (!key) continue;
     const known = names.get(key) ?? { name, signs: new Set() };

@@ -21,6 +21,8 @@ const OTHER_PAPERS = anyOf(
   "attestation|avis d'impo(?:t|sition)|contrat de|accuse de reception",
   'quote|quotation|estimate|purchase order|delivery note|packing slip|payslip|bank statement|angebot'
 );
+// German calls a self-billed invoice a Gutschrift too.
+const SELF_BILLED = anyOf('selbst[a-z]*');
 const LONGEST_TITLE = 70;
 const TOP_LINES = 4;
 
@@ -42,7 +44,9 @@ export function isCreditNote(lines: Line[]): boolean {
     `^(?:votre |your )?(?:${CREDIT_NOTE})(?:$| ?[:#(-]| (?:n[o°r]?|number|du|sur)\\b| [a-z-]*\\d)`
   );
   const title = titlesOf(lines).find(({ cell }) => INVOICE_WORDS.test(cell.folded));
-  return title !== undefined && opens.test(title.cell.folded);
+  return (
+    title !== undefined && opens.test(title.cell.folded) && !SELF_BILLED.test(title.cell.folded)
+  );
 }
 
 /** A document is what its most prominent title says. Terms often mention invoices, and the reverse. */

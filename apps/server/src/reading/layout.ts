@@ -29,7 +29,7 @@ export interface Line {
 const SAME_LINE = 0.45;
 const SPACE = 0.14;
 const NEW_CELL = 1;
-const NEXT_ROW = 3.2;
+const NEXT_ROW = 4;
 
 function cellsOf(runs: Run[]): Cell[] {
   const cells: Omit<Cell, 'folded'>[] = [];
@@ -68,7 +68,7 @@ export function neighbour(
   index: number,
   cell: Cell,
   direction: 1 | -1
-): { cell: Cell; line: Line } | undefined {
+): { cell: Cell; line: Line; index: number } | undefined {
   const from = lines[index];
   for (let at = index + direction; from; at += direction) {
     const line = lines[at];
@@ -76,7 +76,7 @@ export function neighbour(
     const found = line.cells.find(({ left, right }) => left < cell.right && right > cell.left);
     const reach = NEXT_ROW * Math.max(cell.size, found?.size ?? 0);
     if (Math.abs(line.y - from.y) > reach) break;
-    if (found) return { cell: found, line };
+    if (found) return { cell: found, line, index: at };
   }
   return undefined;
 }

@@ -78,9 +78,12 @@ const EURO_AREA = anyOf(
   '(?:fr|de|nl|be|es|it|ie|at|lu|pt) ?\\d{2}[\\d ]{7,}'
 );
 
-/** The currency of a total: the one written beside it, or else the only one in the document. */
+const DECLARED = new RegExp(`(?:devise|currency|wahrung)[ :|]+${CURRENCY}`);
+
+/** The currency of a total: the one beside it, the one declared, or the only one in the document. */
 export function currencyOf(written: string | undefined, document: string): string | null {
-  const named = [...new Set(currenciesIn(document))];
+  const declared = DECLARED.exec(document)?.[0];
+  const named = currenciesIn(declared ?? document);
   const dollar = DOLLARS.find(([, clue]) => clue.test(document))?.[0] ?? 'USD';
   const codes = new Set(
     (written ? [written] : named).map((code) => (code === '$' ? dollar : code))

@@ -9,7 +9,7 @@ import { anyOf } from './text';
 export type Role = 'gross' | 'total' | 'due' | 'paid' | 'net' | 'tax' | 'carried';
 
 const TAX = 'tva|vat|tax|taxes|gst|hst|mwst|ust|umsatzsteuer|mehrwertsteuer|steuerbetrag|btw|iva';
-const WITH_TAX = `ttc|tvac|toutes taxes comprises|(?:${TAX}) (?:incluses?|comprises?|included|inclusive)|(?:inc|incl|inkl|including|inclusive of|inclusief|with|after|avec) (?:all |sales )?(?:${TAX})|brutto`;
+const WITH_TAX = `ttc|tvac|toutes taxes comprises|(?:${TAX}) (?:incluses?|comprises?|included|inclusive)|(?:inc|incl|inkl|including|inclusive of|inclusief|with|after|avec) (?:all |sales )?(?:${TAX})|brutto(?: inkl (?:${TAX}))?`;
 const WITHOUT_TAX = `ht|htva|hors|(?:ex|excl|exkl|excluding|exclusive of|exclusief|before|without|ohne|avant) (?:${TAX})|pre tax|netto[a-z]*|untaxed|taxable`;
 const THIS_INVOICE = '(?:de |du |d )?(?:la |l |votre |cette |ma )?(?:facture|avoir)';
 const TOTAL =
@@ -18,16 +18,15 @@ const TOTAL =
 const whole = (...phrases: string[]): RegExp => new RegExp(`^(?:${phrases.join('|')})$`);
 const ending = (...phrases: string[]): RegExp => new RegExp(`${anyOf(...phrases).source}$`);
 
+export const CARRIED = anyOf(
+  'precedente?s?|anterieure?s?|ancien solde|derniere facture|report|impayes?|acomptes?|arrhes|deja|avance',
+  'previous|prior|last (?:bill|invoice|statement)|forward|past due|overdue|deposit|prepaid|prepayments?',
+  'already|advance|payments? received|payments|anzahlung(?:en)?|bereits'
+);
+
 // The first rule that fits wins.
 const RULES: [Role | undefined, RegExp][] = [
-  [
-    'carried',
-    anyOf(
-      'precedente?s?|anterieure?s?|ancien solde|derniere facture|report|impayes?|acomptes?|arrhes|deja|avance',
-      'previous|prior|last (?:bill|invoice|statement)|forward|past due|overdue|deposit|prepaid|prepayments?',
-      'already|advance|payments? received|payments|anzahlung(?:en)?|bereits'
-    ),
-  ],
+  ['carried', CARRIED],
   [
     undefined,
     anyOf('prochaine?s?|next|estimated?|capital|penalites?|indemnite|after due|late|dont|of which'),
@@ -42,7 +41,7 @@ const RULES: [Role | undefined, RegExp][] = [
       `(?:grand total|total general|gross (?:total|amount)|total gross|(?:invoice|bill|credit note) (?:total|amount))(?: (?:${WITH_TAX}))?`,
       'total (?:amount )?(?:for |of )?(?:this |the )?(?:invoice|bill|credit)(?: amount| value)?',
       '(?:total )?(?:new|current) charges|total (?:charges )?(?:for )?this (?:period|month)',
-      `(?:rechnungs|gesamt|brutto|end)(?:betrag|summe)(?: (?:${WITH_TAX}))?|factuur(?:totaal|bedrag)|total factura|totale fattura`
+      `(?:rechnungs|gesamt|brutto|end)(?:betrag|summe)(?: (?:${WITH_TAX}))?|factuur ?(?:totaal|bedrag)|total factura|totale fattura`
     ),
   ],
   [

@@ -68,7 +68,7 @@ function sumsUnder(lines: Line[], line: Line, index: number): Sum[] {
     if (amountsIn(cell.folded).length > 0 || (next && isFigure(next))) return [];
     const below = neighbour(lines, index, cell, 1);
     if (!below || !isFigure(below.cell)) return [];
-    const further = neighbour(lines, lines.indexOf(below.line, index), below.cell, 1);
+    const further = neighbour(lines, below.index, below.cell, 1);
     if (further && isFigure(further.cell)) return [];
     return toSum(cell.folded, amountsIn(below.cell.folded), cell.folded);
   });

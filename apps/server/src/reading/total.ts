@@ -1,6 +1,6 @@
 import { textOf, type Line } from './layout';
 import { amountsIn, currencyOf } from './money';
-import type { Role } from './sumLabels';
+import { CARRIED, type Role } from './sumLabels';
 import { labelledSums, type Sum } from './sums';
 
 const sizes = (sums: { cents: number }[]): number[] => [
@@ -11,7 +11,7 @@ const only = (amounts: number[]): number | undefined =>
   new Set(amounts).size === 1 ? amounts[0] : undefined;
 
 /** The size of the grand total, where labels and arithmetic leave one answer. */
-function chooseTotal(sums: Sum[], printed: number[]): number | undefined {
+function chooseTotal(sums: Sum[], printed: number[], hasBalance: boolean): number | undefined {
   const of = (...roles: Role[]): number[] => sizes(sums.filter(({ role }) => roles.includes(role)));
   const settled = of('due', 'paid');
   const taxes = [...of('tax'), addUp(of('tax'))].filter((cents) => cents > 0);
@@ -48,7 +48,10 @@ function chooseTotal(sums: Sum[], printed: number[]): number | undefined {
   }
   const confirmed = only(computed.filter((cents) => settled.includes(cents)));
   if (confirmed !== undefined) return confirmed;
-  if (settled.length === 1 && of('carried').length === 0) return settled[0];
+  // With nothing else to go by, what is to be paid is the total, unless anything hints otherwise.
+  const isWhole = (cents: number): boolean =>
+    [...of('net'), ...computed].every((other) => other <= cents);
+  if (settled.length === 1 && !hasBalance && settled.every(isWhole)) return settled[0];
   return only(computed.filter((cents) => settled.length > 0 || cents === Math.max(...printed)));
 }
 
@@ -67,11 +70,12 @@ export function readTotal(
   const sums = all.filter(
     (sum) => !sum.currency || currencyOf(sum.currency, document) === currency
   );
-  const size = chooseTotal(sums, sizes(amountsIn(document)));
+  const printed = amountsIn(document);
+  const carried = sums.filter(({ role }) => role === 'carried');
+  const hasBalance = carried.length > 0 ? sizes(carried).length > 0 : CARRIED.test(document);
+  const size = chooseTotal(sums, sizes(printed), hasBalance);
   if (size === undefined || !currency) return undefined;
-  const stated = sums.filter(
-    ({ role, cents }) => Math.abs(cents) === size && ['gross', 'total', 'due'].includes(role)
-  );
-  const isNegative = isCreditNote || (stated.length > 0 && stated.every(({ cents }) => cents < 0));
+  // A payment is printed with a minus sign too, so one positive mention is enough.
+  const isNegative = isCreditNote || !printed.some(({ cents }) => cents === size);
   return { amountCents: isNegative ? -size : size, currency };
 }

@@ -1,0 +1,70 @@
+import { expect, test } from 'vitest';
+
+import { readPdf } from '../../src/reading/readPdf';
+import { drawPdf } from '../support/pages';
+
+const nest = (path: string, content: string) =>
+  path.split('/').reduceRight((inner, name) => `<x:${name}>${inner}</x:${name}>`, content);
+const header = (type: string) =>
+  nest('TypeCode', type) + nest('IssueDateTime/DateTimeString', '20260304');
+const SELLER = 'Sel &amp; Caf&#233;';
+
+function facturX(type: string, total: string) {
+  const sums = nest('GrandTotalAmount', total) + nest('DuePayableAmount', '0.00');
+  const settlement =
+    nest('InvoiceCurrencyCode', 'EUR') +
+    nest('SpecifiedTradeSettlementHeaderMonetarySummation', sums);
+  const trade =
+    nest('ApplicableHeaderTradeAgreement/SellerTradeParty/Name', SELLER) +
+    nest('ApplicableHeaderTradeSettlement', settlement);
+  return nest(
+    'CrossIndustryInvoice',
+    nest('ExchangedDocument', header(type)) + nest('SupplyChainTradeTransaction', trade)
+  );
+}
+
+const zugferd1 = facturX('380', '19.9')
+  .replaceAll('CrossIndustryInvoice', 'CrossIndustryDocument')
+  .replaceAll('ExchangedDocument', 'HeaderExchangedDocument')
+  .replaceAll('SupplyChainTradeTransaction', 'SpecifiedSupplyChainTradeTransaction')
+  .replaceAll('ApplicableHeader', 'ApplicableSupplyChain')
+  .replaceAll('HeaderMonetary', 'Monetary');
+
+const ubl = nest(
+  'Invoice',
+  nest('IssueDate', '2026-03-04') +
+    nest('DocumentCurrencyCode', 'EUR') +
+    nest('AccountingSupplierParty/Party/PartyLegalEntity/RegistrationName', SELLER) +
+    nest('LegalMonetaryTotal/TaxInclusiveAmount', '19.90')
+);
+
+test.each([
+  ['Factur-X', 'factur-x.xml', facturX('380', '19.90'), 1990],
+  ['a credit note', 'FACTUR-X.XML', facturX('381', '19.90'), -1990],
+  ['a negative invoice', 'factur-x.xml', facturX('380', '-19.90'), -1990],
+  ['ZUGFeRD 1', 'ZUGFeRD-invoice.xml', zugferd1, 1990],
+  ['XRechnung in UBL', 'xrechnung.xml', ubl, 1990],
+  [
+    'XML with an unknown encoding name',
+    'factur-x.xml',
+    `<?xml version="1.0" encoding="UTF8x"?>${facturX('380', '19.90')}`,
+    1990,
+  ],
+])('%s outweighs the page, among other attachments', async (_, name, xml, amountCents) => {
+  const pdf = await drawPdf('Total TTC | 1,00 €', { 'a.xml': '<a/>', [name]: xml });
+  expect(await readPdf(pdf)).toEqual({
+    kind: 'invoice',
+    issuer: 'Sel & Café',
+    amountCents,
+    currency: 'EUR',
+    issuedOn: '2026-03-04',
+  });
+});
+
+test.each(['<x:Cross', facturX('380', 'n/a')])(
+  'the page fills in for unusable XML %#',
+  async (xml) => {
+    const pdf = await drawPdf('# Facture\nTotal TTC | 1,00 €', { 'factur-x.xml': xml });
+    expect(await readPdf(pdf)).toMatchObject({ kind: 'invoice', amountCents: 100 });
+  }
+);

@@ -1,0 +1,70 @@
+import fc from 'fast-check';
+import { existsSync, readFileSync } from 'node:fs';
+import { describe, expect, test } from 'vitest';
+
+import { layouts } from './layouts';
+import { amountsIn } from '../../src/reading/money';
+import { readPdf } from '../../src/reading/readPdf';
+import { fold } from '../../src/reading/text';
+import { drawPdf } from '../support/pages';
+
+const read = async (text: string) => readPdf(await drawPdf(text));
+
+test.each(Object.entries(layouts))('reads %s', async (_, [text, expected]) => {
+  const { kind, issuer, amountCents, currency, issuedOn } = await read(text);
+  expect([kind, issuer, amountCents, currency, issuedOn]).toEqual(['invoice', ...expected]);
+});
+
+test.each([
+  ['boilerplate', '# Conditions générales de vente\nToute facture impayée entraîne 40 € de frais.'],
+  ['boilerplate', 'Terms and Conditions\n1. We send an invoice each month.\nLate fee: $5.00'],
+  ['boilerplate', '# Catalogue printemps\nLampe | 40,00 €'],
+  ['invoice', '# Facture\nTotal TTC | 9,00 € --- # Conditions générales de vente'],
+  ['invoice', '# Invoice\nTotal | £9.00\nTerms and conditions'],
+  ['other', '# Devis n° 4\nTotal TTC | 9,00 €\nUne facture suivra.'],
+  ['other', '# Bulletin de paie\nNet à payer | 1 900,00 €'],
+  ['other', 'Dear Sam,\nhere are the minutes of our meeting.'],
+  ['other', ''],
+])('sorts as %s: %j', async (kind, text) => {
+  expect((await read(text)).kind).toBe(kind);
+});
+
+test('an amount reads the same however a country writes it', () => {
+  const locale = fc.constantFrom('fr-FR', 'en-GB', 'en-US', 'de-DE', 'de-CH', 'nl-NL', 'en-IN');
+  const currency = fc.constantFrom('EUR', 'GBP', 'CHF');
+  fc.assert(
+    fc.property(
+      fc.integer({ min: -1e9, max: 1e9 }),
+      locale,
+      currency,
+      (cents, locale, currency) => {
+        const written = (cents / 100).toLocaleString(locale, { style: 'currency', currency });
+        expect(amountsIn(fold(`Total ${written}`))).toMatchObject([{ cents, currency }]);
+      }
+    ),
+    { seed: 1, numRuns: 300 }
+  );
+});
+
+test('dates, rates, references and telephone numbers are not amounts', () => {
+  expect(amountsIn('le 12.03.2026, tva 20,00 %, ref a12.50, tel 01.23.45.67.89, 0,1234 €')).toEqual(
+    []
+  );
+});
+
+const SAMPLES = '../shared/data/invoices';
+
+describe.skipIf(!existsSync(SAMPLES))(`the sample invoices (skipped without ${SAMPLES})`, () => {
+  test('e-invoices are exact; of all, 23 are right and no amount is wrong', async () => {
+    let right = 0;
+    for (const { file, kind, note: _, ...expected } of JSON.parse(
+      readFileSync(`${SAMPLES}/expected.json`, 'utf8')
+    )) {
+      const reading = await readPdf(readFileSync(`${SAMPLES}/${file}`));
+      if (kind === 'facturx') expect(reading, file).toEqual({ kind: 'invoice', ...expected });
+      expect([expected.amountCents, null], file).toContain(reading.amountCents);
+      if (reading.amountCents !== null && reading.issuedOn === expected.issuedOn) right++;
+    }
+    expect(right).toBeGreaterThanOrEqual(23);
+  });
+});
