@@ -8,10 +8,12 @@ import { papers } from './papers/routes';
 import { publicLinks } from './sharing/publicRoutes';
 import { sharing } from './sharing/routes';
 import { uploads } from './uploads/routes';
+import { vault } from './vault/routes';
 
 export const features: Feature[] = [
   auth,
   account,
+  vault,
   drive,
   uploads,
   notes,

@@ -139,8 +139,8 @@ export const vaultApi = {
   head: {
     method: 'GET',
     path: '/vault/head',
-    summary: "The index's nonce, which changes with every write",
-    reply: z.object({ indexNonce: z.string() }),
+    summary: 'The nonces of the key and of the index, which every write changes',
+    reply: z.object({ keyNonce: z.string(), indexNonce: z.string() }),
   },
   credentials: {
     method: 'GET',

@@ -68,6 +68,8 @@ export interface VaultState {
   hasCopy: boolean;
   biometrics: boolean;
   fetchAutomatically: boolean;
+  /** The system's keystore refused, so fetching works only while the vault is unlocked. */
+  keystoreFailed: boolean;
   /** Whether credentials can be opened now. If not, the user must unlock to fetch. */
   canFetch: boolean;
 }

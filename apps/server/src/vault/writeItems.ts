@@ -1,0 +1,67 @@
+import { ApiError, itemBytes, limits, type ItemsWrite } from '@docvault/protocol';
+
+import { currentNonces } from './currentKey';
+import { inTransaction, type Context } from '../context';
+import { lockOwner } from '../database/lockOwner';
+
+const ROWS_PER_INSERT = 500;
+
+export const stale = (): ApiError => new ApiError('stale', 'The vault has changed: read it again');
+
+async function requireWithinLimits({ db }: Context, ownerId: string): Promise<void> {
+  const { items, bytes } = await db
+    .selectFrom('vaultItems')
+    .select(({ fn }) => [
+      fn.countAll<number>().as('items'),
+      fn.sum<number | null>('sizeBytes').as('bytes'),
+    ])
+    .where('ownerId', '=', ownerId)
+    .executeTakeFirstOrThrow();
+  if (items > limits.vaultItems || (bytes ?? 0) > limits.vaultBytes)
+    throw new ApiError('vaultFull', 'A vault holds at most 10,000 items and 64 MiB');
+}
+
+/** Call it in the transaction that replaces the index. */
+export async function changeRows(
+  context: Context,
+  ownerId: string,
+  { puts, deletes }: Pick<ItemsWrite, 'puts' | 'deletes'>
+): Promise<void> {
+  const { db, clock } = context;
+  const touched = [...puts.map(({ id }) => id), ...deletes];
+  if (new Set(touched).size < touched.length)
+    throw new ApiError('invalidRequest', 'An item is named twice');
+
+  const updatedAt = clock.now();
+  for (let start = 0; start < touched.length; start += ROWS_PER_INSERT) {
+    const end = start + ROWS_PER_INSERT;
+    await db
+      .deleteFrom('vaultItems')
+      .where('ownerId', '=', ownerId)
+      .where('id', 'in', touched.slice(start, end))
+      .execute();
+    const rows = puts
+      .slice(start, end)
+      .map((put) => ({ ...put, ownerId, updatedAt, sizeBytes: itemBytes(put.cipher) }));
+    if (rows.length > 0) await db.insertInto('vaultItems').values(rows).execute();
+  }
+  await requireWithinLimits(context, ownerId);
+}
+
+export async function writeItems(
+  context: Context,
+  ownerId: string,
+  write: ItemsWrite
+): Promise<void> {
+  await inTransaction(context, async (transaction) => {
+    await lockOwner(transaction.db, ownerId);
+    if ((await currentNonces(transaction, ownerId)).indexNonce !== write.baseNonce) throw stale();
+    await changeRows(transaction, ownerId, write);
+    await transaction.db
+      .updateTable('vaults')
+      .set({ indexCipher: write.index.cipher, indexNonce: write.index.nonce })
+      .where('ownerId', '=', ownerId)
+      .execute();
+  });
+  context.realtime.changed(ownerId, 'vault');
+}

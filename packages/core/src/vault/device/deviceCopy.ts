@@ -1,0 +1,143 @@
+import { parseSaved, sealedVaultOf, toSaved, type DeviceRecord, type Saved } from './saved';
+import { ShardedStore } from './shards';
+import type { Account } from '../../session/account';
+import { VaultFailure } from '../failure';
+import { Keyring } from '../keys/keyring';
+import type { Stamp } from '../keys/records';
+import { openSnapshot, withRow, type Snapshot } from '../keys/snapshot';
+import type { VaultKeys } from '../keys/vaultKeys';
+import type { VaultPlatform } from '../platform';
+import { notLanded, type Edit } from '../rules/edits';
+
+/** The device's copy while it is unlocked. */
+export interface Opened {
+  /** The last state that was accepted or acknowledged. */
+  snapshot: Snapshot;
+  edits: Edit[];
+  deviceId: string;
+  clock: number;
+}
+
+/** The device's next clock value. It must be committed before anything that bears it is sent. */
+export const nextStamp = ({ deviceId, clock }: Opened): Stamp => [deviceId, clock + 1];
+
+function open(keys: VaultKeys, { vault, device }: Saved, known?: Opened): Opened | undefined {
+  const snapshot = openSnapshot(keys, vault, known?.snapshot.replica);
+  if (!snapshot) return undefined;
+  const edits = device.queue.flatMap(({ sealed, ...header }): Edit[] => {
+    if (!sealed) return [header];
+    const login = keys.openItem(header.id, sealed);
+    // An edit that storage has spoilt must not be taken for a removal.
+    return login ? [{ ...header, login, row: { sealed, keys } }] : [];
+  });
+  return { snapshot, edits, deviceId: device.deviceId, clock: device.clock };
+}
+
+/** The vault as this device holds it: sealed in storage, and opened in memory while unlocked. */
+export class DeviceCopy {
+  saved: Saved | undefined;
+  opened: Opened | undefined;
+  keyring: Keyring;
+  /** A key that the server has, or may have, and that this copy is not under yet. */
+  offered: VaultKeys | undefined;
+  readonly #store: ShardedStore;
+
+  constructor(
+    private readonly account: Account,
+    private readonly platform: VaultPlatform,
+    private readonly onChange: () => void
+  ) {
+    this.#store = new ShardedStore(account.storage, account.platform.randomId);
+    this.keyring = new Keyring(platform, account.userId);
+  }
+
+  requireOpened(): Opened {
+    if (!this.opened) throw new VaultFailure('vaultLocked');
+    return this.opened;
+  }
+
+  offer(keys: VaultKeys): void {
+    if (keys.wiped) throw new VaultFailure('vaultLocked');
+    this.offered = keys;
+  }
+
+  /** Runs `work` on the latest stored state, while no other tab can write. It must not use the network. */
+  transact<Result>(work: () => Result | Promise<Result>): Promise<Result> {
+    return this.account.platform.exclusive('vault:storage', async () => {
+      await this.#reload();
+      return work();
+    });
+  }
+
+  /** Within `transact`. Says whether these are the keys of the stored copy. */
+  unlock(keys: VaultKeys): boolean {
+    const opened = this.saved && open(keys, this.saved);
+    if (!opened) return false;
+    this.opened ??= opened;
+    this.onChange();
+    return true;
+  }
+
+  /** Within `transact`. Storage changes first, so nothing is shown or sent that a crash could undo. */
+  async commit({ snapshot, edits: all, deviceId, clock }: Opened): Promise<void> {
+    const { keys, replica } = snapshot;
+    if (keys.wiped) throw new VaultFailure('vaultLocked');
+    const edits = notLanded(all, deviceId, replica.clocks).map((edit) =>
+      withRow(keys, edit.id, edit)
+    );
+    const device: DeviceRecord = {
+      deviceId,
+      clock,
+      queue: edits.map(({ login: _login, row, ...header }) => ({ ...header, sealed: row?.sealed })),
+      key: keys.info,
+      formerKeyNonces: this.#formerKeyNonces(deviceId, keys),
+    };
+    const unchanged = snapshot === this.opened?.snapshot ? this.saved?.vault : undefined;
+    const saved = toSaved(device, unchanged ?? sealedVaultOf(snapshot), this.saved);
+    await this.#store.write(saved.sections);
+    this.saved = saved;
+    // A lock may have come during the write.
+    if (!keys.wiped) this.opened = { snapshot, edits, deviceId, clock };
+    if (this.offered === keys) this.offered = undefined;
+    this.onChange();
+  }
+
+  /** A first copy of a vault, under a new device id. */
+  fresh(snapshot: Snapshot): Opened {
+    return { snapshot, edits: [], deviceId: this.account.platform.randomId(), clock: 0 };
+  }
+
+  lock(): void {
+    this.keyring.close();
+    this.keyring = new Keyring(this.platform, this.account.userId);
+    this.opened = undefined;
+    this.offered = undefined;
+    this.onChange();
+  }
+
+  async erase(): Promise<void> {
+    await this.account.platform.exclusive('vault:storage', async () => {
+      await this.#store.clear();
+      this.saved = undefined;
+      this.lock();
+    });
+  }
+
+  #formerKeyNonces(deviceId: string, { info }: VaultKeys): string[] {
+    if (this.saved?.device.deviceId !== deviceId) return [];
+    const { key, formerKeyNonces } = this.saved.device;
+    return key.nonce === info.nonce ? formerKeyNonces : [...formerKeyNonces, key.nonce];
+  }
+
+  async #reload(): Promise<void> {
+    const sections = await this.#store.read();
+    if (this.saved ? sections === this.saved.sections : !sections.device) return;
+    this.saved = parseSaved(sections);
+    if (this.opened) {
+      this.opened = this.saved && open(this.opened.snapshot.keys, this.saved, this.opened);
+      // Another tab has changed the key or erased the copy.
+      if (!this.opened) this.lock();
+    }
+    this.onChange();
+  }
+}

@@ -1,0 +1,51 @@
+import type { Opened } from './device/deviceCopy';
+import { CONFLICT_SUFFIX } from './rules/replica';
+import { searchTextOf } from './search';
+import type { Login, VaultEntry } from './types';
+
+const EMPTY_LOGIN: Login = Object.freeze({
+  name: '',
+  url: '',
+  username: '',
+  password: '',
+  notes: '',
+});
+
+/** Equal for logins that read the same. */
+export const contentOf = ({ name, url, username, password, notes }: Login): string =>
+  JSON.stringify([name, url, username, password, notes]);
+
+const toEntry = (
+  id: string,
+  login: Login,
+  unsent: boolean,
+  damage?: VaultEntry['damage']
+): VaultEntry => ({
+  id,
+  login,
+  unsent,
+  damage,
+  conflict: login.name.endsWith(CONFLICT_SUFFIX),
+  searchText: searchTextOf(login),
+});
+
+export function entryOf({ snapshot, edits }: Opened, id: string): VaultEntry | undefined {
+  const edit = edits.find((queued) => queued.id === id);
+  if (edit) return edit.login && toEntry(id, edit.login, true);
+  const item = snapshot.replica.items.get(id);
+  return item && toEntry(id, item.login ?? EMPTY_LOGIN, false, item.damage);
+}
+
+/** What the user sees: the accepted state with the queue on top, by name. */
+export function entriesOf({ snapshot, edits }: Opened): VaultEntry[] {
+  const edited = new Set(edits.map(({ id }) => id));
+  const entries = edits.flatMap(({ id, login }) => (login ? [toEntry(id, login, true)] : []));
+  snapshot.replica.items.forEach(({ login = EMPTY_LOGIN, damage }, id) => {
+    if (!edited.has(id)) entries.push(toEntry(id, login, false, damage));
+  });
+  const precedes = (first: VaultEntry, second: VaultEntry): boolean =>
+    first.searchText === second.searchText
+      ? first.id < second.id
+      : first.searchText < second.searchText;
+  return entries.sort((first, second) => (precedes(first, second) ? -1 : 1));
+}

@@ -1,0 +1,90 @@
+import { vaultApi } from '@docvault/protocol';
+
+import { inspect, inspectLocked } from './inspect';
+import { fetchKey, fetchRemote, orNoVault, untilNotStale, type Remote } from './remote';
+import { sendItems } from './writes';
+import { nextStamp } from '../device/deviceCopy';
+import { sealSnapshot, withRow, type Snapshot } from '../keys/snapshot';
+import type { VaultKeys } from '../keys/vaultKeys';
+import type { Parts } from '../parts';
+import { accept } from '../rules/accept';
+import { applyEdits } from '../rules/edits';
+
+// Everything here runs within `alone`.
+
+function accepted(ours: Snapshot, theirs: Snapshot): Snapshot {
+  const replica = accept(ours.replica, theirs.replica);
+  const items = [...replica.items];
+  const unchanged =
+    theirs.index.nonce === ours.index.nonce &&
+    items.every(([id, { damage }]) => damage === ours.replica.items.get(id)?.damage);
+  if (unchanged) return ours;
+  // Our stand-ins for damaged rows may be under the previous key.
+  const sealed = new Map(items.map(([id, item]) => [id, withRow(theirs.keys, id, item)]));
+  return { ...theirs, replica: { ...replica, items: sealed } };
+}
+
+/** Reads the server's vault, and takes it if it follows from ours. If not, it reports the problem. */
+export async function pull(parts: Parts): Promise<Remote | undefined> {
+  const { copy } = parts;
+  const remote = await fetchRemote(parts);
+  await copy.transact(async () => {
+    const { problem, theirs } = await inspect(copy, remote);
+    const opened = copy.requireOpened();
+    const snapshot = !problem && theirs ? accepted(opened.snapshot, theirs) : opened.snapshot;
+    if (snapshot !== opened.snapshot) await copy.commit({ ...opened, snapshot });
+    parts.report({ problem, serverHasVault: !!remote });
+  });
+  return remote;
+}
+
+/** Spends a clock value on the accepted state plus the whole queue, under `newKeys` if given. */
+export function prepareAttempt(
+  { copy }: Parts,
+  newKeys?: VaultKeys
+): Promise<{ base: Snapshot; next: Snapshot }> {
+  return copy.transact(async () => {
+    const opened = copy.requireOpened();
+    const base = opened.snapshot;
+    const attempt = nextStamp(opened);
+    const replica = applyEdits(base.replica, opened.edits, attempt);
+    const next = newKeys
+      ? sealSnapshot(newKeys, {
+          ...replica,
+          retiredKeys: [...replica.retiredKeys, base.keys.encoded],
+        })
+      : sealSnapshot(base.keys, replica);
+    await copy.commit({ ...opened, clock: attempt[1] });
+    return { base, next };
+  });
+}
+
+/** From here on, a server that lacks the attempt is caught. */
+export function acknowledge({ copy }: Parts, snapshot: Snapshot): Promise<void> {
+  return copy.transact(() => copy.commit({ ...copy.requireOpened(), snapshot }));
+}
+
+async function isUpToDate({ account, copy, findings }: Parts): Promise<boolean> {
+  if (findings.problem) return false;
+  const head = await orNoVault(account.api.call(vaultApi.head, {}));
+  return head?.indexNonce === copy.requireOpened().snapshot.index.nonce;
+}
+
+/** One sync. Unless it is `thorough`, it reads the rows only when the index has changed. */
+export async function exchange(parts: Parts, thorough: boolean): Promise<void> {
+  const { copy, findings } = parts;
+  if (!(await copy.transact(() => copy.opened))) {
+    const key = await fetchKey(parts);
+    // An unlock during the wait has asked for a sync of its own.
+    if (!copy.opened)
+      parts.report({ serverHasVault: !!key, problem: inspectLocked(copy, key, findings.problem) });
+    return;
+  }
+  await untilNotStale(async (isFirst) => {
+    if (thorough || !isFirst || !(await isUpToDate(parts))) await pull(parts);
+    if (findings.problem || copy.requireOpened().edits.length === 0) return;
+    const { base, next } = await prepareAttempt(parts);
+    await sendItems(parts, next, base);
+    await acknowledge(parts, next);
+  });
+}

@@ -1,0 +1,50 @@
+import { Failure, hasCode, vaultApi, type Sealed, type VaultKeyInfo } from '@docvault/protocol';
+
+import type { SealedVault } from '../keys/snapshot';
+import type { Parts } from '../parts';
+
+const READS = 3;
+const ROUNDS = 10;
+
+/** The vault as the server claims it to be. */
+export interface Remote extends SealedVault {
+  key: VaultKeyInfo;
+}
+
+export function orNoVault<Reply>(request: Promise<Reply>): Promise<Reply | undefined> {
+  return request.catch((error: unknown) =>
+    hasCode(error, 'noVault') ? undefined : Promise.reject(error)
+  );
+}
+
+export const fetchKey = ({ account }: Parts): Promise<VaultKeyInfo | undefined> =>
+  orNoVault(account.api.call(vaultApi.key, {}));
+
+export async function fetchRemote(parts: Parts, readsLeft = READS): Promise<Remote | undefined> {
+  const contents = await orNoVault(parts.account.api.call(vaultApi.items, {}));
+  const key = contents && (await fetchKey(parts));
+  if (!contents || !key) return undefined;
+  // A password change can fall between the two reads. If they never agree, inspection will object.
+  if (key.nonce !== contents.keyNonce && readsLeft > 1) return fetchRemote(parts, readsLeft - 1);
+  const rows = new Map<string, Sealed>(
+    contents.items.map(({ id, cipher, nonce }) => [id, { cipher, nonce }])
+  );
+  return { key, index: contents.index, rows };
+}
+
+/** Whatever reads from the server and then writes to it, or to the copy, runs alone, across tabs too. */
+export function alone<Result>({ account }: Parts, work: () => Promise<Result>): Promise<Result> {
+  return account.platform.exclusive('vault:sync', work);
+}
+
+/** Repeats a read and a write for as long as another device gets in between. */
+export async function untilNotStale(round: (isFirst: boolean) => Promise<void>): Promise<void> {
+  for (let count = 0; count < ROUNDS; count++) {
+    try {
+      return await round(count === 0);
+    } catch (error) {
+      if (!hasCode(error, 'stale', 'noVault')) throw error;
+    }
+  }
+  throw new Failure('stale', 'The server keeps refusing the change');
+}

@@ -1,0 +1,104 @@
+import { createStore } from 'zustand/vanilla';
+
+import { createAutoLock } from './actions/autoLock';
+import { changePassword } from './actions/changePassword';
+import { currentConnectorKey, openCredentials, revokeCredentials } from './actions/credentials';
+import { removeLogin, saveLogin } from './actions/edit';
+import { reset, restore, startAgain, switchVault } from './actions/recover';
+import { setUp } from './actions/setUp';
+import {
+  enterServerPassword,
+  unlock,
+  unlockWithBiometrics,
+  verifyPassword,
+} from './actions/unlock';
+import { DeviceCopy, type Opened } from './device/deviceCopy';
+import { KeptKeys } from './device/keptKeys';
+import { entriesOf } from './entries';
+import type { Findings, Parts } from './parts';
+import type { VaultPlatform } from './platform';
+import { stateOf } from './state';
+import { createSyncer } from './sync/syncer';
+import type { Vault, VaultEntry } from './types';
+import type { Account } from '../session/account';
+
+export function createVault(account: Account, platform: VaultPlatform): Vault {
+  const findings: Findings = {};
+  const copy = new DeviceCopy(account, platform, publish);
+  const kept = new KeptKeys(account, copy, publish);
+  const parts: Parts = { account, platform, copy, kept, findings, report };
+  const state = createStore(() => stateOf(parts, []));
+  const syncer = createSyncer(parts);
+  let shown: { from: Opened | undefined; entries: VaultEntry[] } = { from: undefined, entries: [] };
+
+  function publish(): void {
+    const from = copy.opened;
+    if (from !== shown.from) shown = { from, entries: from ? entriesOf(from) : [] };
+    state.setState(stateOf(parts, shown.entries), true);
+  }
+
+  function report(news: Findings): void {
+    Object.assign(findings, news);
+    publish();
+  }
+
+  const ready = kept
+    .load()
+    .then(() => copy.transact(publish))
+    .catch((syncError: unknown) => report({ syncError }));
+  ready.then(syncer.quick);
+
+  account.ended.addEventListener('abort', () => copy.lock());
+  account.onLeaving({
+    // While the server's vault is in doubt, this copy may be the only good one.
+    unsent: () =>
+      state.getState().unsent || Number(!!findings.problem && findings.problem !== 'keyChanged'),
+  });
+
+  /** Once it is done, the keystore follows the vault's key and a sync starts, which nothing waits for. */
+  async function change<Result>(
+    action: () => Promise<Result>,
+    sync = syncer.quick
+  ): Promise<Result> {
+    await ready;
+    try {
+      const result = await action();
+      await kept.follow();
+      return result;
+    } finally {
+      sync();
+    }
+  }
+
+  return {
+    state,
+    ready,
+    setUp: (password) => change(() => setUp(parts, password)),
+    unlock: (password) => change(() => unlock(parts, password), syncer.thorough),
+    unlockWithBiometrics: () => change(() => unlockWithBiometrics(parts), syncer.thorough),
+    lock: () => copy.lock(),
+    ...createAutoLock(parts),
+    verifyPassword: (password) => verifyPassword(parts, password),
+
+    save: (login, opened) => change(() => saveLogin(parts, login, opened)),
+    remove: (id) => change(() => removeLogin(parts, id)),
+    sync: () => ready.then(syncer.thorough),
+
+    restore: () => change(() => restore(parts)),
+    enterNewPassword: (password) => change(() => enterServerPassword(parts, password)),
+    switchVault: ({ copyItems }) => change(() => switchVault(parts, copyItems)),
+    startAgain: () => change(() => startAgain(parts)),
+    changePassword: (current, next) => change(() => changePassword(parts, current, next)),
+    reset: (proof) => change(() => reset(parts, proof)),
+
+    setBiometrics: (on) => kept.setBiometrics(on),
+    setFetchAutomatically: (on) => kept.setFetchAutomatically(on),
+
+    async sealCredentials(place, fields) {
+      await ready;
+      return (await currentConnectorKey(parts)).sealNew(place, fields);
+    },
+    openCredentials: (stored) => ready.then(() => openCredentials(parts, stored, syncer.quick)),
+    revokeCredentials: (accountIds) => revokeCredentials(parts, accountIds),
+  };
+}
