@@ -1,17 +1,10 @@
-interface ExportedLogin {
-  id: string;
-  name: string;
-  url: string;
-  username: string;
-  password: string;
-  notes: string;
-}
+import type { VaultEntry } from '../vault';
 
 const LOGIN_TYPE = 1;
 
 /** Bitwarden's unencrypted JSON export, which most password managers import. */
-export function toBitwardenJson(logins: readonly ExportedLogin[]): string {
-  const items = logins.map(({ id, name, url, username, password, notes }) => ({
+export function toBitwardenJson(entries: readonly Pick<VaultEntry, 'id' | 'login'>[]): string {
+  const items = entries.map(({ id, login: { name, url, username, password, notes } }) => ({
     id,
     organizationId: null,
     folderId: null,

@@ -7,5 +7,6 @@ export {
   type CharacterClass,
   type Recipe,
 } from './generator';
+export { emptyLogin, tidyLogin } from './login';
 export { createStrengthMeter, strengths, type Strength, type StrengthMeter } from './strength';
 export { parseWebsite, type Website } from './website';

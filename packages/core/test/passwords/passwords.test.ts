@@ -7,7 +7,9 @@ import {
   characterClasses,
   createStrengthMeter,
   defaultRecipe,
+  emptyLogin,
   generatePassword,
+  tidyLogin,
   parseWebsite,
   toBitwardenJson,
 } from '../../src/passwords';
@@ -130,8 +132,8 @@ test('the export has the shape of a Bitwarden file, and keeps text as it is', ()
   const empty = { name: 'Door', url: '', username: '', password: '', notes: '' };
   const { items, ...file } = JSON.parse(
     toBitwardenJson([
-      { id: 'a', ...full, notes: 'one\ntwo' },
-      { id: 'b', ...empty },
+      { id: 'a', login: { ...full, notes: 'one\ntwo' } },
+      { id: 'b', login: empty },
     ])
   );
   expect(file).toEqual({ encrypted: false, folders: [] });
@@ -145,4 +147,20 @@ test('the export has the shape of a Bitwarden file, and keeps text as it is', ()
     },
     { id: 'b', type: 1, notes: null, login: { uris: [], username: null, password: null } },
   ]);
+});
+
+describe('a typed login', () => {
+  test('loses stray spaces, except in its password, and is named after its website', () => {
+    const typed = { url: ' www.example.org/a ', username: 'me ', password: ' p ', notes: ' n\n' };
+    expect(tidyLogin({ name: ' ', ...typed })).toEqual({
+      ...typed,
+      name: 'example.org',
+      url: 'www.example.org/a',
+      username: 'me',
+    });
+  });
+
+  test('needs a name or a website', () => {
+    expect(() => tidyLogin({ ...emptyLogin, password: 'p' })).toThrow('loginNameRequired');
+  });
 });

@@ -1,0 +1,17 @@
+import type { VaultPlatform } from '@docvault/core/vault';
+import { KiB, sealing } from '@docvault/protocol';
+
+import { sodium, sodiumReady } from './sodium';
+
+/** libsodium always uses one lane, which is what the format asks for. */
+export const argon2id: VaultPlatform['argon2id'] = async (password, salt, params) => {
+  await sodiumReady;
+  return sodium.crypto_pwhash(
+    sealing.keyBytes,
+    password,
+    salt,
+    params.iterations,
+    params.memoryKiB * KiB,
+    sodium.crypto_pwhash_ALG_ARGON2ID13
+  );
+};

@@ -1,0 +1,36 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { NativeModules } from 'react-native';
+
+import { installAppState, setAppState } from './appState';
+import { Libsodium, memoryFaults, nativeCryptoReady, RNArgon2 } from './nativeCrypto';
+import { secureStore } from './secureStore';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock')
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock')
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default
+);
+jest.mock(
+  'expo-secure-store/build/ExpoSecureStore',
+  () => require('./secureStore').ExpoSecureStore
+);
+
+Object.assign(NativeModules, { Libsodium, RNArgon2 });
+installAppState();
+// react-native-libsodium announces itself on import.
+jest.spyOn(console, 'log').mockImplementationOnce(() => {});
+
+beforeAll(() => nativeCryptoReady);
+
+beforeEach(async () => {
+  setAppState('active');
+  secureStore.reset();
+  await AsyncStorage.clear();
+});
+
+afterEach(() => expect(memoryFaults.splice(0)).toEqual([]));
