@@ -1,6 +1,11 @@
 import type { Account } from '@docvault/core';
 
+import { scheduleBackgroundTask } from './backgroundTask';
+import { startDrive } from './drive';
+
 /** Starts what runs for as long as the app is open and signed in. Each part stops at `account.ended`. */
 export function startAccount(account: Account): void {
   account.live.connect();
+  startDrive(account);
+  scheduleBackgroundTask();
 }

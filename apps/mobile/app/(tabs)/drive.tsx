@@ -1,12 +1,78 @@
+import type { DriveEntry } from '@docvault/core/drive';
 import type { ReactElement } from 'react';
 
-import { Page, Title } from '~/components/common';
+import { List, RoundButton, SearchField, Title } from '~/components/common';
+import { Breadcrumbs } from '~/components/drive/Breadcrumbs';
+import { DriveOverview } from '~/components/drive/DriveOverview';
+import { FileRow } from '~/components/drive/FileRow';
+import { UploadRow } from '~/components/drive/UploadRow';
+import { useDrive } from '~/hooks/useDrive';
+import { useDriveMenus } from '~/hooks/useDriveMenus';
+import { useFolder } from '~/hooks/useFolder';
 import { t } from '~/services/i18n';
 
 export default function DriveScreen(): ReactElement {
+  const drive = useDrive();
+  const { path, folderId, rows, error, search, setSearch, open } = useFolder();
+  const { showAddMenu, showItemMenu } = useDriveMenus();
+  const searching = search !== undefined;
+  const place = search?.trim() ? 'search' : folderId ? 'folder' : 'top';
+  const add = (): void => showAddMenu(folderId);
+
+  function refresh(): Promise<void> {
+    // The spinner waits for the list, not for the uploads.
+    drive.sync();
+    return drive.listing.refresh();
+  }
+
+  const renderEntry = (entry: DriveEntry): ReactElement => (
+    <FileRow
+      entry={entry}
+      onPress={entry.type === 'folder' ? () => open(entry.id) : undefined}
+      onMore={() => showItemMenu(entry)}
+    />
+  );
+
   return (
-    <Page>
-      <Title title={t('common.areas.drive')} />
-    </Page>
+    <List
+      key={folderId}
+      items={rows}
+      error={error}
+      onRefresh={refresh}
+      keyOf={({ id }) => id}
+      getItemType={(row) => ('state' in row ? 'upload' : 'entry')}
+      renderItem={(row) => ('state' in row ? <UploadRow upload={row} /> : renderEntry(row))}
+      header={
+        <>
+          <Title title={path.at(-1)?.name ?? t('common.areas.drive')}>
+            <RoundButton
+              variant="grey"
+              icon={searching ? 'x' : 'search'}
+              label={t(searching ? 'drive.closeSearch' : 'drive.search')}
+              onPress={() => setSearch(searching ? undefined : '')}
+            />
+            <RoundButton variant="accent" icon="plus" label={t('drive.add')} onPress={add} />
+          </Title>
+          {searching && (
+            <SearchField
+              autoFocus
+              label={t('drive.searchField')}
+              value={search}
+              onChangeText={setSearch}
+            />
+          )}
+          {!searching && (folderId ? <Breadcrumbs path={path} onOpen={open} /> : <DriveOverview />)}
+        </>
+      }
+      empty={{
+        icon: place === 'search' ? 'search' : 'file-directory',
+        title: t(`drive.empty.${place}.title`),
+        message: t(`drive.empty.${place}.message`),
+        action:
+          place === 'search'
+            ? undefined
+            : { label: t('drive.addFiles'), icon: 'plus', onPress: add },
+      }}
+    />
   );
 }

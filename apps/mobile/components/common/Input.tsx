@@ -111,17 +111,19 @@ export function Input({ label, hint, error, secret, ...rest }: InputProps): Reac
 }
 
 interface SearchProps {
+  autoFocus?: boolean;
   label: string;
   value: string;
   onChangeText(text: string): void;
 }
 
-export function SearchField({ label, value, onChangeText }: SearchProps): ReactElement {
+export function SearchField({ label, value, onChangeText, autoFocus }: SearchProps): ReactElement {
   return (
     <InputBox
       filled
       {...verbatim}
       role="searchbox"
+      autoFocus={autoFocus}
       aria-label={label}
       placeholder={label}
       icon="search"

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Wordmark } from './Wordmark';
 
 import { RoundButton } from '~/components/common';
+import { SyncStatus } from '~/components/drive/SyncStatus';
 import { t } from '~/services/i18n';
 
 export function TabHeader(): ReactElement {
@@ -15,6 +16,7 @@ export function TabHeader(): ReactElement {
         <View className="flex-1">
           <Wordmark />
         </View>
+        <SyncStatus />
         <RoundButton
           icon="gear"
           label={t('common.areas.settings')}

@@ -1,0 +1,94 @@
+import type { DriveEntry, LocalFile } from '@docvault/core/drive';
+import { router } from 'expo-router';
+
+import { useDrive } from './useDrive';
+
+import { pickFiles, pickPhotos } from '~/services/files/pickers';
+import { t } from '~/services/i18n';
+import { toast } from '~/services/toast';
+import { confirm, prompt, showMenu } from '~/stores/overlays';
+
+interface DriveMenus {
+  showAddMenu(folderId: string | null): void;
+  askNewFolder(parentId: string | null): Promise<unknown>;
+  showItemMenu(entry: DriveEntry, onTrashed?: () => void): void;
+}
+
+export function useDriveMenus(): DriveMenus {
+  const drive = useDrive();
+
+  const askNewFolder: DriveMenus['askNewFolder'] = (parentId) =>
+    prompt({
+      title: t('drive.newFolder'),
+      label: t('drive.name'),
+      confirmLabel: t('common.create'),
+      onSubmit: (name) => drive.createFolder(name, parentId),
+    });
+
+  const askNewName = (entry: DriveEntry): Promise<unknown> =>
+    prompt({
+      title: t('common.rename'),
+      label: t('drive.name'),
+      initialValue: entry.name,
+      confirmLabel: t('common.save'),
+      onSubmit: (name) => drive.rename(entry, name),
+    });
+
+  async function askToTrash(entry: DriveEntry, onTrashed?: () => void): Promise<void> {
+    const confirmed = await confirm({
+      title: t('drive.delete.title', { name: entry.name }),
+      message: t(`drive.delete.${entry.type}`),
+      confirmLabel: t('drive.delete.confirm'),
+      destructive: true,
+    });
+    if (!confirmed) return;
+    await drive.trash(entry);
+    toast.success(t('drive.delete.done'));
+    onTrashed?.();
+  }
+
+  return {
+    askNewFolder,
+    showAddMenu(folderId) {
+      const upload = (pick: () => Promise<LocalFile[]>) => async () =>
+        drive.queue.add(await pick(), folderId);
+      showMenu({
+        title: t('drive.add'),
+        actions: [
+          { label: t('drive.uploadFiles'), icon: 'upload', onPress: upload(pickFiles) },
+          { label: t('drive.uploadPhotos'), icon: 'image', onPress: upload(pickPhotos) },
+          {
+            label: t('drive.newFolder'),
+            icon: 'file-directory',
+            onPress: () => askNewFolder(folderId),
+          },
+        ],
+      });
+    },
+    showItemMenu(entry, onTrashed) {
+      const { type, id, name } = entry;
+      showMenu({
+        title: name,
+        actions: [
+          {
+            label: t('common.share'),
+            icon: 'people',
+            onPress: () => router.push({ pathname: '/share', params: { type, id, name } }),
+          },
+          { label: t('common.rename'), icon: 'pencil', onPress: () => askNewName(entry) },
+          {
+            label: t('drive.move.action'),
+            icon: 'file-moved',
+            onPress: () => router.push({ pathname: '/files/move', params: { id } }),
+          },
+          {
+            label: t('common.delete'),
+            icon: 'trash',
+            destructive: true,
+            onPress: () => askToTrash(entry, onTrashed),
+          },
+        ],
+      });
+    },
+  };
+}

@@ -1,0 +1,126 @@
+import { MiB } from '@docvault/protocol';
+import { expect, test } from 'vitest';
+
+import { createPhone, phoneAndServer } from './phone';
+import { openTrash } from '../../src/drive';
+
+test('a second device follows an upload, a rename, a move, the trash and a restore unasked', async () => {
+  const { phone, server } = await phoneAndServer();
+  const tablet = await createPhone(server.url);
+  tablet.device.account.live.connect();
+  await tablet.drive.sync();
+  await expect.poll(() => tablet.device.account.live.state.getState().connected).toBe(true);
+
+  const { id } = await phone.drive.uploadNow(phone.file('a.jpg'), null);
+  await expect.poll(() => tablet.names()).toEqual(['a.jpg']);
+  const folder = { type: 'folder', id: await phone.drive.createFolder(' Taxes ', null) } as const;
+  await phone.drive.rename({ type: 'file', id }, 'b.jpg');
+  await phone.drive.move({ type: 'file', id }, folder.id);
+  await expect
+    .poll(() => [tablet.names(), tablet.names(folder.id)])
+    .toEqual([['Taxes'], ['b.jpg']]);
+
+  const trash = openTrash(tablet.device.account);
+  await phone.drive.trash(folder);
+  await expect.poll(() => trash.state.getState().value).toMatchObject([{ name: 'Taxes' }]);
+  await expect.poll(() => [tablet.names(), tablet.tree.search('b')]).toEqual([[], []]);
+  await phone.drive.restore(folder.id);
+  await expect.poll(() => tablet.names(folder.id)).toEqual(['b.jpg']);
+});
+
+test('lists come from the cache while the server is silent, and a damaged cache is rebuilt', async () => {
+  const { phone, proxy } = await phoneAndServer();
+  for (const name of ['scan 10', 'Scan 2', 'Été']) await phone.pick(name);
+  await phone.drive.createFolder('Work', null);
+  await phone.drive.sync();
+  const listed = ['Work', 'Été', 'Scan 2', 'scan 10'];
+
+  proxy.handle = () => new Promise(() => {});
+  await phone.device.relaunch();
+  await phone.drive.listing.loaded;
+  expect(phone.names()).toEqual(listed);
+  expect(phone.tree.search(' ETE ')).toMatchObject([{ name: 'Été' }]);
+
+  const { stored } = phone.device;
+  stored.delete([...stored.keys()].find((key) => /drive-1\/\w\w$/.test(key))!);
+  await phone.device.relaunch();
+  proxy.behave();
+  await phone.drive.sync();
+  expect(phone.names()).toEqual(listed);
+});
+
+test('a change rewrites one shard, and a device with no room for the cache still lists', async () => {
+  const { phone } = await phoneAndServer();
+  for (const name of 'abcdef') await phone.drive.createFolder(name, null);
+  const { storage } = phone.device.platform;
+  const { set } = storage;
+  const written: string[] = [];
+  storage.set = (key, value) => set(key, value).then(() => void written.push(key));
+  await phone.drive.rename(phone.tree.list(null)[0], 'z');
+  expect(written.filter((key) => key.includes('drive-1'))).toHaveLength(2);
+
+  storage.set = (key, value) =>
+    key.includes('/cache/') ? Promise.reject(new Error('full')) : set(key, value);
+  await phone.drive.uploadNow(phone.file('new'), null);
+  expect(phone.names()).toContain('new');
+  await phone.device.relaunch();
+  await phone.drive.sync();
+  expect(phone.names()).toEqual([...'bcdefz', 'new']);
+});
+
+test('a bad or taken name is refused with its cause', async () => {
+  const { phone } = await phoneAndServer();
+  await phone.drive.createFolder('Taxes', null);
+  for (const [name, code] of [
+    [' ', 'nameNeeded'],
+    ['a/b', 'badName'],
+    ['TAXES', 'nameTaken'],
+  ])
+    await expect(phone.drive.createFolder(name, null)).rejects.toMatchObject({ code });
+});
+
+test('a file that was opened once opens offline, within the bounds of the cache', async () => {
+  const { phone } = await phoneAndServer();
+  const open = async (name: string, sizeBytes: number) => {
+    const { id } = await phone.drive.uploadNow(phone.file(name), null);
+    await phone.drive.viewer.open({ ...phone.tree.get(id)!, sizeBytes });
+    return id;
+  };
+  const dropped = await open('a', 300 * MiB);
+  const kept = await open('b', 300 * MiB);
+  await open('too large to stay', 900 * MiB);
+  const last = await open('d', MiB);
+  expect([...phone.downloads.keys()]).toEqual([kept, last]);
+
+  phone.device.setNetwork({ online: false });
+  await phone.device.relaunch();
+  const { viewer } = phone.drive;
+  expect(await viewer.open(await viewer.describe(kept))).toBe(`file://${kept}`);
+  await expect(viewer.open(await viewer.describe(dropped))).rejects.toMatchObject({
+    code: 'offline',
+  });
+});
+
+test('a shared file opens, offline too, until its share is revoked', async () => {
+  const { phone, server, owner } = await phoneAndServer();
+  const guest = await createPhone(server.url, 'guest@example.org');
+  const { viewer } = guest.drive;
+  const { id } = await phone.drive.uploadNow(phone.file('a.jpg'), null);
+  await expect(viewer.describe(id)).rejects.toMatchObject({ code: 'notFound' });
+
+  const invitation = {
+    itemType: 'file',
+    itemId: id,
+    role: 'viewer',
+    inviteeEmail: 'guest@example.org',
+  };
+  const share = (await owner.post('/shares', invitation)).body;
+  await viewer.open(await viewer.describe(id));
+  guest.device.setNetwork({ online: false });
+  expect(await viewer.describe(id)).toMatchObject({ name: 'a.jpg' });
+
+  await owner.delete(`/shares/${share.id}`);
+  guest.device.setNetwork({ online: true });
+  await expect(viewer.describe(id)).rejects.toMatchObject({ code: 'notFound' });
+  expect(guest.downloads.size).toBe(0);
+});
