@@ -1,6 +1,7 @@
 import { account } from './account/routes';
 import { auth } from './auth/routes';
 import { banks } from './banks/routes';
+import { connectors } from './connectors/routes';
 import { drive } from './drive/routes';
 import type { Feature } from './feature';
 import { notes } from './notes/routes';
@@ -16,6 +17,7 @@ export const features: Feature[] = [
   vault,
   drive,
   uploads,
+  connectors,
   notes,
   sharing,
   publicLinks,

@@ -1,5 +1,3 @@
-import type { RunError } from '@docvault/protocol';
-
 import { RunFailure } from './connector';
 
 /** A run's right to write to an account, for as long as the account's row names `runId`. */
@@ -23,9 +21,9 @@ export class ActiveRuns {
     return [...this.#runs.keys()];
   }
 
-  abort(matches: (claim: Claim) => boolean, code: RunError = 'interrupted'): void {
+  abort(matches: (claim: Claim) => boolean): void {
     for (const [claim, { ending }] of this.#runs)
-      if (matches(claim)) ending.abort(new RunFailure(code));
+      if (matches(claim)) ending.abort(new RunFailure('interrupted'));
   }
 
   async idle(): Promise<void> {

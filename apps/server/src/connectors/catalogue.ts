@@ -7,11 +7,10 @@ type Language = keyof Exclude<Text, string>;
 /** Asked at each use, so one that reads the data folder needs no restart, and should cache. */
 export type ConnectorSource = () => Connector[] | Promise<Connector[]>;
 
-export function present(definition: Definition, language: Language): ConnectorDef {
+function present(definition: Definition, language: Language): ConnectorDef {
   const say = (text: Text): string => (typeof text === 'string' ? text : text[language]);
   return {
     ...definition,
-    name: say(definition.name),
     help: definition.help && say(definition.help),
     fields: definition.fields.map((field) => ({
       ...field,
@@ -31,18 +30,18 @@ export class Catalogue {
     this.#sources.push(source);
   }
 
-  async #bySlug(): Promise<Map<string, Connector>> {
+  async bySlug(): Promise<Map<string, Connector>> {
     const connectors = (await Promise.all(this.#sources.map((source) => source()))).flat();
     return new Map(connectors.map((connector) => [connector.definition.slug, connector]));
   }
 
   async find(slug: string): Promise<Connector | undefined> {
-    return (await this.#bySlug()).get(slug);
+    return (await this.bySlug()).get(slug);
   }
 
   async list(language: Language): Promise<ConnectorDef[]> {
     const rank = ({ category }: ConnectorDef): number => connectorCategories.indexOf(category);
-    return [...(await this.#bySlug()).values()]
+    return [...(await this.bySlug()).values()]
       .map(({ definition }) => present(definition, language))
       .sort((a, b) => rank(a) - rank(b) || a.name.localeCompare(b.name, language));
   }

@@ -16,8 +16,7 @@ export interface Field extends Omit<ConnectorField, 'label' | 'help' | 'choices'
   choices?: { value: string; label: Text }[];
 }
 
-export interface Definition extends Omit<ConnectorDef, 'name' | 'fields' | 'help'> {
-  name: Text;
+export interface Definition extends Omit<ConnectorDef, 'fields' | 'help'> {
   fields: Field[];
   help?: Text;
 }

@@ -1,6 +1,6 @@
 import ipaddr from 'ipaddr.js';
 import { lookup } from 'node:dns/promises';
-import type { LookupFunction } from 'node:net';
+import { isIP, type LookupFunction } from 'node:net';
 
 import { RunFailure } from './connector';
 import type { Settings } from '../settings';
@@ -24,7 +24,8 @@ export function createAddressGuard(
   resolve: Resolver = systemResolver
 ): AddressGuard {
   return async (host) => {
-    const addresses = await resolve(host.replace(/^\[(.*)\]$/, '$1')).catch(() => []);
+    const bare = host.replace(/^\[(.*)\]$/, '$1');
+    const addresses = isIP(bare) ? [bare] : await resolve(bare).catch(() => []);
     if (mode === 'hosted' && !addresses.every(isPublic)) throw new RunFailure('forbiddenHost');
     const checked = addresses.map((address) => ({
       address,

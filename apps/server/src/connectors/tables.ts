@@ -1,4 +1,4 @@
-import type { ConnectorCategory, ConnectorState, RunError } from '@docvault/protocol';
+import type { ConnectorState, RunError } from '@docvault/protocol';
 import type { Generated } from 'kysely';
 
 export interface ConnectorTables {
@@ -6,17 +6,14 @@ export interface ConnectorTables {
     id: string;
     ownerId: string;
     slug: string;
-    /** As the catalogue gave them, which may since have dropped the service. */
-    name: string;
-    category: ConnectorCategory;
     /** Sealed by the device. Null, like `nonce`, once disconnected. */
     encryptedCredentials: Buffer | null;
     nonce: Buffer | null;
     state: ConnectorState;
     /** The run that holds the claim. No other may write. */
     runId: string | null;
-    /** When that run last showed progress. */
-    progressAt: number | null;
+    /** When the node of that run last gave a sign of life. */
+    aliveAt: number | null;
     /** Runs that have failed in a row, within one round of retries. */
     failures: Generated<number>;
     nextRetryAt: number | null;

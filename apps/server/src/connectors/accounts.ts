@@ -1,0 +1,128 @@
+import {
+  ApiError,
+  type ConnectorAccount,
+  type Page,
+  type PageQuery,
+  type SealedCredentials,
+} from '@docvault/protocol';
+import { z } from 'zod';
+
+import { changeAccount, presentAccount, presenter, type AccountRef } from './rows';
+import { disconnected, freshStart } from './states';
+import { deleteBankData } from '../banks/saveBankData';
+import { inTransaction, type Context } from '../context';
+import { lockOwner } from '../database/lockOwner';
+import { readCursor, toPage } from '../database/paging';
+import { deleteFiles } from '../drive/purge';
+import { requireCurrentKey } from '../vault/currentKey';
+
+const MOST_ACCOUNTS = 200;
+
+function toColumns(sealed: SealedCredentials): { encryptedCredentials: Buffer; nonce: Buffer } {
+  return {
+    encryptedCredentials: Buffer.from(sealed.encryptedCredentials, 'base64url'),
+    nonce: Buffer.from(sealed.nonce, 'base64url'),
+  };
+}
+
+export async function listAccounts(
+  context: Context,
+  ownerId: string,
+  { cursor, limit }: PageQuery
+): Promise<Page<ConnectorAccount>> {
+  const rows = await context.db
+    .selectFrom('connectorAccounts')
+    .selectAll()
+    .where('ownerId', '=', ownerId)
+    .where('id', '>', readCursor(cursor, z.guid()) ?? '')
+    .orderBy('id')
+    .limit(limit + 1)
+    .execute();
+  return toPage(rows, limit, ({ id }) => id, await presenter(context, ownerId));
+}
+
+export async function connect(
+  context: Context,
+  ownerId: string,
+  { id, slug, ...sealed }: SealedCredentials & { id: string; slug: string }
+): Promise<ConnectorAccount> {
+  if (!(await context.catalogue.find(slug)))
+    throw new ApiError('invalidRequest', 'slug: not a service of this catalogue');
+  const account = await inTransaction(context, async (transaction) => {
+    const { db, clock } = transaction;
+    await lockOwner(db, ownerId);
+    const accounts = db.selectFrom('connectorAccounts');
+    const existing = await accounts.selectAll().where('id', '=', id).executeTakeFirst();
+    if (existing?.ownerId === ownerId && existing.slug === slug) return existing;
+    if (existing) throw new ApiError('conflict', 'This id is taken');
+    await requireCurrentKey(transaction, ownerId, sealed.keyNonce);
+    const connected = await accounts
+      .select('id')
+      .where('ownerId', '=', ownerId)
+      .where('state', '!=', 'disconnected')
+      .execute();
+    if (connected.length >= MOST_ACCOUNTS)
+      throw new ApiError('tooLarge', `At most ${MOST_ACCOUNTS} accounts can be connected`);
+    return db
+      .insertInto('connectorAccounts')
+      .values({ id, ownerId, slug, ...toColumns(sealed), state: 'idle', createdAt: clock.now() })
+      .returningAll()
+      .executeTakeFirstOrThrow();
+  });
+  context.realtime.changed(ownerId, 'connectors');
+  return presentAccount(context, account);
+}
+
+export async function editCredentials(
+  context: Context,
+  ref: AccountRef,
+  sealed: SealedCredentials
+): Promise<ConnectorAccount> {
+  const columns = toColumns(sealed);
+  const account = await changeAccount(context, ref, async ({ nonce }, transaction) => {
+    if (!nonce) throw new ApiError('conflict', 'This account is disconnected: connect it anew');
+    // A repeat of the same request must not clear a refusal that came in between.
+    if (nonce.equals(columns.nonce)) return undefined;
+    await requireCurrentKey(transaction, ref.ownerId, sealed.keyNonce);
+    return { ...freshStart, ...columns, state: 'idle' };
+  });
+  context.runs.abort(({ accountId, runId }) => accountId === account.id && runId !== account.runId);
+  return presentAccount(context, account);
+}
+
+async function deleteFetched(context: Context, { ownerId, accountId }: AccountRef): Promise<void> {
+  const files = await context.db
+    .selectFrom('files')
+    .select('id')
+    .where('ownerId', '=', ownerId)
+    .where('connectorAccountId', '=', accountId)
+    .execute();
+  await deleteFiles(
+    context,
+    ownerId,
+    files.map(({ id }) => id)
+  );
+  await deleteBankData(context, accountId);
+  // Whoever connects the service again expects its documents again.
+  await context.db
+    .deleteFrom('fetchedReferences')
+    .where('connectorAccountId', '=', accountId)
+    .execute();
+}
+
+export async function disconnect(
+  context: Context,
+  ref: AccountRef,
+  deleteDocuments: boolean
+): Promise<ConnectorAccount> {
+  const account = await changeAccount(context, ref, async (_account, transaction) => {
+    if (!deleteDocuments) return disconnected;
+    await deleteFetched(transaction, ref);
+    return { ...disconnected, docCount: 0 };
+  });
+  context.runs.abort(({ accountId }) => accountId === account.id);
+  if (deleteDocuments)
+    for (const topic of ['drive', 'papers', 'banks'] as const)
+      context.realtime.changed(ref.ownerId, topic);
+  return presentAccount(context, account);
+}
