@@ -5,11 +5,23 @@ const timeouts = {
   hookTimeout: 60_000,
   expect: { poll: { timeout: 15_000, interval: 20 } },
 };
+const serverSuites = 'apps/server/test/**/*.test.ts';
+const severalNodes = 'apps/server/test/nodes/**';
 
 export default defineConfig({
   test: {
     projects: [
-      { test: { ...timeouts, name: 'server', include: ['apps/server/test/**/*.test.ts'] } },
+      { test: { ...timeouts, name: 'server', include: [serverSuites], exclude: [severalNodes] } },
+      {
+        test: {
+          ...timeouts,
+          name: 'postgres',
+          include: [serverSuites],
+          // These are about SQLite and the local folder, or use no store at all.
+          exclude: ['apps/server/test/{operations,reading,woob}/**'],
+          globalSetup: 'apps/server/test/support/sharedStores.setup.ts',
+        },
+      },
       { test: { ...timeouts, name: 'core', include: ['packages/*/test/**/*.test.ts'] } },
       { test: { ...timeouts, name: 'e2e', include: ['e2e/**/*.test.ts'], testTimeout: 120_000 } },
     ],

@@ -14,6 +14,7 @@ const packages = {
   initdb: { debian: 'postgresql' },
   openssl: { debian: 'openssl' },
   postgres: { debian: 'postgresql' },
+  ps: { debian: 'procps' },
   python3: { debian: 'python3-venv' },
   unzip: { debian: 'unzip' },
   rclone: { conda: 'rclone' },

@@ -1,4 +1,5 @@
-export { allPages, type Api } from './api/api';
+export { allPages } from '@docvault/protocol';
+export type { Api } from './api/api';
 export { coalesce } from './api/coalesce';
 export type { Live } from './api/live';
 export { createResource, type Resource, type ResourceState } from './api/resource';

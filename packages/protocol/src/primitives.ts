@@ -25,3 +25,16 @@ export interface Page<Item> {
 export function pageOf<Item>(item: z.ZodType<Item>): z.ZodType<Page<Item>> {
   return z.object({ items: z.array(item), nextCursor: z.string().nullable() });
 }
+
+export async function allPages<Item>(
+  readPage: (cursor: string | undefined) => Promise<Page<Item>>
+): Promise<Item[]> {
+  let items: Item[] = [];
+  let cursor: string | undefined;
+  do {
+    const page = await readPage(cursor);
+    items = items.concat(page.items);
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+  return items;
+}

@@ -19,6 +19,7 @@ export interface AccountTables {
     lockedUntil: Generated<number>;
     createdAt: number;
     deletionRequestedAt: number | null;
+    purgeClaimedUntil: Generated<number>;
   };
   emailCodes: {
     emailHash: string;

@@ -4,6 +4,7 @@ import path from 'node:path';
 import { onTestFinished } from 'vitest';
 
 import { TestClock } from './clock';
+import { storesFor } from './sharedStores';
 import { startServer } from '../../src/server';
 import { readSettings } from '../../src/settings';
 
@@ -74,13 +75,17 @@ export async function startTestServer(
   { clock = new TestClock(), webRoot }: { clock?: TestClock; webRoot?: string } = {}
 ) {
   const dataDir = env.DOCVAULT_DATA_DIR ?? (await scratchFolder());
+  const stores = await storesFor(dataDir);
   const printed: string[] = [];
   const start = (port: number) =>
-    startServer(readSettings({ DOCVAULT_DATA_DIR: dataDir, DOCVAULT_PORT: String(port), ...env }), {
-      clock,
-      webRoot,
-      print: (text) => printed.push(text),
-    });
+    startServer(
+      readSettings({ DOCVAULT_DATA_DIR: dataDir, DOCVAULT_PORT: String(port), ...stores, ...env }),
+      {
+        clock,
+        webRoot,
+        print: (text) => printed.push(text),
+      }
+    );
 
   let running = await start(0);
   let stopped: Promise<void> | undefined;

@@ -1,4 +1,4 @@
-import { authApi, Failure, hasCode, type Page } from '@docvault/protocol';
+import { authApi, Failure, hasCode } from '@docvault/protocol';
 
 import type { Call } from './transport';
 import type { Platform } from '../platform';
@@ -74,15 +74,4 @@ export function createApi({ platform, send, firstToken, ended, onRefused }: ApiP
   return { call, accessToken };
 }
 
-export async function allPages<Item>(
-  readPage: (cursor: string | undefined) => Promise<Page<Item>>
-): Promise<Item[]> {
-  let items: Item[] = [];
-  let cursor: string | undefined;
-  do {
-    const page = await readPage(cursor);
-    items = items.concat(page.items);
-    cursor = page.nextCursor ?? undefined;
-  } while (cursor);
-  return items;
-}
+export { allPages } from '@docvault/protocol';

@@ -22,6 +22,7 @@ export async function up(db: Migrating): Promise<void> {
     .addColumn('lockedUntil', 'bigint', zero)
     .addColumn('createdAt', 'bigint', required)
     .addColumn('deletionRequestedAt', 'bigint')
+    .addColumn('purgeClaimedUntil', 'bigint', zero)
     .execute();
   await db.schema
     .createTable('emailCodes')

@@ -1,0 +1,3 @@
+"""A CapBank module whose import fails."""
+
+raise ImportError("No module named absent")
