@@ -1,4 +1,5 @@
 import type { Account } from '@docvault/core';
+import { createNotes } from '@docvault/core/notes';
 
 import { scheduleBackgroundTask } from './backgroundTask';
 import { startDrive } from './drive';
@@ -6,6 +7,7 @@ import { startDrive } from './drive';
 /** Starts what runs for as long as the app is open and signed in. Each part stops at `account.ended`. */
 export function startAccount(account: Account): void {
   account.live.connect();
+  account.feature(createNotes);
   startDrive(account);
   scheduleBackgroundTask();
 }

@@ -7,6 +7,7 @@ import { lockOwner } from '../database/lockOwner';
 import type { Row } from '../database/schema';
 import type { SealingKey } from '../encryption/sealingKey';
 import { requireAccess } from '../sharing/access';
+import { announceToMembers } from '../sharing/announce';
 
 /** A transaction in which one owner's drive is locked. */
 export interface DriveEdit extends Context {
@@ -29,6 +30,7 @@ export async function editDrive<Result>(
     return work({ ...transaction, owner, ownerKey, version: owner.changeCounter });
   });
   for (const topic of topics) context.realtime.changed(ownerId, topic);
+  await announceToMembers(context, ownerId, ['file', 'folder']);
   return result;
 }
 

@@ -1,3 +1,5 @@
+import { ItemType } from '@docvault/protocol';
+
 import type { Context } from '../context';
 import type { Row } from '../database/schema';
 import { userRoom } from '../realtime';
@@ -19,12 +21,17 @@ export function announceRevoked({ realtime }: Context, share: Membership): void 
 }
 
 /** Tells everyone with whom an owner shares to read their lists again. Call it after the commit. */
-export async function announceToMembers({ db, realtime }: Context, ownerId: string): Promise<void> {
+export async function announceToMembers(
+  { db, realtime }: Context,
+  ownerId: string,
+  types: ItemType[] = ItemType.options
+): Promise<void> {
   const members = await db
     .selectFrom('shares')
     .select('inviteeUserId')
     .distinct()
     .where('ownerId', '=', ownerId)
+    .where('itemType', 'in', types)
     .where('revokedAt', 'is', null)
     .execute();
   for (const { inviteeUserId } of members)

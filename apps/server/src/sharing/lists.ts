@@ -1,4 +1,11 @@
-import { Id, type Page, type PageQuery, type ReceivedShare, type Share } from '@docvault/protocol';
+import {
+  Id,
+  ItemType,
+  type Page,
+  type PageQuery,
+  type ReceivedShare,
+  type Share,
+} from '@docvault/protocol';
 import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
 import { z } from 'zod';
 
@@ -10,7 +17,6 @@ import { readCursor, toPage } from '../database/paging';
 import type { Row, Tables } from '../database/schema';
 import { openFileDetails } from '../drive/present';
 
-const ITEM_TYPES = ['file', 'folder', 'note'] as const;
 const SortKey = z.tuple([z.int(), Id]);
 const sortKeyOf = ({ createdAt, id }: Row<'shares'>): unknown => [createdAt, id];
 
@@ -23,9 +29,11 @@ function after(
 }
 
 async function requireOwnItem(context: Context, userId: string, id: string): Promise<void> {
-  const places = await Promise.all(ITEM_TYPES.map((type) => locate(context.db, { type, id })));
+  const places = await Promise.all(
+    ItemType.options.map((type) => locate(context.db, { type, id }))
+  );
   if (places.some((place) => place?.ownerId === userId)) return;
-  const type = ITEM_TYPES[places.findIndex(Boolean)];
+  const type = ItemType.options[places.findIndex(Boolean)];
   if (!type) throw notFound();
   await requireAccess(context, userId, { type, id }, 'own');
 }
@@ -46,7 +54,7 @@ export async function listShares(
   if (itemId) {
     await requireOwnItem(context, userId, itemId);
     shares = shares.where((share) =>
-      share.or(ITEM_TYPES.map((type) => share(`${type}Id`, '=', itemId)))
+      share.or(ItemType.options.map((type) => share(`${type}Id`, '=', itemId)))
     );
   }
   const rows = await shares
