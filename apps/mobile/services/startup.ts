@@ -1,12 +1,14 @@
 import type { Account } from '@docvault/core';
 import { createNotes } from '@docvault/core/notes';
 
+import { watchForAutoLock } from './autoLock';
 import { scheduleBackgroundTask } from './backgroundTask';
 import { startDrive } from './drive';
 
 /** Starts what runs for as long as the app is open and signed in. Each part stops at `account.ended`. */
 export function startAccount(account: Account): void {
   account.live.connect();
+  watchForAutoLock(account);
   account.feature(createNotes);
   startDrive(account);
   scheduleBackgroundTask();

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { Page, Title } from '~/components/common';
-import { t } from '~/services/i18n';
+import { LoginList } from '~/components/vault/LoginList';
+import { VaultGate } from '~/components/vault/VaultGate';
 
 export default function PassScreen(): ReactElement {
   return (
-    <Page>
-      <Title title={t('common.areas.pass')} />
-    </Page>
+    <VaultGate inTab>
+      <LoginList />
+    </VaultGate>
   );
 }
