@@ -5,6 +5,7 @@ import { BackgroundFetchResult, registerTaskAsync } from 'expo-background-fetch'
 import { defineTask } from 'expo-task-manager';
 
 import { driveOf } from './drive';
+import { filingOf } from './papers';
 import { platform } from './platform';
 import { currentAccount, session } from './session';
 
@@ -13,7 +14,9 @@ const TASK = 'docvault-sync';
 const TIME_ALLOWED = 25 * SECOND;
 
 /** They run side by side, and must wait for no timer. */
-const jobs: ((account: Account) => Promise<unknown>)[] = [(account) => driveOf(account).sync()];
+const jobs: ((account: Account) => Promise<unknown>)[] = [
+  (account) => driveOf(account).sync().then(filingOf(account).flush),
+];
 
 defineTask(TASK, async () => {
   // A cold start knows neither who is signed in nor whether it is on Wi-Fi.

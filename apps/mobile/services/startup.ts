@@ -4,6 +4,7 @@ import { createNotes } from '@docvault/core/notes';
 import { watchForAutoLock } from './autoLock';
 import { scheduleBackgroundTask } from './backgroundTask';
 import { startDrive } from './drive';
+import { filingOf } from './papers';
 
 /** Starts what runs for as long as the app is open and signed in. Each part stops at `account.ended`. */
 export function startAccount(account: Account): void {
@@ -11,5 +12,6 @@ export function startAccount(account: Account): void {
   watchForAutoLock(account);
   account.feature(createNotes);
   startDrive(account);
+  filingOf(account);
   scheduleBackgroundTask();
 }

@@ -43,7 +43,7 @@ function idFor(key: SealingKey, scope: string, reference: string): string {
 
 function maskIban(iban: string): string {
   const compact = iban.replace(/\s/g, '').toUpperCase();
-  return compact.length > 8 ? `${compact.slice(0, 4)} •••• •••• ${compact.slice(-4)}` : '';
+  return compact.length > 8 ? `${compact.slice(0, 4)} •••• ${compact.slice(-4)}` : '';
 }
 
 async function saveTransactions(

@@ -87,3 +87,12 @@ export function openStatement(account: Account, id: string): OpenStatement {
     },
   };
 }
+
+/** The transactions, with each day's date before the first of that day. */
+export function withDays(transactions: Transaction[]): (string | Transaction)[] {
+  return transactions.flatMap((transaction, index) =>
+    transaction.date === transactions[index - 1]?.date
+      ? [transaction]
+      : [transaction.date, transaction]
+  );
+}

@@ -1,2 +1,4 @@
+export * from './filing';
+export * from './form';
 export * from './papers';
 export * from './typedAmount';

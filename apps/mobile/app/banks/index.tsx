@@ -1,0 +1,62 @@
+import { createBankAccounts, totalBalances } from '@docvault/core/banks';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { List, RoundButton, Row, Screen, SummaryCard, Title } from '~/components/common';
+import { useFeature } from '~/hooks/useAccount';
+import { useResource } from '~/hooks/useResource';
+import { t } from '~/services/i18n';
+import { formatMoney } from '~/utils/format';
+
+const connectBank = (): void => router.push('/connectors/catalogue');
+
+export default function BanksScreen(): ReactElement {
+  const { value: accounts, error, refresh } = useResource(useFeature(createBankAccounts));
+  return (
+    <Screen>
+      <List
+        items={accounts}
+        error={error}
+        onRefresh={refresh}
+        keyOf={({ id }) => id}
+        renderItem={({ id, label, ibanMasked, balanceCents, currency }) => (
+          <Row
+            icon="credit-card"
+            title={label}
+            subtitle={ibanMasked}
+            trailing={formatMoney(balanceCents, currency)}
+            onPress={() => router.push(`/banks/${id}`)}
+          />
+        )}
+        header={
+          <>
+            <Title title={t('common.areas.banks')}>
+              <RoundButton
+                icon="plus"
+                variant="accent"
+                label={t('banks.connect')}
+                onPress={connectBank}
+              />
+            </Title>
+            {accounts?.length ? (
+              <SummaryCard
+                icon="graph"
+                label={t('banks.total')}
+                value={totalBalances(accounts).map(({ amountCents, currency }) =>
+                  formatMoney(amountCents, currency)
+                )}
+                caption={t('banks.accounts', { count: accounts.length })}
+              />
+            ) : null}
+          </>
+        }
+        empty={{
+          icon: 'credit-card',
+          title: t('banks.empty.title'),
+          message: t('banks.empty.message'),
+          action: { label: t('banks.connect'), onPress: connectBank },
+        }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,104 @@
+import type { Paper } from '@docvault/protocol';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Banner, Card, RoundButton, Screen, SummaryCard, Text, Title } from '~/components/common';
+import { ExpiryBadge } from '~/components/papers/ExpiryBadge';
+import { PaperDocument } from '~/components/papers/PaperDocument';
+import { PaperLoading } from '~/components/papers/PaperLoading';
+import { useAction } from '~/hooks/useAction';
+import { useDrive } from '~/hooks/useDrive';
+import { usePaper, useServices } from '~/hooks/usePapers';
+import { t } from '~/services/i18n';
+import { toast } from '~/services/toast';
+import { confirm } from '~/stores/overlays';
+import { formatDate } from '~/utils/format';
+import { goBack } from '~/utils/navigation';
+import { amountOf, paperIcons, titleOf } from '~/utils/paperLooks';
+
+function Facts({ paper }: { paper: Paper }): ReactElement {
+  const service = useServices().find(({ slug }) => slug === paper.slug);
+  const facts = [
+    ['type', t(`papers.types.${paper.type}`)],
+    ['issuedOn', paper.issuedOn && formatDate(paper.issuedOn)],
+    ['expiresOn', paper.expiresOn && formatDate(paper.expiresOn)],
+    ['source', service?.name ?? paper.slug],
+    ['createdAt', formatDate(paper.createdAt)],
+  ] as const;
+  return (
+    <Card>
+      {facts.map(([name, value]) =>
+        value ? (
+          <View key={name} className="flex-row gap-4">
+            <Text variant="small" tone="muted">
+              {t(`papers.fields.${name}`)}
+            </Text>
+            <Text variant="label" className="flex-1 text-right">
+              {value}
+            </Text>
+          </View>
+        ) : null
+      )}
+    </Card>
+  );
+}
+
+export default function PaperScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { value: paper, ...loading } = usePaper(id);
+  const drive = useDrive();
+  const trash = useAction(async (fileId: string) => {
+    const confirmed = await confirm({
+      title: t('papers.delete.title'),
+      message: t('papers.delete.message'),
+      confirmLabel: t('common.delete'),
+      destructive: true,
+    });
+    if (!confirmed) return;
+    await drive.trash({ type: 'file', id: fileId });
+    goBack();
+    toast.success(t('papers.delete.done'));
+    await loading.refresh();
+  });
+  if (!paper) return <PaperLoading {...loading} />;
+
+  const edit = (): void => router.push({ pathname: '/papers/edit', params: { id } });
+  const amount = amountOf(paper);
+  const isIncomplete = paper.type === 'invoice' && !(amount && paper.issuer && paper.issuedOn);
+  return (
+    <Screen
+      scroll
+      actions={
+        <>
+          <RoundButton
+            icon="trash"
+            label={t('common.delete')}
+            onPress={() => trash.run(paper.fileId)}
+          />
+          <RoundButton icon="pencil" label={t('common.edit')} onPress={edit} />
+        </>
+      }>
+      <View>
+        <Title title={titleOf(paper)} />
+        <ExpiryBadge paper={paper} />
+      </View>
+      {amount ? (
+        <SummaryCard
+          icon={paperIcons[paper.type]}
+          label={t('papers.fields.amount')}
+          value={amount}
+        />
+      ) : null}
+      {isIncomplete && (
+        <Banner
+          tone="neutral"
+          message={t('papers.incomplete.message')}
+          action={{ label: t('papers.incomplete.action'), onPress: edit }}
+        />
+      )}
+      <PaperDocument paper={paper} />
+      <Facts paper={paper} />
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+import { createConnectorAccounts } from '@docvault/core/connectors';
+import { createPapers, selectPapers, type PaperFilter } from '@docvault/core/papers';
+import { Failure, type Paper } from '@docvault/protocol';
+import { useMemo, useState } from 'react';
+
+import { useFeature } from './useAccount';
+import { useResource, type ResourceView } from './useResource';
+
+import { expiryToday } from '~/utils/paperLooks';
+
+export interface Service {
+  slug: string;
+  name: string;
+}
+
+/** The services that the user has connected, now or in the past, once each. */
+export function useServices(): Service[] {
+  const { value: accounts = [] } = useResource(useFeature(createConnectorAccounts));
+  return [...new Map(accounts.map(({ slug, name }) => [slug, { slug, name }])).values()];
+}
+
+interface PaperList extends ResourceView<Paper[]> {
+  filter: PaperFilter;
+  setFilter(filter: PaperFilter): void;
+}
+
+export function usePaperList(): PaperList {
+  const papers = useResource(useFeature(createPapers));
+  const [filter, setFilter] = useState<PaperFilter>({});
+  const value = useMemo(() => {
+    const isUrgent = (paper: Paper): number =>
+      Number(Boolean(paper.expiresOn) && expiryToday(paper) === 'soon');
+    return (
+      papers.value && selectPapers(papers.value, filter).sort((a, b) => isUrgent(b) - isUrgent(a))
+    );
+  }, [papers.value, filter]);
+  return { ...papers, value, filter, setFilter };
+}
+
+export function usePaper(id: string): ResourceView<Paper> {
+  const { value: papers, error, refresh } = useResource(useFeature(createPapers));
+  const value = papers?.find((paper) => paper.id === id);
+  return {
+    value,
+    refresh,
+    error: error ?? (papers && !value ? new Failure('notFound') : undefined),
+  };
+}

@@ -1,0 +1,29 @@
+import { expiryOf, type Expiry } from '@docvault/core/papers';
+import { PaperType, type Paper } from '@docvault/protocol';
+import { formatISO } from 'date-fns/formatISO';
+
+import { formatMoney } from './format';
+
+import type { IconName } from '~/components/common/Icon';
+import { t } from '~/services/i18n';
+
+export const paperIcons: Record<PaperType, IconName> = {
+  identity: 'id-badge',
+  invoice: 'log',
+  tax: 'law',
+  payslip: 'briefcase',
+  insurance: 'shield-check',
+  other: 'file',
+};
+
+export const typeOptions = (): { value: PaperType; label: string }[] =>
+  PaperType.options.map((value) => ({ value, label: t(`papers.types.${value}`) }));
+
+export const titleOf = ({ issuer, fileName }: Paper): string =>
+  issuer ?? fileName.replace(/(.)\.\w{2,4}$/, '$1');
+
+export const amountOf = ({ amountCents, currency }: Paper): string | undefined =>
+  amountCents === null ? undefined : formatMoney(amountCents, currency);
+
+export const expiryToday = (paper: Paper): Expiry | undefined =>
+  expiryOf(paper, formatISO(new Date(), { representation: 'date' }));
