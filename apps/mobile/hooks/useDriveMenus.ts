@@ -6,12 +6,14 @@ import { useDrive } from './useDrive';
 import { pickFiles, pickPhotos } from '~/services/files/pickers';
 import { t } from '~/services/i18n';
 import { toast } from '~/services/toast';
-import { confirm, prompt, showMenu } from '~/stores/overlays';
+import { confirm, prompt, showMenu, type MenuAction } from '~/stores/overlays';
 
 interface DriveMenus {
   showAddMenu(folderId: string | null): void;
   askNewFolder(parentId: string | null): Promise<unknown>;
   showItemMenu(entry: DriveEntry, onTrashed?: () => void): void;
+  /** For an item of someone else's: only its owner shares and moves it. */
+  showEditorMenu(entry: DriveEntry): void;
 }
 
 export function useDriveMenus(): DriveMenus {
@@ -34,10 +36,14 @@ export function useDriveMenus(): DriveMenus {
       onSubmit: (name) => drive.rename(entry, name),
     });
 
-  async function askToTrash(entry: DriveEntry, onTrashed?: () => void): Promise<void> {
+  async function askToTrash(
+    entry: DriveEntry,
+    onTrashed?: () => void,
+    message = t(`drive.delete.${entry.type}`)
+  ): Promise<void> {
     const confirmed = await confirm({
       title: t('drive.delete.title', { name: entry.name }),
-      message: t(`drive.delete.${entry.type}`),
+      message,
       confirmLabel: t('drive.delete.confirm'),
       destructive: true,
     });
@@ -47,8 +53,26 @@ export function useDriveMenus(): DriveMenus {
     onTrashed?.();
   }
 
+  const renaming = (entry: DriveEntry): MenuAction => ({
+    label: t('common.rename'),
+    icon: 'pencil',
+    onPress: () => askNewName(entry),
+  });
+
+  const trashing = (entry: DriveEntry, onTrashed?: () => void, message?: string): MenuAction => ({
+    label: t('common.delete'),
+    icon: 'trash',
+    destructive: true,
+    onPress: () => askToTrash(entry, onTrashed, message),
+  });
+
   return {
     askNewFolder,
+    showEditorMenu: (entry) =>
+      showMenu({
+        title: entry.name,
+        actions: [renaming(entry), trashing(entry, undefined, t('sharing.trashMessage'))],
+      }),
     showAddMenu(folderId) {
       const upload = (pick: () => Promise<LocalFile[]>) => async () =>
         drive.queue.add(await pick(), folderId);
@@ -75,18 +99,13 @@ export function useDriveMenus(): DriveMenus {
             icon: 'people',
             onPress: () => router.push({ pathname: '/share', params: { type, id, name } }),
           },
-          { label: t('common.rename'), icon: 'pencil', onPress: () => askNewName(entry) },
+          renaming(entry),
           {
             label: t('drive.move.action'),
             icon: 'file-moved',
             onPress: () => router.push({ pathname: '/files/move', params: { id } }),
           },
-          {
-            label: t('common.delete'),
-            icon: 'trash',
-            destructive: true,
-            onPress: () => askToTrash(entry, onTrashed),
-          },
+          trashing(entry, onTrashed),
         ],
       });
     },

@@ -7,8 +7,7 @@ import {
   ReceivedShare,
   Share,
   sharesApi,
-  type ItemType,
-  type ShareRole,
+  type NewShare,
 } from '@docvault/protocol';
 import { z } from 'zod';
 
@@ -16,40 +15,32 @@ import { allPages } from '../api/api';
 import { createResource, type Resource } from '../api/resource';
 import type { Account } from '../session/account';
 
-export interface ItemShares extends Resource<Share[]> {
-  /** Also changes the role of an address that is already a member. */
-  invite(inviteeEmail: string, role: ShareRole): Promise<Share>;
-  createLink(): Promise<Share>;
-  revoke(shareId: string): Promise<void>;
-}
-
 /** The members and links of an item that the user owns. */
-export function createItemShares(account: Account, itemType: ItemType, itemId: string): ItemShares {
-  const { api } = account;
-  const shares = createResource(account, {
+export function openItemShares(account: Account, itemId: string): Resource<Share[]> {
+  return createResource(account, {
     cacheKey: `shares/${itemId}`,
     schema: z.array(Share),
     topics: ['shares'],
-    load: () => allPages((cursor) => api.call(sharesApi.list, { query: { itemId, cursor } })),
+    load: () =>
+      allPages((cursor) => account.api.call(sharesApi.list, { query: { itemId, cursor } })),
   });
-  const create = (role: ShareRole, inviteeEmail?: string): Promise<Share> =>
-    api
-      .call(sharesApi.create, { body: { itemType, itemId, role, inviteeEmail } })
-      .finally(shares.refresh);
-  return {
-    ...shares,
-    invite: (inviteeEmail, role) => create(role, inviteeEmail),
-    createLink: () => create('viewer'),
-    revoke: (id) => api.call(sharesApi.revoke, { params: { id } }).finally(shares.refresh),
-  };
 }
 
-export function createReceivedShares(account: Account): Resource<ReceivedShare[]> {
+export const shareItem = ({ api }: Account, body: NewShare): Promise<Share> =>
+  api.call(sharesApi.create, { body });
+
+export const revokeShare = ({ api }: Account, id: string): Promise<void> =>
+  api.call(sharesApi.revoke, { params: { id } });
+
+/** What others share with the user, latest first. */
+export function openReceivedShares(account: Account): Resource<ReceivedShare[]> {
+  const { api } = account;
   return createResource(account, {
     cacheKey: 'receivedShares',
     schema: z.array(ReceivedShare),
     topics: ['shares', 'notes'],
-    load: () => allPages((cursor) => account.api.call(sharesApi.withMe, { query: { cursor } })),
+    load: async () =>
+      (await allPages((cursor) => api.call(sharesApi.withMe, { query: { cursor } }))).reverse(),
   });
 }
 
@@ -60,7 +51,7 @@ const SharedFolder = z
 export type SharedFolder = z.infer<typeof SharedFolder>;
 
 /** A folder of someone else's. The change feed holds only the user's own, so it is read whole. */
-export function createSharedFolder(account: Account, id: string): Resource<SharedFolder> {
+export function openSharedFolder(account: Account, id: string): Resource<SharedFolder> {
   const { api } = account;
   return createResource(account, {
     cacheKey: `sharedFolders/${id}`,

@@ -1,0 +1,33 @@
+import { ItemType } from '@docvault/protocol';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { Banner, ErrorState, Screen, Skeleton, Title } from '~/components/common';
+import { InviteForm } from '~/components/sharing/InviteForm';
+import { Members } from '~/components/sharing/Members';
+import { PublicLinks } from '~/components/sharing/PublicLinks';
+import { useShares } from '~/hooks/useShares';
+import { describeError, t } from '~/services/i18n';
+
+export default function ShareScreen(): ReactElement {
+  const params = useLocalSearchParams<{ type: string; id: string; name?: string }>();
+  const type = ItemType.catch('file').parse(params.type);
+  const shares = useShares(type, params.id);
+  const { value, error, refresh } = shares;
+  const waiting = error ? <ErrorState error={error} onRetry={refresh} /> : <Skeleton />;
+  return (
+    <Screen scroll>
+      <Title title={t('common.share')} subtitle={params.name} />
+      {value ? (
+        <>
+          {error ? <Banner tone="neutral" message={describeError(error)} /> : null}
+          <InviteForm type={type} shares={shares} />
+          <Members shares={shares} />
+          <PublicLinks shares={shares} />
+        </>
+      ) : (
+        waiting
+      )}
+    </Screen>
+  );
+}

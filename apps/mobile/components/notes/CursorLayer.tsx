@@ -1,0 +1,76 @@
+import type { Cursor } from '@docvault/core/notes';
+import { splitsPair } from '@docvault/protocol';
+import { Fragment, type ReactElement } from 'react';
+import { Text, View, type TextStyle } from 'react-native';
+
+import { initialOf, toneOf } from '~/components/sharing/Avatar';
+import { fonts } from '~/constants/theme';
+import { useColors } from '~/hooks/useColors';
+
+// Without it a line could break at a caret, where the input's own line does not.
+const WORD_JOINER = '\u2060';
+
+function Caret({ email }: { email: string }): ReactElement {
+  const colors = useColors();
+  const backgroundColor = colors[`${toneOf(email)}Text`];
+  return (
+    <View testID={`cursor ${email}`} className="h-3 w-0">
+      <View className="absolute -left-px -top-1 h-5 w-0.5" style={{ backgroundColor }} />
+      <View
+        className="absolute -left-px -top-3.5 w-3.5 items-center rounded rounded-bl-none"
+        style={{ backgroundColor }}>
+        <Text
+          allowFontScaling={false}
+          style={{ color: colors.page, fontFamily: fonts.bold, fontSize: 9, lineHeight: 12 }}>
+          {initialOf(email)}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+interface Props {
+  text: string;
+  cursors: Cursor[];
+  style: TextStyle;
+}
+
+/**
+ * An invisible twin of the input's text, which lies under it. It gives the input its height and
+ * carries the collaborators' carets and selections, since an input can draw only its own.
+ */
+export function CursorLayer({ text, cursors, style }: Props): ReactElement {
+  const colors = useColors();
+  const within = (index: number): number =>
+    Math.min(splitsPair(text, index) ? index + 1 : index, text.length);
+  const marks = cursors.map(({ start, end, ...peer }) => ({
+    ...peer,
+    start: within(start),
+    end: within(end),
+  }));
+  const cuts = [...new Set([0, ...marks.flatMap(({ start, end }) => [start, end])])];
+  cuts.sort((a, b) => a - b);
+
+  return (
+    <Text aria-hidden textBreakStrategy="simple" style={[style, { color: 'transparent' }]}>
+      {cuts.map((cut, index) => {
+        const selector = marks.find(({ start, end }) => start <= cut && cut < end);
+        const backgroundColor = selector && colors[`${toneOf(selector.email)}Tint`];
+        return (
+          <Fragment key={index}>
+            {marks
+              .filter(({ end }) => end === cut)
+              .map(({ peerId, email }) => (
+                <Fragment key={peerId}>
+                  {WORD_JOINER}
+                  <Caret email={email} />
+                  {WORD_JOINER}
+                </Fragment>
+              ))}
+            <Text style={{ backgroundColor }}>{text.slice(cut, cuts[index + 1])}</Text>
+          </Fragment>
+        );
+      })}
+    </Text>
+  );
+}
