@@ -4,6 +4,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { BackgroundFetchResult, registerTaskAsync } from 'expo-background-fetch';
 import { defineTask } from 'expo-task-manager';
 
+import { connectorsOf } from './connectors';
 import { driveOf } from './drive';
 import { filingOf } from './papers';
 import { platform } from './platform';
@@ -15,6 +16,7 @@ const TIME_ALLOWED = 25 * SECOND;
 
 /** They run side by side, and must wait for no timer. */
 const jobs: ((account: Account) => Promise<unknown>)[] = [
+  (account) => connectorsOf(account).runDue(),
   (account) => driveOf(account).sync().then(filingOf(account).flush),
 ];
 

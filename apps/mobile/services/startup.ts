@@ -3,6 +3,7 @@ import { createNotes } from '@docvault/core/notes';
 
 import { watchForAutoLock } from './autoLock';
 import { scheduleBackgroundTask } from './backgroundTask';
+import { startConnectors } from './connectors';
 import { startDrive } from './drive';
 import { filingOf } from './papers';
 
@@ -12,6 +13,7 @@ export function startAccount(account: Account): void {
   watchForAutoLock(account);
   account.feature(createNotes);
   startDrive(account);
+  startConnectors(account);
   filingOf(account);
   scheduleBackgroundTask();
 }

@@ -118,7 +118,7 @@ export async function disconnect(
   const account = await changeAccount(context, ref, async (_account, transaction) => {
     if (!deleteDocuments) return disconnected;
     await deleteFetched(transaction, ref);
-    return { ...disconnected, docCount: 0 };
+    return { ...disconnected, docCount: 0, lastSuccessAt: null };
   });
   context.runs.abort(({ accountId }) => accountId === account.id);
   if (deleteDocuments)

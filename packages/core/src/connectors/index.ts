@@ -1,8 +1,10 @@
 export { createConnectors, type Connectors } from './connectors';
 export {
+  countServices,
   createCatalogue,
   createConnectorAccounts,
   needsAttention,
   searchCatalogue,
+  worthListing,
   type CatalogueSection,
 } from './lists';

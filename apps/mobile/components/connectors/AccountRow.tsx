@@ -1,0 +1,67 @@
+import { needsAttention } from '@docvault/core/connectors';
+import type { ConnectorAccount, ConnectorDef } from '@docvault/protocol';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { iconOf, stateLook } from './looks';
+
+import { Badge, RoundButton, Row, Spinner, Text } from '~/components/common';
+import { useAccountActions } from '~/hooks/connectors/useAccountActions';
+import { useLogin } from '~/hooks/connectors/useConnectors';
+import { t } from '~/services/i18n';
+import { formatAgo } from '~/utils/format';
+
+function Shortcut({ account }: { account: ConnectorAccount }): ReactElement {
+  const { fetchNow, edit } = useAccountActions(account);
+  const { id, name, state, challenge } = account;
+  if (state === 'running' || fetchNow.busy)
+    return (
+      <View className="size-11 items-center justify-center">
+        <Spinner />
+      </View>
+    );
+  if (state === 'loginFailed')
+    return <RoundButton icon="pencil" label={t('connectors.editFor', { name })} onPress={edit} />;
+  if (challenge)
+    return (
+      <RoundButton
+        icon="chevron-right"
+        label={t('connectors.answerFor', { name })}
+        onPress={() => router.push(`/connectors/${id}`)}
+      />
+    );
+  return (
+    <RoundButton icon="sync" label={t('connectors.runFor', { name })} onPress={fetchNow.run} />
+  );
+}
+
+interface Props {
+  account: ConnectorAccount;
+  services?: ConnectorDef[];
+}
+
+export function AccountRow({ account, services }: Props): ReactElement {
+  const { id, name, category, state, docCount, lastRunAt } = account;
+  const login = useLogin(account, services);
+  const look = stateLook(account);
+  const disconnected = state === 'disconnected';
+  const count = (category !== 'bank' || docCount > 0) && t('connectors.count', { count: docCount });
+  const calmTone = disconnected ? 'neutral' : 'accent';
+  return (
+    <Row
+      title={name}
+      subtitle={login}
+      icon={iconOf(category)}
+      tone={needsAttention(account) ? look.tone : calmTone}
+      onPress={() => router.push(`/connectors/${id}`)}
+      action={!disconnected && <Shortcut key={id} account={account} />}>
+      <Text variant="small" tone="muted">
+        {[count, lastRunAt && formatAgo(lastRunAt)].filter(Boolean).join(' · ')}
+      </Text>
+      <View className="mt-1 flex-row">
+        <Badge {...look} />
+      </View>
+    </Row>
+  );
+}

@@ -1,0 +1,49 @@
+import type { Challenge, FieldValues } from '@docvault/protocol';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { FieldInputs } from './FieldInputs';
+
+import { Banner, Button } from '~/components/common';
+import { useFields } from '~/hooks/connectors/useFields';
+import type { Action } from '~/hooks/useAction';
+import { t } from '~/services/i18n';
+
+interface Props {
+  challenge: Challenge;
+  fetchNow: Action<[answers?: FieldValues]>;
+}
+
+export function ChallengePrompt({ challenge, fetchNow }: Props): ReactElement {
+  const { kind, message, fields } = challenge;
+  const form = useFields(fields);
+
+  function answer(): void {
+    const answers = form.check();
+    if (answers) fetchNow.run(answers);
+  }
+
+  return (
+    <View className="gap-4">
+      <Banner
+        tone="warning"
+        icon="device-mobile"
+        title={t(`connectors.challenge.${kind}.title`)}
+        message={message || t(`connectors.challenge.${kind}.message`)}
+      />
+      <FieldInputs oneTime form={form} onSubmit={answer} />
+      <View className="gap-1">
+        <Button
+          label={t(`connectors.challenge.${kind}.submit`)}
+          onPress={answer}
+          busy={fetchNow.busy}
+        />
+        <Button
+          variant="text"
+          label={t(`connectors.challenge.${kind}.again`)}
+          onPress={fetchNow.run}
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,20 @@
+import type { Account } from '@docvault/core';
+import { createConnectors, type Connectors } from '@docvault/core/connectors';
+import { AppState } from 'react-native';
+
+import { vaultOf } from './vault';
+
+const createAppConnectors = (account: Account): Connectors =>
+  createConnectors(account, vaultOf(account));
+
+export const connectorsOf = (account: Account): Connectors => account.feature(createAppConnectors);
+
+export function startConnectors(account: Account): void {
+  const { keepSchedule, runDue } = connectorsOf(account);
+  keepSchedule();
+  // Timers stand still in the background, so coming back counts as opening the app.
+  const watch = AppState.addEventListener('change', (state) => {
+    if (state === 'active') runDue();
+  });
+  account.ended.addEventListener('abort', () => watch.remove());
+}
