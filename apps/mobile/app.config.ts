@@ -23,6 +23,7 @@ const config: ExpoConfig = {
     package: APP_ID,
     // A restored copy of the vault's device id and queue would make two phones pass for one.
     allowBackup: false,
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',

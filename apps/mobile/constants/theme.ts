@@ -13,7 +13,7 @@ const light = {
   neutralTint: '#eeeef1',
   accent: '#fc8019',
   accentText: '#b45309',
-  accentTint: '#fff4ea',
+  accentTint: '#fff1e3',
   success: '#48c479',
   successText: '#17753c',
   successTint: '#e6f7ed',

@@ -6,6 +6,8 @@ import { Text } from './Text';
 
 import type { Tone } from '~/constants/theme';
 
+const HALF_WIDTH_CHARACTERS = 10;
+
 interface TouchableProps {
   onPress?(): unknown;
   onLongPress?(): unknown;
@@ -45,9 +47,14 @@ interface FigureProps {
   onPress?(): unknown;
 }
 
-function Figures({ value }: Pick<FigureProps, 'value'>): ReactNode {
-  return [value].flat().map((figure) => (
-    <Text key={figure} variant="figure" numberOfLines={1} adjustsFontSizeToFit>
+function Figures({
+  value,
+  room = Infinity,
+}: Pick<FigureProps, 'value'> & { room?: number }): ReactNode {
+  const figures = [value].flat();
+  const variant = figures.every(({ length }) => length <= room) ? 'figure' : 'strong';
+  return figures.map((figure) => (
+    <Text key={figure} variant={variant} numberOfLines={1} adjustsFontSizeToFit>
       {figure}
     </Text>
   ));
@@ -90,7 +97,7 @@ export function StatCard({
       <Text variant="label" tone="muted" className="mt-2.5">
         {label}
       </Text>
-      <Figures value={value} />
+      <Figures value={value} room={HALF_WIDTH_CHARACTERS} />
       {caption ? (
         <Text variant="caption" tone="muted">
           {caption}

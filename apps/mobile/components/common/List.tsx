@@ -1,13 +1,12 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { RefreshControl, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Banner } from './Banner';
 import { EmptyState, ErrorState, Skeleton, type EmptyStateProps } from './States';
 
 import { GUTTER } from '~/constants/theme';
-import { useAction } from '~/hooks/useAction';
-import { useColors } from '~/hooks/useColors';
+import { usePullToRefresh } from '~/hooks/usePullToRefresh';
 import { describeError, t } from '~/services/i18n';
 
 interface ListProps<Item> extends Pick<FlashListProps<Item>, 'getItemType' | 'onEndReached'> {
@@ -39,8 +38,7 @@ export function List<Item>({
   empty,
   ...rest
 }: ListProps<Item>): ReactElement {
-  const colors = useColors();
-  const refresh = useAction(onRefresh);
+  const refreshControl = usePullToRefresh(onRefresh);
   const waiting = error ? <ErrorState error={error} onRetry={onRefresh} /> : <Skeleton />;
   return (
     <FlashList
@@ -53,15 +51,7 @@ export function List<Item>({
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: GUTTER }}
-      refreshControl={
-        <RefreshControl
-          refreshing={refresh.busy}
-          onRefresh={refresh.run}
-          tintColor={colors.muted}
-          colors={[colors.accent]}
-          progressBackgroundColor={colors.raised}
-        />
-      }
+      refreshControl={refreshControl}
       ListHeaderComponent={
         <View className="gap-4 pb-4 pt-2">
           {header}

@@ -6,7 +6,7 @@ import { Touchable } from './Card';
 import { Icon, IconTile, type IconName } from './Icon';
 import { Text } from './Text';
 
-import type { Tone } from '~/constants/theme';
+import { palettes, type Tone } from '~/constants/theme';
 import { useColors } from '~/hooks/useColors';
 
 interface RowProps {
@@ -102,14 +102,17 @@ interface SwitchRowProps extends Pick<SettingsRowProps, 'title' | 'subtitle' | '
 }
 
 export function SwitchRow({ value, onChange, disabled, ...row }: SwitchRowProps): ReactElement {
-  const { accent } = useColors();
+  const { accent, outline, hairline } = useColors();
+  const thumb = palettes.light.page;
   return (
     <SettingsRow
       {...row}
       trailing={
         <Switch
           aria-label={row.title}
-          color={accent}
+          color={thumb}
+          thumbColor={thumb}
+          trackColor={{ true: accent, false: disabled ? hairline : outline }}
           hitSlop={12}
           value={value}
           disabled={disabled}

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RoundButton } from './Button';
 import { Text } from './Text';
 
+import { usePullToRefresh } from '~/hooks/usePullToRefresh';
 import { t } from '~/services/i18n';
 import { goBack } from '~/utils/navigation';
 
@@ -58,11 +59,19 @@ export function SafeFrame({ children }: { children: ReactNode }): ReactElement {
 }
 
 /** Scrolling content within the page's gutter. */
-export function Page({ children }: { children: ReactNode }): ReactElement {
+export function Page({
+  children,
+  onRefresh,
+}: {
+  children: ReactNode;
+  onRefresh?(): unknown;
+}): ReactElement {
+  const refreshControl = usePullToRefresh(() => onRefresh?.());
   return (
     <ScrollView
       className="flex-1"
       contentContainerClassName="grow gap-4 px-6 pb-8 pt-2"
+      refreshControl={onRefresh && refreshControl}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={Platform.OS === 'ios' ? 'interactive' : 'none'}>
       {children}

@@ -4,8 +4,9 @@ import { vars } from 'nativewind';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { PaperProvider } from 'react-native-paper';
+import { PaperProvider, Portal } from 'react-native-paper';
 
+import { AppLock } from './AppLock';
 import { MenuSheet } from './MenuSheet';
 import { QuestionDialog } from './QuestionDialog';
 import { Toasts } from './Toasts';
@@ -42,10 +43,14 @@ export function Providers({ children }: { children: ReactNode }): ReactElement {
       <View className="flex-1 items-center" style={colorVariables[scheme]}>
         <View className="w-full flex-1 overflow-hidden" style={{ maxWidth: COLUMN_WIDTH }}>
           <PaperProvider theme={paperThemes[scheme]} settings={paperSettings}>
-            {children}
-            <Overlays />
+            <AppLock>
+              <Portal.Host>
+                {children}
+                <Overlays />
+              </Portal.Host>
+              <Toasts />
+            </AppLock>
           </PaperProvider>
-          <Toasts />
         </View>
       </View>
       <StatusBar style="auto" />

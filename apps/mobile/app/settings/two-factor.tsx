@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+
+import { EmptyState, ErrorState, Screen, Skeleton } from '~/components/common';
+import { RecoveryStep, ScanStep, TurnOffStep } from '~/components/settings/TwoFactorSteps';
+import { useAccount } from '~/hooks/useAccount';
+import { useResource } from '~/hooks/useResource';
+import { useTwoFactor } from '~/hooks/useTwoFactor';
+import { t } from '~/services/i18n';
+
+export default function TwoFactorScreen(): ReactElement {
+  const { value: user, error, refresh } = useResource(useAccount().profile);
+  const { enrolment, recoveryCodes, start, turnOn, turnOff } = useTwoFactor();
+  if (recoveryCodes) return <RecoveryStep codes={recoveryCodes} />;
+  if (enrolment) return <ScanStep enrolment={enrolment} turnOn={turnOn} />;
+  if (user?.mfaEnabled) return <TurnOffStep turnOff={turnOff} />;
+  const waiting = error ? <ErrorState error={error} onRetry={refresh} /> : <Skeleton rows={2} />;
+  return (
+    <Screen scroll title={t('settings.twoFactor.title')}>
+      {user ? (
+        <EmptyState
+          icon="shield-lock"
+          title={t('settings.twoFactor.offTitle')}
+          message={t('settings.twoFactor.offMessage')}
+          action={{ label: t('settings.twoFactor.start'), onPress: start.run, busy: start.busy }}
+        />
+      ) : (
+        waiting
+      )}
+    </Screen>
+  );
+}

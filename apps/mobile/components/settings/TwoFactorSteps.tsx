@@ -1,0 +1,122 @@
+import { Failure } from '@docvault/protocol';
+import * as Linking from 'expo-linking';
+import { useState, type ComponentProps, type ReactElement } from 'react';
+import { Platform, View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+
+import { oneTimeCode, SecondFactorInput } from '~/components/auth/SecondFactorInput';
+import { Banner, Button, Card, FormScreen, Input, RoundButton, Text } from '~/components/common';
+import { palettes } from '~/constants/theme';
+import { useAction, type Action } from '~/hooks/useAction';
+import type { Enrolment } from '~/hooks/useTwoFactor';
+import { copySecret } from '~/services/clipboard';
+import { describeError, t } from '~/services/i18n';
+import { goBack } from '~/utils/navigation';
+
+type CodeAction = Action<[code: string]>;
+
+function useCodeField(action: CodeAction): Omit<ComponentProps<typeof Input>, 'label'> & {
+  onSubmitEditing(): void;
+} {
+  const [value, onChangeText] = useState('');
+  return {
+    value,
+    onChangeText,
+    error: action.error ? describeError(action.error) : undefined,
+    onSubmitEditing: () => action.run(value),
+  };
+}
+
+interface ScanProps {
+  enrolment: Enrolment;
+  turnOn: CodeAction;
+}
+
+export function ScanStep({ enrolment: { secret, otpauthUrl }, turnOn }: ScanProps): ReactElement {
+  const code = useCodeField(turnOn);
+  const copy = useAction(() => copySecret(secret), { success: t('common.copied') });
+  // A phone cannot scan its own screen.
+  const openAuthenticator = useAction(() =>
+    Linking.openURL(otpauthUrl).catch(() => Promise.reject(new Failure('noAuthenticator')))
+  );
+  return (
+    <FormScreen
+      title={t('settings.twoFactor.scanTitle')}
+      subtitle={t('settings.twoFactor.scanSubtitle')}
+      submit={{
+        label: t('settings.twoFactor.turnOn'),
+        onPress: code.onSubmitEditing,
+        busy: turnOn.busy,
+      }}>
+      <Card>
+        {/* Scanners need dark on light, whatever the theme. */}
+        <View
+          accessible
+          role="img"
+          aria-label={t('settings.twoFactor.qr')}
+          className="self-center rounded-card p-4"
+          style={{ backgroundColor: palettes.light.page }}>
+          <QRCode value={otpauthUrl} size={168} />
+        </View>
+        <View className="flex-row items-center gap-2">
+          <View className="flex-1">
+            <Text variant="caption" tone="muted">
+              {t('settings.twoFactor.secret')}
+            </Text>
+            <Text variant="label" selectable>
+              {secret.replace(/(.{4})(?!$)/g, '$1 ')}
+            </Text>
+          </View>
+          <RoundButton icon="copy" variant="grey" label={t('common.copy')} onPress={copy.run} />
+        </View>
+        {Platform.OS !== 'web' && (
+          <Button
+            compact
+            variant="secondary"
+            label={t('settings.twoFactor.openApp')}
+            onPress={openAuthenticator.run}
+          />
+        )}
+      </Card>
+      <Input {...oneTimeCode} {...code} icon="shield-lock" label={t('auth.totp.label')} />
+    </FormScreen>
+  );
+}
+
+export function RecoveryStep({ codes }: { codes: string[] }): ReactElement {
+  const copy = useAction(() => copySecret(codes.join('\n')), { success: t('common.copied') });
+  return (
+    <FormScreen
+      title={t('settings.twoFactor.recoveryTitle')}
+      subtitle={t('settings.twoFactor.recoverySubtitle')}
+      submit={{ label: t('settings.twoFactor.saved'), onPress: goBack }}
+      footer={<Button variant="text" icon="copy" label={t('common.copy')} onPress={copy.run} />}>
+      <Banner tone="warning" message={t('settings.twoFactor.shownOnce')} />
+      <Card>
+        <Text
+          selectable
+          className="text-center"
+          style={{ fontFamily: Platform.OS === 'ios' ? 'Menlo' : 'monospace', lineHeight: 28 }}>
+          {codes.join('\n')}
+        </Text>
+      </Card>
+    </FormScreen>
+  );
+}
+
+export function TurnOffStep({ turnOff }: { turnOff: CodeAction }): ReactElement {
+  const code = useCodeField(turnOff);
+  return (
+    <FormScreen
+      title={t('settings.twoFactor.onTitle')}
+      subtitle={t('settings.twoFactor.onSubtitle')}
+      submit={{
+        label: t('settings.twoFactor.turnOff'),
+        variant: 'danger',
+        onPress: code.onSubmitEditing,
+        busy: turnOff.busy,
+      }}>
+      <SecondFactorInput {...code} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,146 @@
+import { MINUTE } from '@docvault/protocol';
+import { spawnSync } from 'node:child_process';
+import { TOTP } from 'otpauth';
+import { describe, expect, test } from 'vitest';
+
+import { hasBrowser, openPhone, startApp, type Phone } from './support/app';
+import { uploadFile } from '../apps/server/test/support/drive';
+import { hasPrograms } from '../apps/server/test/support/programs';
+
+async function submitSecondFactor(phone: Phone, code: string) {
+  await phone.fill('Two-factor code', code);
+  await Promise.all([phone.page.waitForResponse('**/auth/verify'), phone.press('Sign in')]);
+}
+
+describe.skipIf(!hasBrowser)('the account', () => {
+  test('check 1: a code opens an empty Home, and reopening the app asks for nothing', async () => {
+    const phone = await openPhone(await startApp());
+    await phone.fill('E-mail address', 'owner@example');
+    await phone.press('Send me a code');
+    await phone.see('Enter an address such as name@example.org.');
+    await phone.expectAccessible();
+
+    await phone.fill('E-mail address', ' Owner@Example.org ');
+    await phone.press('Send me a code');
+    await phone.see('The code is 123456.');
+    await phone.fill('6-digit code', '654321');
+    await phone.press('Sign in');
+    await phone.see('This code is wrong or has expired.');
+    await phone.fill('6-digit code', '123 456');
+    await phone.press('Sign in');
+    for (const state of ['No bank connected', 'No new invoices', 'No files yet'])
+      await phone.see(state);
+    await phone.expectAccessible();
+
+    await phone.page.goto('about:blank');
+    const [refresh] = await Promise.all([
+      phone.page.waitForResponse('**/auth/refresh'),
+      phone.go(),
+    ]);
+    expect(refresh.status()).toBe(200);
+    await phone.see('No new invoices');
+    expect(await phone.page.getByLabel('E-mail address').count()).toBe(0);
+  });
+
+  test('check 10: five wrong two-factor codes lock sign-in for 15 minutes', async () => {
+    const server = await startApp();
+    const first = await (await openPhone(server)).signIn();
+    await first.press('Settings');
+    await first.press(/^Two-factor authentication/);
+    await first.press('Set up');
+    const secret = await first.page.getByText(/^([A-Z2-7]{4} ){7}[A-Z2-7]{4}$/).innerText();
+    const authenticator = new TOTP({ secret: secret.replaceAll(' ', '') });
+    await first.expectAccessible();
+    await first.fill('Two-factor code', authenticator.generate({ timestamp: server.clock.now() }));
+    await first.press('Turn on');
+    const codes = (await first.page.getByText(/^[\da-f]{4}-/).innerText()).split('\n');
+    expect(codes).toHaveLength(10);
+    await first.press('I have saved them');
+
+    const second = await openPhone(server);
+    await second.enterCode();
+    for (let wrong = 1; wrong < 5; wrong++) {
+      await submitSecondFactor(second, '00000');
+      await second.see('This code is wrong or was already used.');
+    }
+    await submitSecondFactor(second, '00000');
+    await second.see(/Try again in (15:00|14:\d\d)/);
+    expect(await second.page.getByRole('button', { name: 'Send me a code' }).isDisabled()).toBe(
+      true
+    );
+
+    await server.advance(14 * MINUTE);
+    await second.page.reload();
+    await second.enterCode();
+    await second.see('Sign-in is locked');
+
+    await server.advance(MINUTE);
+    await second.page.clock.setSystemTime(server.clock.now());
+    await second.enterCode();
+    await second.press('Use a recovery code');
+    await second.fill('Recovery code', codes[0]);
+    await second.press('Sign in');
+    await second.see('At a glance');
+
+    await first.press(/^Two-factor authentication/);
+    await first.fill('Two-factor code', authenticator.generate({ timestamp: server.clock.now() }));
+    await first.press('Turn off');
+    await first.see('Two-factor is off');
+  });
+
+  test('check 12: deleting the account signs out, and signing in again is refused', async () => {
+    const server = await startApp();
+    const owner = await server.signIn();
+    await uploadFile(owner, 'Lease.pdf', Buffer.from('A lease'));
+    const phone = await (await openPhone(server)).signIn();
+    await phone.see('Lease.pdf');
+    await phone.press('Settings');
+    await phone.press('Delete account');
+    await phone.fill('E-mail address', 'other@example.org');
+    await phone.press('Delete my account');
+    await phone.see('This is not the address of this account.');
+    await phone.fill('E-mail address', owner.email);
+    await phone.press('Delete my account');
+    await phone.press('Delete for good');
+
+    await phone.see('Your papers, in your own hands');
+    await phone.enterCode();
+    await phone.see('This account was deleted.');
+    expect((await owner.get('/files')).code).toBe('accountDeleted');
+  });
+
+  test.skipIf(!hasPrograms('unzip'))(
+    'Settings exports, signs out and changes language',
+    async () => {
+      const server = await startApp();
+      const otherDevice = await server.signIn();
+      await uploadFile(otherDevice, 'Lease.pdf', Buffer.alloc(1536, 'a'));
+      const phone = await (await openPhone(server, { colorScheme: 'dark' })).signIn();
+      await phone.press('Settings');
+      await phone.see('1.5 KB of 5 GB used');
+      await phone.expectAccessible();
+
+      await phone.press('Export my data');
+      const [zip] = await Promise.all([
+        phone.page.waitForEvent('download'),
+        phone.press('Download'),
+      ]);
+      expect(String(spawnSync('unzip', ['-l', await zip.path()]).stdout)).toContain('Lease.pdf');
+
+      await phone.press('Sign out other devices');
+      await phone.press('Sign them out');
+      await phone.see('Your other devices are signed out');
+      expect((await otherDevice.get('/me')).status).toBe(401);
+
+      await phone.press(/^Language/);
+      await phone.page.getByRole('radio', { name: 'Français' }).click();
+      await phone.see('1,5 Ko sur 5 Go');
+      await phone.press('Se déconnecter');
+      await phone.see('Se déconnecter de cet appareil');
+      await phone.press('Se déconnecter');
+      await phone.see('Vos papiers, entre vos mains');
+      await phone.go('/settings');
+      await phone.see('Vos papiers, entre vos mains');
+    }
+  );
+});
