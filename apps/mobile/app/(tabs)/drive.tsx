@@ -44,7 +44,7 @@ export default function DriveScreen(): ReactElement {
       renderItem={(row) => ('state' in row ? <UploadRow upload={row} /> : renderEntry(row))}
       header={
         <>
-          <Title title={path.at(-1)?.name ?? t('common.areas.drive')}>
+          <Title lines={2} title={path.at(-1)?.name ?? t('common.areas.drive')}>
             <RoundButton
               variant="grey"
               icon={searching ? 'x' : 'search'}

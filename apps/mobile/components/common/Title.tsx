@@ -6,15 +6,17 @@ import { Text } from './Text';
 interface TitleProps {
   title: string;
   subtitle?: string;
+  /** Cuts a title that the user wrote. */
+  lines?: number;
   /** Round buttons beside the title. */
   children?: ReactNode;
 }
 
-export function Title({ title, subtitle, children }: TitleProps): ReactElement {
+export function Title({ title, subtitle, lines, children }: TitleProps): ReactElement {
   return (
     <View className="gap-1">
       <View className="min-h-11 flex-row items-center gap-2">
-        <Text variant="title" className="flex-1">
+        <Text variant="title" numberOfLines={lines} className="flex-1">
           {title}
         </Text>
         {children}

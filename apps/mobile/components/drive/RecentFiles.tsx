@@ -3,32 +3,38 @@ import { useMemo, type ReactElement } from 'react';
 
 import { FileRow } from './FileRow';
 
-import { ErrorState, Row, Skeleton } from '~/components/common';
+import { Button, ErrorState, Row, Section, Skeleton } from '~/components/common';
 import { useDrive, useListing } from '~/hooks/useDrive';
 import { t } from '~/services/i18n';
 
 const SHOWN = 5;
+const openDrive = (): void => router.navigate('/drive');
 
 export function RecentFiles(): ReactElement {
   const { sync } = useDrive();
   const listing = useListing();
   const files = useMemo(() => listing.tree.recentFiles(SHOWN), [listing]);
   const { known, error } = listing;
-  if (!known) return error ? <ErrorState error={error} onRetry={sync} /> : <Skeleton rows={2} />;
-  if (files.length === 0)
-    return (
-      <Row
-        icon="upload"
-        title={t('drive.empty.top.title')}
-        subtitle={t('drive.addFirst')}
-        onPress={() => router.navigate('/drive')}
-      />
-    );
   return (
-    <>
+    <Section
+      title={t('drive.recent.title')}
+      action={
+        files.length > 0 && (
+          <Button variant="text" label={t('drive.recent.all')} onPress={openDrive} />
+        )
+      }>
+      {!known && (error ? <ErrorState error={error} onRetry={sync} /> : <Skeleton rows={2} />)}
+      {known && files.length === 0 && (
+        <Row
+          icon="upload"
+          title={t('drive.empty.top.title')}
+          subtitle={t('drive.recent.empty')}
+          onPress={openDrive}
+        />
+      )}
       {files.map((file) => (
         <FileRow key={file.id} entry={file} />
       ))}
-    </>
+    </Section>
   );
 }

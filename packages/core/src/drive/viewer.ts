@@ -8,7 +8,7 @@ import type { Downloads } from './platform';
 import type { Account } from '../session/account';
 
 const OPENED = 'openedFiles';
-export const keptOffline = { bytes: 500 * MiB, files: 300, videoBytes: 50 * MiB } as const;
+const keptOffline = { bytes: 500 * MiB, files: 300, videoBytes: 50 * MiB } as const;
 
 export interface Viewer {
   /** Any file that the user may see, shared ones included. */

@@ -1,8 +1,10 @@
-import { MiB } from '@docvault/protocol';
+import { MiB, MINUTE } from '@docvault/protocol';
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { createPhone, phoneAndServer } from './phone';
 import { openTrash } from '../../src/drive';
+import { DriveTree } from '../../src/drive/listing/tree';
 
 test('a second device follows an upload, a rename, a move, the trash and a restore unasked', async () => {
   const { phone, server } = await phoneAndServer();
@@ -123,4 +125,43 @@ test('a shared file opens, offline too, until its share is revoked', async () =>
   guest.device.setNetwork({ online: true });
   await expect(viewer.describe(id)).rejects.toMatchObject({ code: 'notFound' });
   expect(guest.downloads.size).toBe(0);
+});
+
+test('a folder stays sorted and whole through any changes between two looks', () => {
+  const change = fc.record({
+    id: fc.constantFrom('aa1', 'aa2', 'bb1', 'cc1', 'dd1'),
+    name: fc.constantFrom(...'abcdefg'),
+    parentId: fc.constantFrom(null, null, 'elsewhere'),
+    removes: fc.boolean(),
+  });
+  const property = fc.property(fc.array(fc.array(change)), (batches) => {
+    const tree = new DriveTree();
+    const model = new Map();
+    for (const batch of batches) {
+      for (const { removes, ...entry } of batch) {
+        if (removes) tree.remove(entry.id);
+        else tree.put({ ...entry, type: 'file', mime: '', sizeBytes: 0, addedAt: 0 });
+        model.set(entry.id, removes || entry.parentId ? [] : [entry.name]);
+      }
+      expect(tree.list(null).map(({ name }) => name)).toEqual([...model.values()].flat().sort());
+    }
+  });
+  fc.assert(property, { seed: 4 });
+});
+
+test('a device notices that the server has gone, and catches up by itself', async () => {
+  const { phone, proxy, owner } = await phoneAndServer();
+  const { live } = phone.device.account;
+  const { state } = phone.drive.listing;
+  live.connect();
+  await expect.poll(() => live.state.getState().connected).toBe(true);
+  await phone.drive.sync();
+  proxy.handle = () => 'drop';
+  live.socket.disconnect();
+  await expect.poll(() => state.getState().error).toMatchObject({ code: 'offline' });
+
+  await owner.post('/folders', { name: 'Missed' });
+  proxy.behave();
+  phone.device.clock.advance(MINUTE);
+  await expect.poll(() => [phone.names(), state.getState().error]).toEqual([['Missed'], undefined]);
 });

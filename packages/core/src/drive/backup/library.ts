@@ -22,7 +22,7 @@ export interface Library {
 }
 
 /** Ids and names repeat from one phone to the next, so a reference holds more than those. */
-const sourceRefOf = ({ id, takenAt, traits, name }: Asset): string =>
+export const sourceRefOf = ({ id, takenAt, traits, name }: Asset): string =>
   [id, takenAt, traits, [...name].slice(0, 128).join('')].join('|');
 
 export function createLibrary({ storage, api }: Account, cameraRoll: CameraRoll): Library {

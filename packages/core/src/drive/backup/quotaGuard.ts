@@ -4,7 +4,7 @@ import type { Account } from '../../session/account';
 import type { QueuedUpload } from '../uploads/records';
 
 /** Backup leaves this much of the quota, so that invoices still arrive. */
-export const QUOTA_RESERVE = 100 * MiB;
+const QUOTA_RESERVE = 100 * MiB;
 
 export interface QuotaGuard {
   /** Rejects with `quotaReserve`. Call it for one upload at a time. */

@@ -1,4 +1,4 @@
-import { changesApi } from '@docvault/protocol';
+import { changesApi, SECOND } from '@docvault/protocol';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { entryOf } from './entry';
@@ -6,6 +6,8 @@ import { createSavedTree } from './savedTree';
 import { DriveTree } from './tree';
 import { coalesce } from '../../api/coalesce';
 import type { Account } from '../../session/account';
+
+const RETRY_AFTER = 30 * SECOND;
 
 export interface ListingState {
   /** Changed in place: each change sets a new state object. */
@@ -28,6 +30,7 @@ export function createListing(account: Account): Listing {
   const saved = createSavedTree(account);
   let tree = new DriveTree();
   let cursor: string | undefined;
+  let cancelRetry: (() => void) | undefined;
   const state = createStore<ListingState>(() => ({ tree, known: false, error: undefined }));
 
   const loaded = saved.read().then((copy) => {
@@ -39,6 +42,7 @@ export function createListing(account: Account): Listing {
 
   const refresh = coalesce(async () => {
     await loaded;
+    cancelRetry?.();
     const before = { cursor, tree };
     const changedIds: string[] = [];
     try {
@@ -55,16 +59,20 @@ export function createListing(account: Account): Listing {
       }
     } catch (error) {
       state.setState({ error });
+      if (!account.ended.aborted) cancelRetry = account.platform.clock.after(RETRY_AFTER, follow);
       throw error;
     } finally {
       const isSameTree = tree === before.tree;
       if (cursor && (cursor !== before.cursor || !isSameTree))
-        await saved.write(cursor, tree.all(), isSameTree ? changedIds : undefined);
+        await saved.write(cursor, tree, isSameTree ? changedIds : undefined);
     }
   });
 
   const follow = (): Promise<void> => refresh().catch(() => undefined);
   account.live.onChanged('drive', follow);
+  // A lost connection is the first sign that the list may no longer be current.
+  account.live.socket.on('disconnect', follow);
+  account.ended.addEventListener('abort', () => cancelRetry?.());
   follow();
   return { state, loaded, refresh };
 }

@@ -1,4 +1,5 @@
 import type { DriveEntry } from './entry';
+import { shardOf, type DriveTree } from './tree';
 import type { Account } from '../../session/account';
 
 // The number is the version of the row format.
@@ -26,12 +27,10 @@ function toEntry([type, id, parentId, name, mime, sizeBytes, addedAt]: Row): Dri
   return { type, id, parentId, name, mime, sizeBytes, addedAt };
 }
 
-const shardOf = (id: string): string => PREFIX + id.slice(0, 2);
-
 export interface SavedTree {
   read(): Promise<{ cursor: string; entries: DriveEntry[] } | undefined>;
   /** Never rejects. Without `changedIds`, it replaces everything. */
-  write(cursor: string, entries: Iterable<DriveEntry>, changedIds?: string[]): Promise<void>;
+  write(cursor: string, tree: DriveTree, changedIds?: string[]): Promise<void>;
 }
 
 /**
@@ -48,28 +47,22 @@ export function createSavedTree({ storage, platform }: Account): SavedTree {
   async function read(): ReturnType<SavedTree['read']> {
     const head = await readHead();
     if (!head) return undefined;
-    const shards = await storage.getMany(head.shards);
+    const shards = await storage.getMany(head.shards.map((name) => PREFIX + name));
     if (shards.includes(null)) return undefined;
     const entries = shards.flatMap((shard) => (JSON.parse(shard ?? '') as Row[]).map(toEntry));
     savedCursor = head.cursor;
     return { cursor: head.cursor, entries };
   }
 
-  const write: SavedTree['write'] = async (cursor, entries, changedIds) => {
-    const shards = new Map<string, DriveEntry[]>();
-    for (const id of changedIds ?? []) shards.set(shardOf(id), []);
-    const changed = [...shards.keys()];
-    for (const entry of entries) {
-      const key = shardOf(entry.id);
-      if (!shards.get(key)?.push(entry)) shards.set(key, [entry]);
-    }
+  const write: SavedTree['write'] = async (cursor, { shards }, changedIds) => {
     // Another tab may have written since, or the cache been given up for room.
     const isOurs = changedIds && savedCursor && (await readHead())?.cursor === savedCursor;
     if (!isOurs) await storage.remove([HEAD]);
-    for (const key of isOurs ? changed : shards.keys())
-      await storage.set(key, JSON.stringify(shards.get(key)?.map(toRow)));
-    const kept = [...shards].filter(([, held]) => held.length > 0).map(([key]) => key);
-    await storage.set(HEAD, JSON.stringify({ cursor, shards: kept } satisfies Head));
+    for (const name of isOurs ? new Set(changedIds.map(shardOf)) : shards.keys()) {
+      const shard = shards.get(name);
+      if (shard) await storage.set(PREFIX + name, JSON.stringify([...shard.values()].map(toRow)));
+    }
+    await storage.set(HEAD, JSON.stringify({ cursor, shards: [...shards.keys()] } satisfies Head));
     savedCursor = cursor;
   };
 

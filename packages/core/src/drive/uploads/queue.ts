@@ -54,9 +54,10 @@ export function createUploadQueue(
   async function copy(upload: QueuedUpload, knownBytes = 0): Promise<number> {
     const sizeBytes =
       knownBytes > limits.fileBytes ? knownBytes : await outbox.keep(upload.id, upload);
-    if (sizeBytes > limits.fileBytes) {
+    // Signing out may have wiped the outbox while this copy was being made.
+    if (sizeBytes > limits.fileBytes || ended.aborted) {
       await outbox.drop(upload.id);
-      throw new Failure('fileTooLarge');
+      throw new Failure(ended.aborted ? 'signedOut' : 'fileTooLarge');
     }
     await records.save(upload.id, { sizeBytes, blob: undefined });
     return sizeBytes;
@@ -148,15 +149,17 @@ export function createUploadQueue(
 
   const add: UploadQueue['add'] = async (files, folderId) => {
     await records.loaded;
-    const uploads = files.map<QueuedUpload>((file) => ({
+    const uploads = files.map<QueuedUpload>((file, position) => ({
       ...file,
       id: platform.randomId(),
       name: storableName(file.name),
       folderId,
-      addedAt: platform.clock.now(),
+      // The position keeps their order across a restart.
+      addedAt: platform.clock.now() + position,
       sizeBytes: null,
       sentBytes: 0,
       state: 'pending',
+      reason: undefined,
     }));
     const toCopy = rules.copiesAtOnce ? uploads : [];
     for (const { id } of toCopy) copying.add(id);
