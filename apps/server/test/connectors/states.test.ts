@@ -4,7 +4,17 @@ import { cp } from 'node:fs/promises';
 import { expect, test } from 'vitest';
 
 import { RunFailure, type Connector } from '../../src/connectors/connector';
-import { addScripted, connectService, DEMO, gate, listed, papersOf } from '../support/connectors';
+import {
+  addScripted,
+  addScriptedWithSms,
+  SMS_CHALLENGE,
+  SMS_CODE,
+  connectService,
+  DEMO,
+  gate,
+  listed,
+  papersOf,
+} from '../support/connectors';
 import { everyByteUnder, scratchFolder, startTestServer } from '../support/server';
 
 const auto = { trigger: 'auto' };
@@ -124,8 +134,9 @@ test('C5: a restart during a run ends it in error', async () => {
   expect(await account.read()).toMatchObject({ state: 'error', lastError: 'interrupted' });
 });
 
-test.skipIf(process.env.DOCVAULT_TEST_DATABASE_URL)('C5: so does a crash', async () => {
+test('C5: so does a crash', async ({ skip }) => {
   const { server } = await hanging();
+  skip(server.context.settings.databaseUrl !== undefined, 'With several nodes the claim lapses');
   const asLeft = await scratchFolder();
   await cp(server.dataDir, asLeft, { recursive: true });
   const user = await (await startTestServer({ DOCVAULT_DATA_DIR: asLeft })).signIn();
@@ -157,35 +168,36 @@ test('a run whose claim another node has taken writes nothing more, and is stopp
   }
 });
 
+test('deleting the user ends the run at once', async () => {
+  const { server, user, signal, answerLate } = await hanging();
+  expect((await user.delete('/me', { email: user.email })).status).toBe(204);
+  expect(signal.aborted).toBe(true);
+  await answerLate();
+  await server.context.runs.idle();
+  expect(server.printed.join()).not.toContain('failed');
+});
+
 test('a second factor is asked of the user once, and the trust is sealed under the stateKey', async () => {
-  const fields = [{ name: 'otp', label: 'Code', type: 'text' as const, required: true }];
-  const challenge = { kind: 'code' as const, message: 'Sent to 06 •• 42', fields };
-  let codesSent = 0;
-  const { server, account } = await scripted(async function* ({ state, answers, userPresent }) {
-    if (state.value === 'awaiting-code' && answers?.otp === '481516') state.value = 'device-trust';
-    if (state.value === 'device-trust') return yield listed('a');
-    if (!userPresent) throw new RunFailure('needsUser');
-    codesSent++;
-    state.value = 'awaiting-code';
-    throw new RunFailure('needsUser', challenge);
-  });
+  const server = await startTestServer();
+  const codesSent = addScriptedWithSms(server);
+  const account = await connectService(server, await server.signIn(), 'scripted');
   const waiting = { state: 'error', lastError: 'needsUser', dueAt: null, nextRetryAt: null };
   expect(await account.run(auto)).toMatchObject({ ...waiting, challenge: null });
   expect((await account.start(auto)).code).toBe('notDue');
-  expect(codesSent).toBe(0);
-  expect(await account.run()).toMatchObject({ ...waiting, challenge });
+  expect(codesSent).toHaveLength(0);
+  expect(await account.run()).toMatchObject({ ...waiting, challenge: SMS_CHALLENGE });
   expect((await account.start({ answers: {} })).code).toBe('invalidRequest');
-  expect(await account.run({ answers: { otp: ' 481516 ' } })).toMatchObject({
+  expect(await account.run({ answers: { otp: ` ${SMS_CODE} ` } })).toMatchObject({
     state: 'ok',
     challenge: null,
   });
   await server.advance(DAY);
   expect((await account.run(auto)).state).toBe('ok');
-  expect(codesSent).toBe(1);
+  expect(codesSent).toHaveLength(1);
 
   const stored = await everyByteUnder(server.dataDir);
   const stateKey = Buffer.from(account.request.stateKey, 'base64url');
-  for (const secret of ['device-trust', challenge.message, stateKey, account.request.stateKey])
+  for (const secret of ['device-trust', SMS_CHALLENGE.message, stateKey, account.request.stateKey])
     expect(stored.includes(secret)).toBe(false);
   const anotherKey = { stateKey: randomBytes(32).toString('base64url') };
   expect((await account.run(anotherKey)).lastError).toBe('needsUser');

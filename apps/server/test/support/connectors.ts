@@ -2,7 +2,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 
 import type { Dovecot } from './dovecot';
 import type { TestUser } from './server';
-import type { Connector, FoundDocument } from '../../src/connectors/connector';
+import { RunFailure, type Connector, type FoundDocument } from '../../src/connectors/connector';
 import { mailboxes } from '../../src/connectors/providers/mailbox/mailboxes';
 import { standInForm } from '../../src/connectors/providers/standIns/standIn';
 import { createAddressGuard } from '../../src/connectors/publicAddress';
@@ -90,6 +90,27 @@ export function addScripted({ context }: Server, fetch: Connector['fetch']) {
     kind: 'documents',
   } as const;
   context.catalogue.add(() => [{ definition, fetch }]);
+}
+
+export const SMS_CODE = '481516';
+export const SMS_CHALLENGE = {
+  kind: 'code' as const,
+  message: 'Enter the code sent to 06 •• •• •• 42.',
+  fields: [{ name: 'otp', label: 'Code', type: 'text' as const, required: true }],
+};
+
+/** A service that wants a code from each new device. It gives the codes that it has sent. */
+export function addScriptedWithSms(server: Server) {
+  const sent: string[] = [];
+  addScripted(server, async function* ({ state, answers, userPresent }) {
+    if (state.value === 'awaiting-code' && answers?.otp === SMS_CODE) state.value = 'device-trust';
+    if (state.value === 'device-trust') return yield listed('a');
+    if (!userPresent) throw new RunFailure('needsUser');
+    sent.push(SMS_CODE);
+    state.value = 'awaiting-code';
+    throw new RunFailure('needsUser', SMS_CHALLENGE);
+  });
+  return sent;
 }
 
 /** A document whose service says all there is to know, so that its bytes need only look like a PDF. */
