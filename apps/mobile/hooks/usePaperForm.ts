@@ -20,7 +20,9 @@ interface PaperEditing {
 
 function formOf({ issuer, amountCents, ...paper }: Paper): PaperForm {
   const amount =
-    amountCents === null ? '' : formatNumber(amountCents / 100, { minimumFractionDigits: 2 });
+    amountCents === null
+      ? ''
+      : formatNumber(amountCents / 100, { minimumFractionDigits: 2, useGrouping: false });
   return { ...paper, issuer: issuer ?? '', amount };
 }
 

@@ -15,8 +15,6 @@ export async function connectBank(context: Context, ownerId: string) {
       id: source.connectorAccountId,
       ownerId,
       slug: source.slug,
-      name: 'Bank',
-      category: 'bank',
       state: 'ok',
       createdAt: 0,
     })

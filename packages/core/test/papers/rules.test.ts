@@ -1,0 +1,101 @@
+import { DAY } from '@docvault/protocol';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+
+import { totalBalances, withDays } from '../../src/banks';
+import { expiryOf, newInvoices, parseAmount, readForm, selectPapers } from '../../src/papers';
+
+test.each([
+  ['1 234,56', 123456],
+  ['1,234.56', 123456],
+  ['1.234,56', 123456],
+  ["1'234.5", 123450],
+  ['1,234', 123400],
+  ['12€50', 1250],
+  [' 12,5 € ', 1250],
+  ['$8', 800],
+  ['-8 EUR', -800],
+  ['−0,99', -99],
+  [',5', 50],
+  ['12.', 1200],
+  ['0', 0],
+  ['', undefined],
+  ['€', undefined],
+  ['twelve', undefined],
+  ['1,2,3', undefined],
+  ['0.125', undefined],
+  ['1.234.56', undefined],
+  ['1e3', undefined],
+  ['9'.repeat(20), undefined],
+])('the typed amount %j is %s', (typed, cents) => {
+  expect(parseAmount(typed)).toBe(cents);
+});
+
+test('an amount as any locale writes it reads back the same', () => {
+  const locale = fc.constantFrom('fr-FR', 'fr-CH', 'en-GB', 'en-DE', 'en-SE');
+  fc.assert(
+    fc.property(fc.integer({ min: -1e12, max: 1e12 }), locale, (cents, locale) => {
+      expect(parseAmount((cents / 100).toLocaleString(locale, { minimumFractionDigits: 2 }))).toBe(
+        cents
+      );
+    }),
+    { seed: 1 }
+  );
+});
+
+test('a form gives only what changed, or names its faults', () => {
+  const paper = {
+    type: 'tax',
+    issuer: null,
+    amountCents: 500,
+    currency: 'EUR',
+    issuedOn: '2026-05-02',
+    expiresOn: null,
+  };
+  const form = { ...paper, issuer: ' ', amount: '5,00', currency: 'eur' };
+  expect(readForm(paper, form)).toEqual({ changes: {}, faults: [] });
+  expect(readForm(paper, { ...form, amount: '' }).changes).toEqual({ amountCents: null });
+  const wrong = {
+    ...form,
+    issuer: 'x'.repeat(256),
+    amount: 'five',
+    currency: '€',
+    expiresOn: '2026-05-01',
+  };
+  expect(readForm(paper, wrong).faults).toEqual(['issuer', 'amount', 'currency', 'expiresOn']);
+});
+
+test('a paper expires soon within 60 days, and is good on its last day', () => {
+  const days = [null, '2026-12-31', '2027-01-01', '2027-03-02', '2027-03-03'];
+  expect(days.map((expiresOn) => expiryOf({ expiresOn }, '2027-01-01'))).toEqual([
+    undefined,
+    'expired',
+    'soon',
+    'soon',
+    undefined,
+  ]);
+});
+
+test('new invoices go by arrival, and lists by the papers’ own dates', () => {
+  const createdAt = '2027-01-06T09:00:00.000Z';
+  const old = { type: 'invoice', issuedOn: '2019-01-01', slug: 'imap', createdAt };
+  const card = { type: 'identity', issuedOn: null, slug: null, createdAt };
+  expect(newInvoices([old, card], Date.parse(createdAt) + 7 * DAY)).toEqual([old]);
+  expect(newInvoices([old, card], Date.parse(createdAt) + 7 * DAY + 1)).toEqual([]);
+  expect(selectPapers([old, card], {})).toEqual([card, old]);
+  expect(selectPapers([old, card], { slug: 'imap' })).toEqual([old]);
+});
+
+test('balances add up within each currency, and transactions group by day', () => {
+  const accounts = [
+    ['USD', 5],
+    ['EUR', 100],
+    ['EUR', -30],
+  ].map(([currency, balanceCents]) => ({ currency, balanceCents }));
+  expect(totalBalances(accounts)).toEqual([
+    { currency: 'EUR', amountCents: 70 },
+    { currency: 'USD', amountCents: 5 },
+  ]);
+  const [a, b, c] = ['2026-02-02', '2026-02-02', '2026-02-01'].map((date) => ({ date }));
+  expect(withDays([a, b, c])).toEqual([a.date, a, b, c.date, c]);
+});
