@@ -5,6 +5,7 @@ import type { Clock } from './clock';
 import type { ActiveRuns } from './connectors/activeRuns';
 import type { Catalogue } from './connectors/catalogue';
 import type { ChunkStore } from './content/chunkStore';
+import type { GroupCommit } from './database/groupCommit';
 import type { Database } from './database/schema';
 import type { Keyring } from './encryption/keyring';
 import type { SendMail } from './mail';
@@ -16,6 +17,8 @@ import type { Settings } from './settings';
 export interface Context {
   settings: Settings;
   db: Database;
+  /** Absent on PostgreSQL, which needs no help to share a commit. */
+  groupCommit: GroupCommit | undefined;
   chunks: ChunkStore;
   keys: Keyring;
   tokens: SignedTokens;
@@ -34,5 +37,6 @@ export function inTransaction<Result>(
   work: (context: Context) => Promise<Result>
 ): Promise<Result> {
   if (context.db.isTransaction) return work(context);
-  return context.db.transaction().execute((db) => work({ ...context, db }));
+  const within = (db: Database): Promise<Result> => work({ ...context, db });
+  return context.groupCommit?.run(within) ?? context.db.transaction().execute(within);
 }

@@ -11,6 +11,7 @@ import { ActiveRuns } from './connectors/activeRuns';
 import { Catalogue } from './connectors/catalogue';
 import { openChunkStore } from './content/openStore';
 import type { Context } from './context';
+import { GroupCommit } from './database/groupCommit';
 import { recordIdentity, unlockData } from './database/identity';
 import { migrate } from './database/migrate';
 import { openDatabase } from './database/open';
@@ -54,6 +55,7 @@ export async function startServer(
   const context: Context = {
     settings,
     db,
+    groupCommit: settings.databaseUrl ? undefined : new GroupCommit(db),
     chunks: openChunkStore(settings),
     keys,
     clock,

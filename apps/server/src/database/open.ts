@@ -18,6 +18,8 @@ function sqliteDialect(file: string): Dialect {
   database.pragma('foreign_keys = ON');
   // Erased credentials and destroyed keys must not linger in free pages.
   database.pragma('secure_delete = ON');
+  // A savepoint's journal would otherwise spill into a file outside the data folder.
+  database.pragma('temp_store = MEMORY');
   // Kysely prepares each query anew, which costs more than running most of ours.
   const statements = new LRUCache<string, Sqlite.Statement>({
     max: 500,

@@ -30,7 +30,7 @@ export async function editDrive<Result>(
     return work({ ...transaction, owner, ownerKey, version: owner.changeCounter });
   });
   for (const topic of topics) context.realtime.changed(ownerId, topic);
-  await announceToMembers(context, ownerId, ['file', 'folder']);
+  if (topics.length > 0) await announceToMembers(context, ownerId, ['file', 'folder']);
   return result;
 }
 

@@ -1,15 +1,36 @@
 import { ApiError, SECOND } from '@docvault/protocol';
 import cookie from '@fastify/cookie';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 
 import { sendError } from './errors';
 import { isForeign } from './origin';
 import { toTimestamp } from '../clock';
 import type { Settings } from '../settings';
+
+function securityHeaders({ mode }: Settings): ReturnType<typeof helmet> {
+  return helmet({
+    strictTransportSecurity: mode === 'hosted',
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'self'"],
+        // libsodium is WebAssembly, and React Native for the web writes its styles at run time.
+        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        imgSrc: ["'self'", 'data:', 'blob:'],
+        mediaSrc: ["'self'", 'blob:'],
+        objectSrc: ["'none'"],
+        baseUri: ["'none'"],
+        formAction: ["'self'"],
+        frameAncestors: ["'none'"],
+      },
+    },
+  });
+}
 
 /** Fastify, with what every route shares. */
 export async function createApp(
@@ -29,6 +50,9 @@ export async function createApp(
   app.setNotFoundHandler(() => {
     throw new ApiError('notFound', 'Not found');
   });
+  // Fastify's own helmet plugin would parse the policy again for each request.
+  const secure = securityHeaders(settings);
+  app.addHook('onRequest', (request, reply, done) => secure(request.raw, reply.raw, () => done()));
   app.addHook('onRequest', (request, reply, done) => {
     reply.header('cache-control', 'no-store');
     done(
@@ -38,25 +62,6 @@ export async function createApp(
     );
   });
 
-  const hosted = settings.mode === 'hosted';
-  await app.register(helmet, {
-    strictTransportSecurity: hosted,
-    contentSecurityPolicy: {
-      useDefaults: false,
-      directives: {
-        defaultSrc: ["'self'"],
-        // libsodium is WebAssembly, and React Native for the web writes its styles at run time.
-        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
-        styleSrc: ["'self'", "'unsafe-inline'"],
-        imgSrc: ["'self'", 'data:', 'blob:'],
-        mediaSrc: ["'self'", 'blob:'],
-        objectSrc: ["'none'"],
-        baseUri: ["'none'"],
-        formAction: ["'self'"],
-        frameAncestors: ["'none'"],
-      },
-    },
-  });
   await app.register(cookie);
   await app.register(rateLimit, {
     global: false,

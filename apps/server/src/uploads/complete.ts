@@ -22,10 +22,10 @@ export async function completeUpload(
   if (!('uploaderId' in upload))
     return presentFile(await context.keys.of(context.db, ownerId), upload);
 
-  const content = await unlockContent(context, upload);
-  const running = hashes.of(content);
-  if (!(await running.catchUp(context, content)))
+  const running = hashes.of(upload);
+  if (!(await running.catchUp(context, await unlockContent(context, upload))))
     throw new ApiError('chunksMissing', 'Some chunks have not arrived');
+  hashes.forget(upload);
 
   return editDrive(context, ownerId, ['drive', 'account'], async (edit) => {
     const { db, ownerKey } = edit;

@@ -1,8 +1,8 @@
 import { ApiError, MINUTE } from '@docvault/protocol';
-import { createHash, type Hash } from 'node:crypto';
+import { createHash } from 'node:crypto';
 import type { IncomingMessage } from 'node:http';
 
-import type { RunningHashes } from './runningHash';
+import type { Arrival, RunningHashes } from './runningHash';
 import { noSuchUpload, requireUpload } from './uploads';
 import type { Pieces } from '../content/chunkCipher';
 import { chunkCount, chunkLength, unlockContent, type Content } from '../content/content';
@@ -17,7 +17,7 @@ const LONGEST_SILENCE = 2 * MINUTE;
 async function* bodyOf(
   request: IncomingMessage,
   length: number,
-  hash?: Hash
+  arrival: Arrival
 ): AsyncGenerator<Buffer> {
   const wrongLength = (): ApiError =>
     new ApiError('invalidRequest', `This chunk must have ${length} bytes`);
@@ -28,13 +28,14 @@ async function* bodyOf(
     for await (const piece of request.iterator({ destroyOnReturn: false })) {
       received += (piece as Buffer).length;
       if (received > length) break;
-      hash?.update(piece as Buffer);
+      arrival.update(piece as Buffer);
       yield piece as Buffer;
     }
   } catch {
     throw new ApiError('invalidRequest', 'The chunk was interrupted');
   }
   if (received !== length) throw wrongLength();
+  arrival.received();
 }
 
 async function digestOf(pieces: Pieces): Promise<string> {
@@ -69,6 +70,31 @@ function commitChunk(context: Context, upload: Content, chunk: Row<'chunks'>): P
   });
 }
 
+/** False for a chunk that repeats the one already stored. */
+async function storeChunk(
+  context: Context,
+  userId: string,
+  content: Content,
+  position: number,
+  body: Pieces
+): Promise<boolean> {
+  const chunk = await writeChunk(context, content, position, body);
+  // An empty file has no chunks, but a client's loop may well send one empty chunk.
+  if (content.sizeBytes === 0) return false;
+  let committed = false;
+  try {
+    committed = await commitChunk(context, content, chunk);
+    if (!committed) {
+      const current = await requireUpload(context, userId, content.id);
+      if (!current.wrappedKey.equals(content.wrappedKey)) throw noSuchUpload();
+      await requireSameBytes(context, content, position, readChunk(context, content, chunk));
+    }
+    return committed;
+  } finally {
+    if (!committed) await abandonChunk(context, chunk);
+  }
+}
+
 export async function receiveChunk(
   context: Context,
   hashes: RunningHashes,
@@ -81,24 +107,14 @@ export async function receiveChunk(
     throw new ApiError('invalidRequest', `This upload has ${chunkCount(content)} chunks`);
   request.socket.setTimeout(LONGEST_SILENCE);
   const running = hashes.of(content);
-  const fork = running.fork(position);
-  const body = bodyOf(request, chunkLength(content, position), fork);
-  const chunk = await writeChunk(context, content, position, body);
-  // An empty file has no chunks, but a client's loop may well send one empty chunk.
-  if (content.sizeBytes === 0) return;
-
+  const arrival = await running.follow(position);
   let committed = false;
   try {
-    committed = await commitChunk(context, content, chunk);
-    if (!committed) {
-      const current = await requireUpload(context, userId, id);
-      if (!current.wrappedKey.equals(content.wrappedKey)) throw noSuchUpload();
-      return await requireSameBytes(context, content, position, readChunk(context, content, chunk));
-    }
+    const body = bodyOf(request, chunkLength(content, position), arrival);
+    committed = await storeChunk(context, userId, content, position, body);
   } finally {
-    if (!committed) await abandonChunk(context, chunk);
+    arrival.settle(committed);
   }
-  if (fork) running.adopt(position, fork);
   // Completing tries again, and is where a failure is reported.
   running.catchUp(context, content).catch(() => undefined);
 }

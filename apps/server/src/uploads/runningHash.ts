@@ -1,9 +1,26 @@
 import { LRUCache } from 'lru-cache';
 import { createHash, type Hash } from 'node:crypto';
+import { EventEmitter, once } from 'node:events';
 
 import { chunkCount, type Content } from '../content/content';
 import { findChunk, readChunk } from '../content/read';
 import type { Context } from '../context';
+
+/**
+ * How long a chunk waits for the one before it, so as to be hashed as it arrives. On a fast link
+ * that saves reading it back; on a slow one the other chunks use the link meanwhile.
+ */
+const PATIENCE_MS = 200;
+
+const digestOf = (hash: Hash): string => hash.copy().digest('hex');
+
+/** Follows one attempt to send a chunk. */
+export interface Arrival {
+  update(piece: Buffer): void;
+  /** The last byte has come, so the next chunk may go on from here while this one is synced. */
+  received(): void;
+  settle(committed: boolean): void;
+}
 
 /**
  * The SHA-256 of an upload's first chunks. It is only a cache: after a reorder, a restart or a
@@ -12,30 +29,47 @@ import type { Context } from '../context';
 export class RunningHash {
   #hash = createHash('sha256');
   #hashedChunks = 0;
+  /** By position, the likely state before a chunk: it rests on chunks that may yet fail. */
+  readonly #likely = new Map<number, Hash>();
+  /** By position, committed chunks. A step counts only if it began from the true state. */
+  readonly #steps = new Map<number, { from: string; to: Hash }>();
+  readonly #arriving = new Set<{ position: number }>();
+  readonly #events = new EventEmitter().setMaxListeners(0);
   #turn: Promise<unknown> = Promise.resolve();
 
-  /** A copy to feed the arriving chunk to, if it is the one that comes next. */
-  fork(position: number): Hash | undefined {
-    return position === this.#hashedChunks ? this.#hash.copy() : undefined;
+  async follow(position: number): Promise<Arrival> {
+    const attempt = { position };
+    this.#arriving.add(attempt);
+    if (!this.#before(position) && [...this.#arriving].some((other) => other.position < position)) {
+      const signal = AbortSignal.timeout(PATIENCE_MS);
+      await once(this.#events, String(position), { signal }).catch(() => undefined);
+    }
+    const before = this.#before(position);
+    const hash = before?.copy();
+    return {
+      update: (piece) => hash?.update(piece),
+      received: () => hash && this.#expect(position + 1, hash),
+      settle: (committed) => {
+        this.#arriving.delete(attempt);
+        if (committed && before && hash)
+          this.#steps.set(position, { from: digestOf(before), to: hash });
+      },
+    };
   }
 
-  /** Takes over a fork whose chunk has been committed. */
-  adopt(position: number, fork: Hash): void {
-    if (position !== this.#hashedChunks) return;
-    this.#hash = fork;
-    this.#hashedChunks++;
-  }
-
-  /** Hashes stored chunks as far as the first gap, and says whether that was all of them. */
+  /** Hashes committed chunks as far as the first gap, and says whether that was all of them. */
   catchUp(context: Context, content: Content): Promise<boolean> {
     const run = async (): Promise<boolean> => {
       while (this.#hashedChunks < chunkCount(content)) {
         const position = this.#hashedChunks;
-        const fork = this.#hash.copy();
-        const chunk = await findChunk(context, content.id, position);
-        if (!chunk) return false;
-        for await (const piece of readChunk(context, content, chunk)) fork.update(piece);
-        this.adopt(position, fork);
+        const step = this.#steps.get(position);
+        const next =
+          step?.from === this.digest() ? step.to : await this.#readBack(context, content);
+        if (!next) return false;
+        this.#steps.delete(position);
+        this.#hash = next;
+        this.#expect(++this.#hashedChunks, next);
+        this.#likely.delete(this.#hashedChunks);
       }
       return true;
     };
@@ -45,7 +79,24 @@ export class RunningHash {
   }
 
   digest(): string {
-    return this.#hash.copy().digest('hex');
+    return digestOf(this.#hash);
+  }
+
+  #before(position: number): Hash | undefined {
+    return position === this.#hashedChunks ? this.#hash : this.#likely.get(position);
+  }
+
+  #expect(position: number, before: Hash): void {
+    this.#likely.set(position, before);
+    this.#events.emit(String(position));
+  }
+
+  async #readBack(context: Context, content: Content): Promise<Hash | undefined> {
+    const chunk = await findChunk(context, content.id, this.#hashedChunks);
+    if (!chunk) return undefined;
+    const hash = this.#hash.copy();
+    for await (const piece of readChunk(context, content, chunk)) hash.update(piece);
+    return hash;
   }
 }
 
@@ -56,7 +107,11 @@ export class RunningHashes {
   });
 
   // By key, not id: an upload that is cancelled and started again keeps its id but not its bytes.
-  of({ wrappedKey }: Content): RunningHash {
+  of({ wrappedKey }: Pick<Content, 'wrappedKey'>): RunningHash {
     return this.#hashes.memo(wrappedKey.toString('base64'));
+  }
+
+  forget({ wrappedKey }: Pick<Content, 'wrappedKey'>): void {
+    this.#hashes.delete(wrappedKey.toString('base64'));
   }
 }
