@@ -1,7 +1,8 @@
 import { createConnectorAccounts } from '@docvault/core/connectors';
 import { createPapers, selectPapers, type PaperFilter } from '@docvault/core/papers';
-import { Failure, type Paper } from '@docvault/protocol';
-import { useMemo, useState } from 'react';
+import { Failure, type Paper, type PaperType } from '@docvault/protocol';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useMemo } from 'react';
 
 import { useFeature } from './useAccount';
 import { useResource, type ResourceView } from './useResource';
@@ -26,7 +27,9 @@ interface PaperList extends ResourceView<Paper[]> {
 
 export function usePaperList(): PaperList {
   const papers = useResource(useFeature(createPapers));
-  const [filter, setFilter] = useState<PaperFilter>({});
+  // In the address, so that a connector's screen can lead to its own papers.
+  const { type, slug } = useLocalSearchParams<{ type?: PaperType; slug?: string }>();
+  const filter = useMemo(() => ({ type, slug }), [type, slug]);
   const value = useMemo(() => {
     const isUrgent = (paper: Paper): number =>
       Number(Boolean(paper.expiresOn) && expiryToday(paper) === 'soon');
@@ -34,7 +37,12 @@ export function usePaperList(): PaperList {
       papers.value && selectPapers(papers.value, filter).sort((a, b) => isUrgent(b) - isUrgent(a))
     );
   }, [papers.value, filter]);
-  return { ...papers, value, filter, setFilter };
+  return {
+    ...papers,
+    value,
+    filter,
+    setFilter: ({ type, slug }) => router.setParams({ type, slug }),
+  };
 }
 
 export function usePaper(id: string): ResourceView<Paper> {

@@ -1,10 +1,10 @@
 import { withDays } from '@docvault/core/banks';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
 
 import { SpendingChart } from '~/components/banks/SpendingChart';
 import { TransactionRow } from '~/components/banks/TransactionRow';
-import { List, Screen, SummaryCard, Text, Title } from '~/components/common';
+import { List, RoundButton, Screen, SummaryCard, Text, Title } from '~/components/common';
 import { useStatement } from '~/hooks/useStatement';
 import { t } from '~/services/i18n';
 import { formatAgo, formatDate, formatMoney } from '~/utils/format';
@@ -39,7 +39,14 @@ export default function BankAccountScreen(): ReactElement {
         header={
           bankAccount && (
             <>
-              <Title title={bankAccount.label} subtitle={bankAccount.ibanMasked} />
+              <Title title={bankAccount.label} subtitle={bankAccount.ibanMasked}>
+                <RoundButton
+                  icon="plug"
+                  variant="grey"
+                  label={t('banks.connection')}
+                  onPress={() => router.push(`/connectors/${bankAccount.connectorAccountId}`)}
+                />
+              </Title>
               <SummaryCard
                 icon="credit-card"
                 label={t('banks.balance')}

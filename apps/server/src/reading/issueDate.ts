@@ -40,11 +40,12 @@ function tidy(label: string): string {
 
 function rankOf(label: string, isCreditNote: boolean): number {
   // A bilingual label has two halves.
-  const halves = [label, ...label.split(/ ?\/ ?/)].map(tidy);
+  const halves = [label, ...label.split(/(?<=[a-z] ?)\/(?= ?[a-z])/)]
+    .map(tidy)
+    .filter((half) => !ANOTHER_DOCUMENT.test(half.slice(-45)));
   const rank = LABELS.findIndex((pattern) => halves.some((half) => pattern.test(half)));
   // A credit note names the invoice that it corrects.
-  if (isCreditNote && rank === ABOUT_AN_INVOICE) return -1;
-  return ANOTHER_DOCUMENT.test(label.slice(-45)) ? -1 : rank;
+  return isCreditNote && rank === ABOUT_AN_INVOICE ? -1 : rank;
 }
 
 export function readIssueDate(lines: Line[], isCreditNote: boolean): string | null {

@@ -25,12 +25,15 @@ const WITH_LEGAL_FORM = new RegExp(
   `^(.{2,50}?,? (?:${FORMS})\\.?|(?:sarl|sas|sasu|eurl|sci) [^,|–-]{2,40}?)(?:$|\\s*[,|•·]|\\s[–-]\\s)`,
   'i'
 );
+const AFTER_THE_NAME = new RegExp(`,(?! ?(?:${FORMS})\\b).*`, 'i');
 const NOT_A_NAME = anyOf(
   'page|date|total|client|customer|numero|number|no|n°|ref|reference|tel|tva|vat|iban|bic|siret|rcs|capital',
   'rue|avenue|boulevard|street|road|cedex|monsieur|madame|mr|mrs|mme|m|bonjour|hello|merci|thanks?',
   'votre|vos|your|original|duplicata|copy|paid|payee?|description|designation|details|information|eur|usd|gbp'
 );
 const MAIL_HOSTS = /^(?:gmail|yahoo|outlook|hotmail|icloud|wanadoo|laposte|example)$/;
+const POSTCODE =
+  /(?:^|[,-] ?|\b[A-Z]{1,2} )\d{4,5}(?: ?[A-Z]{2})? \p{Lu}|\b\d{5}\b|\b[A-Z]{1,2}\d\w? \d[A-Z]{2}\b/u;
 const BLOCK_LINES = 3;
 
 function isName(text: string): boolean {
@@ -89,11 +92,7 @@ function* signsIn(lines: Line[]): Generator<[string | undefined, Sign | 'buyer']
           'legalNotice',
         ];
       yield [WITH_LEGAL_FORM.exec(cell.text)?.[1], 'legalForm'];
-      if (
-        line.page === 1 &&
-        isName(cell.text) &&
-        block().some(({ text }) => /\b\d{4,5}\b|\b[A-Z]{1,2}\d\w? \d[A-Z]{2}\b/.test(text))
-      )
+      if (line.page === 1 && isName(cell.text) && block().some(({ text }) => POSTCODE.test(text)))
         yield [cell.text, 'address'];
     }
   const top = lines.slice(0, 3).flatMap(({ cells }) => cells);
@@ -110,7 +109,7 @@ export function readIssuer(lines: Line[]): string | null {
     .filter((site) => !MAIL_HOSTS.test(site));
   const names = new Map<string, { name: string; signs: Set<Sign | 'buyer'> }>();
   for (const [text, sign] of signsIn(lines)) {
-    const name = Issuer.safeParse(text?.replace(/,\s*$/, '')).data;
+    const name = Issuer.safeParse(text?.replace(AFTER_THE_NAME, '')).data;
     const key = name && isName(name) && keyOf(name);
     if (!key) continue;
     const known = names.get(key) ?? { name, signs: new Set() };

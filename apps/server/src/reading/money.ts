@@ -30,13 +30,13 @@ const SIGNS: Record<string, string> = {
 const WORDS = CODES.replaceAll(' ', '|');
 export const CURRENCY = `(?:[€£₹]|(?:(?<![a-z])(?:us|ca|c|au|a|nz|r))?\\$|(?<![a-z])(?:euros?|rs|${WORDS})(?![a-z]))`;
 
-// Thousands are grouped by one separator throughout; India groups by two.
+// In "Total - 58.00" the dash is no minus. Thousands are grouped by one separator throughout; India groups by two.
 const UNITS = String.raw`[1-9]\d{0,2}(?<group>[ .,'])\d{3}(?:\k<group>\d{3}){0,2}|\d{1,2}(?:,\d\d)+,\d{3}|\d{1,10}`;
 const AMOUNT = new RegExp(
-  String.raw`(?<open>\()?(?<minus>(?<![\w-])- ?)?(?:(?<before>${CURRENCY})\.? ?(?<innerMinus>- ?)?|(?<![\w/]|\d[.,:'-]))` +
+  String.raw`(?<open>\()?(?<minus>(?<![\w-])-|(?<=^|\| )- )?(?:(?<before>${CURRENCY})\.? ?(?<innerMinus>- ?)?|(?<![\w/]|\d[.,:'-]))` +
     String.raw`(?<units>${UNITS})(?:(?<point>[.,€])(?<decimals>\d\d?)|[.,]--?)?(?![.,/:-]?\d| ?%)` +
-    String.raw`(?: ?(?<after>${CURRENCY})(?! ?\d))?(?<close>\)|-$| cr$)?`,
-  'g'
+    String.raw`(?: ?(?<after>${CURRENCY})(?! ?\d))?(?<close>\)|(?:-| cr)(?=$| \|))?`,
+  'gm'
 );
 
 /** The sums in folded text. A number counts only with two decimals or a currency beside it. */

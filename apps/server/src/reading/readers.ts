@@ -6,10 +6,13 @@ import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 
 import { UNREAD, type Reading } from './reading';
+import { systemClock, type Clock } from '../clock';
 
 const READERS = 2;
 const START_WITHIN = 30 * SECOND;
-const DEFAULT_CAPS = { readMs: 10 * SECOND, memoryBytes: 400 * MiB, idleMs: 20 * SECOND };
+const READ_WITHIN = 10 * SECOND;
+const IDLE_FOR = 20 * SECOND;
+const MEMORY_BYTES = 400 * MiB;
 
 function launch(memoryBytes: number): ChildProcess {
   // The build puts `pdfReader.js` beside the bundled command. From source, tsx must compile it.
@@ -28,15 +31,19 @@ function launch(memoryBytes: number): ChildProcess {
 }
 
 /** The reader's next message, or undefined if it dies or is late. */
-function nextMessage<Message>(reader: ChildProcess, ms: number): Promise<Message | undefined> {
+function nextMessage<Message>(
+  reader: ChildProcess,
+  clock: Clock,
+  ms: number
+): Promise<Message | undefined> {
   return new Promise((resolve) => {
     const settle = (message?: Message): void => {
-      clearTimeout(timer);
+      cancelTimer();
       reader.off('message', settle).off('exit', fail).off('error', fail);
       resolve(message);
     };
     const fail = (): void => settle();
-    const timer = setTimeout(fail, ms);
+    const cancelTimer = clock.after(ms, fail);
     reader.on('message', settle).on('exit', fail).on('error', fail);
   });
 }
@@ -48,13 +55,13 @@ function nextMessage<Message>(reader: ChildProcess, ms: number): Promise<Message
 export class PdfReaders {
   readonly #turns = new Semaphore(READERS);
   readonly #alive = new Set<ChildProcess>();
-  readonly #idle = new Map<ChildProcess, NodeJS.Timeout>();
-  readonly #caps: typeof DEFAULT_CAPS;
+  readonly #idle = new Map<ChildProcess, () => void>();
   #stopped = false;
 
-  constructor(caps: Partial<typeof DEFAULT_CAPS> = {}) {
-    this.#caps = { ...DEFAULT_CAPS, ...caps };
-  }
+  constructor(
+    private readonly clock: Clock = systemClock,
+    private readonly memoryBytes = MEMORY_BYTES
+  ) {}
 
   get size(): number {
     return this.#alive.size;
@@ -66,7 +73,7 @@ export class PdfReaders {
       if (this.#stopped) throw new Error('The server is stopping');
       const reader = this.#takeIdle() ?? (await this.#start());
       reader.send(pdf);
-      const reading = await nextMessage<Reading>(reader, this.#caps.readMs);
+      const reading = await nextMessage<Reading>(reader, this.clock, READ_WITHIN);
       if (this.#stopped) throw new Error('The server is stopping');
       if (reading) this.#rest(reader);
       else this.#end(reader);
@@ -80,10 +87,10 @@ export class PdfReaders {
   }
 
   async #start(): Promise<ChildProcess> {
-    const reader = launch(this.#caps.memoryBytes);
+    const reader = launch(this.memoryBytes);
     this.#alive.add(reader);
     reader.on('exit', () => this.#end(reader)).on('error', () => this.#end(reader));
-    if (await nextMessage(reader, START_WITHIN)) return reader;
+    if (await nextMessage(reader, this.clock, START_WITHIN)) return reader;
     this.#end(reader);
     throw new Error('The PDF reader did not start');
   }
@@ -95,12 +102,14 @@ export class PdfReaders {
   }
 
   #rest(reader: ChildProcess): void {
-    const timer = setTimeout(() => this.#end(reader), this.#caps.idleMs);
-    this.#idle.set(reader, timer);
+    this.#idle.set(
+      reader,
+      this.clock.after(IDLE_FOR, () => this.#end(reader))
+    );
   }
 
   #wake(reader: ChildProcess): void {
-    clearTimeout(this.#idle.get(reader));
+    this.#idle.get(reader)?.();
     this.#idle.delete(reader);
   }
 

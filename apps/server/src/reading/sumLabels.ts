@@ -6,11 +6,13 @@ import { anyOf } from './text';
  * What a label says of the sum beside it. `gross` is plainly the total with tax; a bare `total` may
  * be before tax, or a section's; `carried` is owed or paid apart from this invoice.
  */
-export type Role = 'gross' | 'total' | 'due' | 'paid' | 'net' | 'tax' | 'carried';
+export type Role =
+  'gross' | 'total' | 'due' | 'paid' | 'net' | 'tax' | 'carried' | 'delivery' | 'discount';
 
 const TAX = 'tva|vat|tax|taxes|gst|hst|mwst|ust|umsatzsteuer|mehrwertsteuer|steuerbetrag|btw|iva';
 const WITH_TAX = `ttc|tvac|toutes taxes comprises|(?:${TAX}) (?:incluses?|comprises?|included|inclusive)|(?:inc|incl|inkl|including|inclusive of|inclusief|with|after|avec) (?:all |sales )?(?:${TAX})|brutto(?: inkl (?:${TAX}))?`;
 const WITHOUT_TAX = `ht|htva|hors|(?:ex|excl|exkl|excluding|exclusive of|exclusief|before|without|ohne|avant) (?:${TAX})|pre tax|netto[a-z]*|untaxed|taxable`;
+const DISCOUNT = 'remises?|reductions?|rabais|discounts?|coupon|promo(?:tion)?|rabatt';
 const THIS_INVOICE = '(?:de |du |d )?(?:la |l |votre |cette |ma )?(?:facture|avoir)';
 const TOTAL =
   '(?:montant |prix |somme )?totale?|total (?:amount|price|cost|net)|montant|amount|totaal|summe|gesamt';
@@ -37,7 +39,7 @@ const RULES: [Role | undefined, RegExp][] = [
     whole(
       `(?:${TOTAL}|net)(?: general| net| ${THIS_INVOICE})? (?:${WITH_TAX})(?: ${THIS_INVOICE})?|ttc`,
       `(?:votre |le )?(?:${TOTAL})(?: general)? ${THIS_INVOICE}(?: (?:est de|s eleve a))?`,
-      `(?:votre )?(?:facture|avoir) (?:${WITH_TAX}|d un montant de)`,
+      `(?:votre )?(?:facture|avoir) (?:total|${WITH_TAX}|d un montant de)`,
       `(?:grand total|total general|gross (?:total|amount)|total gross|(?:invoice|bill|credit note) (?:total|amount))(?: (?:${WITH_TAX}))?`,
       'total (?:amount )?(?:for |of )?(?:this |the )?(?:invoice|bill|credit)(?: amount| value)?',
       '(?:total )?(?:new|current) charges|total (?:charges )?(?:for )?this (?:period|month)',
@@ -65,6 +67,9 @@ const RULES: [Role | undefined, RegExp][] = [
       '(?:montant |prix )?totale?|total (?:amount|price|charges)|order total|total (?:de la )?commande|totaal(?:bedrag)?|summe|gesamt'
     ),
   ],
+  ['gross', whole(`(?:${TOTAL})(?: ttc)? (?:apres|after) (?:${DISCOUNT})`)],
+  ['delivery', anyOf('port|livraison|expedition|shipping|delivery|postage|versand[a-z]*')],
+  ['discount', anyOf(DISCOUNT)],
   ['tax', anyOf(TAX)],
 ];
 

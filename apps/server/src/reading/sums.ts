@@ -60,6 +60,8 @@ function sumsAlong(line: Line): Sum[] {
 
 const isFigure = ({ folded }: Cell): boolean => !hasWords(folded) && amountsIn(folded).length === 1;
 
+const figuresOf = ({ cells }: Line): number => cells.filter(isFigure).length;
+
 /** Labels that head a single amount, as in a box of totals. */
 function sumsUnder(lines: Line[], line: Line, index: number): Sum[] {
   if (isItemHeading(line)) return [];
@@ -69,7 +71,9 @@ function sumsUnder(lines: Line[], line: Line, index: number): Sum[] {
     const below = neighbour(lines, index, cell, 1);
     if (!below || !isFigure(below.cell)) return [];
     const further = neighbour(lines, below.index, below.cell, 1);
-    if (further && isFigure(further.cell)) return [];
+    const isRowOfMany =
+      further && isFigure(further.cell) && figuresOf(further.line) >= figuresOf(below.line);
+    if (isRowOfMany) return [];
     return toSum(cell.folded, amountsIn(below.cell.folded), cell.folded);
   });
 }

@@ -2,6 +2,23 @@ import { textOf, type Line } from './layout';
 import { amountsIn, currencyOf } from './money';
 import { CARRIED, type Role } from './sumLabels';
 import { labelledSums, type Sum } from './sums';
+import { anyOf } from './text';
+
+const TOTALS: Role[] = ['gross', 'total', 'due', 'paid'];
+const INSTALMENTS = anyOf('mensualites?|en \\d+ fois|echeancier|install?ments?');
+const NO_TAX = anyOf(
+  'tva non applicable|autoliquidation|reverse charge|not (?:vat registered|subject to vat)'
+);
+
+/** What a document offers to decide on. Amounts are sizes: cents with no sign, never zero. */
+interface Evidence {
+  of(...roles: Role[]): number[];
+  /** Every amount on its pages, with or without a label. */
+  printed: number[];
+  /** Whether what is to be paid may be only a part of the invoice, or more than it. */
+  hasBalance: boolean;
+  isUntaxed: boolean;
+}
 
 const sizes = (sums: { cents: number }[]): number[] => [
   ...new Set(sums.map(({ cents }) => Math.abs(cents)).filter((cents) => cents > 0)),
@@ -10,49 +27,84 @@ const addUp = (amounts: number[]): number => amounts.reduce((sum, cents) => sum 
 const only = (amounts: number[]): number | undefined =>
   new Set(amounts).size === 1 ? amounts[0] : undefined;
 
-/** The size of the grand total, where labels and arithmetic leave one answer. */
-function chooseTotal(sums: Sum[], printed: number[], hasBalance: boolean): number | undefined {
-  const of = (...roles: Role[]): number[] => sizes(sums.filter(({ role }) => roles.includes(role)));
+/** Drops a total that a later one replaces, after delivery or a discount. */
+function withoutInterimTotals(sums: Sum[]): Sum[] {
+  return sums.filter(({ role, cents }, index) => {
+    if (role !== 'gross' && role !== 'total') return true;
+    let running = cents;
+    for (let at = index + 1, next; (next = sums[at]); at++) {
+      if (next.role === 'delivery') running += next.cents;
+      else if (next.role === 'discount') running -= Math.abs(next.cents);
+      else return running === cents || running !== next.cents;
+    }
+    return true;
+  });
+}
+
+/** The printed amounts that are `net` plus tax. */
+function withTax({ of, printed }: Evidence, net: number): number[] {
+  return [...of('tax'), addUp(of('tax'))]
+    .map((tax) => net + tax)
+    .filter((cents) => cents > net && printed.includes(cents));
+}
+
+const computed = (evidence: Evidence): number[] =>
+  evidence.of('net').flatMap((net) => withTax(evidence, net));
+
+/** Sections have totals too. The whole is their sum, or the one that is to be paid. */
+function wholeOf(evidence: Evidence, totals: number[]): number | undefined {
+  const largest = Math.max(...totals);
+  if (totals.length === 1 || largest * 2 === addUp(totals)) return largest;
+  const settled = evidence.of('due', 'paid');
+  return (
+    only(settled.filter((cents) => totals.includes(cents) || cents === addUp(totals))) ??
+    (computed(evidence).includes(largest) ? largest : undefined)
+  );
+}
+
+function fromGross(evidence: Evidence): number | undefined {
+  const gross = wholeOf(evidence, evidence.of('gross'));
+  if (gross === undefined) return undefined;
+  return evidence.hasBalance || evidence.of('due').every((due) => due <= gross) ? gross : undefined;
+}
+
+/** A bare "Total" may be before tax, or an earlier bill's: any gap to what is due must be explained. */
+function fromTotal(evidence: Evidence): number | undefined {
+  const { of, printed } = evidence;
+  const confirmed = [...computed(evidence), ...of('due', 'paid')];
+  const totals = of('total')
+    .filter((cents) => !of('tax').includes(cents))
+    .map((cents) =>
+      confirmed.includes(cents) ? cents : (only(withTax(evidence, cents)) ?? cents)
+    );
+  const total = totals.length > 0 ? wholeOf(evidence, [...new Set(totals)]) : undefined;
+  if (total === undefined || computed(evidence).includes(total)) return total;
+  const gaps = [...printed, addUp(of('carried', 'paid'))];
+  const isExplained = (due: number): boolean =>
+    total % due === 0 || (evidence.hasBalance && gaps.includes(Math.abs(total - due)));
+  return of('due').every(isExplained) ? total : undefined;
+}
+
+/** With no total as such, what is to be paid must agree with the arithmetic, or stand alone. */
+function fromTheRest(evidence: Evidence): number | undefined {
+  const { of, printed, hasBalance, isUntaxed } = evidence;
   const settled = of('due', 'paid');
-  const taxes = [...of('tax'), addUp(of('tax'))].filter((cents) => cents > 0);
-  const withTax = (net: number): number[] =>
-    taxes.map((tax) => net + tax).filter((cents) => printed.includes(cents));
-  const computed = of('net').flatMap(withTax);
+  const sums = isUntaxed && of('tax').length === 0 ? of('net') : computed(evidence);
+  const alone = hasBalance ? undefined : only(settled);
+  return (
+    only(sums.filter((cents) => settled.includes(cents))) ??
+    (alone && [...of('net'), ...sums].every((cents) => cents <= alone) ? alone : undefined) ??
+    only(
+      sums.filter(
+        (cents) => (hasBalance && settled.length > 0) || printed.every((other) => other <= cents)
+      )
+    )
+  );
+}
 
-  // Sections have totals too. The whole is their sum, or the one that is to be paid.
-  function wholeOf(totals: number[]): number | undefined {
-    const largest = Math.max(...totals);
-    if (totals.length === 1 || largest * 2 === addUp(totals)) return largest;
-    const confirmed = totals.filter((cents) => settled.includes(cents));
-    return only(confirmed) ?? (computed.includes(largest) ? largest : undefined);
-  }
-
-  // What is to be paid may differ from the total only by a sum that the page accounts for.
-  const explains = (total: number) => (due: number) => due <= total || of('carried').length > 0;
-
-  if (of('gross').length > 0) {
-    const gross = wholeOf(of('gross'));
-    if (gross === undefined) return only(settled.filter((cents) => cents === addUp(of('gross'))));
-    return of('due').every(explains(gross)) ? gross : undefined;
-  }
-  if (of('total').length > 0) {
-    const totals = of('total')
-      .filter((cents) => !of('tax').includes(cents))
-      .map((cents) =>
-        computed.includes(cents) || settled.includes(cents)
-          ? cents
-          : (only(withTax(cents)) ?? cents)
-      );
-    const total = totals.length > 0 ? wholeOf([...new Set(totals)]) : undefined;
-    return total !== undefined && of('due').every(explains(total)) ? total : undefined;
-  }
-  const confirmed = only(computed.filter((cents) => settled.includes(cents)));
-  if (confirmed !== undefined) return confirmed;
-  // With nothing else to go by, what is to be paid is the total, unless anything hints otherwise.
-  const isWhole = (cents: number): boolean =>
-    [...of('net'), ...computed].every((other) => other <= cents);
-  if (settled.length === 1 && !hasBalance && settled.every(isWhole)) return settled[0];
-  return only(computed.filter((cents) => settled.length > 0 || cents === Math.max(...printed)));
+function chooseTotal(evidence: Evidence): number | undefined {
+  if (evidence.of('gross').length > 0) return fromGross(evidence);
+  return evidence.of('total').length > 0 ? fromTotal(evidence) : fromTheRest(evidence);
 }
 
 /** The total with tax, whatever was paid before or is left to pay. */
@@ -63,17 +115,23 @@ export function readTotal(
   const document = textOf(lines);
   const all = labelledSums(lines);
   // A conversion into a second currency comes after the invoice's own total.
-  const written = all.find(
-    ({ role, currency }) => currency && ['gross', 'total', 'due', 'paid'].includes(role)
-  )?.currency;
+  const written = all.find(({ role, currency }) => currency && TOTALS.includes(role))?.currency;
   const currency = currencyOf(written, document);
-  const sums = all.filter(
-    (sum) => !sum.currency || currencyOf(sum.currency, document) === currency
-  );
+  const spellings = [undefined, currency, currencyOf('$', document) === currency && '$'];
+  const sums = withoutInterimTotals(all.filter((sum) => spellings.includes(sum.currency)));
+  const of: Evidence['of'] = (...roles) => sizes(sums.filter(({ role }) => roles.includes(role)));
   const printed = amountsIn(document);
-  const carried = sums.filter(({ role }) => role === 'carried');
-  const hasBalance = carried.length > 0 ? sizes(carried).length > 0 : CARRIED.test(document);
-  const size = chooseTotal(sums, sizes(printed), hasBalance);
+  // "Deposit: 0.00" settles the question that the word alone would leave open.
+  const isCarried = sums.some(({ role }) => role === 'carried')
+    ? of('carried').length > 0
+    : CARRIED.test(document);
+  const size = chooseTotal({
+    of,
+    printed: sizes(printed),
+    hasBalance:
+      isCarried || INSTALMENTS.test(document) || (of('paid').length > 0 && of('due').length > 0),
+    isUntaxed: NO_TAX.test(document),
+  });
   if (size === undefined || !currency) return undefined;
   // A payment is printed with a minus sign too, so one positive mention is enough.
   const isNegative = isCreditNote || !printed.some(({ cents }) => cents === size);

@@ -160,4 +160,63 @@ export const layouts: Record<string, [string, unknown[]]> = {
      Livraison offerte dès 60,00 €`,
     [null, null, null, null],
   ],
+  'a discount after the total': [
+    `# Invoice
+     Invoice date: 5 May 2026
+     Total | £50.00
+     Discount | -£5.00
+     Amount due | £45.00`,
+    [null, 4500, 'GBP', '2026-05-05'],
+  ],
+  'delivery after the total': [
+    `# Facture
+     Date : 05/05/2026
+     Total TTC | 100,00 €
+     Frais de port | 6,00 €
+     Total | 106,00 €`,
+    [null, 10600, 'EUR', '2026-05-05'],
+  ],
+  'a sole trader who charges no VAT': [
+    `Jean Martin EI
+     2 rue Haute 31000 Toulouse
+     # FACTURE N°12
+     Le 3 avril 2026
+     Total HT | 800,00 €
+     TVA non applicable, art. 293 B du CGI`,
+    ['Jean Martin EI', 80000, 'EUR', '2026-04-03'],
+  ],
+  instalments: [
+    `# Facture
+     Date : 05/05/2026
+     Montant total | 600,00 €
+     Payable en 3 fois
+     Montant à payer le 05/06/2026 | 200,00 €
+     Montant à payer le 05/07/2026 | 200,00 €`,
+    [null, 60000, 'EUR', '2026-05-05'],
+  ],
+  'one instalment and no total': [
+    `# Facture
+     Date : 05/05/2026
+     Canapé | 600,00 €
+     Paiement en 3 mensualités
+     Montant à payer | 200,00 €`,
+    [null, null, null, '2026-05-05'],
+  ],
+  'the total of the last bill': [
+    `# Your bill
+     Bill date | 21 May 2026
+     Your last bill
+     Total | £61.00
+     Payment | -£61.00
+     This month
+     Broadband | £58.00
+     Total due | £58.00`,
+    [null, null, null, '2026-05-21'],
+  ],
+  'dashes between labels and values': [
+    `# Invoice
+     Date - 21 May 2026
+     Total - £58.00`,
+    [null, 5800, 'GBP', '2026-05-21'],
+  ],
 };

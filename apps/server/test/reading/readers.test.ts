@@ -1,4 +1,4 @@
-import { MiB } from '@docvault/protocol';
+import { MiB, SECOND } from '@docvault/protocol';
 import { deflateSync } from 'node:zlib';
 import { PDFDocument, PDFHexString, PDFName } from 'pdf-lib';
 import { expect, onTestFinished, test } from 'vitest';
@@ -6,15 +6,17 @@ import { expect, onTestFinished, test } from 'vitest';
 import { readDocument } from '../../src/reading/readDocument';
 import { PdfReaders } from '../../src/reading/readers';
 import { UNREAD } from '../../src/reading/reading';
+import { TestClock } from '../support/clock';
 import { drawPdf, plainInvoice } from '../support/pages';
 import { startTestServer } from '../support/server';
 
 const invoice = await plainInvoice('Nuance', '05/03/2026', '19,99');
 
-function startReaders(caps: ConstructorParameters<typeof PdfReaders>[0]) {
-  const readers = new PdfReaders(caps);
+function startReaders(memoryBytes: number) {
+  const clock = new TestClock();
+  const readers = new PdfReaders(clock, memoryBytes);
   onTestFinished(() => readers.stop());
-  return readers;
+  return { readers, clock };
 }
 
 async function altered(change: (pdf: PDFDocument) => void) {
@@ -59,19 +61,21 @@ test('a damaged, encrypted or 2,000-page PDF gives empty fields; a name can mark
   expect(await kindOf(invoice, 'CGV_2026.pdf')).toBe('invoice');
 });
 
-test('a PDF that takes too long is given up, and holds up no other', async () => {
-  const readers = startReaders({ readMs: 2500, memoryBytes: 2000 * MiB });
+test('a PDF that takes too long is given up and holds up no other; idle readers exit', async () => {
+  const { readers, clock } = startReaders(2000 * MiB);
   await Promise.all([readers.read(invoice), readers.read(invoice)]);
   const slow = readers.read(await swelling('q Q ', 8 * MiB));
   expect(await Promise.race([slow, readers.read(invoice)])).toMatchObject({ amountCents: 1999 });
+  clock.advance(10 * SECOND);
   expect(await slow).toEqual(UNREAD);
   expect(readers.size).toBe(1);
+  clock.advance(10 * SECOND);
+  expect(readers.size).toBe(0);
 });
 
-test('a PDF that takes too much memory ends its reader only, and idle readers exit', async () => {
-  const readers = startReaders({ readMs: 120_000, memoryBytes: 250 * MiB, idleMs: 50 });
+test('a PDF that takes too much memory ends its reader only', async () => {
+  const { readers } = startReaders(250 * MiB);
   expect(await readers.read(await swelling(' ', 64 * MiB))).toEqual(UNREAD);
   expect(readers.size).toBe(0);
   expect(await readers.read(invoice)).toMatchObject({ amountCents: 1999 });
-  await expect.poll(() => readers.size).toBe(0);
 });

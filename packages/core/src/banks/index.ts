@@ -69,7 +69,7 @@ export function openStatement(account: Account, id: string): OpenStatement {
     cacheKey: `statement/${id}`,
     schema: Statement,
     // A link is hidden while its invoice is in the trash.
-    topics: ['banks', 'drive'],
+    topics: ['banks', 'papers'],
     async load() {
       const [spending, shown] = await Promise.all([call(banksApi.spending, { params }), latest()]);
       return { ...spending, ...shown };

@@ -19,8 +19,7 @@ export function createPapers(account: Account): Papers {
   const resource = createResource(account, {
     cacheKey: 'papers',
     schema: z.array(Paper),
-    // Trashing, restoring or renaming a file changes its paper.
-    topics: ['papers', 'drive'],
+    topics: ['papers'],
     load: () => allPages((cursor) => api.call(papersApi.list, { query: { cursor } })),
   });
 
