@@ -62,7 +62,12 @@ describe.skipIf(!hasBrowser)('Drive', () => {
     await phone.see('The trash is empty');
     await phone.press('Back');
     await phone.press(/^Flat/);
-    await phone.see('Bail signé.pdf');
+    await phone.press(/^Bail signé/);
+    const [opened] = await Promise.all([
+      phone.context.waitForEvent('request', (request) => request.url().includes('/content/')),
+      phone.press('Open or download'),
+    ]);
+    expect(Buffer.from(await (await fetch(opened.url())).arrayBuffer()).equals(bytes)).toBe(true);
   });
 
   test('check 3: a photo added offline is pending, survives a reload, syncs and previews', async () => {

@@ -55,7 +55,7 @@ test('F4: after a reinstall, nothing is sent or even copied twice', async () => 
   await reinstalled.backUp();
   expect(await stored()).toHaveLength(30);
   expect([chunksSent().length, reinstalled.system.copies]).toEqual([30, 0]);
-}, 30_000);
+});
 
 test('F5: a photo deleted for good stays gone, and can still be uploaded by hand', async () => {
   const { phone, stored, storedNames } = await phoneAndServer();
@@ -111,6 +111,16 @@ test('backup pauses 100 MB short of the quota, which other uploads may use', asy
   await phone.device.account.profile.refresh();
   await phone.backup.queue.idle();
   await phone.drive.sync();
+  expect(phone.backup.state.getState()).toMatchObject({ waiting: 0, pause: undefined });
+});
+
+test('a video that does not fit holds up no photo that does', async () => {
+  const { phone, storedNames } = await phoneAndServer({ DOCVAULT_QUOTA_BYTES: String(101 * MiB) });
+  phone.photograph('photo');
+  for (const name of ['video 1', 'video 2']) phone.photograph(name, Buffer.alloc(2 * MiB));
+  await phone.backUp();
+  expect(await storedNames()).toEqual(['photo']);
+  for (const video of phone.uploads) await phone.drive.dismiss(video);
   expect(phone.backup.state.getState()).toMatchObject({ waiting: 0, pause: undefined });
 });
 

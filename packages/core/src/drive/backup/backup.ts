@@ -3,13 +3,14 @@ import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createLibrary, type Candidate } from './library';
-import { createQuotaGuard } from './quotaGuard';
+import { createQuotaGuard, freeBytes } from './quotaGuard';
 import { coalesce } from '../../api/coalesce';
 import type { Account } from '../../session/account';
 import type { DriveActions } from '../actions';
 import type { Listing } from '../listing/listing';
 import type { CameraRoll, LibraryAccess, Outbox } from '../platform';
 import { createUploadQueue, type UploadQueue } from '../uploads/queue';
+import type { QueuedUpload } from '../uploads/records';
 
 const SETTINGS = 'backup/settings';
 const FOLDER_NAME = 'Photos';
@@ -64,7 +65,7 @@ export function createBackup(parts: BackupParts): Backup {
   const { account, outbox, cameraRoll, listing, actions } = parts;
   const { platform, storage, ended } = account;
   const library = createLibrary(account, cameraRoll);
-  const quota = createQuotaGuard(account);
+  const requireRoom = createQuotaGuard(account);
   const admissions = new Mutex();
   // Scans, queueing and changes of scope take turns.
   const turns = new Mutex();
@@ -92,8 +93,7 @@ export function createBackup(parts: BackupParts): Backup {
     const { online, unmetered } = platform.network.current();
     if (!canRead()) return 'noAccess';
     if (!online) return 'offline';
-    if (state.getState().wifiOnly && !unmetered) return 'wifi';
-    return quota.isShort() ? 'quotaReserve' : undefined;
+    return state.getState().wifiOnly && !unmetered ? 'wifi' : undefined;
   }
 
   /** The same folder wherever the user moves it, or a new one once it is trashed. */
@@ -113,7 +113,7 @@ export function createBackup(parts: BackupParts): Backup {
     isHeld: () => !state.getState().scope || hold() !== undefined,
     admit: ({ id }, sizeBytes) =>
       admissions.runExclusive(async () => {
-        await quota.admit(id, sizeBytes, queue.state.getState().uploads);
+        await requireRoom(id, sizeBytes, queue.state.getState().uploads);
         return folder();
       }),
     async onSynced({ sourceRef = '' }) {
@@ -129,7 +129,7 @@ export function createBackup(parts: BackupParts): Backup {
     },
   });
 
-  const unsent = (): ReturnType<typeof queue.state.getState>['uploads'] =>
+  const unsent = (): QueuedUpload[] =>
     queue.state.getState().uploads.filter((upload) => upload.state !== 'failed');
 
   function publish(): void {
@@ -190,9 +190,8 @@ export function createBackup(parts: BackupParts): Backup {
     publish();
     if (backlog.length > 0) topUp();
   });
-  account.profile.state.subscribe(() => {
-    if (state.getState().pause !== 'quotaReserve' || quota.isShort()) return;
-    if (!queue.isBusy()) queue.wake();
+  account.profile.state.subscribe((now, before) => {
+    if (freeBytes(now.value) > freeBytes(before.value)) queue.wake();
   });
   const stops = [platform.network.subscribe(publish), cameraRoll.onChange(run)];
   ended.addEventListener('abort', () => stops.forEach((unwatch) => unwatch()));

@@ -1,15 +1,17 @@
 import { filesApi, GiB, MiB, uploadsApi } from '@docvault/protocol';
 import NetInfo from '@react-native-community/netinfo';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { defineTask } from 'expo-task-manager';
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import { disk } from './support/fileSystem';
 
 import '~/services/backgroundTask';
+import { BackupSettings } from '~/components/drive/BackupSettings';
 import { driveOf } from '~/services/drive';
 import { createOutbox } from '~/services/files/outbox';
 import { requireAccount, session } from '~/services/session';
@@ -17,6 +19,7 @@ import { requireAccount, session } from '~/services/session';
 let mockAssets: object[] = [];
 let mockPrivileges = 'all';
 
+jest.mock('@react-native-community/datetimepicker', () => () => null);
 jest.unmock('expo-file-system');
 jest.mock('expo-file-system/src/ExpoFileSystem', () => ({
   __esModule: true,
@@ -28,7 +31,10 @@ jest.mock('expo-file-system/src/legacy/ExponentFileSystem', () => ({
 }));
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-media-library/build/ExpoMediaLibrary', () => {
-  const permission = async () => ({ granted: true, accessPrivileges: mockPrivileges });
+  const permission = async () => ({
+    granted: mockPrivileges !== 'none',
+    accessPrivileges: mockPrivileges,
+  });
   return {
     MediaType: { photo: 'photo', video: 'video' },
     SortBy: { creationTime: 'creationTime' },
@@ -139,4 +145,22 @@ test('the background task backs up a new video, under limited access too', async
     { name: 'Clip #1.MOV', mime: 'video/quicktime', source: 'cameraBackup', sha256: sha256(bytes) },
   ]);
   expect(backup!.state.getState().access).toBe('limited');
+});
+
+test.each([
+  ['none', 'Photo access is off'],
+  ['limited', 'Photo access is limited'],
+])('photo access "%s" is explained, with the way to the system settings', async (access, title) => {
+  mockPrivileges = access;
+  const { backup } = drive();
+  render(<BackupSettings backup={backup!} />);
+  await act(() => backup!.turnOn('all').then(backup!.run));
+  expect(screen.getByText(title)).toBeOnTheScreen();
+  jest.mocked(Linking.openSettings).mockClear();
+  fireEvent.press(screen.getByRole('button', { name: 'Open the settings' }));
+  expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+  screen.unmount();
+  expect(await drive().uploadNow(picked('a.pdf', randomBytes(9)), null)).toMatchObject({
+    sizeBytes: 9,
+  });
 });
