@@ -27,6 +27,7 @@ export const errorStatus = {
   fileTooLarge: 413,
   storageFull: 413,
   tooLarge: 413,
+  tooManyNotes: 413,
   vaultFull: 413,
   invalidRange: 416,
   locked: 423,

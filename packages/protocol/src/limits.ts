@@ -15,6 +15,7 @@ export const limits = {
   folderDepth: 64,
   fetchedDocumentBytes: 50 * MiB,
   noteBytes: MiB,
+  notes: 5000,
   vaultItems: 10_000,
   vaultItemBytes: 64 * KiB,
   vaultBytes: 64 * MiB,

@@ -26,13 +26,17 @@ function statusOf(note: EditorState, connected: boolean): string | undefined {
 
 export function NoteView({ id, editor }: { id: string; editor: NoteEditor }): ReactElement {
   const note = useStore(editor.state);
-  const { connected } = useStore(useAccount().live.state);
+  const account = useAccount();
+  const { connected } = useStore(account.live.state);
   const askAndRemove = useNoteRemoval();
   const { phase, title, role, copyId, saveError, isOnServer, hasUnsentWork } = note;
   const remove = useAction(async () => (await askAndRemove({ id, title })) && goBack());
 
-  const present = [...new Set(note.cursors.map(({ email }) => email))];
-  const presence = present[0] && t('notes.present', { count: present.length, email: present[0] });
+  const here = new Set(note.cursors.map(({ email }) => email));
+  const present = [...here].filter((email) => email !== account.email);
+  const presence = present[0]
+    ? t('notes.present', { count: present.length, email: present[0] })
+    : here.size > 0 && t('notes.openElsewhere');
 
   const actions = (
     <>

@@ -76,27 +76,43 @@ export async function getNote(context: Context, userId: string, id: string): Pro
   return readNote(context, id);
 }
 
+/** Notes are outside the quota, so their number bounds what one account can store. */
+async function requireRoomFor({ db }: Context, ownerId: string, id: string): Promise<void> {
+  const { others } = await db
+    .selectFrom('notes')
+    .select((note) => note.fn.countAll<number>().as('others'))
+    .where('ownerId', '=', ownerId)
+    .where('id', '!=', id)
+    .executeTakeFirstOrThrow();
+  if (others >= limits.notes)
+    throw new ApiError('tooManyNotes', `An account holds at most ${limits.notes} notes`);
+}
+
 export async function createNote(
   context: Context,
   ownerId: string,
   { id = randomUUID(), title, content }: Parsed<typeof notesApi.create>['body']
 ): Promise<Note> {
-  const { db, keys, clock } = context;
-  const key = await keys.of(db, ownerId);
-  await db
-    .insertInto('notes')
-    .values({
-      id,
-      ownerId,
-      title: key.seal('notes.title', id, title),
-      ...sealContent(key, id, content),
-      version: FIRST_NOTE_VERSION,
-      editBytes: 0,
-      updatedAt: clock.now(),
-    })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
-  const row = await noteRow(context, id);
+  const key = await context.keys.of(context.db, ownerId);
+  const row = await inTransaction(context, async (transaction) => {
+    const { db, clock } = transaction;
+    await lockOwner(db, ownerId);
+    await requireRoomFor(transaction, ownerId, id);
+    await db
+      .insertInto('notes')
+      .values({
+        id,
+        ownerId,
+        title: key.seal('notes.title', id, title),
+        ...sealContent(key, id, content),
+        version: FIRST_NOTE_VERSION,
+        editBytes: 0,
+        updatedAt: clock.now(),
+      })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+    return noteRow(transaction, id);
+  });
   if (row.ownerId !== ownerId) throw new ApiError('conflict', 'This id is in use');
   announceNoteChange(context, [ownerId]);
   return presentNote(key, row);

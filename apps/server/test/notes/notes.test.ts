@@ -65,3 +65,16 @@ test('titles, text, edits and link tokens are not stored in the clear', async ()
   for (const secret of ['secret-text', 'secret-title', 'secret-edit', linkToken])
     expect(stored.includes(secret)).toBe(false);
 });
+
+test('an account holds a limited number of notes, and may still repeat a create', async () => {
+  const server = await startTestServer();
+  const owner = await server.signIn();
+  const { id } = await createNote(owner);
+  const { db } = server.context;
+  const row = await db.selectFrom('notes').selectAll().executeTakeFirstOrThrow();
+  const twins = Array.from({ length: limits.notes - 1 }, () => ({ ...row, id: randomUUID() }));
+  while (twins.length > 0) await db.insertInto('notes').values(twins.splice(0, 1000)).execute();
+
+  expect((await owner.post('/notes', { title: '', content: '' })).code).toBe('tooManyNotes');
+  expect((await owner.post('/notes', { id, title: '', content: '' })).status).toBe(201);
+});

@@ -30,7 +30,7 @@ export interface EditorState {
   cursors: Cursor[];
   /** The "(conflict)" note that holds what could not be merged. */
   copyId: string | undefined;
-  /** Why the last change could not be kept on this device. */
+  /** Why the last change could not be kept. */
   saveError: unknown;
 }
 

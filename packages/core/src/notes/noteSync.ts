@@ -233,6 +233,7 @@ export class NoteSync {
       this.isRefused = true;
       return 0;
     }
+    if (hasCode(error, 'tooManyNotes')) this.document.state.setState({ saveError: error });
     if (this.phase === 'loading') this.document.state.setState({ phase: 'unavailable' });
     return RETRY_AFTER;
   }
