@@ -8,6 +8,8 @@ import { ById, Id, pageOf, PageQuery, Ticket, Timestamp } from './primitives';
 export const ItemName = z
   .string()
   .max(4 * limits.nameCharacters, `At most ${limits.nameCharacters} characters`)
+  // Half of a surrogate pair, left by cutting a name short, cannot be written as UTF-8.
+  .overwrite((name) => name.replace(/[\ud800-\udfff]/gu, '\ufffd'))
   .normalize('NFC')
   .min(1, 'A name is needed')
   .refine(

@@ -52,7 +52,11 @@ async function* readRange(
     const chunk = await findChunk(context, file.id, position);
     if (!chunk) throw new Error(`Chunk ${position} of file ${file.id} is missing`);
     const offset = position * chunkBytes;
-    yield* readChunk(context, content, chunk, Math.max(start - offset, 0), end + 1 - offset);
+    try {
+      yield* readChunk(context, content, chunk, Math.max(start - offset, 0), end + 1 - offset);
+    } catch (cause) {
+      throw new Error(`Chunk ${position} of file ${file.id} cannot be read`, { cause });
+    }
   }
 }
 

@@ -18,7 +18,7 @@ export interface PlacedName {
 export function tidyName(text: string): string {
   const name = text
     .normalize('NFC')
-    .replace(/[/\p{Cc}]/gu, '_')
+    .replace(/[/\p{Cc}\p{Cs}]/gu, '_')
     .trim();
   return /^\.{0,2}$/.test(name) ? '_' : withSuffix(name, '');
 }

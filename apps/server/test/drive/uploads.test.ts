@@ -8,21 +8,16 @@ import {
   namesAt,
   sha256,
   startUpload,
+  startWithUser,
   storedObjects,
   uploadFile,
 } from '../support/drive';
-import { startTestServer } from '../support/server';
-
-async function setUp(env = {}) {
-  const server = await startTestServer(env);
-  return { server, user: await server.signIn() };
-}
 
 const threeChunks = randomBytes(2 * limits.chunkBytes + 1234);
 
 describe('uploads', () => {
   test('check 2: a 3 MB file arrives synced, and usedBytes grows by its size', async () => {
-    const { user } = await setUp();
+    const { user } = await startWithUser();
     const bytes = randomBytes(3 * MiB);
     const file = await uploadFile(user, 'lease.pdf', bytes, { mime: 'Application/PDF; q=1' });
     expect(file).toMatchObject({
@@ -40,7 +35,7 @@ describe('uploads', () => {
   });
 
   test('sizes at the edges of segments and chunks come back whole', async () => {
-    const { user } = await setUp();
+    const { user } = await startWithUser();
     for (const size of [
       0,
       1,
@@ -59,7 +54,7 @@ describe('uploads', () => {
   });
 
   test('F2: chunks arrive in any order, across a restart, and nothing is listed before the end', async () => {
-    const { server, user } = await setUp();
+    const { server, user } = await startWithUser();
     const id = randomUUID();
     await startUpload(user, 'film.mp4', threeChunks.length, { id });
     await user.put(`/uploads/${id}/chunks/2`, chunkOf(threeChunks, 2));
@@ -75,7 +70,7 @@ describe('uploads', () => {
   });
 
   test('every step may be repeated, even at once, and gives one file', async () => {
-    const { server, user } = await setUp();
+    const { server, user } = await startWithUser();
     const id = randomUUID();
     const bytes = randomBytes(MiB);
     const thrice = <T>(step: () => Promise<T>) => Promise.all([step(), step(), step()]);
@@ -94,7 +89,7 @@ describe('uploads', () => {
   });
 
   test('of two different chunks for one place, the first wins and the hash is its own', async () => {
-    const { user } = await setUp();
+    const { user } = await startWithUser();
     const rivals = [randomBytes(MiB), randomBytes(MiB)];
     const { id } = (await startUpload(user, 'a.bin', MiB)).body;
     const puts = await Promise.all(
@@ -106,8 +101,18 @@ describe('uploads', () => {
     expect(sha256((await user.get(`/files/${id}/content`)).bytes)).toBe(winner);
   });
 
+  test('the hash is right when rival chunks, and those after them, all arrive at once', async () => {
+    const { user } = await startWithUser();
+    const { id } = (await startUpload(user, 'film.mp4', threeChunks.length)).body;
+    const put = (n: number, bytes = chunkOf(threeChunks, n)) =>
+      user.put(`/uploads/${id}/chunks/${n}`, bytes);
+    await Promise.all([put(0), put(0, chunkOf(threeChunks, 1)), put(1), put(2)]);
+    const file = (await user.post(`/uploads/${id}/complete`)).body;
+    expect(sha256((await user.get(`/files/${id}/content`)).bytes)).toBe(file.sha256);
+  });
+
   test('an upload cancelled and started again under its id forgets the first bytes', async () => {
-    const { user } = await setUp();
+    const { user } = await startWithUser();
     const { id } = (await startUpload(user, 'a.txt', 3)).body;
     await user.put(`/uploads/${id}/chunks/0`, Buffer.from('old'));
     await user.delete(`/uploads/${id}`);
@@ -117,7 +122,7 @@ describe('uploads', () => {
   });
 
   test('a wrong length or place is refused and stores nothing', async () => {
-    const { server, user } = await setUp();
+    const { server, user } = await startWithUser();
     const { id } = (await startUpload(user, 'a.bin', MiB)).body;
     for (const [n, size] of [
       [0, MiB - 1],
@@ -145,7 +150,7 @@ describe('uploads', () => {
   });
 
   test('a chunk is taken as it is, whatever type the client gives it', async () => {
-    const { user } = await setUp();
+    const { user } = await startWithUser();
     for (const type of ['application/json', 'text/plain', 'image/jpeg']) {
       const { id } = (await startUpload(user, 'a', 2)).body;
       const put = await user.send('PUT', `/uploads/${id}/chunks/0`, Buffer.from('{}'), {
@@ -156,7 +161,7 @@ describe('uploads', () => {
   });
 
   test('a malformed start is refused with its cause', async () => {
-    const { user } = await setUp();
+    const { user } = await startWithUser();
     for (const name of ['', '.', '..', 'a/b', 'a\0b', 'a\nb', 'é'.repeat(256)])
       expect((await startUpload(user, name, 1)).body.error.message).toMatch(/^name:/);
     for (const size of [-1, 1.5, '3', null])
@@ -169,7 +174,7 @@ describe('uploads', () => {
   });
 
   test('F6: a taken name gets a number, and nothing is overwritten', async () => {
-    const { user } = await setUp();
+    const { user } = await startWithUser();
     await createFolder(user, 'Notes');
     await Promise.all(
       Array.from({ length: 6 }, (_, n) => uploadFile(user, 'IMG.jpg', `photo ${n}`))
@@ -191,7 +196,7 @@ describe('uploads', () => {
   });
 
   test('an upload whose folder is trashed meanwhile lands in the root', async () => {
-    const { user } = await setUp();
+    const { user } = await startWithUser();
     const folder = await createFolder(user, 'Trip');
     const { id } = (await startUpload(user, 'a.txt', 0, { folderId: folder.id })).body;
     await user.delete(`/folders/${folder.id}`);
@@ -204,7 +209,7 @@ describe('uploads', () => {
 
 describe('quota', () => {
   test('twenty uploads racing for the last of the quota never exceed it', async () => {
-    const { user } = await setUp({ DOCVAULT_QUOTA_BYTES: '1000' });
+    const { user } = await startWithUser({ DOCVAULT_QUOTA_BYTES: '1000' });
     await uploadFile(user, 'first', Buffer.alloc(650));
     const outcomes = await Promise.all(
       Array.from({ length: 20 }, async (_, n) => {
@@ -223,7 +228,7 @@ describe('quota', () => {
   });
 
   test('a reservation and its chunks go on cancel, or after seven idle days', async () => {
-    const { server, user } = await setUp({ DOCVAULT_QUOTA_BYTES: String(MiB) });
+    const { server, user } = await startWithUser({ DOCVAULT_QUOTA_BYTES: String(MiB) });
     const reserve = () => startUpload(user, 'a.bin', MiB);
     const cancelled = (await reserve()).body;
     await user.put(`/uploads/${cancelled.id}/chunks/0`, randomBytes(MiB));
@@ -247,7 +252,7 @@ describe('sourceRef', () => {
   const backup = { source: 'cameraBackup', sourceRef: 'phone-1:asset-7' };
 
   test('F4, F5: a backed-up photo is skipped, even once deleted, but can be uploaded by hand', async () => {
-    const { server, user } = await setUp();
+    const { server, user } = await startWithUser();
     const photo = await uploadFile(user, 'IMG.jpg', 'photo', backup);
     await user.delete(`/files/${photo.id}`);
     await user.delete('/trash');
@@ -265,7 +270,7 @@ describe('sourceRef', () => {
   });
 
   test('an unfinished upload does not count, and is dropped when another finishes', async () => {
-    const { user } = await setUp({ DOCVAULT_QUOTA_BYTES: '10' });
+    const { user } = await startWithUser({ DOCVAULT_QUOTA_BYTES: '10' });
     const before = (await startUpload(user, 'IMG.jpg', 5, backup)).body;
     await user.put(`/uploads/${before.id}/chunks/0`, Buffer.from('photo'));
     await uploadFile(user, 'IMG.jpg', 'photo', backup);

@@ -2,7 +2,7 @@ import { limits } from '@docvault/protocol';
 import { createHash } from 'node:crypto';
 import { expect } from 'vitest';
 
-import type { httpClient, TestServer } from './server';
+import { startTestServer, type httpClient, type TestServer } from './server';
 
 type Client = ReturnType<typeof httpClient>;
 
@@ -10,6 +10,11 @@ export const sha256 = (bytes: Uint8Array) => createHash('sha256').update(bytes).
 
 export const chunkOf = (bytes: Buffer, n: number) =>
   bytes.subarray(n * limits.chunkBytes, (n + 1) * limits.chunkBytes);
+
+export async function startWithUser(env: Record<string, string> = {}) {
+  const server = await startTestServer(env);
+  return { server, user: await server.signIn() };
+}
 
 export function startUpload(user: Client, name: string, sizeBytes: number, fields: object = {}) {
   return user.post('/uploads', { name, mime: 'application/octet-stream', sizeBytes, ...fields });

@@ -1,0 +1,95 @@
+import type { Change } from '@docvault/protocol';
+import { describe, expect, test } from 'vitest';
+
+import { createFolder, startWithUser, uploadFile } from '../support/drive';
+import type { TestUser } from '../support/server';
+import { connectSocket } from '../support/socket';
+
+/** A device that follows the feed in pages of two. */
+function follower(user: TestUser) {
+  const items = new Map<string, Change>();
+  let query = '';
+  return async () => {
+    for (let hasMore = true; hasMore;) {
+      const { body } = await user.get(`/changes?limit=2${query}`);
+      if (body.reset) items.clear();
+      for (const change of body.changes) items.set(change.id, change);
+      query = `&cursor=${body.cursor}`;
+      hasMore = body.hasMore;
+    }
+    return [...items.values()]
+      .flatMap((item) =>
+        item.type === 'deleted' ? [] : `${item.name}${item.trashedAt ? ' (trashed)' : ''}`
+      )
+      .sort();
+  };
+}
+
+describe('change feed', () => {
+  test('a second device follows every kind of change, even one that spans pages', async () => {
+    const { user } = await startWithUser();
+    const follow = follower(user);
+    expect(await follow()).toEqual([]);
+    const folder = await createFolder(user, 'F');
+    const files = await Promise.all(
+      [...'abcd'].map((name) => uploadFile(user, name, name, { folderId: folder.id }))
+    );
+    await user.patch(`/files/${files[3].id}`, { name: 'z', folderId: null });
+    expect(await follow()).toEqual(['F', 'a', 'b', 'c', 'z']);
+    await user.delete(`/folders/${folder.id}`);
+    expect(await follow()).toEqual([
+      'F (trashed)',
+      'a (trashed)',
+      'b (trashed)',
+      'c (trashed)',
+      'z',
+    ]);
+    await user.post(`/trash/${files[0].id}/restore`);
+    await user.delete('/trash');
+    expect(await follow()).toEqual(['a', 'z']);
+    expect(await follower(user)()).toEqual(['a', 'z']);
+
+    const { cursor } = (await user.get('/changes')).body;
+    expect((await user.get(`/changes?cursor=${cursor}`)).body).toEqual({
+      changes: [],
+      cursor,
+      hasMore: false,
+      reset: false,
+    });
+  });
+
+  test('nothing is missed by a device that reads while uploads commit', async () => {
+    const { user } = await startWithUser();
+    const follow = follower(user);
+    let busy = true;
+    const uploads = Promise.all(
+      Array.from({ length: 30 }, (_, n) => uploadFile(user, `${n}`))
+    ).finally(() => (busy = false));
+    while (busy) await follow();
+    await uploads;
+    expect(await follow()).toHaveLength(30);
+  });
+
+  test('a device that is ahead of a restored server is told to start again', async () => {
+    const { server, user } = await startWithUser();
+    const follow = follower(user);
+    await createFolder(user, 'in the backup');
+    const { db } = server.context;
+    const backup = await db.selectFrom('users').select('changeCounter').executeTakeFirstOrThrow();
+    const later = await createFolder(user, 'later');
+    expect(await follow()).toHaveLength(2);
+    await db.deleteFrom('folders').where('id', '=', later.id).execute();
+    await db.updateTable('users').set(backup).execute();
+    expect(await follow()).toEqual(['in the backup']);
+  });
+
+  test("`changed` reaches the owner's devices and nobody else's", async () => {
+    const { server, user } = await startWithUser();
+    const device = await connectSocket(server.url, await server.signIn());
+    const stranger = await connectSocket(server.url, await server.signIn('stranger@example.org'));
+    await uploadFile(user, 'a.txt');
+    await Promise.all([device.flush(), stranger.flush()]);
+    expect(device.heard('changed')).toContainEqual({ topic: 'drive' });
+    expect(stranger.heard('changed')).toEqual([]);
+  });
+});
