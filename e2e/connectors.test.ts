@@ -49,7 +49,7 @@ describe.skipIf(!hasBrowser)('connectors', () => {
 
     await openForm(phone, 'Demo Telecom');
     await phone.see(connectors.form.privacy);
-    await phone.see(/with the password demo/);
+    await phone.see(/with the password “demo”/);
     await phone.press(connectors.form.connect);
     await phone.see(connectors.form.problems.required);
     await phone.expectAccessible();

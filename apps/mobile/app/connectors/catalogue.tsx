@@ -1,4 +1,4 @@
-import { countServices, searchCatalogue } from '@docvault/core/connectors';
+import { countServices, searchCatalogue, type CatalogueSection } from '@docvault/core/connectors';
 import type { ConnectorCategory, ConnectorDef } from '@docvault/protocol';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
@@ -6,6 +6,7 @@ import { useState, type ReactElement } from 'react';
 import {
   Badge,
   Banner,
+  Chips,
   Icon,
   List,
   Row,
@@ -59,7 +60,21 @@ function renderLine(line: Line): ReactElement {
 export default function CatalogueScreen(): ReactElement {
   const { value: services, error, refresh } = useCatalogue();
   const [query, setQuery] = useState('');
-  const sections = services && searchCatalogue(services, query, categoryName);
+  const [only, setOnly] = useState<ConnectorCategory>();
+  const sectionsFor = (text: string): CatalogueSection[] | undefined =>
+    services && searchCatalogue(services, text, categoryName);
+  const sections = sectionsFor(query)?.filter(({ category }) => !only || category === only);
+  const categories = (sectionsFor('') ?? []).map(({ category }) => ({
+    value: category,
+    label: categoryName(category),
+  }));
+
+  // A search covers every category, and a category shows all that it has.
+  function show(text: string, category?: ConnectorCategory): void {
+    setQuery(text);
+    setOnly(category);
+  }
+
   return (
     <Screen>
       <List
@@ -75,8 +90,18 @@ export default function CatalogueScreen(): ReactElement {
             <SearchField
               label={t('connectors.catalogue.search')}
               value={query}
-              onChangeText={setQuery}
+              onChangeText={(text) => show(text)}
             />
+            {services && (
+              <Chips
+                options={[
+                  { value: undefined, label: t('connectors.catalogue.all') },
+                  ...categories,
+                ]}
+                value={only}
+                onChange={(category) => show('', category)}
+              />
+            )}
           </>
         }
         footer={
@@ -95,7 +120,7 @@ export default function CatalogueScreen(): ReactElement {
           action: {
             label: t('connectors.catalogue.showMailboxes'),
             variant: 'secondary',
-            onPress: () => setQuery(categoryName('mailbox')),
+            onPress: () => show('', 'mailbox'),
           },
         }}
       />

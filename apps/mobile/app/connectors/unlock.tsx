@@ -1,6 +1,7 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 
+import { Screen, Skeleton } from '~/components/common';
 import { VaultGate } from '~/components/vault/VaultGate';
 import { useConnectors } from '~/hooks/connectors/useConnectors';
 import { useVaultState } from '~/hooks/vault/useVault';
@@ -9,7 +10,7 @@ import { toast } from '~/services/toast';
 import { goBack } from '~/utils/navigation';
 
 /** The schedule starts what is due by itself. `run` is an account that the user asked for. */
-function Unlocked({ run }: { run?: string }): ReactElement | null {
+function Unlocked({ run }: { run?: string }): ReactElement {
   const connectors = useConnectors();
   const canFetch = useVaultState((state) => state.canFetch);
   const hasProblem = useVaultState(({ problem }) => problem !== undefined);
@@ -19,7 +20,12 @@ function Unlocked({ run }: { run?: string }): ReactElement | null {
     goBack();
   }, [canFetch, connectors, run]);
   // Pass explains what is wrong with the key, and mends it.
-  return !canFetch && hasProblem ? <Redirect href="/pass" /> : null;
+  if (!canFetch && hasProblem) return <Redirect href="/pass" />;
+  return (
+    <Screen scroll>
+      <Skeleton rows={1} />
+    </Screen>
+  );
 }
 
 export default function UnlockToFetchScreen(): ReactElement {

@@ -47,6 +47,7 @@ export function AccountRow({ account, services }: Props): ReactElement {
   const look = stateLook(account);
   const disconnected = state === 'disconnected';
   const count = (category !== 'bank' || docCount > 0) && t('connectors.count', { count: docCount });
+  const ago = lastRunAt && formatAgo(lastRunAt);
   const calmTone = disconnected ? 'neutral' : 'accent';
   return (
     <Row
@@ -57,7 +58,7 @@ export function AccountRow({ account, services }: Props): ReactElement {
       onPress={() => router.push(`/connectors/${id}`)}
       action={!disconnected && <Shortcut key={id} account={account} />}>
       <Text variant="small" tone="muted">
-        {[count, lastRunAt && formatAgo(lastRunAt)].filter(Boolean).join(' · ')}
+        {count ? [count, ago].filter(Boolean).join(' · ') : ago && t('connectors.lastRun', { ago })}
       </Text>
       <View className="mt-1 flex-row">
         <Badge {...look} />

@@ -198,6 +198,13 @@ describe.skipIf(!hasPrograms('dovecot', 'openssl'))('a real mailbox', () => {
       expect(dovecot.log()).not.toContain(`<${login}>`);
   });
 
+  test('in hosted mode, a name that resolves to loopback is refused', async () => {
+    const { server, mailbox, account } = await connected();
+    trustDovecot(server, dovecot, 'hosted');
+    expect((await account.run()).lastError).toBe('forbiddenHost');
+    expect(dovecot.log()).not.toContain(`<${mailbox.credentials.login}>`);
+  });
+
   test('a server pasted as an address works, and a preset knows its host and kind of login', async () => {
     const { server, user, mailbox, account } = await connected();
     const { login, password, port } = mailbox.credentials;

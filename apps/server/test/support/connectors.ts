@@ -131,8 +131,8 @@ export function listed(reference: string, content: string | Buffer = `%PDF-1.4 $
 }
 
 /** Makes the mailbox connectors trust the test's certificate, and find every host at its Dovecot. */
-export function trustDovecot({ context }: Server, { ca, port }: Dovecot) {
-  const guard = createAddressGuard({ mode: 'local' }, async () => ['127.0.0.1']);
+export function trustDovecot({ context }: Server, { ca, port }: Dovecot, mode = 'local') {
+  const guard = createAddressGuard({ mode }, async () => ['127.0.0.1']);
   context.catalogue.add(() => mailboxes({ guard, tls: { ca, port } }));
 }
 
