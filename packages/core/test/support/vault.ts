@@ -1,9 +1,17 @@
 import type { TestDevice } from './device';
 import { quickVaultPlatform } from './vaultPlatform';
 import type { Account } from '../../src';
-import { createVault } from '../../src/vault';
+import { createVault, type Login } from '../../src/vault';
 
 export const MASTER_PASSWORD = 'a long master password';
+
+export const login = (name: string, password = `${name}-secret`): Login => ({
+  name,
+  url: '',
+  username: '',
+  password,
+  notes: '',
+});
 
 const quickVault = (account: Account) => createVault(account, quickVaultPlatform);
 

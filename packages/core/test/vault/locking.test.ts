@@ -3,9 +3,9 @@ import sodium from 'libsodium-wrappers-sumo';
 import { inspect } from 'node:util';
 import { afterEach, describe, expect, test, vi } from 'vitest';
 
-import { connect, login, NEW_PASSWORD, twoPhones } from './world';
+import { connect, NEW_PASSWORD, twoPhones } from './world';
 import { everyByteUnder } from '../../../../apps/server/test/support/server';
-import { MASTER_PASSWORD } from '../support/vault';
+import { login, MASTER_PASSWORD } from '../support/vault';
 import { quickVaultPlatform } from '../support/vaultPlatform';
 
 afterEach(() => vi.restoreAllMocks());

@@ -5,7 +5,6 @@ import {
   backUp,
   connect,
   flipped,
-  login,
   NEW_PASSWORD,
   signedInPhone,
   twoPhones,
@@ -14,7 +13,7 @@ import {
 import { Keyring } from '../../src/vault/keys/keyring';
 import { openSnapshot, sealSnapshot } from '../../src/vault/keys/snapshot';
 import { jsonAnswer } from '../support/proxy';
-import { MASTER_PASSWORD, setUpVault, unlockVault } from '../support/vault';
+import { login, MASTER_PASSWORD, setUpVault, unlockVault } from '../support/vault';
 import { quickVaultPlatform } from '../support/vaultPlatform';
 
 const BOTH = ['Bank: Bank-secret', 'Mail: Mail-secret'];

@@ -1,8 +1,8 @@
 import { describe, expect, test } from 'vitest';
 
-import { backUp, flipped, login, NEW_PASSWORD, signedInPhone, twoPhones } from './world';
+import { backUp, flipped, NEW_PASSWORD, signedInPhone, twoPhones } from './world';
 import type { TestServer } from '../../../../apps/server/test/support/server';
-import { MASTER_PASSWORD, setUpVault, unlockVault } from '../support/vault';
+import { login, MASTER_PASSWORD, setUpVault, unlockVault } from '../support/vault';
 
 async function spoil({ context: { db } }: TestServer, id: string) {
   const { cipher } = await db
@@ -77,8 +77,10 @@ describe('damaged items', () => {
 
   test('an outdated copy is shown as such, and a restore leaves the item to the device that has it', async () => {
     const { server, a, b } = await twoPhones('Bank');
+    const inForm = b.entry('Bank');
     await spoil(server, await a.put('Bank', 'latest'));
     await b.vault.sync();
+    expect(await b.vault.save(login('Bank', 'typed meanwhile'), inForm)).not.toBe(inForm.id);
     await b.vault.restore();
     expect(b.entry('Bank')).toMatchObject({
       damage: 'copyOutdated',

@@ -1,10 +1,10 @@
 import { limits } from '@docvault/protocol';
 import { expect, test } from 'vitest';
 
-import { login } from './world';
 import { requireWithinLimits } from '../../src/vault/actions/edit';
 import { merge } from '../../src/vault/rules/merge';
 import { emptyReplica, written } from '../../src/vault/rules/replica';
+import { login } from '../support/vault';
 
 /** A state that holds one item, "x", at a version such as "a1", or no item. */
 function state(version: string | null, clocks: Record<string, number>, damage?: 'noCopy') {

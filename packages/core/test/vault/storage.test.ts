@@ -1,10 +1,10 @@
 import { limits } from '@docvault/protocol';
 import { describe, expect, test, vi } from 'vitest';
 
-import { login, NEW_PASSWORD, twoPhones, type Phone } from './world';
+import { NEW_PASSWORD, twoPhones, type Phone } from './world';
 import { createSession } from '../../src';
 import { createVault, type Vault } from '../../src/vault';
-import { MASTER_PASSWORD, unlockVault } from '../support/vault';
+import { login, MASTER_PASSWORD, unlockVault } from '../support/vault';
 import { quickVaultPlatform } from '../support/vaultPlatform';
 
 /** Kills the app at its nth write to storage. Says whether `work` got that far. */
@@ -76,6 +76,23 @@ test('a full device refuses a save in the open, and a full cache gives way to on
   await a.put('Mail');
   await a.relaunch();
   expect(a.shown).toHaveLength(2);
+});
+
+test('storage that comes out of a backup loses neither its new edits nor the ones it missed', async () => {
+  const { a, b } = await twoPhones('Bank');
+  const { stored } = a.device;
+  const backup = [...stored];
+  await a.put('Bank', 'missed');
+  await a.setOnline(false);
+  stored.clear();
+  for (const [key, value] of backup) stored.set(key, value);
+
+  await a.relaunch();
+  await a.put('Mail');
+  await a.put('Bank', 'new');
+  await a.setOnline(true);
+  await b.vault.sync();
+  expect(b.shown).toEqual(['Bank: missed', 'Bank (conflict): new', 'Mail: Mail-secret']);
 });
 
 test('a long queue is cut into rows that Android can read', async () => {

@@ -1,10 +1,10 @@
 import { limits, SECOND } from '@docvault/protocol';
 import { expect, test } from 'vitest';
 
-import { login, signedInPhone, twoPhones } from './world';
+import { signedInPhone, twoPhones } from './world';
 import { startTestServer } from '../../../../apps/server/test/support/server';
 import { searchEntries } from '../../src/vault';
-import { MASTER_PASSWORD, setUpVault } from '../support/vault';
+import { login, MASTER_PASSWORD, setUpVault } from '../support/vault';
 
 test('an item saved on one device appears on the other by itself, and so does its removal', async () => {
   const { a, b } = await twoPhones();

@@ -1,20 +1,11 @@
 import { expect } from 'vitest';
 
 import { startTestServer, type TestServer } from '../../../../apps/server/test/support/server';
-import type { Login } from '../../src/vault';
 import { createDevice } from '../support/device';
 import { jsonAnswer, startProxy } from '../support/proxy';
-import { MASTER_PASSWORD, setUpVault, unlockVault, vaultOf } from '../support/vault';
+import { login, MASTER_PASSWORD, setUpVault, unlockVault, vaultOf } from '../support/vault';
 
 export const NEW_PASSWORD = 'another long password';
-
-export const login = (name: string, password = `${name}-secret`): Login => ({
-  name,
-  url: '',
-  username: '',
-  password,
-  notes: '',
-});
 
 export type Phone = Awaited<ReturnType<typeof signedInPhone>>;
 

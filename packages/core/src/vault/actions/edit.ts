@@ -20,7 +20,7 @@ interface Change {
 export function withChanges({ account }: Parts, opened: Opened, changes: Change[]): Opened {
   const { keys, replica } = opened.snapshot;
   const queue = new Map(opened.edits.map((edit) => [edit.id, edit]));
-  let { clock } = opened;
+  let { clock } = opened.writer;
   for (const { id, login } of changes) {
     const item = replica.items.get(id);
     const { base, replacesDamage } = queue.get(id) ?? {
@@ -37,7 +37,7 @@ export function withChanges({ account }: Parts, opened: Opened, changes: Change[
     };
     queue.set(id, withRow(keys, id, edit));
   }
-  return { ...opened, edits: [...queue.values()], clock };
+  return { ...opened, edits: [...queue.values()], writer: { ...opened.writer, clock } };
 }
 
 export function requireWithinLimits({ snapshot, edits }: Opened): void {
@@ -52,13 +52,17 @@ export function requireWithinLimits({ snapshot, edits }: Opened): void {
     throw new VaultFailure('vaultFull');
 }
 
+const isAsShown = (current: VaultEntry, shown: VaultEntry): boolean =>
+  contentOf(current.login) === contentOf(shown.login) &&
+  (!current.damage || current.damage === shown.damage);
+
 export function saveLogin(parts: Parts, typed: Login, shown?: VaultEntry): Promise<string> {
   const { account, copy } = parts;
   return copy.transact(async () => {
     const opened = copy.requireOpened();
     const current = shown && entryOf(opened, shown.id);
     // The item can change under an open form, by a sync or in another tab.
-    const overtaken = shown && current && contentOf(current.login) !== contentOf(shown.login);
+    const overtaken = shown && current && !isAsShown(current, shown);
     const whole = { ...(current ?? shown)?.login, ...typed };
     const login = overtaken ? asConflict(whole) : whole;
     const id = shown && !overtaken ? shown.id : account.platform.randomId();

@@ -1,12 +1,13 @@
 import { vaultApi } from '@docvault/protocol';
 
 import { requireWithinLimits, withChanges } from './edit';
-import { nextStamp, type Opened } from '../device/deviceCopy';
+import type { Opened } from '../device/deviceCopy';
 import { contentOf, entriesOf } from '../entries';
 import { VaultFailure } from '../failure';
 import { isSameKey } from '../keys/keyring';
 import { openSnapshot, sealSnapshot, type Snapshot } from '../keys/snapshot';
 import type { Parts } from '../parts';
+import { nextAttempt, writerAfter } from '../rules/clocks';
 import { applyEdits, notLanded } from '../rules/edits';
 import { merge } from '../rules/merge';
 import { emptyReplica } from '../rules/replica';
@@ -29,16 +30,13 @@ async function commitMerged(
   if (!newest) throw new VaultFailure('vaultNeedsAttention');
 
   const opened = copy.requireOpened();
-  const attempt = nextStamp(opened);
-  const merged = merge(
-    opened.snapshot.replica,
-    theirs?.replica ?? emptyReplica(),
-    attempt,
-    account.platform.randomId
-  );
-  const edits = notLanded(opened.edits, opened.deviceId, merged.clocks);
-  const next = sealSnapshot(newest, applyEdits(merged, edits, attempt));
-  await copy.commit({ ...opened, snapshot: next, clock: attempt[1] });
+  const { randomId } = account.platform;
+  const stored = theirs?.replica ?? emptyReplica();
+  const { writer, stamp } = nextAttempt(writerAfter(stored.clocks, opened.writer, randomId));
+  const merged = merge(opened.snapshot.replica, stored, stamp, randomId);
+  const edits = notLanded(opened.edits, writer.id, merged.clocks);
+  const next = sealSnapshot(newest, applyEdits(merged, edits, stamp));
+  await copy.commit({ ...opened, snapshot: next, writer });
   return { next, theirs };
 }
 

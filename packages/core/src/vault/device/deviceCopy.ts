@@ -3,10 +3,10 @@ import { ShardedStore } from './shards';
 import type { Account } from '../../session/account';
 import { VaultFailure } from '../failure';
 import { Keyring } from '../keys/keyring';
-import type { Stamp } from '../keys/records';
 import { openSnapshot, withRow, type Snapshot } from '../keys/snapshot';
 import type { VaultKeys } from '../keys/vaultKeys';
 import type { VaultPlatform } from '../platform';
+import { newWriter, type Writer } from '../rules/clocks';
 import { notLanded, type Edit } from '../rules/edits';
 
 /** The device's copy while it is unlocked. */
@@ -14,12 +14,8 @@ export interface Opened {
   /** The last state that was accepted or acknowledged. */
   snapshot: Snapshot;
   edits: Edit[];
-  deviceId: string;
-  clock: number;
+  writer: Writer;
 }
-
-/** The device's next clock value. It must be committed before anything that bears it is sent. */
-export const nextStamp = ({ deviceId, clock }: Opened): Stamp => [deviceId, clock + 1];
 
 function open(keys: VaultKeys, { vault, device }: Saved, known?: Opened): Opened | undefined {
   const snapshot = openSnapshot(keys, vault, known?.snapshot.replica);
@@ -30,7 +26,7 @@ function open(keys: VaultKeys, { vault, device }: Saved, known?: Opened): Opened
     // An edit that storage has spoilt must not be taken for a removal.
     return login ? [{ ...header, login, row: { sealed, keys } }] : [];
   });
-  return { snapshot, edits, deviceId: device.deviceId, clock: device.clock };
+  return { snapshot, edits, writer: device.writer };
 }
 
 /** The vault as this device holds it: sealed in storage, and opened in memory while unlocked. */
@@ -79,32 +75,31 @@ export class DeviceCopy {
   }
 
   /** Within `transact`. Storage changes first, so nothing is shown or sent that a crash could undo. */
-  async commit({ snapshot, edits: all, deviceId, clock }: Opened): Promise<void> {
+  async commit({ snapshot, edits: all, writer }: Opened): Promise<void> {
     const { keys, replica } = snapshot;
     if (keys.wiped) throw new VaultFailure('vaultLocked');
-    const edits = notLanded(all, deviceId, replica.clocks).map((edit) =>
+    const edits = notLanded(all, writer.id, replica.clocks).map((edit) =>
       withRow(keys, edit.id, edit)
     );
     const device: DeviceRecord = {
-      deviceId,
-      clock,
+      writer,
       queue: edits.map(({ login: _login, row, ...header }) => ({ ...header, sealed: row?.sealed })),
       key: keys.info,
-      formerKeyNonces: this.#formerKeyNonces(deviceId, keys),
+      formerKeyNonces: this.#formerKeyNonces(writer.id, keys),
     };
     const unchanged = snapshot === this.opened?.snapshot ? this.saved?.vault : undefined;
     const saved = toSaved(device, unchanged ?? sealedVaultOf(snapshot), this.saved);
     await this.#store.write(saved.sections);
     this.saved = saved;
     // A lock may have come during the write.
-    if (!keys.wiped) this.opened = { snapshot, edits, deviceId, clock };
+    if (!keys.wiped) this.opened = { snapshot, edits, writer };
     if (this.offered === keys) this.offered = undefined;
     this.onChange();
   }
 
   /** A first copy of a vault, under a new device id. */
   fresh(snapshot: Snapshot): Opened {
-    return { snapshot, edits: [], deviceId: this.account.platform.randomId(), clock: 0 };
+    return { snapshot, edits: [], writer: newWriter(this.account.platform.randomId()) };
   }
 
   lock(): void {
@@ -124,7 +119,7 @@ export class DeviceCopy {
   }
 
   #formerKeyNonces(deviceId: string, { info }: VaultKeys): string[] {
-    if (this.saved?.device.deviceId !== deviceId) return [];
+    if (this.saved?.device.writer.id !== deviceId) return [];
     const { key, formerKeyNonces } = this.saved.device;
     return key.nonce === info.nonce ? formerKeyNonces : [...formerKeyNonces, key.nonce];
   }

@@ -2,6 +2,7 @@ import type { Sealed, VaultKeyInfo } from '@docvault/protocol';
 
 import type { Sections } from './shards';
 import type { SealedVault, Snapshot } from '../keys/snapshot';
+import type { Writer } from '../rules/clocks';
 import type { EditHeader } from '../rules/edits';
 import type { Damage } from '../types';
 
@@ -13,8 +14,7 @@ export interface QueuedEdit extends EditHeader {
 
 /** The id, the clock and the queue only make sense together, so they are one record. */
 export interface DeviceRecord {
-  deviceId: string;
-  clock: number;
+  writer: Writer;
   queue: QueuedEdit[];
   key: VaultKeyInfo;
   /** Lets a locked device tell a server that went back from a password changed elsewhere. */

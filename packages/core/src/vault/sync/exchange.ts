@@ -3,11 +3,11 @@ import { vaultApi } from '@docvault/protocol';
 import { inspect, inspectLocked } from './inspect';
 import { fetchKey, fetchRemote, orNoVault, untilNotStale, type Remote } from './remote';
 import { sendItems } from './writes';
-import { nextStamp } from '../device/deviceCopy';
 import { sealSnapshot, withRow, type Snapshot } from '../keys/snapshot';
 import type { VaultKeys } from '../keys/vaultKeys';
 import type { Parts } from '../parts';
 import { accept } from '../rules/accept';
+import { nextAttempt, writerAfter } from '../rules/clocks';
 import { applyEdits } from '../rules/edits';
 
 // Everything here runs within `alone`.
@@ -26,13 +26,14 @@ function accepted(ours: Snapshot, theirs: Snapshot): Snapshot {
 
 /** Reads the server's vault, and takes it if it follows from ours. If not, it reports the problem. */
 export async function pull(parts: Parts): Promise<Remote | undefined> {
-  const { copy } = parts;
+  const { account, copy } = parts;
   const remote = await fetchRemote(parts);
   await copy.transact(async () => {
     const { problem, theirs } = await inspect(copy, remote);
     const opened = copy.requireOpened();
     const snapshot = !problem && theirs ? accepted(opened.snapshot, theirs) : opened.snapshot;
-    if (snapshot !== opened.snapshot) await copy.commit({ ...opened, snapshot });
+    const writer = writerAfter(snapshot.replica.clocks, opened.writer, account.platform.randomId);
+    if (snapshot !== opened.snapshot) await copy.commit({ ...opened, snapshot, writer });
     parts.report({ problem, serverHasVault: !!remote });
   });
   return remote;
@@ -46,15 +47,15 @@ export function prepareAttempt(
   return copy.transact(async () => {
     const opened = copy.requireOpened();
     const base = opened.snapshot;
-    const attempt = nextStamp(opened);
-    const replica = applyEdits(base.replica, opened.edits, attempt);
+    const { writer, stamp } = nextAttempt(opened.writer);
+    const replica = applyEdits(base.replica, opened.edits, stamp);
     const next = newKeys
       ? sealSnapshot(newKeys, {
           ...replica,
           retiredKeys: [...replica.retiredKeys, base.keys.encoded],
         })
       : sealSnapshot(base.keys, replica);
-    await copy.commit({ ...opened, clock: attempt[1] });
+    await copy.commit({ ...opened, writer });
     return { base, next };
   });
 }
