@@ -10,6 +10,7 @@ const project = (platform) => ({
   transformIgnorePatterns: [
     '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@shopify/flash-list|nativewind))',
     '/node_modules/react-native-reanimated/plugin/',
+    '/node_modules/react-native-paper/lib/commonjs/.*\\.js$',
   ],
   moduleNameMapper: {
     '^~/(.*)$': '<rootDir>/$1',

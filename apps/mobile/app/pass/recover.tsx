@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { EmptyState, Page, Screen, Skeleton } from '~/components/common';
+import { CoveredScreen } from '~/components/vault/Covered';
 import { NewPasswordRecovery, Recovery } from '~/components/vault/Recovery';
 import { useVaultState } from '~/hooks/vault/useVault';
 import { t } from '~/services/i18n';
@@ -29,10 +30,12 @@ function Outcome(): ReactElement {
 export default function RecoverScreen(): ReactElement {
   const problem = useVaultState((state) => state.problem);
   return (
-    <Screen>
-      {problem === 'keyChanged' && <NewPasswordRecovery />}
-      {problem && problem !== 'keyChanged' && <Recovery key={problem} problem={problem} />}
-      {!problem && <Outcome />}
-    </Screen>
+    <CoveredScreen>
+      <Screen>
+        {problem === 'keyChanged' && <NewPasswordRecovery />}
+        {problem && problem !== 'keyChanged' && <Recovery key={problem} problem={problem} />}
+        {!problem && <Outcome />}
+      </Screen>
+    </CoveredScreen>
   );
 }

@@ -8,6 +8,7 @@ import { Badge, Banner, EmptyState, Sheet, Text, type IconName } from '~/compone
 import type { Tone } from '~/constants/theme';
 import { useBackupState, useListing, useUploads } from '~/hooks/useDrive';
 import { useOnline } from '~/hooks/useOnline';
+import { useVaultState } from '~/hooks/vault/useVault';
 import { t } from '~/services/i18n';
 
 const SHOWN = 30;
@@ -40,6 +41,8 @@ export function SyncStatus(): ReactElement {
   const { picked, backedUp } = useUploads();
   const backup = useBackupState();
   const online = useOnline();
+  const unsentLogins = useVaultState(({ unsent }) => unsent);
+  const vaultPaused = useVaultState(({ problem }) => problem !== undefined);
   const offline = Boolean(useListing().error) || !online;
 
   const uploads = [...picked, ...backedUp];
@@ -47,7 +50,12 @@ export function SyncStatus(): ReactElement {
   const listed = [...failed, ...uploads.filter(({ state }) => state !== 'failed')];
   const waiting = picked.filter(({ state }) => state !== 'failed').length + (backup?.waiting ?? 0);
   const paused = backup?.pause !== undefined;
-  const badge = badgeOf({ failed: failed.length, waiting, offline, paused });
+  const badge = badgeOf({
+    failed: failed.length,
+    waiting: waiting + unsentLogins,
+    offline,
+    paused: paused || vaultPaused,
+  });
 
   return (
     <>
@@ -66,6 +74,10 @@ export function SyncStatus(): ReactElement {
             title={t('drive.sync.offline')}
             message={t('drive.sync.offlineMessage')}
           />
+        )}
+        {vaultPaused && <Banner tone="warning" message={t('vault.errors.vaultNeedsAttention')} />}
+        {unsentLogins > 0 && (
+          <Banner icon="key" message={t('vault.list.unsent', { count: unsentLogins })} />
         )}
         {backup && (paused || backup.waiting > 0) && <BackupSummary state={backup} />}
         {listed.slice(0, SHOWN).map((upload) => (

@@ -1,6 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useId, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { hideFromAppSwitcher } from '~/services/appSwitcher';
 import { useVaultView } from '~/stores/vaultView';
 
 /**
@@ -18,4 +20,11 @@ export function Covered({ fill, children }: { fill?: boolean; children: ReactNod
       {children}
     </View>
   );
+}
+
+/** A whole screen, which the system also keeps out of the app switcher. */
+export function CoveredScreen({ children }: { children: ReactNode }): ReactElement {
+  const holder = useId();
+  useFocusEffect(useCallback(() => hideFromAppSwitcher(holder), [holder]));
+  return <Covered fill>{children}</Covered>;
 }

@@ -1,6 +1,5 @@
 import { parseWebsite } from '@docvault/core/passwords';
 import type { Login, VaultEntry } from '@docvault/core/vault';
-import * as Linking from 'expo-linking';
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -13,6 +12,7 @@ import { useAction } from '~/hooks/useAction';
 import { useCopy } from '~/hooks/vault/useCopy';
 import { useEntry, useVault } from '~/hooks/vault/useVault';
 import { t } from '~/services/i18n';
+import { openWebsite } from '~/services/openWebsite';
 import { confirm } from '~/stores/overlays';
 import { goBack } from '~/utils/navigation';
 
@@ -42,7 +42,7 @@ function Line({ field, value, children }: LineProps): ReactElement {
 
 function Lines({ login: { username, password, url, notes } }: { login: Login }): ReactElement {
   const copy = useCopy();
-  const open = useAction(Linking.openURL);
+  const open = useAction(openWebsite);
   const [revealed, setRevealed] = useState(false);
   useFocusEffect(useCallback(() => () => setRevealed(false), []));
   const website = parseWebsite(url);

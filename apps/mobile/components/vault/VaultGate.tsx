@@ -1,13 +1,11 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useId, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
-import { Covered } from './Covered';
+import { CoveredScreen } from './Covered';
 import { SetUpForm } from './SetUpForm';
 import { UnlockForm } from './UnlockForm';
 
 import { ErrorState, Page, Screen, Skeleton } from '~/components/common';
 import { useVault, useVaultState } from '~/hooks/vault/useVault';
-import { hideFromAppSwitcher } from '~/services/appSwitcher';
 
 interface GateProps {
   /** Why the vault is needed here, in place of the usual subtitle. */
@@ -37,9 +35,7 @@ function Door({ reason }: Pick<GateProps, 'reason'>): ReactElement {
 /** Shows set-up or unlock until the vault is open. Locking unmounts the children, with all their state. */
 export function VaultGate({ reason, inTab, children }: GateProps): ReactElement {
   const unlocked = useVaultState(({ status }) => status === 'unlocked');
-  const holder = useId();
-  useFocusEffect(useCallback(() => hideFromAppSwitcher(holder), [holder]));
   const door = <Door reason={reason} />;
   const closed = inTab ? door : <Screen>{door}</Screen>;
-  return <Covered fill>{unlocked ? children : closed}</Covered>;
+  return <CoveredScreen>{unlocked ? children : closed}</CoveredScreen>;
 }

@@ -19,6 +19,11 @@ jest.mock(
   'expo-secure-store/build/ExpoSecureStore',
   () => require('./secureStore').ExpoSecureStore
 );
+// The shared components import these. No test here draws them, and they are slow to compile.
+jest.mock('@react-native-community/datetimepicker', () => () => null);
+jest.mock('@shopify/flash-list', () => ({}));
+jest.mock('react-native-actions-sheet', () => ({}));
+jest.mock('react-native-reanimated', () => ({}));
 
 Object.assign(NativeModules, { Libsodium, RNArgon2 });
 installAppState();

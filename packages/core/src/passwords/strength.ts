@@ -11,6 +11,16 @@ const LEVEL_STARTS = [6, 9, 12, 16];
 const JUDGED_CHARACTERS = 64;
 const GUESSED_FIRST = ['document', 'vault', 'docvault', 'coffre', 'fort', 'motdepasse', 'passe'];
 
+// zxcvbn's dictionaries of ordinary words are too large to ship, so it takes a word for random
+// letters, at one power of ten each. A word of seven letters is one among about 30,000.
+const WORD_LIKE = /[A-Z]?[a-zà-ÿœ]{4,}/g;
+const OVERRATING_PER_LETTER = 0.35;
+
+function guessesIfWords(password: string): number {
+  const letters = password.match(WORD_LIKE)?.join('').length ?? 0;
+  return password.length - letters * OVERRATING_PER_LETTER;
+}
+
 export interface StrengthMeter {
   /** `email` is the user's own: a guesser knows it. */
   rate(password: string, email: string): Strength;
@@ -26,7 +36,10 @@ export function createStrengthMeter(): StrengthMeter {
   return {
     rate(password, email) {
       const known = [email, ...email.split(/[@._+-]/), ...GUESSED_FIRST];
-      const { guessesLog10 } = zxcvbn.check(password, known);
+      const guessesLog10 = Math.min(
+        zxcvbn.check(password, known).guessesLog10,
+        guessesIfWords(password)
+      );
       return strengths[LEVEL_STARTS.filter((start) => guessesLog10 >= start).length] ?? 'strong';
     },
   };

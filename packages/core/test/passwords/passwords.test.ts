@@ -85,6 +85,7 @@ describe('the strength meter', () => {
     'motdepasse2024',
     'ysolde.kerbrat@example.org',
     'Kerbrat1987!',
+    'tambour nuage',
     'a'.repeat(5000),
   ])('is not fooled by long but guessable password %#', (password) => {
     expect(['veryWeak', 'weak']).toContain(rate(password));
