@@ -11,6 +11,13 @@ export async function bundleServer(outdir: string): Promise<void> {
     },
     outdir,
     bundle: true,
+    // Node keeps the source in memory. Names stay, for stack traces.
+    minifyWhitespace: true,
+    lineLimit: 200,
+    legalComments: 'external',
+    // What is behind `import()` then costs neither memory nor start-up time until it is used.
+    splitting: true,
+    chunkNames: '[name].[hash]',
     platform: 'node',
     target: 'node20',
     format: 'esm',

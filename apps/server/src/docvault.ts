@@ -1,3 +1,4 @@
+import './tuneMemory';
 import { runCommand } from './commands/commandLine';
 
 try {

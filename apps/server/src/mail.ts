@@ -1,5 +1,3 @@
-import { createTransport } from 'nodemailer';
-
 import type { Settings } from './settings';
 
 /** Plain text only, so that no name can turn into markup. */
@@ -19,8 +17,8 @@ export function createMailer({ smtp }: Settings, print: (text: string) => void):
   const requireTLS = !LOOPBACK.includes(new URL(smtp.url).hostname);
   const url = new URL(smtp.url);
   if (requireTLS) url.searchParams.set('requireTLS', 'true');
-  const transport = createTransport(url.href);
   return async ({ to, subject, text }) => {
+    const transport = (await import('nodemailer')).createTransport(url.href);
     await transport.sendMail({ from: smtp.from, to: { name: '', address: to }, subject, text });
   };
 }

@@ -25,9 +25,10 @@ function sqliteDialect(file: string): Dialect {
     max: 500,
     memoMethod: (sql) => database.prepare(sql),
   });
-  return new SqliteDialect({
-    database: { prepare: (sql) => statements.memo(sql), close: () => database.close() },
-  });
+  // On a full disk SQLite rolls back by itself, and a second rollback's error would hide the cause.
+  const prepare = (sql: string): Sqlite.Statement =>
+    statements.memo(sql === 'rollback' && !database.inTransaction ? 'select 1' : sql);
+  return new SqliteDialect({ database: { prepare, close: () => database.close() } });
 }
 
 export function openPool(connectionString: string): pg.Pool {

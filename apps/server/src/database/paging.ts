@@ -11,6 +11,10 @@ export function readCursor<Key>(cursor: string | undefined, key: z.ZodType<Key>)
   }
 }
 
+export function writeCursor(key: unknown): string {
+  return Buffer.from(JSON.stringify(key)).toString('base64url');
+}
+
 /** `rows` were selected with `limit + 1`: the extra one shows that more follow. */
 export function toPage<Row, Item>(
   rows: Row[],
@@ -21,6 +25,6 @@ export function toPage<Row, Item>(
   const last = rows.length > limit ? rows[limit - 1] : undefined;
   return {
     items: rows.slice(0, limit).map(present),
-    nextCursor: last ? Buffer.from(JSON.stringify(sortKey(last))).toString('base64url') : null,
+    nextCursor: last ? writeCursor(sortKey(last)) : null,
   };
 }

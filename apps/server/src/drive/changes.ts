@@ -1,19 +1,51 @@
 import type { Change, Changes, PageQuery } from '@docvault/protocol';
 import { sql, type SqlBool } from 'kysely';
+import { randomInt } from 'node:crypto';
 import { z } from 'zod';
 
 import { presentItem, type ItemRow } from './present';
 import type { Context } from '../context';
-import { readCursor } from '../database/paging';
+import { readCursor, writeCursor } from '../database/paging';
 import type { Row } from '../database/schema';
 
 /** A version and, when a page ended among the rows of that version, the last id sent. */
-const Position = z.tuple([z.number().int().min(0), z.guid().nullable()]);
+const Position = z.tuple([z.int(), z.guid().nullable()]);
 type Position = z.infer<typeof Position>;
-const BEGINNING: Position = [0, null];
 
-const toCursor = (position: Position): string =>
-  Buffer.from(JSON.stringify(position)).toString('base64url');
+/** The latest version when a cursor was given. A restore from backup either keeps it or does not. */
+const Witness = z.object({ version: z.int(), mark: z.int() });
+type Witness = z.infer<typeof Witness>;
+
+const Cursor = z.tuple([Position, Witness]);
+type Cursor = z.infer<typeof Cursor>;
+const [BEGINNING, NO_VERSION]: Cursor = [[0, null], { version: 0, mark: 0 }];
+
+export async function recordVersion(
+  { db }: Context,
+  ownerId: string,
+  version: number
+): Promise<void> {
+  await db
+    .insertInto('driveVersions')
+    .values({ ownerId, version, mark: randomInt(2 ** 47) })
+    .execute();
+}
+
+async function latestVersion(
+  { db }: Context,
+  ownerId: string,
+  upTo = Number.MAX_SAFE_INTEGER
+): Promise<Witness> {
+  const latest = await db
+    .selectFrom('driveVersions')
+    .select(['version', 'mark'])
+    .where('ownerId', '=', ownerId)
+    .where('version', '<=', upTo)
+    .orderBy('version', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return latest ?? NO_VERSION;
+}
 
 async function rowsBetween(
   { db }: Context,
@@ -49,17 +81,15 @@ export async function listChanges(
   { cursor, limit }: PageQuery
 ): Promise<Changes> {
   const { db, keys } = context;
-  const seen = readCursor(cursor, Position) ?? BEGINNING;
-  const { changeCounter: latest } = await db
-    .selectFrom('users')
-    .select('changeCounter')
-    .where('id', '=', ownerId)
-    .executeTakeFirstOrThrow();
-  const reset = seen[0] > latest;
+  const [seen, witness] = readCursor(cursor, Cursor) ?? [BEGINNING, NO_VERSION];
+  const latest = await latestVersion(context, ownerId);
+  const quiet = latest.mark === witness.mark;
+  const reset =
+    !quiet && (await latestVersion(context, ownerId, witness.version)).mark !== witness.mark;
   const rows =
-    seen[0] === latest && seen[1] === null
+    quiet && seen[1] === null
       ? []
-      : await rowsBetween(context, ownerId, reset ? BEGINNING : seen, latest, limit + 1);
+      : await rowsBetween(context, ownerId, reset ? BEGINNING : seen, latest.version, limit + 1);
   const last = rows.length > limit ? rows[limit - 1] : undefined;
   const key = await keys.of(db, ownerId);
   return {
@@ -68,7 +98,10 @@ export async function listChanges(
       .map((row): Change =>
         'nameHash' in row ? presentItem(key, row) : { type: 'deleted', id: row.id }
       ),
-    cursor: toCursor(last ? [last.version, last.id] : [latest, null]),
+    cursor: writeCursor([
+      last ? [last.version, last.id] : [latest.version, null],
+      latest,
+    ] satisfies Cursor),
     hasMore: last !== undefined,
     reset,
   };

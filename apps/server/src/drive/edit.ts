@@ -1,6 +1,7 @@
 import { ApiError, type Topic } from '@docvault/protocol';
 import { sql } from 'kysely';
 
+import { recordVersion } from './changes';
 import type { Place } from './names';
 import { inTransaction, type Context } from '../context';
 import { lockOwner } from '../database/lockOwner';
@@ -17,7 +18,10 @@ export interface DriveEdit extends Context {
   version: number;
 }
 
-/** Runs `work` with the owner's drive locked, then tells their devices about `topics`. */
+/**
+ * Runs `work` with the owner's drive locked, then tells their devices about `topics`. Work that
+ * changes a file or a folder must name `drive` among them, to reach the change feed.
+ */
 export async function editDrive<Result>(
   context: Context,
   ownerId: string,
@@ -27,7 +31,9 @@ export async function editDrive<Result>(
   const result = await inTransaction(context, async (transaction) => {
     const owner = await lockOwner(transaction.db, ownerId);
     const ownerKey = await context.keys.of(transaction.db, ownerId);
-    return work({ ...transaction, owner, ownerKey, version: owner.changeCounter });
+    const version = owner.changeCounter;
+    if (topics.includes('drive')) await recordVersion(transaction, ownerId, version);
+    return work({ ...transaction, owner, ownerKey, version });
   });
   for (const topic of topics) context.realtime.changed(ownerId, topic);
   if (topics.length > 0) await announceToMembers(context, ownerId, ['file', 'folder']);

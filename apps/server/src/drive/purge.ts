@@ -56,7 +56,7 @@ async function purgeTrash(
   for (const table of ['files', 'folders'] as const) {
     let purged: number;
     do {
-      purged = await editDrive(context, ownerId, [], async (edit) => {
+      purged = await editDrive(context, ownerId, AFFECTED, async (edit) => {
         const rows = await edit.db
           .selectFrom(table)
           .select('id')
@@ -72,7 +72,6 @@ async function purgeTrash(
       await setImmediate();
     } while (purged === BATCH_ROWS);
   }
-  for (const topic of AFFECTED) context.realtime.changed(ownerId, topic);
 }
 
 export function emptyTrash(context: Context, ownerId: string): Promise<void> {

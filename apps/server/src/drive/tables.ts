@@ -30,6 +30,8 @@ export interface DriveTables {
   };
   /** What the change feed reports of items deleted for good. */
   deletedItems: { id: string; ownerId: string; version: number };
+  /** A random mark for each version, which tells it from one of the same number after a restore. */
+  driveVersions: { ownerId: string; version: number; mark: number };
   uploads: {
     id: string;
     /** Who pays, and will own the file. */

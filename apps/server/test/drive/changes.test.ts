@@ -70,17 +70,25 @@ describe('change feed', () => {
     expect(await follow()).toHaveLength(30);
   });
 
-  test('a device that is ahead of a restored server is told to start again', async () => {
+  test('after a restore from backup a device starts again, however much was written since', async () => {
     const { server, user } = await startWithUser();
-    const follow = follower(user);
-    await createFolder(user, 'in the backup');
+    const [early, prompt, late] = [follower(user), follower(user), follower(user)];
+    const kept = await createFolder(user, 'in the backup');
+    await early();
+    const { cursor } = (await user.get('/changes')).body;
     const { db } = server.context;
-    const backup = await db.selectFrom('users').select('changeCounter').executeTakeFirstOrThrow();
-    const later = await createFolder(user, 'later');
-    expect(await follow()).toHaveLength(2);
-    await db.deleteFrom('folders').where('id', '=', later.id).execute();
-    await db.updateTable('users').set(backup).execute();
-    expect(await follow()).toEqual(['in the backup']);
+    const { changeCounter } = await db.selectFrom('users').selectAll().executeTakeFirstOrThrow();
+    await createFolder(user, 'lost');
+    for (const follow of [prompt, late]) expect(await follow()).toHaveLength(2);
+
+    for (const table of ['folders', 'driveVersions'] as const)
+      await db.deleteFrom(table).where('version', '>', changeCounter).execute();
+    await db.updateTable('users').set({ changeCounter }).execute();
+    expect(await prompt()).toEqual(['in the backup']);
+    for (const name of 'abc') await createFolder(user, name, kept.id);
+    for (const follow of [early, prompt, late])
+      expect(await follow()).toEqual(['a', 'b', 'c', 'in the backup']);
+    expect((await user.get(`/changes?cursor=${cursor}`)).body.reset).toBe(false);
   });
 
   test("`changed` reaches the owner's devices and nobody else's", async () => {

@@ -134,7 +134,8 @@ describe.skipIf(onSharedStores)('the bundled server', () => {
     const ballast = `/proc/${server.pid}/root${disk}/ballast`;
     await expect(writeFile(ballast, Buffer.alloc(12 * MiB))).rejects.toThrow('ENOSPC');
     for (const upload of waiting) {
-      expect(await put(upload)).toMatchObject({ status: 507, code: 'serverDiskFull' });
+      const refused = await put(upload);
+      expect(refused, server.output()).toMatchObject({ status: 507, code: 'serverDiskFull' });
       expect((await user.get(`/uploads/${upload.id}`)).body.received).toEqual([]);
     }
     const hashes = new Map([[before.id, before.sha256]]);

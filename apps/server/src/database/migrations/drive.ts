@@ -1,6 +1,6 @@
 import { sql, type ColumnDefinitionBuilder, type CreateTableBuilder } from 'kysely';
 
-import { addIndex, ownedTable, required, type Migrating } from '../columns';
+import { addIndex, ownedTable, partOf, required, type Migrating } from '../columns';
 
 // What outlives its folder, such as an item trashed on its own, falls back to the root.
 const inFolder = (column: ColumnDefinitionBuilder): ColumnDefinitionBuilder =>
@@ -52,6 +52,13 @@ export async function up(db: Migrating): Promise<void> {
   }
   await ownedTable(db, 'deletedItems').addColumn('version', 'bigint', required).execute();
   await addIndex(db, 'deletedItems', ['ownerId', 'version', 'id']);
+  await db.schema
+    .createTable('driveVersions')
+    .addColumn('ownerId', 'text', partOf('users'))
+    .addColumn('version', 'bigint', required)
+    .addColumn('mark', 'bigint', required)
+    .addPrimaryKeyConstraint('driveVersions_key', ['ownerId', 'version'])
+    .execute();
 
   await ownedTable(db, 'uploads')
     .addColumn('uploaderId', 'text', required)

@@ -1,7 +1,6 @@
 import { limits, MiB } from '@docvault/protocol';
 import type { ImapFlow, ListResponse, MailboxObject } from 'imapflow';
 import { buffer } from 'node:stream/consumers';
-import PostalMime from 'postal-mime';
 import { z } from 'zod';
 
 import { attachmentsOf, mayBePdf, type Attachment } from './attachments';
@@ -68,6 +67,7 @@ async function* documentsIn(
   mail: Buffer,
   reference: string
 ): AsyncGenerator<FoundDocument, void, void> {
+  const { default: PostalMime } = await import('postal-mime');
   const { attachments } = await PostalMime.parse(mail).catch(() => ({ attachments: [] }));
   for (const [index, { filename, mimeType, content }] of attachments.entries())
     if (typeof content !== 'string' && mayBePdf(mimeType, filename ?? ''))

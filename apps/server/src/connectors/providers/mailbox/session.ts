@@ -1,5 +1,5 @@
 import { limits } from '@docvault/protocol';
-import { ImapFlow } from 'imapflow';
+import type { ImapFlow } from 'imapflow';
 import type { ConnectionOptions } from 'node:tls';
 
 import { RunFailure } from '../../connector';
@@ -47,6 +47,7 @@ export async function createSession(
   { guard, tls }: MailboxNetwork,
   signal: AbortSignal
 ): Promise<ImapFlow> {
+  const { ImapFlow } = await import('imapflow');
   const lookup = await guard(host);
   signal.throwIfAborted();
   const client = new ImapFlow({
