@@ -32,6 +32,12 @@ describe.skipIf(!hasBrowser)('the account', () => {
       await phone.see(state);
     await phone.expectAccessible();
 
+    await phone.page.emulateMedia({ colorScheme: 'dark' });
+    const title = phone.page.getByRole('heading', { name: 'At a glance' });
+    await expect
+      .poll(() => title.evaluate((node) => getComputedStyle(node).color))
+      .toBe('rgb(230, 230, 230)');
+
     await phone.page.goto('about:blank');
     const [refresh] = await Promise.all([
       phone.page.waitForResponse('**/auth/refresh'),
@@ -64,7 +70,8 @@ describe.skipIf(!hasBrowser)('the account', () => {
       await second.see('This code is wrong or was already used.');
     }
     await submitSecondFactor(second, '00000');
-    await second.see(/Try again in (15:00|14:\d\d)/);
+    await second.page.clock.setFixedTime(server.clock.now());
+    await second.see('Try again in 15:00.');
     expect(await second.page.getByRole('button', { name: 'Send me a code' }).isDisabled()).toBe(
       true
     );
@@ -75,7 +82,7 @@ describe.skipIf(!hasBrowser)('the account', () => {
     await second.see('Sign-in is locked');
 
     await server.advance(MINUTE);
-    await second.page.clock.setSystemTime(server.clock.now());
+    await second.page.clock.setFixedTime(server.clock.now());
     await second.enterCode();
     await second.press('Use a recovery code');
     await second.fill('Recovery code', codes[0]);
@@ -143,4 +150,29 @@ describe.skipIf(!hasBrowser)('the account', () => {
       await phone.see('Vos papiers, entre vos mains');
     }
   );
+
+  test('signing out warns of unsent work, and cancelling keeps it', async () => {
+    const phone = await (await openPhone(await startApp())).signIn();
+    await phone.tab('Drive');
+    await phone.see('No files yet');
+    await phone.context.setOffline(true);
+    await phone.press('Add to Drive');
+    const [chooser] = await Promise.all([
+      phone.page.waitForEvent('filechooser'),
+      phone.press('Upload files'),
+    ]);
+    await chooser.setFiles({
+      name: 'Lease.txt',
+      mimeType: 'text/plain',
+      buffer: Buffer.from('A lease'),
+    });
+    await phone.see('Lease.txt');
+
+    await phone.press('Settings');
+    await phone.press('Sign out');
+    await phone.see('1 change has not reached your server.');
+    await phone.press('Cancel');
+    await phone.context.setOffline(false);
+    await phone.see('7 B of 5 GB used');
+  });
 });

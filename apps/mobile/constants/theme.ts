@@ -69,5 +69,7 @@ export const fonts = {
 export const radii = { card: 12, control: 16 };
 export const GUTTER = 24;
 export const TOUCH_TARGET = 44;
+/** Below this, the smallest phones get tighter layouts. */
+export const NARROW_WIDTH = 360;
 /** In a wide browser window the app keeps to one column. */
 export const COLUMN_WIDTH = 640;

@@ -1,10 +1,13 @@
-import { useColorScheme } from 'react-native';
+import { Appearance } from 'react-native';
+import { create } from 'zustand';
 
 import { palettes, type Palette } from '~/constants/theme';
 
-export function useScheme(): 'light' | 'dark' {
-  return useColorScheme() ?? 'light';
-}
+// One listener for the whole app: in a browser, `useColorScheme` can miss a change in some components.
+export const useScheme = create<'light' | 'dark'>((set) => {
+  Appearance.addChangeListener(({ colorScheme }) => set(colorScheme ?? 'light'));
+  return Appearance.getColorScheme() ?? 'light';
+});
 
 /** For what cannot take a class name. */
 export function useColors(): Palette {

@@ -60,6 +60,7 @@ export function useSignIn(): SignIn {
   const change = (next: Partial<typeof values>): void => setValues((old) => ({ ...old, ...next }));
 
   async function sendCode(): Promise<void> {
+    if (lockedSeconds > 0) return;
     if (!Email.safeParse(values.email).success) throw new Failure('badEmail');
     const found = await session.findServer(values.server).catch((error: unknown) => {
       throw hasCode(error, 'offline', 'badReply', 'notFound')
@@ -75,7 +76,7 @@ export function useSignIn(): SignIn {
 
   async function verify(): Promise<void> {
     const { email, code, totp } = values;
-    if (!server || lockedSeconds > 0) return;
+    if (!server) return;
     if (!EmailCode.safeParse(code).success) throw new Failure('invalidCode');
     if (step === 'totp' && totp.trim() === '') throw new Failure('invalidTotp');
     try {

@@ -31,7 +31,8 @@ export function useStartup(): boolean {
     Promise.allSettled([loadPreferences(), session.restore()]).then(() => setRestored(true));
   }, []);
   useEffect(() => {
-    if (account) startAccount(account);
+    // Once per sign-in: Android can mount the screens anew while the rest keeps running.
+    account?.feature(startAccount);
   }, [account]);
   useEffect(() => {
     if (ready) SplashScreen.hide();

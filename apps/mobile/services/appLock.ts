@@ -58,5 +58,9 @@ export function watchAbsences(): () => void {
       useAppLock.setState({ state: away >= 0 && away < GRACE ? 'open' : 'locked' });
     }
   });
-  return () => watching.remove();
+  return () => {
+    watching.remove();
+    // Android can destroy the screens and keep this state. Nobody would then see the return.
+    if (useAppLock.getState().state === 'away') useAppLock.setState({ state: 'locked' });
+  };
 }

@@ -26,6 +26,10 @@ async function coldStart() {
   usePreferences.setState(usePreferences.getInitialState());
   useAppLock.setState(useAppLock.getInitialState());
   await loadPreferences();
+  await mount();
+}
+
+async function mount() {
   render(
     <AppLock>
       <Text>My papers</Text>
@@ -69,6 +73,18 @@ test.each([
   mockPhone.recognises = false;
   await leaveFor(ms);
   expect(isOpen()).toBe(staysOpen);
+});
+
+test('screens that the system destroyed in the background come back with a way to unlock', async () => {
+  await setAppLock(true);
+  await coldStart();
+  mockPhone.recognises = false;
+  await act(async () => setAppState('background'));
+  screen.unmount();
+  setAppState('active');
+  await mount();
+  expect(isOpen()).toBe(false);
+  expect(screen.getByRole('button', { name: 'Unlock' })).toBeTruthy();
 });
 
 test('a stranger cannot turn the lock off', async () => {

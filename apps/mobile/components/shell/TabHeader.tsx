@@ -1,21 +1,21 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Wordmark } from './Wordmark';
+import { Logo, Wordmark } from './Wordmark';
 
 import { RoundButton } from '~/components/common';
 import { SyncStatus } from '~/components/drive/SyncStatus';
+import { NARROW_WIDTH } from '~/constants/theme';
 import { t } from '~/services/i18n';
 
 export function TabHeader(): ReactElement {
+  const narrow = useWindowDimensions().width < NARROW_WIDTH;
   return (
     <View className="bg-page" style={{ paddingTop: useSafeAreaInsets().top }}>
       <View className="h-14 flex-row items-center pl-6 pr-3">
-        <View className="flex-1">
-          <Wordmark />
-        </View>
+        <View className="flex-1">{narrow ? <Logo size={28} /> : <Wordmark />}</View>
         <SyncStatus />
         <RoundButton
           icon="gear"
