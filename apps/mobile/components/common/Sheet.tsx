@@ -1,5 +1,5 @@
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
 import { Portal } from 'react-native-paper';
 
@@ -20,6 +20,8 @@ interface SheetProps {
 function OpenSheet({ onClose, title, children }: Omit<SheetProps, 'visible'>): ReactElement {
   const sheet = useRef<ActionSheetRef>(null);
   const colors = useColors();
+  // A long list leaves some of the backdrop to tap.
+  const maxHeight = useWindowDimensions().height * 0.8;
   useEffect(() => {
     Keyboard.dismiss();
     sheet.current?.show();
@@ -41,7 +43,7 @@ function OpenSheet({ onClose, title, children }: Omit<SheetProps, 'visible'>): R
         borderTopLeftRadius: GUTTER,
         borderTopRightRadius: GUTTER,
       }}>
-      <ScrollView keyboardShouldPersistTaps="handled">
+      <ScrollView style={{ maxHeight }} keyboardShouldPersistTaps="handled">
         <View
           role="dialog"
           aria-modal
