@@ -13,7 +13,7 @@ import {
 } from './session';
 import { RunFailure, type FoundDocument, type Run } from '../../connector';
 
-const MAILS_AT_ONCE = 500;
+const MAILS_AT_ONCE = 100;
 const NOT_RECEIVED = ['\\Sent', '\\Drafts', '\\Trash', '\\Junk'];
 const VIEWS_OF_OTHERS = ['\\All', '\\Flagged'];
 
