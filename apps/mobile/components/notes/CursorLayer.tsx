@@ -3,21 +3,24 @@ import { splitsPair } from '@docvault/protocol';
 import { Fragment, type ReactElement } from 'react';
 import { Text, View, type TextStyle } from 'react-native';
 
+import { InlineAnchor } from './InlineAnchor';
+
 import { initialOf, toneOf } from '~/components/sharing/Avatar';
 import { fonts } from '~/constants/theme';
 import { useColors } from '~/hooks/useColors';
-
-// Without it a line could break at a caret, where the input's own line does not.
-const WORD_JOINER = '\u2060';
 
 function Caret({ email }: { email: string }): ReactElement {
   const colors = useColors();
   const backgroundColor = colors[`${toneOf(email)}Text`];
   return (
-    <View testID={`cursor ${email}`} className="h-3 w-0">
-      <View className="absolute -left-px -top-1 h-5 w-0.5" style={{ backgroundColor }} />
+    <InlineAnchor>
       <View
-        className="absolute -left-px -top-3.5 w-3.5 items-center rounded rounded-bl-none"
+        testID={`cursor ${email}`}
+        className="absolute -left-px top-0 h-5 w-0.5"
+        style={{ backgroundColor }}
+      />
+      <View
+        className="absolute -left-px -top-2.5 w-3.5 items-center rounded rounded-bl-none"
         style={{ backgroundColor }}>
         <Text
           allowFontScaling={false}
@@ -25,7 +28,7 @@ function Caret({ email }: { email: string }): ReactElement {
           {initialOf(email)}
         </Text>
       </View>
-    </View>
+    </InlineAnchor>
   );
 }
 
@@ -61,11 +64,7 @@ export function CursorLayer({ text, cursors, style }: Props): ReactElement {
             {marks
               .filter(({ end }) => end === cut)
               .map(({ peerId, email }) => (
-                <Fragment key={peerId}>
-                  {WORD_JOINER}
-                  <Caret email={email} />
-                  {WORD_JOINER}
-                </Fragment>
+                <Caret key={peerId} email={email} />
               ))}
             <Text style={{ backgroundColor }}>{text.slice(cut, cuts[index + 1])}</Text>
           </Fragment>
