@@ -5,8 +5,7 @@ import { View } from 'react-native';
 
 import { Badge, IconTile, Text, Touchable, type IconName } from '~/components/common';
 import { t } from '~/services/i18n';
-import { formatMoney } from '~/utils/format';
-import { titleOf } from '~/utils/paperLooks';
+import { formatDate, formatMoney } from '~/utils/format';
 
 const ICONS: Record<Category, IconName> = {
   groceries: 'package',
@@ -62,12 +61,12 @@ export function TransactionRow({
             {formatMoney(amountCents, currency, { signed: true })}
           </Text>
         </View>
-        {invoice && (
+        {invoice?.issuedOn && (
           <View className="flex-row">
             <Badge
               tone="accent"
               icon="paperclip"
-              label={t('banks.invoice', { name: titleOf(invoice) })}
+              label={t('banks.invoice', { date: formatDate(invoice.issuedOn, 'd MMM') })}
             />
           </View>
         )}

@@ -25,23 +25,25 @@ function shortestCut(name: string[]): number {
 }
 
 /**
- * Whether a bank label names an issuer. The name must start and end at the edges of the label's
+ * Tests whether a bank label names an issuer. The name must start and end at the edges of the label's
  * words, however it is split or glued in between; a name of several words may be cut short.
  */
-export function namesIssuer(label: string[], name: string[]): boolean {
+export function namesIssuer(issuer: string): (label: string[]) => boolean {
+  const name = wordsOf(issuer);
   const letters = name.join('');
   const enough = Math.min(letters.length, shortestCut(name));
   const wordEnds = name.map((_, index) => name.slice(0, index + 1).join('').length);
-  return label.some((_, start) => {
-    let length = 0;
-    let next = start;
-    for (let word; (word = label[next]) && letters.startsWith(word, length); next++)
-      length += word.length;
-    if (length === 0 || length < enough) return false;
-    // "Crédit Agricole Nord" is not "Crédit Agricole Sud" cut short: a cut between two words
-    // counts only where no other word follows.
-    const goesOn =
-      /^\p{L}/u.test(label[next] ?? '') && !/^(?:cb|carte|ref|ech)$/.test(label[next] ?? '');
-    return length === letters.length || !wordEnds.includes(length) || !goesOn;
-  });
+  return (label) =>
+    label.some((_, start) => {
+      let length = 0;
+      let next = start;
+      for (let word; (word = label[next]) && letters.startsWith(word, length); next++)
+        length += word.length;
+      if (length === 0 || length < enough) return false;
+      // "Crédit Agricole Nord" is not "Crédit Agricole Sud" cut short: a cut between two words
+      // counts only where no other word follows.
+      const goesOn =
+        /^\p{L}/u.test(label[next] ?? '') && !/^(?:cb|carte|ref|ech)$/.test(label[next] ?? '');
+      return length === letters.length || !wordEnds.includes(length) || !goesOn;
+    });
 }

@@ -17,6 +17,8 @@ interface Invoice {
   currency: string;
   issuedOn: string;
   trashedAt: number | null;
+  /** Made only for an invoice that has a payment of its amount near its date. */
+  isNamedIn?: ReturnType<typeof namesIssuer>;
 }
 type Payment = Row<'transactions'> & { currency: string };
 
@@ -74,9 +76,10 @@ function pair(key: SealingKey, invoices: Invoice[], payments: Payment[]): Map<st
   function link(invoice: Invoice, offset: number): boolean {
     const candidates = slots.get(slot(invoice, dayOf(invoice.issuedOn) + offset));
     if (!candidates) return false;
-    const issuer = wordsOf(key.openText('papers.issuer', invoice.id, invoice.issuer));
+    invoice.isNamedIn ??= namesIssuer(key.openText('papers.issuer', invoice.id, invoice.issuer));
+    const { isNamedIn } = invoice;
     const index = candidates.findIndex((candidate) =>
-      namesIssuer((candidate.label ??= wordsOf(openWording(key, candidate.payment).label)), issuer)
+      isNamedIn((candidate.label ??= wordsOf(openWording(key, candidate.payment).label)))
     );
     const [found] = index < 0 ? [] : candidates.splice(index, 1);
     if (found) links.set(found.payment.id, invoice.id);

@@ -34,7 +34,7 @@ async function linesOfPage(pdf: Pdf, number: number): Promise<Line[]> {
   return linesOf(runs, number);
 }
 
-export async function visibleLines(pdf: Pdf): Promise<Line[]> {
+async function visibleLines(pdf: Pdf): Promise<Line[]> {
   const pages = Array.from({ length: pdf.numPages }, (_, index) => index + 1).filter(
     (number) => number <= PAGES_AT_EACH_END || number > pdf.numPages - PAGES_AT_EACH_END
   );

@@ -15,5 +15,5 @@ const more = [
 ];
 
 test.each([...cases, ...more])('$issuer in $label: $matches', ({ issuer, label, matches }) => {
-  expect(namesIssuer(wordsOf(label), wordsOf(issuer))).toBe(matches);
+  expect(namesIssuer(issuer)(wordsOf(label))).toBe(matches);
 });
