@@ -1,7 +1,13 @@
-import { BankAccount, banksApi, limits, MonthSpending, Transaction } from '@docvault/protocol';
+import {
+  allPages,
+  BankAccount,
+  banksApi,
+  limits,
+  MonthSpending,
+  Transaction,
+} from '@docvault/protocol';
 import { z } from 'zod';
 
-import { allPages } from '../api/api';
 import { createResource, type Resource } from '../api/resource';
 import type { Account } from '../session/account';
 

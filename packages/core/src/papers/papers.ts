@@ -1,7 +1,13 @@
-import { DAY, Paper, papersApi, type PaperFields, type PaperType } from '@docvault/protocol';
+import {
+  allPages,
+  DAY,
+  Paper,
+  papersApi,
+  type PaperFields,
+  type PaperType,
+} from '@docvault/protocol';
 import { z } from 'zod';
 
-import { allPages } from '../api/api';
 import { createResource, type Resource } from '../api/resource';
 import type { Account } from '../session/account';
 
