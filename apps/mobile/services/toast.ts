@@ -4,15 +4,13 @@ import Toast from 'react-native-toast-message';
 
 import { describeError } from './i18n';
 
-function show(type: 'success' | 'info' | 'error', text: string): void {
+function show(type: 'success' | 'error', text: string): void {
   Toast.show({ type, text1: text, visibilityTime: (type === 'error' ? 6 : 3) * SECOND });
   AccessibilityInfo.announceForAccessibility(text);
 }
 
 export const toast = {
   success: (text: string): void => show('success', text),
-  info: (text: string): void => show('info', text),
-  error: (text: string): void => show('error', text),
   /** Says why something failed, unless the user stopped it. */
   failure(error: unknown): void {
     if (!hasCode(error, 'cancelled')) show('error', describeError(error));

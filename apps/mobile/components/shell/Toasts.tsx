@@ -26,7 +26,6 @@ const toastIn =
 
 const config: ToastConfig = {
   success: toastIn('success'),
-  info: toastIn('accent'),
   error: toastIn('error'),
 };
 
