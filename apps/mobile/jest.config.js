@@ -7,6 +7,9 @@ const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
   setupFilesAfterEnv: ['<rootDir>/test/support/phone.ts'],
+  transform: {
+    '/node_modules/@?react-native.*\\.[jt]sx?$': '<rootDir>/test/support/compileOnce.js',
+  },
   transformIgnorePatterns: [
     '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@shopify/flash-list|nativewind))',
     '/node_modules/react-native-reanimated/plugin/',
