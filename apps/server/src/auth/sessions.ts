@@ -3,6 +3,7 @@ import { randomBytes, randomUUID, timingSafeEqual } from 'node:crypto';
 
 import type { Grant } from './signedTokens';
 import type { Context } from '../context';
+import { prepared } from '../database/prepared';
 
 const ACCESS_TOKEN_LIFETIME = 15 * MINUTE;
 export const IDLE_SESSION_LIFETIME = 400 * DAY;
@@ -25,16 +26,19 @@ function refreshTokenOf({ keys }: Context, sessionId: string, secret: string): s
 const hashOf = ({ keys }: Context, token: string): string =>
   keys.master.hash('refreshToken', token);
 
-async function liveSession(
-  { db }: Context,
-  sessionId: string
-): Promise<{ ownerId: string; tokenHash: string } | undefined> {
-  const session = await db
+const selectSession = prepared((db, { sessionId }: { sessionId: string }) =>
+  db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.ownerId')
     .select(['ownerId', 'tokenHash', 'deletionRequestedAt'])
     .where('sessions.id', '=', sessionId)
-    .executeTakeFirst();
+);
+
+async function liveSession(
+  { db }: Context,
+  sessionId: string
+): Promise<{ ownerId: string; tokenHash: string } | undefined> {
+  const [session] = (await selectSession(db, { sessionId })).rows;
   if (session && session.deletionRequestedAt !== null) throw accountDeleted();
   return session;
 }

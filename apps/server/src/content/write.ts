@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { ChunkCipher, type Pieces } from './chunkCipher';
 import { chunkLength, type Content } from './content';
 import type { Context } from '../context';
+import { prepared } from '../database/prepared';
 import type { Row } from '../database/schema';
 
 /** Up to here, a row is cheaper than an object: it is synced by a commit that happens anyway. */
@@ -42,16 +43,18 @@ export async function writeChunk(
   return chunk;
 }
 
+const insertChunk = prepared((db, row: Row<'chunks'>) =>
+  db
+    .insertInto('chunks')
+    .values(row)
+    .onConflict((conflict) => conflict.doNothing())
+);
+
 /** False when another chunk already has that place: the first write wins. */
 export async function recordChunk({ db, clock }: Context, chunk: Row<'chunks'>): Promise<boolean> {
   if (clock.now() - writtenAt(chunk.id) > LONGEST_WRITE)
     throw new ApiError('conflict', 'The chunk took too long to arrive; send it again');
-  const { numInsertedOrUpdatedRows } = await db
-    .insertInto('chunks')
-    .values(chunk)
-    .onConflict((conflict) => conflict.doNothing())
-    .executeTakeFirstOrThrow();
-  return numInsertedOrUpdatedRows === 1n;
+  return (await insertChunk(db, chunk)).numAffectedRows === 1n;
 }
 
 /** Frees the room of a chunk that was written and not recorded. */

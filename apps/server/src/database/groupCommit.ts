@@ -1,9 +1,12 @@
-import { sql } from 'kysely';
+import { CompiledQuery } from 'kysely';
 import { setImmediate } from 'node:timers/promises';
 
 import type { Database } from './schema';
 
 const LARGEST_GROUP = 32;
+// A rollback goes to the latest savepoint of that name, and the commit releases them all.
+const SAVEPOINT = CompiledQuery.raw('savepoint member');
+const UNDO = CompiledQuery.raw('rollback to member');
 
 interface Member {
   work: (transaction: Database) => Promise<unknown>;
@@ -13,17 +16,15 @@ interface Member {
 
 /** A member's failure undoes its own writes only. What it gives is to be called after the commit. */
 async function runMember(transaction: Database, member: Member): Promise<() => void> {
-  await sql`savepoint member`.execute(transaction);
-  const answer = await member.work(transaction).then(
+  await transaction.executeQuery(SAVEPOINT);
+  return member.work(transaction).then(
     (result) => () => member.resolve(result),
     async (error: unknown) => {
       // On a full disk SQLite has already undone the whole group, and this fails.
-      await sql`rollback to member`.execute(transaction).catch(() => Promise.reject(error));
+      await transaction.executeQuery(UNDO).catch(() => Promise.reject(error));
       return () => member.reject(error);
     }
   );
-  await sql`release member`.execute(transaction);
-  return answer;
 }
 
 /**

@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { presentItem, type ItemRow } from './present';
 import type { Context } from '../context';
 import { readCursor, writeCursor } from '../database/paging';
+import { prepared } from '../database/prepared';
 import type { Row } from '../database/schema';
 
 /** A version and, when a page ended among the rows of that version, the last id sent. */
@@ -20,15 +21,16 @@ const Cursor = z.tuple([Position, Witness]);
 type Cursor = z.infer<typeof Cursor>;
 const [BEGINNING, NO_VERSION]: Cursor = [[0, null], { version: 0, mark: 0 }];
 
+const insertVersion = prepared((db, row: Row<'driveVersions'>) =>
+  db.insertInto('driveVersions').values(row)
+);
+
 export async function recordVersion(
   { db }: Context,
   ownerId: string,
   version: number
 ): Promise<void> {
-  await db
-    .insertInto('driveVersions')
-    .values({ ownerId, version, mark: randomInt(2 ** 47) })
-    .execute();
+  await insertVersion(db, { ownerId, version, mark: randomInt(2 ** 47) });
 }
 
 async function latestVersion(

@@ -5,6 +5,7 @@ import { recordVersion } from './changes';
 import type { Place } from './names';
 import { inTransaction, type Context } from '../context';
 import { lockOwner } from '../database/lockOwner';
+import { prepared } from '../database/prepared';
 import type { Row } from '../database/schema';
 import type { SealingKey } from '../encryption/sealingKey';
 import { requireAccess } from '../sharing/access';
@@ -62,22 +63,25 @@ export async function requireMove(
   await requirePlace(edit, userId, destinationId, 'own');
 }
 
+const selectLiveFolder = prepared(
+  (db, { folderId, ownerId }: { folderId: string; ownerId: string }) =>
+    db
+      .selectFrom('folders')
+      .select('id')
+      .where('id', '=', folderId)
+      .where('ownerId', '=', ownerId)
+      .where('trashedAt', 'is', null)
+);
+
 /** `folderId`, or the root if that folder has been trashed or deleted meanwhile. */
 export async function survivingPlace(
   { db, owner }: DriveEdit,
   folderId: string | null
 ): Promise<Place> {
-  const folder =
-    folderId === null
-      ? undefined
-      : await db
-          .selectFrom('folders')
-          .select('id')
-          .where('id', '=', folderId)
-          .where('ownerId', '=', owner.id)
-          .where('trashedAt', 'is', null)
-          .executeTakeFirst();
-  return { ownerId: owner.id, folderId: folder?.id ?? null };
+  const ownerId = owner.id;
+  const survives =
+    folderId !== null && (await selectLiveFolder(db, { folderId, ownerId })).rows.length > 0;
+  return { ownerId, folderId: survives ? folderId : null };
 }
 
 export async function isIdUsed({ db }: Context, id: string): Promise<boolean> {

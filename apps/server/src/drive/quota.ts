@@ -1,6 +1,7 @@
 import { ApiError, limits } from '@docvault/protocol';
 
 import type { Context } from '../context';
+import { prepared } from '../database/prepared';
 import type { Row } from '../database/schema';
 
 type Usage = Pick<Row<'users'>, 'quotaBytes' | 'usedBytes' | 'reservedBytes'>;
@@ -12,17 +13,21 @@ export function requireRoom(owner: Usage, sizeBytes: number): void {
     throw new ApiError('storageFull', 'Storage full');
 }
 
+const updateUsage = prepared(
+  (db, { ownerId, used, reserved }: { ownerId: string; used: number; reserved: number }) =>
+    db
+      .updateTable('users')
+      .set((row) => ({
+        usedBytes: row('usedBytes', '+', used),
+        reservedBytes: row('reservedBytes', '+', reserved),
+      }))
+      .where('id', '=', ownerId)
+);
+
 export async function addUsage(
   { db }: Context,
   ownerId: string,
   { used = 0, reserved = 0 }
 ): Promise<void> {
-  await db
-    .updateTable('users')
-    .set((row) => ({
-      usedBytes: row('usedBytes', '+', used),
-      reservedBytes: row('reservedBytes', '+', reserved),
-    }))
-    .where('id', '=', ownerId)
-    .execute();
+  await updateUsage(db, { ownerId, used, reserved });
 }

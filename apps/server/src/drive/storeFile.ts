@@ -8,6 +8,7 @@ import { addUsage, requireRoom } from './quota';
 import { chunkCount, drawFileKey, unlockContent, type ContentRow } from '../content/content';
 import { abandonChunk, recordChunk, writeChunk } from '../content/write';
 import type { Context } from '../context';
+import { prepared } from '../database/prepared';
 import type { Row } from '../database/schema';
 
 interface Origin {
@@ -23,6 +24,8 @@ export interface NewFile extends Origin {
   mime: string;
   bytes: Uint8Array;
 }
+
+const insertRow = prepared((db, row: Row<'files'>) => db.insertInto('files').values(row));
 
 /** Adds the row of a file whose chunks are recorded. The caller counts its bytes. */
 export async function insertFile(
@@ -48,7 +51,7 @@ export async function insertFile(
     trashedWith: null,
     version: edit.version,
   };
-  await db.insertInto('files').values(row).execute();
+  await insertRow(db, row);
   return presentFile(ownerKey, row);
 }
 

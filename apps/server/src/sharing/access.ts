@@ -1,7 +1,9 @@
 import { ApiError, type ItemType, type Role } from '@docvault/protocol';
+import type { SelectQueryBuilder } from 'kysely';
 
 import type { Context } from '../context';
-import type { Database } from '../database/schema';
+import { prepared } from '../database/prepared';
+import type { Database, Tables } from '../database/schema';
 
 export interface Item {
   type: ItemType;
@@ -29,30 +31,35 @@ const ROLES_WITH: Record<Right, Role[]> = {
 
 export const notFound = (): ApiError => new ApiError('notFound', 'Not found');
 
-/** Undefined for an item that is absent or trashed, or whose owner has deleted their account. */
-export async function locate(db: Database, { type, id }: Item): Promise<Place | undefined> {
-  const owners = db.selectFrom('users').where('deletionRequestedAt', 'is', null);
-  if (type === 'note') {
-    const note = await owners
+const owners = (db: Database): SelectQueryBuilder<Tables, 'users', object> =>
+  db.selectFrom('users').where('deletionRequestedAt', 'is', null);
+
+const selectPlace = {
+  note: prepared((db, { id }: { id: string }) =>
+    owners(db)
       .innerJoin('notes', 'notes.ownerId', 'users.id')
-      .select('ownerId')
+      .select(['ownerId', (row) => row.lit(null).as('folderId')])
       .where('notes.id', '=', id)
-      .executeTakeFirst();
-    return note && { ...note, folderId: null };
-  }
-  if (type === 'file')
-    return owners
+  ),
+  file: prepared((db, { id }: { id: string }) =>
+    owners(db)
       .innerJoin('files', 'files.ownerId', 'users.id')
       .select(['ownerId', 'folderId'])
       .where('files.id', '=', id)
       .where('trashedAt', 'is', null)
-      .executeTakeFirst();
-  return owners
-    .innerJoin('folders', 'folders.ownerId', 'users.id')
-    .select(['ownerId', 'folders.id as folderId'])
-    .where('folders.id', '=', id)
-    .where('trashedAt', 'is', null)
-    .executeTakeFirst();
+  ),
+  folder: prepared((db, { id }: { id: string }) =>
+    owners(db)
+      .innerJoin('folders', 'folders.ownerId', 'users.id')
+      .select(['ownerId', 'folders.id as folderId'])
+      .where('folders.id', '=', id)
+      .where('trashedAt', 'is', null)
+  ),
+};
+
+/** Undefined for an item that is absent or trashed, or whose owner has deleted their account. */
+export async function locate(db: Database, { type, id }: Item): Promise<Place | undefined> {
+  return (await selectPlace[type](db, { id })).rows[0];
 }
 
 /** The ids of a folder and of all the folders above it. */

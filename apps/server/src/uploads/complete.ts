@@ -3,12 +3,16 @@ import { ApiError, type File } from '@docvault/protocol';
 import type { RunningHashes } from './runningHash';
 import { rememberSourceRef } from './sourceRefs';
 import { discardUploads, noSuchUpload, requireUpload, type UploadDetails } from './uploads';
-import { unlockContent } from '../content/content';
 import type { Context } from '../context';
+import { prepared } from '../database/prepared';
 import { editDrive, requirePlace } from '../drive/edit';
 import { presentFile } from '../drive/present';
 import { addUsage } from '../drive/quota';
 import { insertFile } from '../drive/storeFile';
+
+const deleteUpload = prepared((db, { id, wrappedKey }: { id: string; wrappedKey: Buffer }) =>
+  db.deleteFrom('uploads').where('id', '=', id).where('wrappedKey', '=', wrappedKey)
+);
 
 /** A file is its list of chunks, so this copies nothing. */
 export async function completeUpload(
@@ -23,18 +27,14 @@ export async function completeUpload(
     return presentFile(await context.keys.of(context.db, ownerId), upload);
 
   const running = hashes.of(upload);
-  if (!(await running.catchUp(context, await unlockContent(context, upload))))
+  if (!(await running.catchUp(context, upload)))
     throw new ApiError('chunksMissing', 'Some chunks have not arrived');
   hashes.forget(upload);
 
   return editDrive(context, ownerId, ['drive', 'account'], async (edit) => {
     const { db, ownerKey } = edit;
-    const { numDeletedRows } = await db
-      .deleteFrom('uploads')
-      .where('id', '=', id)
-      .where('wrappedKey', '=', upload.wrappedKey)
-      .executeTakeFirstOrThrow();
-    if (numDeletedRows === 0n) {
+    const { numAffectedRows } = await deleteUpload(db, { id, wrappedKey: upload.wrappedKey });
+    if (!numAffectedRows) {
       const meanwhile = await requireUpload(edit, userId, id);
       if ('uploaderId' in meanwhile) throw noSuchUpload();
       return presentFile(ownerKey, meanwhile);

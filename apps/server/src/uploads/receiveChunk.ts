@@ -9,6 +9,7 @@ import { chunkCount, chunkLength, unlockContent, type Content } from '../content
 import { findChunk, readChunk } from '../content/read';
 import { abandonChunk, recordChunk, writeChunk } from '../content/write';
 import { inTransaction, type Context } from '../context';
+import { prepared } from '../database/prepared';
 import type { Row } from '../database/schema';
 
 // However slow a chunk is, only silence ends it.
@@ -56,17 +57,25 @@ async function requireSameBytes(
     throw new ApiError('chunkMismatch', 'Other bytes are already stored for this chunk');
 }
 
-/** False when the chunk came too late: another has its place, or the upload has ended. */
-function commitChunk(context: Context, upload: Content, chunk: Row<'chunks'>): Promise<boolean> {
-  return inTransaction(context, async (transaction) => {
-    // This also locks the upload's row against a cancellation.
-    const { numUpdatedRows } = await transaction.db
+// This also locks the upload's row against a cancellation.
+const touchUpload = prepared(
+  (db, { id, wrappedKey, now }: { id: string; wrappedKey: Buffer; now: number }) =>
+    db
       .updateTable('uploads')
-      .set({ touchedAt: context.clock.now() })
-      .where('id', '=', upload.id)
-      .where('wrappedKey', '=', upload.wrappedKey)
-      .executeTakeFirstOrThrow();
-    return numUpdatedRows > 0n && recordChunk(transaction, chunk);
+      .set({ touchedAt: now })
+      .where('id', '=', id)
+      .where('wrappedKey', '=', wrappedKey)
+);
+
+/** False when the chunk came too late: another has its place, or the upload has ended. */
+function commitChunk(
+  context: Context,
+  { id, wrappedKey }: Content,
+  chunk: Row<'chunks'>
+): Promise<boolean> {
+  return inTransaction(context, async (transaction) => {
+    const touched = await touchUpload(transaction.db, { id, wrappedKey, now: context.clock.now() });
+    return touched.numAffectedRows === 1n && recordChunk(transaction, chunk);
   });
 }
 

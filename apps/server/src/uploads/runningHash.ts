@@ -2,7 +2,7 @@ import { LRUCache } from 'lru-cache';
 import { createHash, type Hash } from 'node:crypto';
 import { EventEmitter, once } from 'node:events';
 
-import { chunkCount, type Content } from '../content/content';
+import { chunkCount, unlockContent, type ContentRow } from '../content/content';
 import { findChunk, readChunk } from '../content/read';
 import type { Context } from '../context';
 
@@ -58,13 +58,12 @@ export class RunningHash {
   }
 
   /** Hashes committed chunks as far as the first gap, and says whether that was all of them. */
-  catchUp(context: Context, content: Content): Promise<boolean> {
+  catchUp(context: Context, upload: ContentRow): Promise<boolean> {
     const run = async (): Promise<boolean> => {
-      while (this.#hashedChunks < chunkCount(content)) {
+      while (this.#hashedChunks < chunkCount(upload)) {
         const position = this.#hashedChunks;
         const step = this.#steps.get(position);
-        const next =
-          step?.from === this.digest() ? step.to : await this.#readBack(context, content);
+        const next = step?.from === this.digest() ? step.to : await this.#readBack(context, upload);
         if (!next) return false;
         this.#steps.delete(position);
         this.#hash = next;
@@ -91,9 +90,10 @@ export class RunningHash {
     this.#events.emit(String(position));
   }
 
-  async #readBack(context: Context, content: Content): Promise<Hash | undefined> {
-    const chunk = await findChunk(context, content.id, this.#hashedChunks);
+  async #readBack(context: Context, upload: ContentRow): Promise<Hash | undefined> {
+    const chunk = await findChunk(context, upload.id, this.#hashedChunks);
     if (!chunk) return undefined;
+    const content = await unlockContent(context, upload);
     const hash = this.#hash.copy();
     for await (const piece of readChunk(context, content, chunk)) hash.update(piece);
     return hash;
@@ -107,11 +107,11 @@ export class RunningHashes {
   });
 
   // By key, not id: an upload that is cancelled and started again keeps its id but not its bytes.
-  of({ wrappedKey }: Pick<Content, 'wrappedKey'>): RunningHash {
+  of({ wrappedKey }: ContentRow): RunningHash {
     return this.#hashes.memo(wrappedKey.toString('base64'));
   }
 
-  forget({ wrappedKey }: Pick<Content, 'wrappedKey'>): void {
+  forget({ wrappedKey }: ContentRow): void {
     this.#hashes.delete(wrappedKey.toString('base64'));
   }
 }

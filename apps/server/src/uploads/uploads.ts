@@ -5,6 +5,7 @@ import { hashSourceRef, knownSourceRefs } from './sourceRefs';
 import { discardChunks } from '../content/cleanUp';
 import { drawFileKey } from '../content/content';
 import type { Context } from '../context';
+import { prepared } from '../database/prepared';
 import type { Row } from '../database/schema';
 import { editDrive, idTaken, isIdUsed, requirePlace, type DriveEdit } from '../drive/edit';
 import { addUsage, requireRoom } from '../drive/quota';
@@ -16,18 +17,10 @@ export type UploadDetails = Pick<NewUpload, 'name' | 'mime'>;
 
 export const noSuchUpload = (): ApiError => new ApiError('notFound', 'No such upload');
 
-function selectUpload(
-  { db }: Context,
-  userId: string,
-  id: string
-): Promise<Row<'uploads'> | undefined> {
-  return db
-    .selectFrom('uploads')
-    .selectAll()
-    .where('id', '=', id)
-    .where('uploaderId', '=', userId)
-    .executeTakeFirst();
-}
+const selectUpload = prepared((db, { id, userId }: { id: string; userId: string }) =>
+  db.selectFrom('uploads').selectAll().where('id', '=', id).where('uploaderId', '=', userId)
+);
+const insertUpload = prepared((db, row: Row<'uploads'>) => db.insertInto('uploads').values(row));
 
 /**
  * The user's upload or, since a client may repeat any step after a lost reply, the file that it
@@ -38,7 +31,7 @@ export async function requireUpload(
   userId: string,
   id: string
 ): Promise<Row<'uploads'> | Row<'files'>> {
-  const upload = await selectUpload(context, userId, id);
+  const [upload] = (await selectUpload(context.db, { id, userId })).rows;
   if (upload) {
     if (upload.ownerId !== userId) await requirePlace(context, userId, upload.folderId, 'write');
     return upload;
@@ -105,21 +98,18 @@ export async function startUpload(
     if (await isRepeat(edit)) return resumeUpload(edit, userId, id, sizeBytes);
     requireRoom(edit.owner, sizeBytes);
     const details: UploadDetails = { name, mime };
-    await edit.db
-      .insertInto('uploads')
-      .values({
-        id,
-        ownerId,
-        uploaderId: userId,
-        folderId,
-        details: edit.ownerKey.seal('uploads.details', id, JSON.stringify(details)),
-        wrappedKey: drawFileKey(edit.ownerKey, id, sizeBytes),
-        sizeBytes,
-        source,
-        sourceRefHash: sourceRef ? await hashSourceRef(edit, userId, sourceRef) : null,
-        touchedAt: edit.clock.now(),
-      })
-      .execute();
+    await insertUpload(edit.db, {
+      id,
+      ownerId,
+      uploaderId: userId,
+      folderId,
+      details: edit.ownerKey.seal('uploads.details', id, JSON.stringify(details)),
+      wrappedKey: drawFileKey(edit.ownerKey, id, sizeBytes),
+      sizeBytes,
+      source,
+      sourceRefHash: sourceRef ? await hashSourceRef(edit, userId, sourceRef) : null,
+      touchedAt: edit.clock.now(),
+    });
     await addUsage(edit, ownerId, { reserved: sizeBytes });
     return presentUpload(id, []);
   });
@@ -144,7 +134,7 @@ export async function discardUploads(
 }
 
 export async function cancelUpload(context: Context, userId: string, id: string): Promise<void> {
-  const upload = await selectUpload(context, userId, id);
+  const [upload] = (await selectUpload(context.db, { id, userId })).rows;
   if (!upload) throw noSuchUpload();
   await editDrive(context, upload.ownerId, [], (edit) => discardUploads(edit, 'id', '=', id));
 }
