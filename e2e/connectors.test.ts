@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest';
 
 import { hasBrowser, openPhone, startApp, type Phone } from './support/app';
 import { MASTER_PASSWORD, setUpVault, unlockVault } from './support/vault';
+import { RunFailure } from '../apps/server/src/connectors/connector';
 import {
   addScriptedWithSms,
   papersOf,
@@ -125,5 +126,28 @@ describe.skipIf(!hasBrowser)('connectors', () => {
     await phone.press(connectors.challenge.code.submit);
     await phone.see(connectors.states.ok);
     expect(codesSent).toHaveLength(1);
+  });
+
+  test('a bank with a choice in its form goes on once the user has approved in its app', async () => {
+    const server = await startApp();
+    const { definition } = await server.context.catalogue.find('demo-bank');
+    const choices = ['North', 'South'].map((label) => ({ value: label.toLowerCase(), label }));
+    const region = { name: 'region', label: 'Region', type: 'choice', required: true, choices };
+    const runs = [];
+    async function* fetch({ credentials, answers }) {
+      runs.push({ region: credentials.region, answers });
+      if (!answers) throw new RunFailure('needsUser', { kind: 'approval', fields: [] });
+    }
+    const fields = [region, ...definition.fields];
+    server.context.catalogue.add(() => [{ definition: { ...definition, fields }, fetch }]);
+    const phone = await (await openPhone(server)).signIn();
+    const { connectors } = phone.text;
+    await openForm(phone, 'Demo Bank');
+    await phone.press('South');
+    await connect(phone, 'demo');
+    await phone.see(connectors.challenge.approval.message);
+    await phone.press(connectors.challenge.approval.submit);
+    await phone.see(connectors.states.ok);
+    expect(runs).toEqual([{ region: 'south' }, { region: 'south', answers: {} }]);
   });
 });
