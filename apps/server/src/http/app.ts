@@ -55,6 +55,9 @@ export async function createApp(
   app.addHook('onRequest', (request, reply, done) => secure(request.raw, reply.raw, () => done()));
   app.addHook('onRequest', (request, reply, done) => {
     reply.header('cache-control', 'no-store');
+    // Many clients label every call, and Fastify refuses a type that comes with no body.
+    const { 'content-length': length = '0', 'transfer-encoding': streamed } = request.headers;
+    if (length === '0' && !streamed) delete request.headers['content-type'];
     done(
       isForeign(settings, request.headers)
         ? new ApiError('forbidden', 'This trial server answers only its own address')

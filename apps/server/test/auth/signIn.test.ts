@@ -130,6 +130,12 @@ describe('tokens', () => {
     expect(Object.keys(renewed.body)).toEqual(['accessToken']);
   });
 
+  test('a call with no body may still carry a content type', async () => {
+    const { user } = await signedIn();
+    const headers = { 'content-type': 'application/json' };
+    expect((await user.send('POST', '/auth/logout', undefined, headers)).status).toBe(204);
+  });
+
   test('signing out the other devices keeps this one', async () => {
     const { server, user } = await signedIn();
     const [other, stranger] = [await server.signIn(), await server.signIn('stranger@example.org')];
