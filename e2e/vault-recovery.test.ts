@@ -29,7 +29,6 @@ async function review(phone: Phone, problem: string) {
   await phone.see('original');
   await phone.press('See what to do');
   await phone.expectAccessible();
-  await phone.screenshot(`vault-${problem}`);
 }
 
 describe.skipIf(!hasBrowser)('Pass, when the server is wrong', () => {
@@ -71,7 +70,6 @@ describe.skipIf(!hasBrowser)('Pass, when the server is wrong', () => {
     await unlockVault(fresh);
     await fresh.press(/^Unreadable login/);
     await fresh.see('This device has no copy');
-    await fresh.screenshot('vault-unreadable');
 
     const owner = await server.signIn();
     await server.anonymous.post('/auth/code', { email: owner.email });
@@ -80,6 +78,7 @@ describe.skipIf(!hasBrowser)('Pass, when the server is wrong', () => {
     await phone.press('Start again');
     await phone.see('This may be their only copy');
     await phone.press('Erase');
+    await phone.press('Done');
     await phone.see('Set up your vault');
   });
 });

@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { gzipSync } from 'node:zlib';
 
 import { bundleServer } from './bundleServer';
 import { EXPO_ENVIRONMENT, run } from './run';
@@ -32,6 +33,8 @@ function buildWebApp(): void {
     cwd: 'apps/mobile',
     env: { ...EXPO_ENVIRONMENT, DOCVAULT_WEB_BASE: '/app' },
   });
+  for (const file of sourcesUnder('dist/web/_expo'))
+    writeFileSync(`${file}.gz`, gzipSync(readFileSync(file)));
   writeFileSync(WEB_STAMP, sources);
 }
 

@@ -1,5 +1,5 @@
 import { build } from 'esbuild';
-import { cpSync } from 'node:fs';
+import { chmodSync, cpSync } from 'node:fs';
 import path from 'node:path';
 
 /** `outdir` must be able to reach `node_modules`, for the one native module. */
@@ -27,6 +27,7 @@ export async function bundleServer(outdir: string): Promise<void> {
       js: "#!/usr/bin/env node\nimport { createRequire as requireFrom } from 'node:module';\nconst require = requireFrom(import.meta.url);",
     },
   });
+  chmodSync(path.join(outdir, 'docvault.js'), 0o755);
   cpSync('apps/server/src/connectors/woob/bridge', path.join(outdir, 'bridge'), {
     recursive: true,
   });

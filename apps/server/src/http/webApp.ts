@@ -16,6 +16,7 @@ export async function serveWebApp(app: FastifyInstance, root: string): Promise<v
         index: false,
         maxAge: '1y',
         immutable: true,
+        preCompressed: true,
         allowedPath: (file) => /\.(?!html$)\w+$/.test(file),
       });
       // Every other address under the prefix is a screen of the one page.
