@@ -23,7 +23,7 @@ const config: ExpoConfig = {
     package: APP_ID,
     // A restored copy of the vault's device id and queue would make two phones pass for one.
     allowBackup: false,
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW', 'android.permission.VIBRATE'],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
@@ -63,6 +63,8 @@ const config: ExpoConfig = {
         photosPermission: asks.NSPhotoLibraryUsageDescription,
         savePhotosPermission: false,
         isAccessMediaLocationEnabled: true,
+        // iOS would ask to widen limited access at every launch. The backup screen has its own notice.
+        preventAutomaticLimitedAccessAlert: true,
         granularPermissions: ['photo', 'video'],
       },
     ],
@@ -76,6 +78,7 @@ const config: ExpoConfig = {
       },
     ],
     './plugins/withLargeStorage',
+    './plugins/withPhotoAccess',
   ],
 };
 

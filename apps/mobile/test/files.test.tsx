@@ -18,6 +18,7 @@ import { requireAccount, session } from '~/services/session';
 
 let mockAssets: object[] = [];
 let mockPrivileges = 'all';
+const mockWatchers = new Set<() => void>();
 
 jest.mock('@react-native-community/datetimepicker', () => () => null);
 jest.unmock('expo-file-system');
@@ -40,7 +41,10 @@ jest.mock('expo-media-library/build/ExpoMediaLibrary', () => {
     SortBy: { creationTime: 'creationTime' },
     getPermissionsAsync: permission,
     requestPermissionsAsync: permission,
-    addListener: () => ({ remove() {} }),
+    addListener(_event: string, watcher: () => void) {
+      mockWatchers.add(watcher);
+      return { remove: () => mockWatchers.delete(watcher) };
+    },
     getAssetsAsync: async ({ mediaType }: { mediaType: string[] }) => ({
       assets: mockAssets.filter((asset) => mediaType.includes(Reflect.get(asset, 'mediaType'))),
       hasNextPage: false,
@@ -131,6 +135,30 @@ test('an opened file keeps its name, and opens again without the server', async 
   ]);
   await session.signOut();
   expect(disk.filesUnder('cache')).toEqual([]);
+});
+
+test("signing out removes the pickers' own copies", async () => {
+  for (const name of ['DocumentPicker', 'ImagePicker']) {
+    const folder = path.join(disk.root, 'cache', name);
+    fs.mkdirSync(folder, { recursive: true });
+    fs.writeFileSync(path.join(folder, 'passport.jpg'), 'secret');
+  }
+  drive();
+  expect(disk.filesUnder('cache')).toHaveLength(2);
+  await session.signOut();
+  expect(disk.filesUnder('cache')).toEqual([]);
+});
+
+test('the camera roll is watched only once backup is on, since watching asks for access', async () => {
+  const { backup } = drive();
+  await backup!.run();
+  expect(mockWatchers.size).toBe(0);
+  await backup!.turnOn('all');
+  await backup!.run();
+  await backup!.run();
+  expect(mockWatchers.size).toBe(1);
+  await session.signOut();
+  expect(mockWatchers.size).toBe(0);
 });
 
 test('the background task backs up a new video, under limited access too', async () => {

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { radii, type Palette, type Tone } from '~/constants/theme';
 import { useColors } from '~/hooks/useColors';
+import { unspoken } from '~/utils/accessibility';
 
 export type IconName = keyof typeof Octicons.glyphMap;
 
@@ -15,7 +16,7 @@ interface IconProps {
 
 /** Always decoration: the control around it carries the label. */
 export function Icon({ name, size = 20, color = 'ink' }: IconProps): ReactElement {
-  return <Octicons aria-hidden name={name} size={size} color={useColors()[color]} />;
+  return <Octicons {...unspoken} name={name} size={size} color={useColors()[color]} />;
 }
 
 interface TileProps {

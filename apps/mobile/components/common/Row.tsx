@@ -109,7 +109,7 @@ export function SwitchRow({ value, onChange, disabled, ...row }: SwitchRowProps)
       {...row}
       trailing={
         <Switch
-          aria-label={row.title}
+          accessibilityLabel={row.title}
           color={thumb}
           thumbColor={thumb}
           trackColor={{ true: accent, false: disabled ? hairline : outline }}

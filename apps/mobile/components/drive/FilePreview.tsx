@@ -17,11 +17,14 @@ export function FilePreview({ file, uri }: { file: DriveEntry; uri?: string }): 
   const [unshowable, setUnshowable] = useState(false);
   const open = useAction(async () => handOver(file, await viewer.open(file)));
   const kind = unshowable ? undefined : inlineKind(file.mime);
-  const Inline = kind === 'video' ? InlineVideo : InlineImage;
+  const inline = { name: file.name, onError: () => setUnshowable(true) };
   return (
     <>
       <View className={`flex-1 justify-center overflow-hidden ${kind ? 'bg-card' : ''}`}>
-        {kind && uri && <Inline uri={uri} name={file.name} onError={() => setUnshowable(true)} />}
+        {kind === 'image' && uri && <InlineImage {...inline} uri={uri} />}
+        {kind === 'video' && uri && (
+          <InlineVideo {...inline} uri={uri} renew={() => viewer.play(file)} />
+        )}
         {kind && !uri && <Spinner size={32} />}
         {!kind && (
           <EmptyState

@@ -8,6 +8,7 @@ import { InlineAnchor } from './InlineAnchor';
 import { initialOf, toneOf } from '~/components/sharing/Avatar';
 import { fonts } from '~/constants/theme';
 import { useColors } from '~/hooks/useColors';
+import { unspoken } from '~/utils/accessibility';
 
 function Caret({ email }: { email: string }): ReactElement {
   const colors = useColors();
@@ -55,7 +56,7 @@ export function CursorLayer({ text, cursors, style }: Props): ReactElement {
   cuts.sort((a, b) => a - b);
 
   return (
-    <Text aria-hidden textBreakStrategy="simple" style={[style, { color: 'transparent' }]}>
+    <Text {...unspoken} textBreakStrategy="simple" style={[style, { color: 'transparent' }]}>
       {cuts.map((cut, index) => {
         const selector = marks.find(({ start, end }) => start <= cut && cut < end);
         const backgroundColor = selector && colors[`${toneOf(selector.email)}Tint`];

@@ -16,12 +16,13 @@ import { paperThemes } from '~/config/paperTheme';
 import { COLUMN_WIDTH, palettes } from '~/constants/theme';
 import { useScheme } from '~/hooks/useColors';
 import { useOverlays } from '~/stores/overlays';
+import { unspoken } from '~/utils/accessibility';
 
 const colorVariables = { light: vars(palettes.light), dark: vars(palettes.dark) };
 
 const paperSettings: ComponentProps<typeof PaperProvider>['settings'] = {
   icon: ({ name, color, size }) => (
-    <Octicons aria-hidden name={name as IconName} color={color} size={size} />
+    <Octicons {...unspoken} name={name as IconName} color={color} size={size} />
   ),
 };
 

@@ -31,7 +31,7 @@ export function Generator({ take }: GeneratorProps): ReactElement {
         <RoundButton icon="sync" label={t('vault.generator.again')} onPress={() => draw()} />
       </View>
       <View className="flex-row items-center gap-2">
-        <Text variant="strong" aria-live="polite" className="flex-1">
+        <Text variant="strong" accessibilityLiveRegion="polite" className="flex-1">
           {t('vault.generator.length', { length })}
         </Text>
         <RoundButton
@@ -62,7 +62,7 @@ export function Generator({ take }: GeneratorProps): ReactElement {
             className="min-h-12 flex-row items-center gap-2 border-b border-hairline">
             <Text className="flex-1">{t(`vault.generator.${name}`)}</Text>
             <Switch
-              aria-label={t(`vault.generator.${name}`)}
+              accessibilityLabel={t(`vault.generator.${name}`)}
               color={accent}
               hitSlop={12}
               value={classes.includes(name)}

@@ -14,6 +14,7 @@ import { useEntry, useVault } from '~/hooks/vault/useVault';
 import { t } from '~/services/i18n';
 import { openWebsite } from '~/services/openWebsite';
 import { confirm } from '~/stores/overlays';
+import { unspoken } from '~/utils/accessibility';
 import { goBack } from '~/utils/navigation';
 
 // Always the same, so that it does not give the length away.
@@ -60,7 +61,9 @@ function Lines({ login: { username, password, url, notes } }: { login: Login }):
       {password !== '' && (
         <Line
           field="password"
-          value={revealed ? <PasswordText password={password} /> : <Text aria-hidden>{MASK}</Text>}>
+          value={
+            revealed ? <PasswordText password={password} /> : <Text {...unspoken}>{MASK}</Text>
+          }>
           <RoundButton
             icon={revealed ? 'eye-closed' : 'eye'}
             label={t(revealed ? 'common.hide' : 'common.reveal')}

@@ -42,7 +42,7 @@ function StrengthMeter({ password }: { password: string }): ReactElement {
           />
         ))}
       </View>
-      <Text aria-live="polite" variant="small" tone={strength ? tone : 'muted'}>
+      <Text accessibilityLiveRegion="polite" variant="small" tone={strength ? tone : 'muted'}>
         {strength
           ? t(`vault.strength.${strength}`)
           : t('vault.master.advice', { minimum: MIN_PASSWORD_CHARACTERS })}

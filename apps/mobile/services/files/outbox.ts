@@ -5,6 +5,9 @@ import { copyAsync, deleteAsync, getInfoAsync } from 'expo-file-system/legacy';
 
 import { uploadFileAdapter } from './uploadFileAdapter';
 
+// The pickers leave their own copy of each picked file in these.
+const PICKER_CACHES = ['DocumentPicker', 'ImagePicker'];
+
 const remove = ({ uri }: File | Directory): Promise<void> => deleteAsync(uri, { idempotent: true });
 
 // The native errors do not tell a full disk from other faults, least of all for the photo library.
@@ -59,6 +62,9 @@ export function createOutbox(userId: string): Outbox {
       return { data: chunk.uri, adapter: uploadFileAdapter };
     },
     drop: (id) => remove(folderOf(id)),
-    clear: () => remove(root),
+    async clear() {
+      await remove(root);
+      for (const name of PICKER_CACHES) await remove(new Directory(Paths.cache, name));
+    },
   };
 }

@@ -160,10 +160,15 @@ export function createBackup(parts: BackupParts): Backup {
     if (room > 0 && backlog.length > 0) await queue.add(backlog.splice(-room).reverse(), null);
   });
 
+  // Merely watching the camera roll makes iOS ask for access, and throws on Android 9 without it.
+  let unwatchCameraRoll: (() => void) | undefined;
+
   const scan = inTurn(async () => {
     state.setState({ access: await cameraRoll.access(), error: undefined });
     const { scope, notBefore } = state.getState();
-    const found = scope && canRead() ? await library.findNew(notBefore) : [];
+    const reads = scope && canRead() && !ended.aborted;
+    if (reads) unwatchCameraRoll ??= cameraRoll.onChange(run);
+    const found = reads ? await library.findNew(notBefore) : [];
     const queued = new Set(queue.state.getState().uploads.map(({ sourceRef }) => sourceRef));
     backlog = found
       .filter(({ sourceRef }) => !queued.has(sourceRef) && !library.isSettled(sourceRef))
@@ -193,7 +198,7 @@ export function createBackup(parts: BackupParts): Backup {
   account.profile.state.subscribe((now, before) => {
     if (freeBytes(now.value) > freeBytes(before.value)) queue.wake();
   });
-  const stops = [platform.network.subscribe(publish), cameraRoll.onChange(run)];
+  const stops = [platform.network.subscribe(publish), () => unwatchCameraRoll?.()];
   ended.addEventListener('abort', () => stops.forEach((unwatch) => unwatch()));
   run();
 
