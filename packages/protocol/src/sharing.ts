@@ -82,7 +82,12 @@ export const sharesApi = {
     reply: pageOf(ReceivedShare),
   },
   revoke: { method: 'DELETE', path: '/shares/:id', summary: 'Revokes a share', params: ById },
-  linkPage: { ...publicLink, path: '/s/:token', summary: 'The page of a public link' },
+  linkPage: {
+    ...publicLink,
+    path: '/s/:token',
+    query: publicLink.query.extend({ cursor: z.string().optional() }),
+    summary: 'The page of a public link',
+  },
   linkContent: { ...publicLink, path: '/s/:token/content', summary: 'The bytes of a public link' },
 } satisfies Endpoints;
 

@@ -1,6 +1,7 @@
-import { allPages, limits, MINUTE, type File } from '@docvault/protocol';
+import { allPages, MINUTE, type File, type Page, type PageQuery } from '@docvault/protocol';
 import type { FastifyReply } from 'fastify';
 import type { Readable } from 'node:stream';
+import { setImmediate as otherWork } from 'node:timers/promises';
 import { ZipFile } from 'yazl';
 
 import { EntryPaths } from './entryPaths';
@@ -9,12 +10,47 @@ import { callerOf } from '../auth/sessions';
 import { listBankAccounts, listTransactions } from '../banks/banks';
 import { readContent } from '../content/read';
 import type { Context } from '../context';
-import { presentFile, presentFolder } from '../drive/present';
+import { BATCH_ROWS } from '../database/batches';
+import { toPage } from '../database/paging';
+import { pastCursor } from '../drive/listing';
+import { FILE_COLUMNS, presentFile, presentFolder } from '../drive/present';
 import { ownNotes } from '../notes/lists';
 import { listPapers } from '../papers/papers';
 
 const TICKET_LIFETIME = 5 * MINUTE;
-const limit = limits.pageItems;
+
+/** In short pages, with a turn for other requests before each. */
+function readAll<Item>(readPage: (query: PageQuery) => Promise<Page<Item>>): Promise<Item[]> {
+  return allPages(async (cursor) => {
+    await otherWork();
+    return readPage({ cursor, limit: BATCH_ROWS });
+  });
+}
+
+/** Trashed ones included. */
+async function ownFiles(
+  { db, keys }: Context,
+  ownerId: string
+): Promise<{ file: File; wrappedKey: Buffer }[]> {
+  const key = await keys.of(db, ownerId);
+  return readAll(async ({ cursor, limit }) => {
+    const rows = await db
+      .selectFrom('files')
+      .select([...FILE_COLUMNS, 'wrappedKey'])
+      .where('ownerId', '=', ownerId)
+      .where(pastCursor('createdAt', cursor))
+      .orderBy('createdAt')
+      .orderBy('id')
+      .limit(limit + 1)
+      .execute();
+    return toPage(
+      rows,
+      limit,
+      (row) => [row.createdAt, row.id],
+      (row) => ({ file: presentFile(key, row), wrappedKey: row.wrappedKey })
+    );
+  });
+}
 
 /** Adds the files in their folders, to be read only when the archive gets to them. */
 async function addDrive(
@@ -25,12 +61,7 @@ async function addDrive(
 ): Promise<(File & { path: string })[]> {
   const { db, keys } = context;
   const key = await keys.of(db, ownerId);
-  const files = await db
-    .selectFrom('files')
-    .selectAll()
-    .where('ownerId', '=', ownerId)
-    .orderBy('createdAt')
-    .execute();
+  const files = await ownFiles(context, ownerId);
   const folderRows = await db
     .selectFrom('folders')
     .selectAll()
@@ -55,32 +86,32 @@ async function addDrive(
 
   let reading: Readable | undefined;
   zip.outputStream.on('close', () => reading?.destroy());
-  return files.map((row) => {
-    const file = presentFile(key, row);
+  return files.map(({ file, wrappedKey }) => {
     const path = paths.inside(placeOf(file.folderId, file.trashedAt !== null), file.name);
     // Photos, videos and PDFs are compressed already.
     zip.addReadStreamLazy(
       path,
       { compress: false, size: file.sizeBytes, mtime: new Date(file.updatedAt) },
-      (give) => {
-        reading = readContent(context, row).on('error', (error) => zip.emit('error', error));
+      async (give) => {
+        // Small files come from SQLite with no pause of their own.
+        await otherWork();
+        if ((zip.outputStream as Readable).destroyed) return;
+        reading = readContent(context, { ...file, wrappedKey }).on('error', (error) =>
+          zip.emit('error', error)
+        );
         give(null, reading);
       }
     );
-    return { ...file, path };
+    return Object.assign(file, { path });
   });
 }
 
 async function bankData(context: Context, ownerId: string): Promise<object[]> {
-  const accounts = await allPages((cursor) =>
-    listBankAccounts(context, ownerId, { cursor, limit })
-  );
+  const accounts = await readAll((query) => listBankAccounts(context, ownerId, query));
   return Promise.all(
     accounts.map(async (account) => ({
       ...account,
-      transactions: await allPages((cursor) =>
-        listTransactions(context, ownerId, account.id, { cursor, limit })
-      ),
+      transactions: await readAll((query) => listTransactions(context, ownerId, account.id, query)),
     }))
   );
 }
@@ -101,10 +132,7 @@ export async function sendExport(
     zip.addBuffer(Buffer.from(JSON.stringify(value, null, 2)), name);
 
   addJson('account.json', await getUser(context, userId));
-  addJson(
-    'papers.json',
-    await allPages((cursor) => listPapers(context, userId, { cursor, limit }))
-  );
+  addJson('papers.json', await readAll((query) => listPapers(context, userId, query)));
   addJson('banks.json', await bankData(context, userId));
   for await (const { title, content, updatedAt } of ownNotes(context, userId)) {
     zip.addBuffer(Buffer.from(content), paths.inside('Notes', `${title || 'Untitled'}.txt`), {

@@ -26,7 +26,7 @@ const dayOf = (date: string): number => Date.parse(date) / DAY;
 const slot = (side: Invoice | Payment, day: number): string =>
   `${side.currency} ${Math.abs(side.amountCents)} ${day}`;
 
-function invoicesOf(db: Database, ownerId: string): Promise<Invoice[]> {
+function invoicesOf(db: Database, ownerId: string, amounts?: number[]): Promise<Invoice[]> {
   return db
     .selectFrom('papers')
     .innerJoin('files', 'files.id', 'papers.fileId')
@@ -36,15 +36,16 @@ function invoicesOf(db: Database, ownerId: string): Promise<Invoice[]> {
     .where('issuer', 'is not', null)
     .where('amountCents', 'is not', null)
     .where('issuedOn', 'is not', null)
+    .where((row) => (amounts ? row('amountCents', 'in', amounts) : row.lit(true)))
     .orderBy('issuedOn')
     .orderBy('papers.id')
     .$castTo<Invoice>()
     .execute();
 }
 
-/** The transactions that are linked, or have the amount of some paper. */
-function paymentsOf(db: Database, ownerId: string): Promise<Payment[]> {
-  const amounts = db
+/** The transactions of these amounts or, with none, those that are linked or have some paper's. */
+function paymentsOf(db: Database, ownerId: string, amounts?: number[]): Promise<Payment[]> {
+  const paperAmounts = db
     .selectFrom('papers')
     .select(sql<number>`abs(${sql.ref('papers.amountCents')})`.as('cents'))
     .where('papers.ownerId', '=', ownerId);
@@ -55,10 +56,12 @@ function paymentsOf(db: Database, ownerId: string): Promise<Payment[]> {
     .select('bankAccounts.currency')
     .where('bankAccounts.ownerId', '=', ownerId)
     .where((row) =>
-      row.or([
-        row('paperId', 'is not', null),
-        row(sql<number>`abs(${sql.ref('transactions.amountCents')})`, 'in', amounts),
-      ])
+      amounts
+        ? row('transactions.amountCents', 'in', amounts)
+        : row.or([
+            row('paperId', 'is not', null),
+            row(sql<number>`abs(${sql.ref('transactions.amountCents')})`, 'in', paperAmounts),
+          ])
     )
     .orderBy('transactions.id')
     .execute();
@@ -96,13 +99,26 @@ function pair(key: SealingKey, invoices: Invoice[], payments: Payment[]): Map<st
   return links;
 }
 
-/** Works out all of an owner's links anew, so that they do not depend on what arrived first. */
-export async function matchInvoices(context: Context, ownerId: string): Promise<void> {
+/**
+ * Works out an owner's links anew, so that they do not depend on what arrived first. Different
+ * amounts never compete, so an edit needs `only` those that its paper had and has.
+ */
+export async function matchInvoices(
+  context: Context,
+  ownerId: string,
+  only?: (number | null)[]
+): Promise<void> {
+  const amounts = only?.flatMap((cents) => (cents === null ? [] : [cents, -cents]));
+  if (amounts?.length === 0) return;
   const changed = await inTransaction(context, async ({ db, keys }) => {
     await lockOwner(db, ownerId);
-    const payments = await paymentsOf(db, ownerId);
+    const payments = await paymentsOf(db, ownerId, amounts);
     if (payments.length === 0) return false;
-    const links = pair(await keys.of(db, ownerId), await invoicesOf(db, ownerId), payments);
+    const links = pair(
+      await keys.of(db, ownerId),
+      await invoicesOf(db, ownerId, amounts),
+      payments
+    );
     const outdated = payments.filter(({ id, paperId }) => paperId !== (links.get(id) ?? null));
     for (const { id } of outdated)
       await db

@@ -15,6 +15,7 @@ import { callerOf, type Caller } from '../auth/sessions';
 import type { Context } from '../context';
 import { toPage } from '../database/paging';
 import type { Row } from '../database/schema';
+import { announceIfPaper } from '../papers/announce';
 import { requireAccess } from '../sharing/access';
 
 type Call<Name extends keyof typeof filesApi> = Parsed<(typeof filesApi)[Name]>;
@@ -37,7 +38,8 @@ export async function getFile(context: Context, userId: string, id: string): Pro
   return presentFile(await context.keys.of(context.db, file.ownerId), file);
 }
 
-async function pageOfFiles(
+/** The caller has checked access. */
+export async function pageOfFiles(
   { db, keys }: Context,
   { ownerId, folderId }: { ownerId: string; folderId?: string | null },
   order: 'asc' | 'desc',
@@ -89,7 +91,7 @@ export async function updateFile(
   change: Call<'update'>['body']
 ): Promise<File> {
   const { ownerId } = await requireFile(context, userId, id, 'write');
-  return editDrive(context, ownerId, ['drive', 'papers'], async (edit) => {
+  const edited = await editDrive(context, ownerId, ['drive'], async (edit) => {
     const file = presentFile(edit.ownerKey, await requireFile(edit, userId, id, 'write'));
     const { name = file.name, folderId = file.folderId } = change;
     if (folderId !== file.folderId) await requireMove(edit, userId, folderId);
@@ -108,6 +110,8 @@ export async function updateFile(
       .executeTakeFirstOrThrow();
     return presentFile(edit.ownerKey, updated);
   });
+  await announceIfPaper(context, id);
+  return edited;
 }
 
 export async function issueTicket(

@@ -1,4 +1,4 @@
-import { ApiError, DAY, type Topic } from '@docvault/protocol';
+import { ApiError, DAY } from '@docvault/protocol';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import { setImmediate } from 'node:timers/promises';
 
@@ -10,7 +10,6 @@ import type { Context } from '../context';
 import { BATCH_ROWS, batches } from '../database/batches';
 
 const TRASH_LIFETIME = 30 * DAY;
-const AFFECTED: Topic[] = ['drive', 'account', 'papers', 'banks'];
 
 async function deleteRows(
   edit: DriveEdit,
@@ -42,7 +41,7 @@ async function deleteRows(
 
 /** Deletes files for good, without passing through the trash. It may run inside a transaction. */
 export function deleteFiles(context: Context, ownerId: string, ids: string[]): Promise<void> {
-  return editDrive(context, ownerId, AFFECTED, async (edit) => {
+  return editDrive(context, ownerId, ['drive', 'account', 'papers', 'banks'], async (edit) => {
     for (const batch of batches(ids)) await deleteRows(edit, 'files', batch);
   });
 }
@@ -56,7 +55,8 @@ async function purgeTrash(
   for (const table of ['files', 'folders'] as const) {
     let purged: number;
     do {
-      purged = await editDrive(context, ownerId, AFFECTED, async (edit) => {
+      // Papers and their links have been hidden since their files were trashed.
+      purged = await editDrive(context, ownerId, ['drive', 'account'], async (edit) => {
         const rows = await edit.db
           .selectFrom(table)
           .select('id')

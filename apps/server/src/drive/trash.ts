@@ -1,4 +1,10 @@
-import { ApiError, type DriveItem, type Page, type PageQuery } from '@docvault/protocol';
+import {
+  ApiError,
+  type DriveItem,
+  type Page,
+  type PageQuery,
+  type Topic,
+} from '@docvault/protocol';
 
 import { editDrive, survivingPlace, type DriveEdit } from './edit';
 import { requireFile } from './files';
@@ -9,6 +15,7 @@ import { presentItem, sealFileDetails, type ItemRow } from './present';
 import { subtree } from './tree';
 import type { Context } from '../context';
 import { toPage } from '../database/paging';
+import { announceIfPaper } from '../papers/announce';
 
 const TABLES = ['files', 'folders'] as const;
 
@@ -63,10 +70,12 @@ export async function trashItem(
 ): Promise<void> {
   const requireItem = type === 'file' ? requireFile : requireFolder;
   const { ownerId } = await requireItem(context, userId, id, 'write');
-  await editDrive(context, ownerId, ['drive', 'papers', 'shares'], async (edit) => {
+  const topics: Topic[] = type === 'file' ? ['drive', 'shares'] : ['drive', 'papers', 'shares'];
+  await editDrive(context, ownerId, topics, async (edit) => {
     const item = await requireItem(edit, userId, id, 'write');
     await markTrashed(edit, item, true);
   });
+  await announceIfPaper(context, id);
 }
 
 export function restoreItem(context: Context, ownerId: string, id: string): Promise<DriveItem> {

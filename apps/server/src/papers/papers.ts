@@ -117,10 +117,20 @@ async function writeFields(
     .execute();
 }
 
-async function announce(context: Context, ownerId: string, id: string): Promise<Paper> {
-  await matchInvoices(context, ownerId);
+/** Runs `write` with the owner locked, then links anew the amounts that the paper had and has. */
+async function changePaper(
+  context: Context,
+  ownerId: string,
+  write: (transaction: Context) => Promise<{ id: string; formerCents: number | null }>
+): Promise<Paper> {
+  const { paper, formerCents } = await inTransaction(context, async (transaction) => {
+    await lockOwner(transaction.db, ownerId);
+    const { id, formerCents } = await write(transaction);
+    return { paper: await getPaper(transaction, ownerId, id), formerCents };
+  });
+  await matchInvoices(context, ownerId, [formerCents, paper.amountCents]);
   context.realtime.changed(ownerId, 'papers');
-  return getPaper(context, ownerId, id);
+  return paper;
 }
 
 /** A file is one paper: filing it again edits that paper, unless the same request is repeated. */
@@ -131,27 +141,28 @@ export async function createPaper(
 ): Promise<Paper> {
   const file = await ownFile(context.db, ownerId, fileId);
   const read = given.type === 'invoice' ? await readInvoice(context, file) : UNREAD;
-  const paperId = await inTransaction(context, async (context) => {
-    await lockOwner(context.db, ownerId);
+  return changePaper(context, ownerId, async (context) => {
     await ownFile(context.db, ownerId, fileId);
-    const papers = context.db.selectFrom('papers').select('id');
+    const papers = context.db.selectFrom('papers').select(['id', 'amountCents as formerCents']);
     const filed = await papers.where('fileId', '=', fileId).executeTakeFirst();
     if (filed && filed.id !== id) await writeFields(context, ownerId, filed.id, given);
-    if (filed) return filed.id;
+    if (filed) return filed;
     if (id && (await papers.where('id', '=', id).executeTakeFirst()))
       throw new ApiError('conflict', 'id: already names another paper');
-    return insertPaper(context, { ...read, ...given, id, ownerId, fileId });
+    const paper = { ...read, ...given, id, ownerId, fileId };
+    return { id: await insertPaper(context, paper), formerCents: null };
   });
-  return announce(context, ownerId, paperId);
 }
 
-export async function updatePaper(
+export function updatePaper(
   context: Context,
   ownerId: string,
   id: string,
   fields: PaperFields
 ): Promise<Paper> {
-  await getPaper(context, ownerId, id);
-  await writeFields(context, ownerId, id, fields);
-  return announce(context, ownerId, id);
+  return changePaper(context, ownerId, async (context) => {
+    const { amountCents } = await getPaper(context, ownerId, id);
+    await writeFields(context, ownerId, id, fields);
+    return { id, formerCents: amountCents };
+  });
 }

@@ -43,7 +43,7 @@ export const publicLinks: Feature = ({ context, route }) => {
     sharesApi.linkPage,
     async ({ params: { token }, query, request, reply }) => {
       const item = await openLink(context, token, query.id);
-      return sendPage(reply, await itemPage(context, wordsOf(request), token, item));
+      return sendPage(reply, await itemPage(context, wordsOf(request), token, item, query.cursor));
     },
     linkOptions(() => true)
   );

@@ -3,8 +3,12 @@ import type { File, Folder, Note } from '@docvault/protocol';
 import { notFound, type Item } from './access';
 import type { Context } from '../context';
 import type { Row } from '../database/schema';
-import { FILE_COLUMNS, presentFile, presentFolder } from '../drive/present';
+import { pageOfFiles } from '../drive/files';
+import { presentFile, presentFolder } from '../drive/present';
 import { readNote } from '../notes/notes';
+
+// Anyone who holds a link can ask for its page, which must therefore stay cheap.
+const FILES_PER_PAGE = 1000;
 
 export type SharedItem = { name: string } & (
   | { type: 'file'; file: File; row: Row<'files'> }
@@ -15,6 +19,7 @@ export type SharedItem = { name: string } & (
 export interface FolderContent {
   folders: Folder[];
   files: File[];
+  nextCursor: string | null;
 }
 
 /** The caller has checked access. */
@@ -47,25 +52,25 @@ export async function readItem(
   return { type, name: folder.name, folder };
 }
 
+/** Names are sealed, so files are paged in order of arrival. The first page has the folders. */
 export async function readFolderContent(
-  { db, keys }: Context,
-  { id, ownerId }: Folder
+  context: Context,
+  { id, ownerId }: Folder,
+  cursor: string | undefined
 ): Promise<FolderContent> {
+  const { db, keys } = context;
   const key = await keys.of(db, ownerId);
-  const folders = await db
-    .selectFrom('folders')
-    .selectAll()
-    .where('parentId', '=', id)
-    .where('trashedAt', 'is', null)
-    .execute();
-  const files = await db
-    .selectFrom('files')
-    .select(FILE_COLUMNS)
-    .where('folderId', '=', id)
-    .where('trashedAt', 'is', null)
-    .execute();
-  return {
-    folders: folders.map((row) => presentFolder(key, row)),
-    files: files.map((row) => presentFile(key, row)),
-  };
+  const folders = cursor
+    ? []
+    : await db
+        .selectFrom('folders')
+        .selectAll()
+        .where('parentId', '=', id)
+        .where('trashedAt', 'is', null)
+        .execute();
+  const { items, nextCursor } = await pageOfFiles(context, { ownerId, folderId: id }, 'asc', {
+    cursor,
+    limit: FILES_PER_PAGE,
+  });
+  return { folders: folders.map((row) => presentFolder(key, row)), files: items, nextCursor };
 }

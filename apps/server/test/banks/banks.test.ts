@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { connectBank, type Payment } from '../support/banks';
 import { uploadFile } from '../support/drive';
 import { everyByteUnder, startTestServer } from '../support/server';
+import { connectSocket } from '../support/socket';
 
 async function setUp() {
   const server = await startTestServer();
@@ -139,4 +140,21 @@ test('a stranger gets nothing, and their payments link to nobody else’s invoic
     { paperId: null },
   ]);
   expect(await links()).toEqual([null]);
+});
+
+test('devices are told to read their papers for a paper’s file, and for no other', async () => {
+  const { server, user, invoice } = await setUp();
+  const { fileId } = await invoice('2026-03-05');
+  const photo = await uploadFile(user, 'photo.jpg');
+  const device = await connectSocket(server.url, user);
+  async function eventsAfterEditing(id: string) {
+    await user.patch(`/files/${id}`, { name: 'renamed.jpg' });
+    await user.delete(`/files/${id}`);
+    await device.flush();
+    return device
+      .heard('changed')
+      .filter((event) => (event as { topic: string }).topic === 'papers');
+  }
+  expect(await eventsAfterEditing(photo.id)).toHaveLength(0);
+  expect(await eventsAfterEditing(fileId)).toHaveLength(2);
 });

@@ -1,5 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 
+import { sealFileDetails } from '../../src/drive/present';
 import { createFolder, uploadFile } from '../support/drive';
 import { httpClient, startTestServer } from '../support/server';
 import { createNote, share } from '../support/sharing';
@@ -87,4 +89,31 @@ test('names and note text that hold HTML stay text', async () => {
   const content = await noteLink.visitor.get('/content');
   expect(content.headers.get('content-type')).toBe('text/plain; charset=utf-8');
   expect(content.bytes.toString()).toBe(note.content);
+});
+
+test('a large folder comes in pages, which together show each file once', async () => {
+  const server = await startTestServer();
+  const owner = await server.signIn();
+  const folder = await createFolder(owner, 'Photos');
+  const { id } = await uploadFile(owner, '0.jpg', 'photo', { folderId: folder.id });
+  const { db, keys } = server.context;
+  const key = await keys.of(db, owner.id);
+  const row = await db
+    .selectFrom('files')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+  const names = Array.from({ length: 1001 }, (_, n) => `${n}.jpg`);
+  const copies = names.slice(1).map((name) => {
+    const copy = randomUUID();
+    const details = sealFileDetails(key, copy, { name, mime: 'image/jpeg', sha256: '' });
+    return { ...row, id: copy, details };
+  });
+  await db.insertInto('files').values(copies).execute();
+  const { page } = await linkTo(owner, 'folder', folder);
+  const first = (await page()).text;
+  const [, next] = /(\?[^"]+)">More files/.exec(first)!;
+  const second = (await page(next.replace('&amp;', '&'))).text;
+  expect(second).not.toContain('More files');
+  expect((first + second).match(/\d+\.jpg/g)!.sort()).toEqual(names.sort());
 });

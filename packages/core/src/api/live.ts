@@ -3,6 +3,7 @@ import { io, type Socket } from 'socket.io-client';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Api } from './api';
+import { paced } from './paced';
 import type { Platform } from '../platform';
 
 const RECONNECT_AFTER = 5 * SECOND;
@@ -12,8 +13,11 @@ export interface Live {
   state: StoreApi<{ connected: boolean }>;
   /** Opens the connection. A background task leaves it closed. */
   connect(): void;
-  /** Also fires at each connection, since events may have been missed. */
-  onChanged(topic: Topic, listener: () => void): () => void;
+  /**
+   * Also fires at each connection, since events may have been missed. A burst of events is paced by
+   * how long `read` takes.
+   */
+  onChanged(topic: Topic, read: () => Promise<unknown>): () => void;
 }
 
 export function createLive(
@@ -76,12 +80,16 @@ export function createLive(
       wanted = true;
       if (!socket.active) resume();
     },
-    onChanged(topic, listener) {
+    onChanged(topic, read) {
+      const { ask, stop } = paced(platform.clock, read);
       const onEvent: ServerEvents['changed'] = (event) => {
-        if (event.topic === topic) listener();
+        if (event.topic === topic) ask();
       };
-      socket.on('changed', onEvent).on('connect', listener);
-      return () => socket.off('changed', onEvent).off('connect', listener);
+      socket.on('changed', onEvent).on('connect', read);
+      return () => {
+        stop();
+        socket.off('changed', onEvent).off('connect', read);
+      };
     },
   };
 }

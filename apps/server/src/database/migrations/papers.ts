@@ -36,5 +36,6 @@ export async function up(db: Migrating): Promise<void> {
     .addColumn('paperId', 'text', (column) => column.references('papers.id').onDelete('set null'))
     .execute();
   await addIndex(db, 'transactions', ['bankAccountId', 'date', 'id']);
+  await addIndex(db, 'transactions', ['bankAccountId', 'amountCents']);
   await addIndex(db, 'transactions', ['paperId']);
 }

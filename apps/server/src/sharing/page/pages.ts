@@ -24,7 +24,12 @@ ${previewOf(file, content)}
 ${file.mime === 'application/pdf' && open}`;
 }
 
-function folderView(words: Words, base: string, { folders, files }: FolderContent): Html {
+function folderView(
+  words: Words,
+  base: string,
+  folderId: string,
+  { folders, files, nextCursor }: FolderContent
+): Html {
   if (folders.length + files.length === 0)
     return markup`<div class="notice">${icon('folder')}<p>${words.emptyFolder}</p></div>`;
   const { compare } = new Intl.Collator(words.language, { numeric: true });
@@ -34,21 +39,26 @@ function folderView(words: Words, base: string, { folders, files }: FolderConten
   return markup`<ul>
 ${folders.sort(byName).map(({ id, name }) => row('folder', id, name, words.folder))}
 ${files.sort(byName).map((file) => row('file', file.id, file.name, formatSize(words, file.sizeBytes)))}
-</ul>`;
+</ul>
+${nextCursor !== null && markup`<a class="button" href="${base}?id=${folderId}&amp;cursor=${nextCursor}">${words.moreFiles}</a>`}`;
 }
 
 async function viewOf(
   context: Context,
   words: Words,
   base: string,
-  item: LinkedItem
+  item: LinkedItem,
+  cursor: string | undefined
 ): Promise<{ view: Html; parentId: string | null }> {
   switch (item.type) {
     case 'file':
       return { view: fileView(words, base, item.file), parentId: item.file.folderId };
     case 'folder': {
-      const content = await readFolderContent(context, item.folder);
-      return { view: folderView(words, base, content), parentId: item.folder.parentId };
+      const content = await readFolderContent(context, item.folder, cursor);
+      return {
+        view: folderView(words, base, item.folder.id, content),
+        parentId: item.folder.parentId,
+      };
     }
     case 'note': {
       // A browser drops the first line break of a `pre`.
@@ -63,11 +73,12 @@ export async function itemPage(
   context: Context,
   words: Words,
   token: string,
-  item: LinkedItem
+  item: LinkedItem,
+  cursor: string | undefined
 ): Promise<string> {
   const base = `/s/${token}`;
   const title = item.name || words.untitled;
-  const { view, parentId } = await viewOf(context, words, base, item);
+  const { view, parentId } = await viewOf(context, words, base, item, cursor);
   const back = markup`<a class="back" href="${base}?id=${parentId ?? ''}">← ${words.back}</a>`;
   return layout(
     words,

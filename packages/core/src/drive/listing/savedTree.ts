@@ -60,7 +60,8 @@ export function createSavedTree({ storage, platform }: Account): SavedTree {
     if (!isOurs) await storage.remove([HEAD]);
     for (const name of isOurs ? new Set(changedIds.map(shardOf)) : shards.keys()) {
       const shard = shards.get(name);
-      if (shard) await storage.set(PREFIX + name, JSON.stringify([...shard.values()].map(toRow)));
+      const rows = shard && Array.from(shard.values(), ({ entry }) => toRow(entry));
+      if (rows) await storage.set(PREFIX + name, JSON.stringify(rows));
     }
     await storage.set(HEAD, JSON.stringify({ cursor, shards: [...shards.keys()] } satisfies Head));
     savedCursor = cursor;

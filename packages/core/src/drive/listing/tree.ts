@@ -1,59 +1,45 @@
 import { limits } from '@docvault/protocol';
 
 import type { DriveEntry } from './entry';
-import { fold, sortKey } from '../names';
+import { Slot, SortedEntries } from './sortedEntries';
 
 type ParentId = string | null;
-
-interface Children {
-  sorted: DriveEntry[];
-  /** Not in `sorted` yet. Undefined while that is up to date. */
-  added?: DriveEntry[];
-}
 
 /** Ids are random, so their first two digits spread entries evenly. */
 export const shardOf = (id: string): string => id.slice(0, 2);
 
 /** The whole drive in memory, without the trash. Lists have folders first, then go by name. */
 export class DriveTree {
-  readonly shards = new Map<string, Map<string, DriveEntry>>();
-  #children = new Map<ParentId, Children>();
-  #keys = new WeakMap<DriveEntry, { folded: string; order: string }>();
+  readonly shards = new Map<string, Map<string, Slot>>();
+  #children = new Map<ParentId, SortedEntries>();
+  /** Kept from the first search on, so that typing never sorts. */
+  #everything: SortedEntries | undefined;
 
   get(id: string): DriveEntry | undefined {
-    return this.shards.get(shardOf(id))?.get(id);
+    return this.shards.get(shardOf(id))?.get(id)?.entry;
   }
 
   put(entry: DriveEntry): void {
     this.remove(entry.id);
-    const shard = this.shards.get(shardOf(entry.id)) ?? new Map<string, DriveEntry>();
-    this.shards.set(shardOf(entry.id), shard.set(entry.id, entry));
-    this.#changesTo(entry.parentId).push(entry);
+    const slot = new Slot(entry);
+    const shard = this.shards.get(shardOf(entry.id)) ?? new Map<string, Slot>();
+    this.shards.set(shardOf(entry.id), shard.set(entry.id, slot));
+    this.#childrenOf(entry.parentId).add(slot);
+    this.#everything?.add(slot);
   }
 
   remove(id: string): void {
-    const entry = this.get(id);
-    if (!entry) return;
-    this.shards.get(shardOf(id))?.delete(id);
-    this.#changesTo(entry.parentId);
+    const shard = this.shards.get(shardOf(id));
+    const slot = shard?.get(id);
+    if (!slot) return;
+    shard?.delete(id);
+    slot.removed = true;
+    this.#childrenOf(slot.entry.parentId).noteRemoval();
+    this.#everything?.noteRemoval();
   }
 
-  /** Merges what is new into what was sorted, since backup adds to a large folder all the time. */
   list(parentId: ParentId): DriveEntry[] {
-    const { sorted = [], added } = this.#children.get(parentId) ?? {};
-    if (!added) return sorted;
-    const isCurrent = (entry: DriveEntry): boolean => this.get(entry.id) === entry;
-    const newcomers = this.#sort(added.filter(isCurrent));
-    const merged: DriveEntry[] = [];
-    let taken = 0;
-    for (const entry of sorted.filter(isCurrent)) {
-      for (let next; (next = newcomers[taken]) && this.#compare(next, entry) < 0; taken++)
-        merged.push(next);
-      merged.push(entry);
-    }
-    const listed = merged.concat(newcomers.slice(taken));
-    this.#children.set(parentId, { sorted: listed });
-    return listed;
+    return this.#childrenOf(parentId).all();
   }
 
   /** From the top folder down to this one. */
@@ -71,50 +57,31 @@ export class DriveTree {
 
   /** Whatever has every typed word in its name, in any folder. */
   search(typed: string): DriveEntry[] {
-    const words = fold(typed).split(/\s+/);
-    return this.#sort(
-      this.#all().filter((entry) =>
-        words.every((word) => this.#keysOf(entry).folded.includes(word))
-      )
-    );
+    if (!this.#everything) {
+      const everything = new SortedEntries();
+      this.#forEach((slot) => everything.add(slot));
+      this.#everything = everything;
+    }
+    return this.#everything.matching(typed);
   }
 
   recentFiles(count: number): DriveEntry[] {
     const recent: DriveEntry[] = [];
-    for (const entry of this.#all()) {
-      if (entry.type !== 'file' || entry.addedAt < (recent[count - 1]?.addedAt ?? 0)) continue;
+    this.#forEach(({ entry }) => {
+      if (entry.type !== 'file' || entry.addedAt <= (recent[count - 1]?.addedAt ?? -1)) return;
       recent.unshift(entry);
       recent.sort((a, b) => b.addedAt - a.addedAt).splice(count);
-    }
+    });
     return recent;
   }
 
-  #keysOf(entry: DriveEntry): { folded: string; order: string } {
-    let keys = this.#keys.get(entry);
-    if (!keys) {
-      const folded = fold(entry.name);
-      keys = { folded, order: (entry.type === 'folder' ? '0' : '1') + sortKey(folded) };
-      this.#keys.set(entry, keys);
-    }
-    return keys;
+  #forEach(visit: (slot: Slot) => void): void {
+    this.shards.forEach((shard) => shard.forEach(visit));
   }
 
-  #compare(a: DriveEntry, b: DriveEntry): number {
-    const [first, second] = [this.#keysOf(a).order, this.#keysOf(b).order];
-    return Number(first > second) - Number(first < second);
-  }
-
-  #sort(entries: DriveEntry[]): DriveEntry[] {
-    return entries.sort((a, b) => this.#compare(a, b));
-  }
-
-  #all(): DriveEntry[] {
-    return [...this.shards.values()].flatMap((shard) => [...shard.values()]);
-  }
-
-  #changesTo(parentId: ParentId): DriveEntry[] {
-    const children = this.#children.get(parentId) ?? { sorted: [] };
-    this.#children.set(parentId, children);
-    return (children.added ??= []);
+  #childrenOf(parentId: ParentId): SortedEntries {
+    let children = this.#children.get(parentId);
+    if (!children) this.#children.set(parentId, (children = new SortedEntries()));
+    return children;
   }
 }
