@@ -68,10 +68,7 @@ export default function DriveScreen(): ReactElement {
         icon: place === 'search' ? 'search' : 'file-directory',
         title: t(`drive.empty.${place}.title`),
         message: t(`drive.empty.${place}.message`),
-        action:
-          place === 'search'
-            ? undefined
-            : { label: t('drive.addFiles'), icon: 'plus', onPress: add },
+        action: place === 'search' ? undefined : { label: t('drive.addFiles'), onPress: add },
       }}
     />
   );

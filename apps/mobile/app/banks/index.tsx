@@ -8,7 +8,7 @@ import { useResource } from '~/hooks/useResource';
 import { t } from '~/services/i18n';
 import { formatMoney } from '~/utils/format';
 
-const connectBank = (): void => router.push('/connectors/catalogue');
+const connectBank = (): void => router.push('/connectors/catalogue?category=bank');
 
 export default function BanksScreen(): ReactElement {
   const { value: accounts, error, refresh } = useResource(useFeature(createBankAccounts));

@@ -1,6 +1,6 @@
 import { countServices, searchCatalogue, type CatalogueSection } from '@docvault/core/connectors';
 import type { ConnectorCategory, ConnectorDef } from '@docvault/protocol';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import {
@@ -59,8 +59,9 @@ function renderLine(line: Line): ReactElement {
 
 export default function CatalogueScreen(): ReactElement {
   const { value: services, error, refresh } = useCatalogue();
+  const params = useLocalSearchParams<{ category?: ConnectorCategory }>();
   const [query, setQuery] = useState('');
-  const [only, setOnly] = useState<ConnectorCategory>();
+  const [only, setOnly] = useState(params.category);
   const sectionsFor = (text: string): CatalogueSection[] | undefined =>
     services && searchCatalogue(services, text, categoryName);
   const sections = sectionsFor(query)?.filter(({ category }) => !only || category === only);

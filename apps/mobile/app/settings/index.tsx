@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 
-import { Badge, Screen, Section, SettingsRow, SwitchRow } from '~/components/common';
+import { Screen, Section, SettingsRow, SwitchRow, Title } from '~/components/common';
 import { LanguageRow } from '~/components/settings/LanguageRow';
 import { ProfileCard } from '~/components/settings/ProfileCard';
 import { useAccount } from '~/hooks/useAccount';
@@ -20,20 +20,15 @@ export default function SettingsScreen(): ReactElement {
   const { exportData, signOut, signOutOthers } = useAccountActions();
   const inBrowser = Platform.OS === 'web';
   return (
-    <Screen scroll title={t('common.areas.settings')}>
+    <Screen scroll>
+      <Title title={t('common.areas.settings')} />
       <ProfileCard user={user} />
       <Section title={t('settings.security')}>
         <SettingsRow
           icon="shield-lock"
           title={t('settings.twoFactor.title')}
-          trailing={
-            user && (
-              <Badge
-                label={t(user.mfaEnabled ? 'settings.on' : 'settings.off')}
-                tone={user.mfaEnabled ? 'success' : 'neutral'}
-              />
-            )
-          }
+          subtitle={user && t(user.mfaEnabled ? 'settings.on' : 'settings.off')}
+          tone={user?.mfaEnabled ? 'success' : undefined}
           onPress={() => router.push('/settings/two-factor')}
         />
         <SwitchRow

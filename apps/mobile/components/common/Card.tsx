@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { Icon, IconTile, type IconName } from './Icon';
 import { Text } from './Text';
 
-import type { Tone } from '~/constants/theme';
+import { NARROW_WIDTH, type Tone } from '~/constants/theme';
 
 const HALF_WIDTH_CHARACTERS = 10;
 
@@ -91,13 +91,16 @@ export function StatCard({
   tone,
   onPress,
 }: FigureProps & { tone?: Tone }): ReactElement {
+  const narrow = useWindowDimensions().width < NARROW_WIDTH;
   return (
-    <Touchable onPress={onPress} className="flex-1 gap-0.5 rounded-card bg-card p-4">
+    <Touchable
+      onPress={onPress}
+      className={`flex-1 gap-0.5 rounded-card bg-card ${narrow ? 'p-3' : 'p-4'}`}>
       <IconTile name={icon} tone={tone} size={36} />
       <Text variant="label" tone="muted" className="mt-2.5">
         {label}
       </Text>
-      <Figures value={value} room={HALF_WIDTH_CHARACTERS} />
+      <Figures value={value} room={narrow ? 0 : HALF_WIDTH_CHARACTERS} />
       {caption ? (
         <Text variant="caption" tone="muted">
           {caption}

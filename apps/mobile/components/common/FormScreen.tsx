@@ -4,9 +4,11 @@ import { BackHandler, Platform, View } from 'react-native';
 
 import { Banner } from './Banner';
 import { Button, type ButtonProps } from './Button';
+import { EnterAction } from './Input';
 import { Page, Screen, type ScreenProps } from './Screen';
 import { Title } from './Title';
 
+import { useBrowserEvent } from '~/hooks/useBrowserEvent';
 import { t } from '~/services/i18n';
 import { confirm } from '~/stores/overlays';
 import { goBack } from '~/utils/navigation';
@@ -31,12 +33,16 @@ export function Form({
   footer,
   children,
 }: FormProps): ReactElement {
+  // On a phone, the return key is how people put the keyboard away between fields.
+  const entersSubmit = Platform.OS === 'web' && !submit.busy && !submit.disabled;
   return (
     <Page>
       <View className="mb-2">
         <Title title={title} subtitle={subtitle} />
       </View>
-      {children}
+      <EnterAction.Provider value={entersSubmit ? () => submit.onPress() : undefined}>
+        {children}
+      </EnterAction.Provider>
       {error ? <Banner tone="error" message={error} /> : null}
       <View className="mt-2 gap-2">
         <Button {...submit} />
@@ -56,6 +62,8 @@ async function askToLeave(): Promise<void> {
   if (leave) goBack();
 }
 
+const askBeforeUnload = (event: Event): void => event.preventDefault();
+
 interface FormScreenProps extends FormProps, Pick<ScreenProps, 'actions'> {
   /** Whether going back would lose what was typed. The user is then asked first. */
   dirty?: boolean;
@@ -63,6 +71,7 @@ interface FormScreenProps extends FormProps, Pick<ScreenProps, 'actions'> {
 
 export function FormScreen({ dirty, actions, ...form }: FormScreenProps): ReactElement {
   const navigation = useNavigation();
+  useBrowserEvent('beforeunload', dirty ? askBeforeUnload : undefined);
   useFocusEffect(
     useCallback(() => {
       navigation.setOptions({ gestureEnabled: !dirty });

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { createContext, useContext, useState, type ReactElement, type ReactNode } from 'react';
 import { View, type TextInputProps } from 'react-native';
 import { TextInput } from 'react-native-paper';
 
@@ -85,6 +85,9 @@ function InputBox({ icon, trailing, invalid, filled, ...rest }: BoxProps): React
 /** For text that the keyboard must leave as typed. */
 export const verbatim = { autoCapitalize: 'none', autoCorrect: false, spellCheck: false } as const;
 
+/** What Enter does in an input that does not say. */
+export const EnterAction = createContext<(() => unknown) | undefined>(undefined);
+
 interface InputProps extends FieldProps, Omit<BoxProps, 'invalid' | 'filled'> {
   /** Hides the text, with a button that reveals it. */
   secret?: boolean;
@@ -92,6 +95,7 @@ interface InputProps extends FieldProps, Omit<BoxProps, 'invalid' | 'filled'> {
 
 export function Input({ label, hint, error, secret, ...rest }: InputProps): ReactElement {
   const [revealed, setRevealed] = useState(false);
+  const onEnter = useContext(EnterAction);
   const hiding = secret && {
     ...verbatim,
     secureTextEntry: !revealed,
@@ -105,7 +109,13 @@ export function Input({ label, hint, error, secret, ...rest }: InputProps): Reac
   };
   return (
     <Field label={label} hint={hint} error={error}>
-      <InputBox aria-label={label} invalid={Boolean(error)} {...hiding} {...rest} />
+      <InputBox
+        aria-label={label}
+        invalid={Boolean(error)}
+        onSubmitEditing={onEnter}
+        {...hiding}
+        {...rest}
+      />
     </Field>
   );
 }

@@ -1,13 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { Switch } from 'react-native-paper';
 
 import { Touchable } from './Card';
 import { Icon, IconTile, type IconName } from './Icon';
 import { Text } from './Text';
+import { Toggle, type ToggleProps } from './Toggle';
 
-import { palettes, type Tone } from '~/constants/theme';
-import { useColors } from '~/hooks/useColors';
+import type { Tone } from '~/constants/theme';
 
 interface RowProps {
   title: string;
@@ -44,7 +43,7 @@ export function Row({
         className={`min-h-[68px] flex-1 flex-row items-center gap-3 py-3 pl-3 ${action ? '' : 'pr-4'}`}>
         {leading ?? (icon && <IconTile name={icon} tone={tone} />)}
         <View className="flex-1 gap-0.5">
-          <Text variant="strong" numberOfLines={1}>
+          <Text variant="strong" numberOfLines={2}>
             {title}
           </Text>
           {subtitle ? (
@@ -95,32 +94,16 @@ export function SettingsRow({
   );
 }
 
-interface SwitchRowProps extends Pick<SettingsRowProps, 'title' | 'subtitle' | 'icon'> {
-  value: boolean;
-  onChange(value: boolean): unknown;
-  disabled?: boolean;
-}
+type SwitchRowProps = Pick<SettingsRowProps, 'title' | 'subtitle' | 'icon'> &
+  Omit<ToggleProps, 'label'>;
 
-export function SwitchRow({ value, onChange, disabled, ...row }: SwitchRowProps): ReactElement {
-  const { accent, outline, hairline } = useColors();
-  const thumb = palettes.light.page;
+export function SwitchRow({ title, subtitle, icon, ...toggle }: SwitchRowProps): ReactElement {
   return (
     <SettingsRow
-      {...row}
-      trailing={
-        <Switch
-          accessibilityLabel={row.title}
-          color={thumb}
-          thumbColor={thumb}
-          trackColor={{ true: accent, false: disabled ? hairline : outline }}
-          hitSlop={12}
-          value={value}
-          disabled={disabled}
-          onValueChange={(next) => {
-            onChange(next);
-          }}
-        />
-      }
+      title={title}
+      subtitle={subtitle}
+      icon={icon}
+      trailing={<Toggle label={title} {...toggle} />}
     />
   );
 }

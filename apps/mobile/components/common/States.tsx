@@ -52,6 +52,15 @@ interface ErrorStateProps {
 
 export function ErrorState({ error, onRetry }: ErrorStateProps): ReactElement {
   const { run, busy } = useAction(onRetry);
+  if (hasCode(error, 'notFound'))
+    return (
+      <EmptyState
+        icon="question"
+        tone="neutral"
+        title={t('common.unavailable')}
+        message={describeError(error)}
+      />
+    );
   const offline = hasCode(error, 'offline');
   return (
     <EmptyState

@@ -2,9 +2,11 @@ import type { ConnectorField } from '@docvault/protocol';
 import type { ReactElement, ReactNode } from 'react';
 import type { TextInputProps } from 'react-native';
 
-import { Chips, Field, Input, verbatim, type IconName } from '~/components/common';
+import { Chips, Field, Input, SelectField, verbatim, type IconName } from '~/components/common';
 import type { Fields } from '~/hooks/connectors/useFields';
 import { t } from '~/services/i18n';
+
+const MOST_CHIPS = 3;
 
 type TypedKind = Exclude<ConnectorField['type'], 'choice'>;
 
@@ -33,6 +35,8 @@ function FieldInput({
   const about = { label, hint: help, error: form.errorOf(name) };
   const value = form.typed[name] ?? '';
   const change = (next: string): void => form.change(name, next);
+  if (choices.length > MOST_CHIPS)
+    return <SelectField {...about} options={choices} value={value} onChange={change} />;
   if (type === 'choice')
     return (
       <Field {...about}>

@@ -14,8 +14,9 @@ import { Toasts } from './Toasts';
 import type { IconName } from '~/components/common';
 import { paperThemes } from '~/config/paperTheme';
 import { COLUMN_WIDTH, palettes } from '~/constants/theme';
+import { useBrowserEvent } from '~/hooks/useBrowserEvent';
 import { useScheme } from '~/hooks/useColors';
-import { useOverlays } from '~/stores/overlays';
+import { closeOverlays, useOverlays } from '~/stores/overlays';
 import { unspoken } from '~/utils/accessibility';
 
 const colorVariables = { light: vars(palettes.light), dark: vars(palettes.dark) };
@@ -28,6 +29,8 @@ const paperSettings: ComponentProps<typeof PaperProvider>['settings'] = {
 
 function Overlays(): ReactElement {
   const { question, menu } = useOverlays();
+  // The browser's back button changes the screen that they were about.
+  useBrowserEvent('popstate', closeOverlays);
   return (
     <>
       {menu && <MenuSheet menu={menu} />}

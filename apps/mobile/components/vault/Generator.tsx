@@ -1,16 +1,14 @@
 import { defaultRecipe, generatedLength, type CharacterClass } from '@docvault/core/passwords';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Switch } from 'react-native-paper';
 
 import { PasswordText } from './PasswordText';
 
-import { Button, Chips, RoundButton, Text, type IconName } from '~/components/common';
-import { useColors } from '~/hooks/useColors';
+import { Button, Chips, RoundButton, Text, Toggle, type IconName } from '~/components/common';
 import { useGenerator } from '~/hooks/vault/useGenerator';
 import { t } from '~/services/i18n';
 
-const usualLengths = [8, 12, 20, 32, 64].map((value) => ({ value, label: String(value) }));
+const usualLengths = [12, 20, 32, 64].map((value) => ({ value, label: String(value) }));
 
 interface GeneratorProps {
   take: { label: string; icon: IconName; onPress(password: string): unknown };
@@ -19,7 +17,6 @@ interface GeneratorProps {
 export function Generator({ take }: GeneratorProps): ReactElement {
   const { password, recipe, draw } = useGenerator();
   const { length, classes } = recipe;
-  const { accent } = useColors();
   const include = (name: CharacterClass, on: boolean): void =>
     draw({ classes: on ? [...classes, name] : classes.filter((other) => other !== name) });
   return (
@@ -61,13 +58,11 @@ export function Generator({ take }: GeneratorProps): ReactElement {
             key={name}
             className="min-h-12 flex-row items-center gap-2 border-b border-hairline">
             <Text className="flex-1">{t(`vault.generator.${name}`)}</Text>
-            <Switch
-              accessibilityLabel={t(`vault.generator.${name}`)}
-              color={accent}
-              hitSlop={12}
+            <Toggle
+              label={t(`vault.generator.${name}`)}
               value={classes.includes(name)}
               disabled={classes.length === 1 && classes.includes(name)}
-              onValueChange={(on) => include(name, on)}
+              onChange={(on) => include(name, on)}
             />
           </View>
         ))}

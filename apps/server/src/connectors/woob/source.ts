@@ -1,6 +1,7 @@
 import { Semaphore } from 'async-mutex';
 import { stat } from 'node:fs/promises';
 
+import { readableField } from './fieldLabels';
 import { readInstallation } from './install';
 import { layoutOf, recordFile, type Service } from './installation';
 import { labelOf } from './labels';
@@ -19,7 +20,7 @@ function connectorOf(engine: Engine, service: Service): Connector {
       name,
       category,
       kind: service.banks ? 'bank' : 'documents',
-      fields: service.fields,
+      fields: service.fields.map(readableField),
       confirmedLive: false,
       help: service.sendsCodesUnasked
         ? {
