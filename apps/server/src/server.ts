@@ -61,7 +61,7 @@ export async function startServer(
     clock,
     log: app.log,
     tokens: new SignedTokens(keys.master.derive('tokens'), clock),
-    sendMail: createMailer(settings, print),
+    sendMail: createMailer(settings, print, app.log),
     realtime: new Realtime(app.server, settings, (token) => authenticate(context, token)),
     readers: new PdfReaders(),
     catalogue: new Catalogue(),

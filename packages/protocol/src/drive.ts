@@ -37,8 +37,7 @@ const SourceRef = z.string().min(1).max(512);
 export const FileSource = z.enum(['manual', 'cameraBackup', 'connector']);
 export type FileSource = z.infer<typeof FileSource>;
 
-export const SyncState = z.enum(['pending', 'uploading', 'synced', 'failed']);
-export type SyncState = z.infer<typeof SyncState>;
+const SyncState = z.enum(['pending', 'uploading', 'synced', 'failed']);
 
 export const File = z.object({
   id: Id,

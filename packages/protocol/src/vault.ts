@@ -52,8 +52,7 @@ export const WellFormedKeyInfo = z.object({
   nonce: Nonce,
 });
 
-export const VaultItem = Sealed.extend({ id: z.string(), ownerId: Id, updatedAt: Timestamp });
-export type VaultItem = z.infer<typeof VaultItem>;
+const VaultItem = Sealed.extend({ id: z.string(), ownerId: Id, updatedAt: Timestamp });
 
 export const VaultContents = z.object({
   keyNonce: z.string(),

@@ -76,12 +76,7 @@ export async function sendEmailCode(context: Context, email: string): Promise<vo
     `Your Document Vault code is ${code}. It works once, for 10 minutes. If you did not ask for it, ignore this message.`,
     `Votre code Document Vault est ${code}. Il ne sert qu'une fois, pendant 10 minutes. Si vous ne l'avez pas demandé, ignorez ce message.`,
   ].join('\n\n');
-  await context
-    .sendMail({ to: email, subject: 'Document Vault code', text })
-    .catch((error: unknown) => {
-      context.log.error({ err: error }, 'A sign-in code could not be mailed');
-      throw new ApiError('mailFailed', 'The server could not send the e-mail');
-    });
+  await context.sendMail({ to: email, subject: 'Document Vault code', text });
 }
 
 /** Counts a wrong code, in one statement so that parallel guesses count too. A right one stays usable. */

@@ -1,5 +1,4 @@
 import {
-  ApiError,
   CalendarDate,
   type BankAccount,
   type MonthSpending,
@@ -7,13 +6,13 @@ import {
   type PageQuery,
   type Transaction,
 } from '@docvault/protocol';
-import { z } from 'zod';
 
 import { openWording } from './wording';
 import { toTimestamp } from '../clock';
 import type { Context } from '../context';
-import { readCursor, toPage } from '../database/paging';
+import { idBefore, pastCursor, toPage } from '../database/paging';
 import type { Database } from '../database/schema';
+import { notFound } from '../refusals';
 
 const MONTHS_SHOWN = 6;
 
@@ -23,7 +22,7 @@ async function requireOwnAccount(db: Database, ownerId: string, id: string): Pro
     .select('id')
     .where('id', '=', id)
     .where('ownerId', '=', ownerId)
-    .executeTakeFirstOrThrow(() => new ApiError('notFound', 'Not found'));
+    .executeTakeFirstOrThrow(notFound);
 }
 
 export async function listBankAccounts(
@@ -35,7 +34,7 @@ export async function listBankAccounts(
     .selectFrom('bankAccounts')
     .selectAll()
     .where('ownerId', '=', ownerId)
-    .where('id', '>', readCursor(cursor, z.guid()) ?? '')
+    .where('id', '>', idBefore(cursor))
     .orderBy('id')
     .limit(limit + 1)
     .execute();
@@ -60,19 +59,14 @@ export async function listTransactions(
   { cursor, limit }: PageQuery
 ): Promise<Page<Transaction>> {
   await requireOwnAccount(db, ownerId, bankAccountId);
-  const after = readCursor(cursor, z.tuple([CalendarDate, z.guid()]));
-  let query = db
+  const rows = await db
     .selectFrom('transactions')
     .leftJoin('papers', 'papers.id', 'transactions.paperId')
     .leftJoin('files', 'files.id', 'papers.fileId')
     .selectAll('transactions')
     .select('files.trashedAt')
-    .where('bankAccountId', '=', bankAccountId);
-  if (after)
-    query = query.where(({ eb, refTuple, tuple }) =>
-      eb(refTuple('transactions.date', 'transactions.id'), '<', tuple(...after))
-    );
-  const rows = await query
+    .where('bankAccountId', '=', bankAccountId)
+    .where(pastCursor('transactions.date', cursor, 'desc', CalendarDate))
     .orderBy('transactions.date', 'desc')
     .orderBy('transactions.id', 'desc')
     .limit(limit + 1)

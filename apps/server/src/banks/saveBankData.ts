@@ -5,11 +5,10 @@ import { z } from 'zod';
 import { categorise } from './categories';
 import { openWording, sealWording } from './wording';
 import { inTransaction, type Context } from '../context';
+import { batches } from '../database/batches';
 import { lockOwner } from '../database/lockOwner';
 import type { Row } from '../database/schema';
 import type { SealingKey } from '../encryption/sealingKey';
-
-const BATCH = 500;
 
 const FetchedTransaction = z.object({
   /** The provider's id, unique within the account. */
@@ -108,8 +107,8 @@ export async function saveBankData(
       .values({ id, ownerId, ...latest })
       .onConflict((conflict) => conflict.column('id').doUpdateSet(latest))
       .execute();
-    for (let start = 0; start < transactions.length; start += BATCH) {
-      await saveTransactions(context, key, id, transactions.slice(start, start + BATCH));
+    for (const batch of batches(transactions)) {
+      await saveTransactions(context, key, id, batch);
       await otherWork();
     }
   });

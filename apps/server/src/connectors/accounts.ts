@@ -5,25 +5,23 @@ import {
   type PageQuery,
   type SealedCredentials,
 } from '@docvault/protocol';
-import { z } from 'zod';
 
-import { changeAccount, presentAccount, presenter, type AccountRef } from './rows';
+import {
+  changeAccount,
+  credentialColumns,
+  presentAccount,
+  presenter,
+  type AccountRef,
+} from './rows';
 import { disconnected, freshStart } from './states';
 import { deleteBankData } from '../banks/saveBankData';
 import { inTransaction, type Context } from '../context';
 import { lockOwner } from '../database/lockOwner';
-import { readCursor, toPage } from '../database/paging';
+import { idBefore, toPage } from '../database/paging';
 import { deleteFiles } from '../drive/purge';
 import { requireCurrentKey } from '../vault/currentKey';
 
 const MOST_ACCOUNTS = 200;
-
-function toColumns(sealed: SealedCredentials): { encryptedCredentials: Buffer; nonce: Buffer } {
-  return {
-    encryptedCredentials: Buffer.from(sealed.encryptedCredentials, 'base64url'),
-    nonce: Buffer.from(sealed.nonce, 'base64url'),
-  };
-}
 
 export async function listAccounts(
   context: Context,
@@ -34,7 +32,7 @@ export async function listAccounts(
     .selectFrom('connectorAccounts')
     .selectAll()
     .where('ownerId', '=', ownerId)
-    .where('id', '>', readCursor(cursor, z.guid()) ?? '')
+    .where('id', '>', idBefore(cursor))
     .orderBy('id')
     .limit(limit + 1)
     .execute();
@@ -65,7 +63,14 @@ export async function connect(
       throw new ApiError('tooLarge', `At most ${MOST_ACCOUNTS} accounts can be connected`);
     return db
       .insertInto('connectorAccounts')
-      .values({ id, ownerId, slug, ...toColumns(sealed), state: 'idle', createdAt: clock.now() })
+      .values({
+        id,
+        ownerId,
+        slug,
+        ...credentialColumns(sealed),
+        state: 'idle',
+        createdAt: clock.now(),
+      })
       .returningAll()
       .executeTakeFirstOrThrow();
   });
@@ -78,7 +83,7 @@ export async function editCredentials(
   ref: AccountRef,
   sealed: SealedCredentials
 ): Promise<ConnectorAccount> {
-  const columns = toColumns(sealed);
+  const columns = credentialColumns(sealed);
   const account = await changeAccount(context, ref, async ({ nonce }, transaction) => {
     if (!nonce) throw new ApiError('conflict', 'This account is disconnected: connect it anew');
     // A repeat of the same request must not clear a refusal that came in between.

@@ -103,3 +103,9 @@ export class RunFailure extends Failure<RunError> {
     super(code);
   }
 }
+
+/** For the `code` of a connection that Node could not make. */
+export function connectionFailure(code: string): RunFailure {
+  const isCertificate = /CERT|SELF_SIGNED|UNABLE_TO_VERIFY|INVALID_CA/.test(code);
+  return new RunFailure(isCertificate ? 'badCertificate' : 'unreachable');
+}

@@ -1,10 +1,11 @@
-import { ApiError, type Challenge, type ConnectorAccount } from '@docvault/protocol';
+import type { Challenge, ConnectorAccount, SealedCredentials } from '@docvault/protocol';
 
 import { dueAt, type AccountChange, type AccountRow } from './states';
 import { toTimestamp } from '../clock';
 import { inTransaction, type Context } from '../context';
 import { lockOwner } from '../database/lockOwner';
 import type { SealingKey } from '../encryption/sealingKey';
+import { notFound } from '../refusals';
 
 export interface AccountRef {
   ownerId: string;
@@ -17,7 +18,7 @@ export function findAccount({ db }: Context, ref: AccountRef): Promise<AccountRo
     .selectAll()
     .where('id', '=', ref.accountId)
     .where('ownerId', '=', ref.ownerId)
-    .executeTakeFirstOrThrow(() => new ApiError('notFound', 'Not found'));
+    .executeTakeFirstOrThrow(notFound);
 }
 
 /** Decides on a change with the owner locked, writes it, and tells the owner's devices. */
@@ -40,6 +41,15 @@ export async function changeAccount(
   });
   context.realtime.changed(ref.ownerId, 'connectors');
   return account;
+}
+
+export function credentialColumns(
+  sealed: Pick<SealedCredentials, 'encryptedCredentials' | 'nonce'>
+): { encryptedCredentials: Buffer; nonce: Buffer } {
+  return {
+    encryptedCredentials: Buffer.from(sealed.encryptedCredentials, 'base64url'),
+    nonce: Buffer.from(sealed.nonce, 'base64url'),
+  };
 }
 
 export function sealChallenge(key: SealingKey, id: string, challenge: Challenge): Buffer {

@@ -1,7 +1,6 @@
-import { ApiError } from '@docvault/protocol';
-
 import { prepared } from './prepared';
 import type { Database, Row } from './schema';
+import { notFound } from '../refusals';
 
 const raiseCounter = prepared((db, { ownerId }: { ownerId: string }) =>
   db
@@ -18,6 +17,6 @@ const raiseCounter = prepared((db, { ownerId }: { ownerId: string }) =>
  */
 export async function lockOwner(transaction: Database, ownerId: string): Promise<Row<'users'>> {
   const [owner] = (await raiseCounter(transaction, { ownerId })).rows;
-  if (!owner) throw new ApiError('notFound', 'Not found');
+  if (!owner) throw notFound();
   return owner;
 }

@@ -8,12 +8,11 @@ import {
 } from '@docvault/protocol';
 
 import { editDrive, requireMove, requirePlace } from './edit';
-import { pastCursor } from './listing';
 import { requireFreeName } from './names';
 import { FILE_COLUMNS, presentFile, sealFileDetails } from './present';
 import { callerOf, type Caller } from '../auth/sessions';
 import type { Context } from '../context';
-import { toPage } from '../database/paging';
+import { pastCursor, toPage } from '../database/paging';
 import type { Row } from '../database/schema';
 import { announceIfPaper } from '../papers/announce';
 import { requireAccess } from '../sharing/access';

@@ -10,12 +10,11 @@ import {
   survivingPlace,
   type DriveEdit,
 } from './edit';
-import { pastCursor } from './listing';
 import { findFreeName, requireFreeName, tidyName, type PlacedName } from './names';
 import { presentFolder } from './present';
 import { requireFit } from './tree';
 import type { Context } from '../context';
-import { toPage } from '../database/paging';
+import { pastCursor, toPage } from '../database/paging';
 import type { Row } from '../database/schema';
 import { requireAccess } from '../sharing/access';
 

@@ -1,21 +1,15 @@
-import {
-  ApiError,
-  type DriveItem,
-  type Page,
-  type PageQuery,
-  type Topic,
-} from '@docvault/protocol';
+import type { DriveItem, Page, PageQuery, Topic } from '@docvault/protocol';
 
 import { editDrive, survivingPlace, type DriveEdit } from './edit';
 import { requireFile } from './files';
 import { requireFolder } from './folders';
-import { pastCursor } from './listing';
 import { findFreeName } from './names';
 import { presentItem, sealFileDetails, type ItemRow } from './present';
 import { subtree } from './tree';
 import type { Context } from '../context';
-import { toPage } from '../database/paging';
+import { pastCursor, toPage } from '../database/paging';
 import { announceIfPaper } from '../papers/announce';
+import { notFound } from '../refusals';
 
 const TABLES = ['files', 'folders'] as const;
 
@@ -34,7 +28,7 @@ export async function requireOwnItem(
       .executeTakeFirst();
     if (row) return row as ItemRow;
   }
-  throw new ApiError('notFound', 'Not found');
+  throw notFound();
 }
 
 const parentOf = (row: ItemRow): string | null => ('details' in row ? row.folderId : row.parentId);

@@ -1,9 +1,9 @@
-import { ApiError } from '@docvault/protocol';
 import { LRUCache } from 'lru-cache';
 import { randomBytes } from 'node:crypto';
 
 import { KEY_BYTES, SealingKey } from './sealingKey';
 import type { Database } from '../database/schema';
+import { notFound } from '../refusals';
 
 /** The master key, and the users' keys that it wraps. */
 export class Keyring {
@@ -27,7 +27,7 @@ export class Keyring {
       .select('wrappedKey')
       .where('id', '=', userId)
       .executeTakeFirst();
-    if (!user?.wrappedKey) throw new ApiError('notFound', 'Not found');
+    if (!user?.wrappedKey) throw notFound();
     const key = new SealingKey(this.master.open('users.wrappedKey', userId, user.wrappedKey));
     this.#users.set(userId, key);
     return key;

@@ -9,6 +9,7 @@ import helmet from 'helmet';
 import { sendError } from './errors';
 import { isForeign } from './origin';
 import { toTimestamp } from '../clock';
+import { notFound } from '../refusals';
 import type { Settings } from '../settings';
 
 function securityHeaders({ mode }: Settings): ReturnType<typeof helmet> {
@@ -48,7 +49,7 @@ export async function createApp(
   app.setSerializerCompiler(() => (reply) => JSON.stringify(reply));
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(() => {
-    throw new ApiError('notFound', 'Not found');
+    throw notFound();
   });
   // Fastify's own helmet plugin would parse the policy again for each request.
   const secure = securityHeaders(settings);

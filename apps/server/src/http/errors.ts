@@ -1,6 +1,8 @@
 import { ApiError, errorStatus, type ErrorReply } from '@docvault/protocol';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
+import { internalError } from '../refusals';
+
 const DISK_FULL = ['ENOSPC', 'EDQUOT', 'SQLITE_FULL', '53100'];
 
 function asApiError(error: FastifyError | ApiError): ApiError {
@@ -19,7 +21,7 @@ function asApiError(error: FastifyError | ApiError): ApiError {
   if (error.statusCode === 413) return new ApiError('tooLarge', error.message);
   if (error.statusCode && error.statusCode < 500)
     return new ApiError('invalidRequest', error.message);
-  return new ApiError('internal', 'The server failed; its log says why');
+  return internalError();
 }
 
 export function sendError(

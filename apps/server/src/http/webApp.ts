@@ -1,8 +1,9 @@
-import { ApiError } from '@docvault/protocol';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import { createReadStream } from 'node:fs';
 import path from 'node:path';
+
+import { notFound } from '../refusals';
 
 const hidden = { schema: { hide: true } };
 
@@ -21,8 +22,7 @@ export async function serveWebApp(app: FastifyInstance, root: string): Promise<v
       });
       // Every other address under the prefix is a screen of the one page.
       web.setNotFoundHandler((request, reply) => {
-        if (request.method !== 'GET' && request.method !== 'HEAD')
-          throw new ApiError('notFound', 'Not found');
+        if (request.method !== 'GET' && request.method !== 'HEAD') throw notFound();
         return reply
           .code(200)
           .type('text/html; charset=utf-8')

@@ -14,7 +14,8 @@ import { readNote } from './notes';
 import { getUser } from '../account/users';
 import type { Context } from '../context';
 import type { CallerSocket } from '../realtime';
-import { notFound, requireAccess } from '../sharing/access';
+import { internalError, notFound } from '../refusals';
+import { requireAccess } from '../sharing/access';
 
 type Handlers = {
   [Event in NoteEvent]: (payload: NotePayload<Event>) => Promise<NoteAnswers[Event]>;
@@ -26,9 +27,9 @@ interface Presence {
 }
 
 function refusalOf({ log }: Context, error: unknown): ErrorReply {
-  if (error instanceof ApiError) return { error: { code: error.code, message: error.message } };
-  log.error({ err: error }, 'A socket event failed');
-  return { error: { code: 'internal', message: 'The server failed; its log says why' } };
+  if (!(error instanceof ApiError)) log.error({ err: error }, 'A socket event failed');
+  const { code, message } = error instanceof ApiError ? error : internalError();
+  return { error: { code, message } };
 }
 
 function parse<Event extends NoteEvent>(event: Event, payload: unknown): NotePayload<Event> {

@@ -1,5 +1,4 @@
 import {
-  Id,
   limits,
   MiB,
   type Note,
@@ -11,7 +10,7 @@ import {
 import { presentNote } from './notes';
 import { toTimestamp } from '../clock';
 import type { Context } from '../context';
-import { readCursor, toPage } from '../database/paging';
+import { idBefore, toPage } from '../database/paging';
 
 const PAGE_BYTES = 8 * MiB;
 
@@ -24,7 +23,7 @@ export async function listNotes(
   const remaining = db
     .selectFrom('notes')
     .where('ownerId', '=', ownerId)
-    .where('id', '>', readCursor(cursor, Id) ?? '')
+    .where('id', '>', idBefore(cursor))
     .orderBy('id');
   const sizes = await remaining.select('sizeBytes').limit(limit).execute();
   let total = 0;
@@ -75,7 +74,7 @@ export async function listSummaries(
         .union(db.selectFrom('notes').select('id as noteId').where('ownerId', '=', userId))
     )
     .where('deletionRequestedAt', 'is', null)
-    .where('notes.id', '>', readCursor(cursor, Id) ?? '')
+    .where('notes.id', '>', idBefore(cursor))
     .orderBy('notes.id')
     .limit(limit + 1)
     .execute();

@@ -15,7 +15,8 @@ import { inTransaction, type Context } from '../context';
 import { lockOwner } from '../database/lockOwner';
 import type { Row } from '../database/schema';
 import type { SealingKey } from '../encryption/sealingKey';
-import { notFound, requireAccess, type Right } from '../sharing/access';
+import { notFound } from '../refusals';
+import { requireAccess, type Right } from '../sharing/access';
 import { announceRevoked } from '../sharing/announce';
 
 export function presentNote(key: SealingKey, row: Row<'notes'>): Note {

@@ -9,7 +9,6 @@ import {
 } from '@docvault/protocol';
 import type { SelectQueryBuilder } from 'kysely';
 import { buffer } from 'node:stream/consumers';
-import { z } from 'zod';
 
 import { insertPaper, sealIssuer } from './insertPaper';
 import { matchInvoices } from '../banks/matching';
@@ -17,15 +16,14 @@ import { toTimestamp } from '../clock';
 import { readContent } from '../content/read';
 import { inTransaction, type Context } from '../context';
 import { lockOwner } from '../database/lockOwner';
-import { readCursor, toPage } from '../database/paging';
+import { pastCursor, toPage } from '../database/paging';
 import type { Database, Row, Tables } from '../database/schema';
 import { openFileDetails } from '../drive/present';
 import type { SealingKey } from '../encryption/sealingKey';
 import { UNREAD, type InvoiceFields } from '../reading/reading';
+import { notFound } from '../refusals';
 
 type PaperRow = Row<'papers'> & Pick<Row<'files'>, 'details'>;
-
-const notFound = (): ApiError => new ApiError('notFound', 'Not found');
 
 /** A paper whose file is in the trash is hidden with it. */
 function visiblePapers(
@@ -57,15 +55,11 @@ export async function listPapers(
   ownerId: string,
   { type, slug, cursor, limit }: PaperQuery
 ): Promise<Page<Paper>> {
-  const after = readCursor(cursor, z.tuple([z.int(), z.guid()]));
   let query = visiblePapers(db, ownerId);
   if (type) query = query.where('papers.type', '=', type);
   if (slug) query = query.where('papers.slug', '=', slug);
-  if (after)
-    query = query.where(({ eb, refTuple, tuple }) =>
-      eb(refTuple('papers.createdAt', 'papers.id'), '<', tuple(...after))
-    );
   const rows = await query
+    .where(pastCursor('papers.createdAt', cursor, 'desc'))
     .orderBy('papers.createdAt', 'desc')
     .orderBy('papers.id', 'desc')
     .limit(limit + 1)
@@ -99,7 +93,7 @@ async function readInvoice(context: Context, file: Row<'files'>): Promise<Invoic
   const { name, mime } = openFileDetails(await context.keys.of(context.db, file.ownerId), file);
   const isPdf = mime === 'application/pdf' || /\.pdf$/i.test(name);
   if (!isPdf || file.sizeBytes > limits.fetchedDocumentBytes) return UNREAD;
-  return context.readers.read(await buffer(await readContent(context, file)));
+  return context.readers.read(await buffer(readContent(context, file)));
 }
 
 async function writeFields(

@@ -1,8 +1,7 @@
 import { dateOrderOf, datesIn } from './dates';
 import { isItemHeading, neighbour, textOf, type Line } from './layout';
-import { anyOf } from './text';
+import { anyOf, ending } from './text';
 
-const ending = (...phrases: string[]): RegExp => new RegExp(`${anyOf(...phrases).source}$`);
 const DOCUMENT =
   "(?:de |d'|du )?(?:la |l'|votre )?(?:facture|facturation|emission|avoir|recu|document)";
 const NUMBERED = '(?: [^ ]+){0,5} (?:du|en date du|dated?|of|vo[mn]|van)';

@@ -1,6 +1,6 @@
 import { datesIn, MONTH } from './dates';
 import { CURRENCY } from './money';
-import { anyOf } from './text';
+import { anyOf, ending } from './text';
 
 /**
  * What a label says of the sum beside it. `gross` is plainly the total with tax; a bare `total` may
@@ -18,7 +18,6 @@ const TOTAL =
   '(?:montant |prix |somme )?totale?|total (?:amount|price|cost|net)|montant|amount|totaal|summe|gesamt';
 
 const whole = (...phrases: string[]): RegExp => new RegExp(`^(?:${phrases.join('|')})$`);
-const ending = (...phrases: string[]): RegExp => new RegExp(`${anyOf(...phrases).source}$`);
 
 export const CARRIED = anyOf(
   'precedente?s?|anterieure?s?|ancien solde|derniere facture|report|impayes?|acomptes?|arrhes|deja|avance',

@@ -17,3 +17,8 @@ export function fold(text: string): string {
 export function anyOf(...phrases: string[]): RegExp {
   return new RegExp(`(?<![a-z])(?:${phrases.join('|')})(?![a-z])`);
 }
+
+/** Like `anyOf`, at the end of the text only. */
+export function ending(...phrases: string[]): RegExp {
+  return new RegExp(`${anyOf(...phrases).source}$`);
+}

@@ -4,6 +4,7 @@ import type { SelectQueryBuilder } from 'kysely';
 import type { Context } from '../context';
 import { prepared } from '../database/prepared';
 import type { Database, Tables } from '../database/schema';
+import { notFound } from '../refusals';
 
 export interface Item {
   type: ItemType;
@@ -28,8 +29,6 @@ const ROLES_WITH: Record<Right, Role[]> = {
   write: ['owner', 'editor'],
   own: ['owner'],
 };
-
-export const notFound = (): ApiError => new ApiError('notFound', 'Not found');
 
 const owners = (db: Database): SelectQueryBuilder<Tables, 'users', object> =>
   db.selectFrom('users').where('deletionRequestedAt', 'is', null);

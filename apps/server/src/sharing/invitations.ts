@@ -53,12 +53,7 @@ export async function mailInvitation(context: Context, invitation: Invitation): 
     `${from} a partagé ${KINDS[itemType].fr} « ${name} » avec vous sur Document Vault. Pour y accéder, connectez-vous avec cette adresse e-mail et choisissez « Partagés avec moi ».`,
     `${origin}/app`,
   ].join('\n\n');
-  await context
-    .sendMail({ to, subject: `Document Vault invitation from ${from}`, text })
-    .catch((error: unknown) => {
-      context.log.error({ err: error }, 'An invitation could not be mailed');
-      throw new ApiError('mailFailed', 'The server could not send the e-mail');
-    });
+  await context.sendMail({ to, subject: `Document Vault invitation from ${from}`, text });
 }
 
 /** Gives a user what was shared with their address before they had an account. */

@@ -1,10 +1,11 @@
 import { ApiError } from '@docvault/protocol';
 
-import { lineageOf, locate, notFound } from './access';
+import { lineageOf, locate } from './access';
 import { itemIdOf } from './announce';
 import { linkHashOf, wasIssued } from './linkTokens';
 import { readItem, type SharedItem } from './sharedItems';
 import type { Context } from '../context';
+import { notFound } from '../refusals';
 
 /** `isRoot` is false for an item inside the shared folder. */
 export type LinkedItem = SharedItem & { isRoot: boolean };

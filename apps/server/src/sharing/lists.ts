@@ -1,32 +1,21 @@
 import {
-  Id,
   ItemType,
   type Page,
   type PageQuery,
   type ReceivedShare,
   type Share,
 } from '@docvault/protocol';
-import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
-import { z } from 'zod';
 
-import { locate, requireAccess, notFound } from './access';
+import { locate, requireAccess } from './access';
 import { itemIdOf } from './announce';
 import { presentShare } from './present';
 import type { Context } from '../context';
-import { readCursor, toPage } from '../database/paging';
-import type { Row, Tables } from '../database/schema';
+import { pastCursor, toPage } from '../database/paging';
+import type { Row } from '../database/schema';
 import { openFileDetails } from '../drive/present';
+import { notFound } from '../refusals';
 
-const SortKey = z.tuple([z.int(), Id]);
 const sortKeyOf = ({ createdAt, id }: Row<'shares'>): unknown => [createdAt, id];
-
-function after(
-  cursor: string | undefined
-): (share: ExpressionBuilder<Tables, 'shares'>) => Expression<SqlBool> {
-  const [createdAt, id] = readCursor(cursor, SortKey) ?? [-1, ''];
-  return (share) =>
-    share(share.refTuple('shares.createdAt', 'shares.id'), '>', share.tuple(createdAt, id));
-}
 
 async function requireOwnItem(context: Context, userId: string, id: string): Promise<void> {
   const places = await Promise.all(
@@ -50,7 +39,7 @@ export async function listShares(
     .selectAll()
     .where('ownerId', '=', userId)
     .where('revokedAt', 'is', null)
-    .where(after(cursor));
+    .where(pastCursor('shares.createdAt', cursor));
   if (itemId) {
     await requireOwnItem(context, userId, itemId);
     shares = shares.where((share) =>
@@ -74,7 +63,7 @@ export async function listReceivedShares(
 ): Promise<Page<ReceivedShare>> {
   const rows = await db
     .selectFrom('shares')
-    .where(after(cursor))
+    .where(pastCursor('shares.createdAt', cursor))
     .innerJoin('users', 'users.id', 'shares.ownerId')
     .leftJoin('files', 'files.id', 'shares.fileId')
     .leftJoin('folders', 'folders.id', 'shares.folderId')

@@ -1,11 +1,12 @@
 import type { File, Folder, Note } from '@docvault/protocol';
 
-import { notFound, type Item } from './access';
+import type { Item } from './access';
 import type { Context } from '../context';
 import type { Row } from '../database/schema';
 import { pageOfFiles } from '../drive/files';
 import { presentFile, presentFolder } from '../drive/present';
 import { readNote } from '../notes/notes';
+import { notFound } from '../refusals';
 
 // Anyone who holds a link can ask for its page, which must therefore stay cheap.
 const FILES_PER_PAGE = 1000;

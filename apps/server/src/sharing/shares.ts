@@ -1,7 +1,7 @@
 import { ApiError, type NewShare, type Share } from '@docvault/protocol';
 import { randomUUID } from 'node:crypto';
 
-import { notFound, requireAccess } from './access';
+import { requireAccess } from './access';
 import { announceRevoked, itemIdOf } from './announce';
 import { countInvitation, mailInvitation } from './invitations';
 import { drawLinkToken, linkHashOf } from './linkTokens';
@@ -10,8 +10,9 @@ import { readItem } from './sharedItems';
 import { inTransaction, type Context } from '../context';
 import { lockOwner } from '../database/lockOwner';
 import type { Row } from '../database/schema';
+import { notFound } from '../refusals';
 
-export const SHARES_PER_ITEM = 200;
+const SHARES_PER_ITEM = 200;
 
 interface Granted {
   row: Row<'shares'>;

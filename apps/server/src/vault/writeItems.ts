@@ -2,9 +2,8 @@ import { ApiError, itemBytes, limits, type ItemsWrite } from '@docvault/protocol
 
 import { currentNonces } from './currentKey';
 import { inTransaction, type Context } from '../context';
+import { batches } from '../database/batches';
 import { lockOwner } from '../database/lockOwner';
-
-const ROWS_PER_INSERT = 500;
 
 export const stale = (): ApiError => new ApiError('stale', 'The vault has changed: read it again');
 
@@ -33,18 +32,19 @@ export async function changeRows(
     throw new ApiError('invalidRequest', 'An item is named twice');
 
   const updatedAt = clock.now();
-  for (let start = 0; start < touched.length; start += ROWS_PER_INSERT) {
-    const end = start + ROWS_PER_INSERT;
+  for (const ids of batches(touched))
     await db
       .deleteFrom('vaultItems')
       .where('ownerId', '=', ownerId)
-      .where('id', 'in', touched.slice(start, end))
+      .where('id', 'in', ids)
       .execute();
-    const rows = puts
-      .slice(start, end)
-      .map((put) => ({ ...put, ownerId, updatedAt, sizeBytes: itemBytes(put.cipher) }));
-    if (rows.length > 0) await db.insertInto('vaultItems').values(rows).execute();
-  }
+  const rows = puts.map((put) => ({
+    ...put,
+    ownerId,
+    updatedAt,
+    sizeBytes: itemBytes(put.cipher),
+  }));
+  for (const batch of batches(rows)) await db.insertInto('vaultItems').values(batch).execute();
   await requireWithinLimits(context, ownerId);
 }
 

@@ -2,6 +2,7 @@ import type { KeyWrite } from '@docvault/protocol';
 
 import { readCredentials } from './read';
 import { changeRows, stale } from './writeItems';
+import { credentialColumns } from '../connectors/rows';
 import { inTransaction, type Context } from '../context';
 import { lockOwner } from '../database/lockOwner';
 
@@ -34,14 +35,11 @@ async function resealCredentials(
   const covered = new Set([...write.connectors.map(({ id }) => id), ...write.unreadable]);
   if (!stored.every(({ id }) => covered.has(id))) throw stale();
 
-  for (const { id, baseNonce, encryptedCredentials, nonce } of write.connectors) {
+  for (const { id, baseNonce, ...sealed } of write.connectors) {
     if (nonces.get(id) !== baseNonce) throw stale();
     await context.db
       .updateTable('connectorAccounts')
-      .set({
-        encryptedCredentials: Buffer.from(encryptedCredentials, 'base64url'),
-        nonce: Buffer.from(nonce, 'base64url'),
-      })
+      .set(credentialColumns(sealed))
       .where('id', '=', id)
       .execute();
   }

@@ -73,5 +73,3 @@ export function createApi({ platform, send, firstToken, ended, onRefused }: ApiP
 
   return { call, accessToken };
 }
-
-export { allPages } from '@docvault/protocol';

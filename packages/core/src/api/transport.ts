@@ -32,7 +32,7 @@ interface Parts {
   body?: unknown;
 }
 
-export function pathOf(endpoint: Endpoint, params: Parts['params'] = {}): string {
+function pathOf(endpoint: Endpoint, params: Parts['params'] = {}): string {
   return endpoint.path.replace(/:(\w+)/g, (_match, name: string) =>
     encodeURIComponent(String(params[name]))
   );

@@ -1,4 +1,5 @@
 import {
+  allPages,
   ConnectorAccount,
   connectorCategories,
   ConnectorDef,
@@ -7,9 +8,9 @@ import {
 } from '@docvault/protocol';
 import { z } from 'zod';
 
-import { allPages } from '../api/api';
 import { createResource, type Resource } from '../api/resource';
 import type { Account } from '../session/account';
+import { fold } from '../text';
 
 export interface CatalogueSection {
   category: ConnectorCategory;
@@ -64,11 +65,7 @@ export function countServices(services: ConnectorDef[]): { real: number; confirm
   return { real: real.length, confirmed: real.filter((each) => each.confirmedLive).length };
 }
 
-const plain = (text: string): string =>
-  text
-    .normalize('NFD')
-    .toLowerCase()
-    .replace(/[\u0300-\u036f\s.'’()_-]/g, '');
+const plain = (text: string): string => fold(text).replace(/[\s.'()_-]/g, '');
 
 /** Every word typed must be in the name, the slug or the category, whatever the accents and spacing. */
 export function searchCatalogue(

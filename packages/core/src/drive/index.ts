@@ -1,4 +1,4 @@
-export type { Backup, BackupPause, BackupScope, BackupState } from './backup/backup';
+export type { Backup, BackupScope, BackupState } from './backup/backup';
 export { createDrive, type Drive } from './drive';
 export { entryOf, type DriveEntry } from './listing/entry';
 export type { ListingState } from './listing/listing';

@@ -10,15 +10,6 @@ export function storableName(name: string): string {
   return characters.join('').replace(/^\.{0,2}$/, '_');
 }
 
-/** Without case or accents, as people search. */
-export function fold(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/’/g, "'")
-    .toLowerCase();
-}
-
 /** Compares as plain text, with "scan 2" before "scan 10". */
 export function sortKey(folded: string): string {
   return folded.replace(/\d+/g, (digits) => digits.padStart(12, '0'));

@@ -1,7 +1,6 @@
-import { DriveItem, trashApi } from '@docvault/protocol';
+import { allPages, DriveItem, trashApi } from '@docvault/protocol';
 import { z } from 'zod';
 
-import { allPages } from '../api/api';
 import { createResource, type Resource } from '../api/resource';
 import type { Account } from '../session/account';
 

@@ -1,9 +1,8 @@
-import { notesApi, NoteSummary, previewOf } from '@docvault/protocol';
+import { allPages, notesApi, NoteSummary, previewOf } from '@docvault/protocol';
 import { z } from 'zod';
 
 import { textOf } from './replica';
 import { hasUnsentWork, type LocalNote, type Shelf } from './shelf';
-import { allPages } from '../api/api';
 import { coalesce } from '../api/coalesce';
 import { createResource, type Resource } from '../api/resource';
 import type { Account } from '../session/account';

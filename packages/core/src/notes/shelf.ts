@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import { editsOf, fitsInNote, hasEdits, Replica, textOf } from './replica';
 import type { Account } from '../session/account';
+import { keysUnder } from '../storage/keys';
 
 const DRAFTS = 'notes/drafts/';
 const CONFLICT_MARK = ' (conflict)';
@@ -62,7 +63,7 @@ export class Shelf {
 
   async drafts(): Promise<{ slot: string; note: LocalNote }[]> {
     const { storage } = this.account;
-    const keys = (await storage.keys()).filter((key) => key.startsWith(DRAFTS));
+    const keys = await keysUnder(storage, DRAFTS);
     const values = await storage.getMany(keys);
     return keys.flatMap((key, index) => {
       const note = LocalNote.safeParse(JSON.parse(values[index] ?? 'null')).data;

@@ -6,6 +6,7 @@ import { createPapers } from './papers';
 import { coalesce } from '../api/coalesce';
 import type { Drive, LocalFile } from '../drive';
 import type { Account } from '../session/account';
+import { keysUnder } from '../storage/keys';
 
 const PREFIX = 'filing/';
 
@@ -38,7 +39,7 @@ export function createFiling(account: Account, drive: Drive): Filing {
   let cancelRetry: (() => void) | undefined;
 
   async function load(): Promise<void> {
-    const keys = (await storage.keys()).filter((key) => key.startsWith(PREFIX));
+    const keys = await keysUnder(storage, PREFIX);
     const stored = await storage.getMany(keys);
     state.setState({
       drafts: stored.flatMap((text) => Draft.safeParse(JSON.parse(text ?? 'null')).data ?? []),

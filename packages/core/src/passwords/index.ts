@@ -8,5 +8,5 @@ export {
   type Recipe,
 } from './generator';
 export { emptyLogin, tidyLogin } from './login';
-export { createStrengthMeter, strengths, type Strength, type StrengthMeter } from './strength';
-export { parseWebsite, type Website } from './website';
+export { createStrengthMeter, strengths, type Strength } from './strength';
+export { parseWebsite } from './website';

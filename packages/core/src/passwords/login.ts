@@ -3,7 +3,13 @@ import { Failure } from '@docvault/protocol';
 import { parseWebsite } from './website';
 import type { Login } from '../vault';
 
-export const emptyLogin: Login = { name: '', url: '', username: '', password: '', notes: '' };
+export const emptyLogin: Login = Object.freeze({
+  name: '',
+  url: '',
+  username: '',
+  password: '',
+  notes: '',
+});
 
 /** A login as typed, ready to save. The password and the notes stay exactly as they are. */
 export function tidyLogin(typed: Login): Login {

@@ -18,7 +18,7 @@ import {
 import { parseServerAddress } from './serverAddress';
 import { createTransport } from '../api/transport';
 import { keystoreSlots, type KeystoreSlot, type Platform } from '../platform';
-import { removeUnder } from '../storage/accountStorage';
+import { removeUnder } from '../storage/keys';
 
 const LAST_SIGN_IN = 'lastSignIn';
 

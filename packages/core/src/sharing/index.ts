@@ -1,4 +1,5 @@
 import {
+  allPages,
   File,
   filesApi,
   Folder,
@@ -11,7 +12,6 @@ import {
 } from '@docvault/protocol';
 import { z } from 'zod';
 
-import { allPages } from '../api/api';
 import { createResource, type Resource } from '../api/resource';
 import type { Account } from '../session/account';
 

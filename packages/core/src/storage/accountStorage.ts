@@ -2,6 +2,7 @@ import { Failure } from '@docvault/protocol';
 import type { z } from 'zod';
 
 import type { KeyValueStore } from '../platform';
+import { keysUnder, removeUnder } from './keys';
 
 const CACHE = 'cache/';
 // Android reads at most 2 MB in a row, and a character takes up to 3 bytes.
@@ -11,10 +12,6 @@ const SHARD_CHARACTERS = 400_000;
 export interface Cache {
   read<Value>(key: string, schema: z.ZodType<Value>): Promise<Value | undefined>;
   write(key: string, value: unknown): Promise<void>;
-}
-
-export async function removeUnder(store: KeyValueStore, prefix: string): Promise<void> {
-  await store.remove((await store.keys()).filter((key) => key.startsWith(prefix)));
 }
 
 /**
@@ -31,10 +28,7 @@ export function accountStorage(
     get: (key) => device.get(full(key)),
     getMany: (keys) => device.getMany(keys.map(full)),
     remove: (keys) => device.remove(keys.map(full)),
-    keys: async () =>
-      (await device.keys())
-        .filter((key) => key.startsWith(prefix))
-        .map((key) => key.slice(prefix.length)),
+    keys: async () => (await keysUnder(device, prefix)).map((key) => key.slice(prefix.length)),
     async set(key, value) {
       // A late reply must not write after the wipe.
       if (ended.aborted) throw new Failure('signedOut');

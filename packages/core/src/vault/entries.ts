@@ -2,14 +2,7 @@ import type { Opened } from './device/deviceCopy';
 import { CONFLICT_SUFFIX } from './rules/replica';
 import { searchTextOf } from './search';
 import type { Login, VaultEntry } from './types';
-
-const EMPTY_LOGIN: Login = Object.freeze({
-  name: '',
-  url: '',
-  username: '',
-  password: '',
-  notes: '',
-});
+import { emptyLogin } from '../passwords/login';
 
 /** Equal for logins that read the same. */
 export const contentOf = ({ name, url, username, password, notes }: Login): string =>
@@ -33,14 +26,14 @@ export function entryOf({ snapshot, edits }: Opened, id: string): VaultEntry | u
   const edit = edits.find((queued) => queued.id === id);
   if (edit) return edit.login && toEntry(id, edit.login, true);
   const item = snapshot.replica.items.get(id);
-  return item && toEntry(id, item.login ?? EMPTY_LOGIN, false, item.damage);
+  return item && toEntry(id, item.login ?? emptyLogin, false, item.damage);
 }
 
 /** What the user sees: the accepted state with the queue on top, by name. */
 export function entriesOf({ snapshot, edits }: Opened): VaultEntry[] {
   const edited = new Set(edits.map(({ id }) => id));
   const entries = edits.flatMap(({ id, login }) => (login ? [toEntry(id, login, true)] : []));
-  snapshot.replica.items.forEach(({ login = EMPTY_LOGIN, damage }, id) => {
+  snapshot.replica.items.forEach(({ login = emptyLogin, damage }, id) => {
     if (!edited.has(id)) entries.push(toEntry(id, login, false, damage));
   });
   const precedes = (first: VaultEntry, second: VaultEntry): boolean =>

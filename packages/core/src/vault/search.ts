@@ -1,12 +1,5 @@
 import type { Login, VaultEntry } from './types';
-
-const fold = (text: string): string =>
-  text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
-    .replace(/[‘’]/g, "'")
-    .replace(/œ/g, 'oe');
+import { fold } from '../text';
 
 /** The name comes first, so that this also sorts entries. */
 export const searchTextOf = ({ name, username, url }: Login): string =>

@@ -1,4 +1,4 @@
-import type { StoredCredentials } from '@docvault/protocol';
+import type { SealedCredentials, StoredCredentials } from '@docvault/protocol';
 import type { StoreApi } from 'zustand/vanilla';
 
 export interface Login {
@@ -96,12 +96,6 @@ export interface Credentials {
   fields: Record<string, string>;
   /** Sent with each run, so that the worker can seal what it keeps between runs. */
   stateKey: string;
-}
-
-export interface SealedCredentials {
-  encryptedCredentials: string;
-  nonce: string;
-  keyNonce: string;
 }
 
 export interface Vault {

@@ -51,6 +51,13 @@ test('lists come from the cache while the server is silent, and a damaged cache 
   expect(phone.names()).toEqual(listed);
 });
 
+test('a search finds a ligature by its two letters, as the vault does', async () => {
+  const { phone } = await phoneAndServer();
+  await phone.drive.createFolder('Vœux', null);
+
+  expect(phone.tree.search('voeux')).toMatchObject([{ name: 'Vœux' }]);
+});
+
 test('a change rewrites one shard, and a device with no room for the cache still lists', async () => {
   const { phone } = await phoneAndServer();
   for (const name of 'abcdef') await phone.drive.createFolder(name, null);

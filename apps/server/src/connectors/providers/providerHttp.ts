@@ -3,13 +3,12 @@ import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { z } from 'zod';
 
 import type { Context } from '../../context';
-import { RunFailure, type Run } from '../connector';
+import { connectionFailure, RunFailure, type Run } from '../connector';
 import type { AddressGuard } from '../publicAddress';
 
 const MOST_WAITS = 3;
 const LONGEST_WAIT_SECONDS = 60;
 const MOST_REDIRECTS = 5;
-const BAD_CERTIFICATE = /CERT|SELF_SIGNED|UNABLE_TO_VERIFY/;
 // Swedish writes dates as ISO 8601 does.
 const PARIS_DAYS = new Intl.DateTimeFormat('sv-SE', { timeZone: 'Europe/Paris' });
 
@@ -48,7 +47,7 @@ const problemOf = (response: Response): Record<string, unknown> =>
 function failureOf(error: unknown): RunFailure {
   const { code = '', message = '' } = axios.isAxiosError(error) ? error : {};
   if (message.startsWith('maxContentLength')) return new RunFailure('documentTooLarge');
-  return new RunFailure(BAD_CERTIFICATE.test(code) ? 'badCertificate' : 'unreachable');
+  return connectionFailure(code);
 }
 
 function bodyOf({ status, data }: Response): Buffer {

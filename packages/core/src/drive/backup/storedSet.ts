@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 
 import type { KeyValueStore } from '../../platform';
+import { keysUnder, removeUnder } from '../../storage/keys';
 
 const PAGE_ITEMS = 500;
 
@@ -17,11 +18,8 @@ export function createStoredSet(storage: KeyValueStore, prefix: string): StoredS
   const turns = new Mutex();
   let last: { number: number; items: string[] } = { number: 0, items: [] };
 
-  const pageKeys = async (): Promise<string[]> =>
-    (await storage.keys()).filter((key) => key.startsWith(prefix));
-
   const loaded = turns.runExclusive(async () => {
-    const keys = await pageKeys();
+    const keys = await keysUnder(storage, prefix);
     for (const [position, text] of (await storage.getMany(keys)).entries()) {
       const page = {
         number: Number(keys[position]?.slice(prefix.length)),
@@ -48,7 +46,7 @@ export function createStoredSet(storage: KeyValueStore, prefix: string): StoredS
     add: (added) => turns.runExclusive(() => add(added)),
     clear: () =>
       turns.runExclusive(async () => {
-        await storage.remove(await pageKeys());
+        await removeUnder(storage, prefix);
         items.clear();
         last = { number: 0, items: [] };
       }),

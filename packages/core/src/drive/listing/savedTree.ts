@@ -1,6 +1,7 @@
 import type { DriveEntry } from './entry';
 import { shardOf, type DriveTree } from './tree';
 import type { Account } from '../../session/account';
+import { removeUnder } from '../../storage/keys';
 
 // The number is the version of the row format.
 const PREFIX = 'cache/drive-1/';
@@ -69,7 +70,7 @@ export function createSavedTree({ storage, platform }: Account): SavedTree {
 
   async function giveUp(): Promise<void> {
     hasRoom = false;
-    await storage.remove((await storage.keys()).filter((key) => key.startsWith(PREFIX)));
+    await removeUnder(storage, PREFIX);
   }
 
   return {

@@ -1,5 +1,6 @@
 import type { DriveEntry } from './entry';
-import { fold, sortKey } from '../names';
+import { fold } from '../../text';
+import { sortKey } from '../names';
 
 /** An entry, with what sorting and searching work out about it once. */
 export class Slot {

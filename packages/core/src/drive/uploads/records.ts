@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { KeyValueStore } from '../../platform';
+import { keysUnder } from '../../storage/keys';
 
 const StoredUpload = z.object({
   /** Also the id of the future file. */
@@ -62,7 +63,7 @@ export function createRecords(storage: KeyValueStore, prefix: string): Records {
   }
 
   async function load(): Promise<void> {
-    const keys = (await storage.keys()).filter((key) => key.startsWith(prefix));
+    const keys = await keysUnder(storage, prefix);
     const stored = (await storage.getMany(keys))
       .flatMap((text) => StoredUpload.safeParse(JSON.parse(text ?? 'null')).data ?? [])
       .sort((a, b) => a.addedAt - b.addedAt);

@@ -1,8 +1,8 @@
-import { sealing, type StoredCredentials } from '@docvault/protocol';
+import { sealing, type SealedCredentials, type StoredCredentials } from '@docvault/protocol';
 
 import type { Cipher } from './cipher';
 import { associatedData, CredentialsRecord } from './records';
-import type { Credentials, SealedCredentials } from '../types';
+import type { Credentials } from '../types';
 
 type ConnectorPlace = Pick<StoredCredentials, 'id' | 'slug'>;
 

@@ -2,7 +2,7 @@ import { limits } from '@docvault/protocol';
 import type { ImapFlow } from 'imapflow';
 import type { ConnectionOptions } from 'node:tls';
 
-import { RunFailure } from '../../connector';
+import { connectionFailure, RunFailure } from '../../connector';
 import type { AddressGuard } from '../../publicAddress';
 
 export interface MailboxLogin {
@@ -20,7 +20,6 @@ export interface MailboxNetwork {
 
 /** The response codes (RFC 5530) with which a server refuses a login through its own fault. */
 const OUTAGES = ['UNAVAILABLE', 'SERVERBUG', 'INUSE', 'LIMIT'];
-const CERTIFICATE_FAULT = /CERT|UNABLE_TO_VERIFY|INVALID_CA/;
 
 interface ImapError {
   code?: string;
@@ -37,8 +36,7 @@ export function toRunFailure(error: unknown): RunFailure {
   const { code = '', authenticationFailed, serverResponseCode = '' } = error as ImapError;
   if (OUTAGES.includes(serverResponseCode)) return new RunFailure('unreachable');
   if (authenticationFailed) return new RunFailure('loginFailed');
-  if (CERTIFICATE_FAULT.test(code)) return new RunFailure('badCertificate');
-  return new RunFailure(code ? 'unreachable' : 'unexpectedReply');
+  return code ? connectionFailure(code) : new RunFailure('unexpectedReply');
 }
 
 /** Not yet connected. The caller closes it, and so does `signal`. */

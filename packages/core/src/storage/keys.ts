@@ -1,0 +1,9 @@
+import type { KeyValueStore } from '../platform';
+
+export async function keysUnder(store: KeyValueStore, prefix: string): Promise<string[]> {
+  return (await store.keys()).filter((key) => key.startsWith(prefix));
+}
+
+export async function removeUnder(store: KeyValueStore, prefix: string): Promise<void> {
+  await store.remove(await keysUnder(store, prefix));
+}
