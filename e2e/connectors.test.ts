@@ -150,4 +150,14 @@ describe.skipIf(!hasBrowser)('connectors', () => {
     await phone.see(connectors.states.ok);
     expect(runs).toEqual([{ region: 'south' }, { region: 'south', answers: {} }]);
   });
+
+  test("a service's help opens in another tab, and leaves the form as it was", async () => {
+    const phone = await (await openPhone(await startApp())).signIn();
+    await openForm(phone, 'OVHcloud');
+    await phone.page.evaluate('window.open = (url) => { window.opened = url }');
+    await phone.press(phone.text.connectors.form.getKey);
+
+    await expect.poll(() => phone.page.evaluate('window.opened')).toContain('createToken');
+    await phone.see('Application key');
+  });
 });

@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 
+import { describeError } from '~/services/i18n';
 import { toast } from '~/services/toast';
 
 export interface Action<Arguments extends unknown[]> {
@@ -8,6 +9,8 @@ export interface Action<Arguments extends unknown[]> {
   busy: boolean;
   /** Why the last run failed. */
   error: unknown;
+  /** `error` in the user's language. */
+  message: string | undefined;
   clearError(): void;
 }
 
@@ -45,6 +48,7 @@ export function useAction<Arguments extends unknown[]>(
     run,
     busy: state.busy,
     error: state.error,
+    message: state.error ? describeError(state.error) : undefined,
     clearError: () => setState(({ busy }) => ({ busy })),
   };
 }

@@ -5,7 +5,7 @@ import { useAction } from './useAction';
 import { useCountdown } from './useCountdown';
 
 import { defaultServerUrl } from '~/config/server';
-import { describeError, t } from '~/services/i18n';
+import { t } from '~/services/i18n';
 import { session } from '~/services/session';
 import { toast } from '~/services/toast';
 
@@ -94,7 +94,7 @@ export function useSignIn(): SignIn {
   }
 
   const action = useAction((work: () => Promise<void>) => work(), { inline: true });
-  const message = action.error ? describeError(action.error) : undefined;
+  const { message } = action;
   const faultyField = action.error instanceof Failure ? fieldOfCode[action.error.code] : undefined;
   const submit = (): Promise<void> => action.run(step === 'email' ? sendCode : verify);
 

@@ -1,7 +1,7 @@
 import type { Account } from '@docvault/core';
 import { createConnectors, type Connectors } from '@docvault/core/connectors';
-import { AppState } from 'react-native';
 
+import { onEachReturn } from './foreground';
 import { vaultOf } from './vault';
 
 const createAppConnectors = (account: Account): Connectors =>
@@ -13,8 +13,5 @@ export function startConnectors(account: Account): void {
   const { keepSchedule, runDue } = connectorsOf(account);
   keepSchedule();
   // Timers stand still in the background, so coming back counts as opening the app.
-  const watch = AppState.addEventListener('change', (state) => {
-    if (state === 'active') runDue();
-  });
-  account.ended.addEventListener('abort', () => watch.remove());
+  onEachReturn(account, runDue);
 }

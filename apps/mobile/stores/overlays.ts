@@ -1,4 +1,3 @@
-import type { TextInputProps } from 'react-native';
 import { create } from 'zustand';
 
 import type { IconName } from '~/components/common/Icon';
@@ -13,8 +12,6 @@ export interface Confirmation {
 export interface Prompt extends Confirmation {
   label: string;
   initialValue?: string;
-  secret?: boolean;
-  inputProps?: TextInputProps;
   /** If it rejects, the dialog stays open with the reason under the text. */
   onSubmit(text: string): unknown;
 }

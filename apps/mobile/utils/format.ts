@@ -1,4 +1,4 @@
-import { KiB } from '@docvault/protocol';
+import { KiB, MINUTE } from '@docvault/protocol';
 import { format } from 'date-fns/format';
 import { formatDistanceToNowStrict } from 'date-fns/formatDistanceToNowStrict';
 import type { Locale } from 'date-fns/locale';
@@ -28,7 +28,7 @@ export function formatDateTime(timestamp: string): string {
 export function formatAgo(timestamp: string): string {
   const date = parseISO(timestamp);
   // The server's clock may be a little ahead of this one.
-  if (Date.now() - date.getTime() < 60_000) return t('common.justNow');
+  if (Date.now() - date.getTime() < MINUTE) return t('common.justNow');
   return formatDistanceToNowStrict(date, { addSuffix: true, locale: dateLocale() });
 }
 

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 
+import { EmailCodeInput } from '~/components/auth/EmailCodeInput';
 import { EmailStep } from '~/components/auth/EmailStep';
-import { oneTimeCode, SecondFactorInput } from '~/components/auth/SecondFactorInput';
-import { Banner, Button, Form, Input, Screen } from '~/components/common';
+import { SecondFactorInput } from '~/components/auth/SecondFactorInput';
+import { Banner, Button, Form, Screen } from '~/components/common';
 import { useSignIn } from '~/hooks/useSignIn';
 import { t } from '~/services/i18n';
 
@@ -25,13 +26,7 @@ export default function WelcomeScreen(): ReactElement {
         {step === 'totp' ? (
           <SecondFactorInput autoFocus {...field('totp')} />
         ) : (
-          <Input
-            autoFocus
-            {...oneTimeCode}
-            {...field('code')}
-            label={t('auth.code.label')}
-            icon="number"
-          />
+          <EmailCodeInput {...field('code')} />
         )}
         {step === 'code' && server?.mode === 'local' && (
           <Banner

@@ -8,7 +8,7 @@ import { PaperLoading } from '~/components/papers/PaperLoading';
 import { TypeField } from '~/components/papers/TypeField';
 import { usePaperForm } from '~/hooks/usePaperForm';
 import { usePaper } from '~/hooks/usePapers';
-import { describeError, t } from '~/services/i18n';
+import { t } from '~/services/i18n';
 
 // A credit note needs a minus sign, which iOS's decimal pad lacks.
 const AMOUNT_KEYS = Platform.select({
@@ -22,7 +22,7 @@ function Editor({ paper }: { paper: Paper }): ReactElement {
     <FormScreen
       title={t('papers.edit.title')}
       dirty={dirty}
-      error={save.error ? describeError(save.error) : undefined}
+      error={save.message}
       submit={{ label: t('common.save'), busy: save.busy, onPress: save.run }}>
       <TypeField value={form.type} onChange={(type) => change({ type })} />
       <Input

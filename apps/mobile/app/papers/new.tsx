@@ -14,7 +14,7 @@ import { AccessNotice } from '~/components/drive/AccessNotice';
 import { TypeField } from '~/components/papers/TypeField';
 import { useNewPaper } from '~/hooks/useNewPaper';
 import { pickFiles, takePhoto } from '~/services/files/pickers';
-import { describeError, t } from '~/services/i18n';
+import { t } from '~/services/i18n';
 
 const SOURCES = [
   { name: 'photo', icon: 'device-camera', picker: takePhoto },
@@ -28,7 +28,7 @@ export default function NewPaperScreen(): ReactElement {
       title={t('papers.add.title')}
       subtitle={t('papers.add.subtitle')}
       dirty={file !== undefined}
-      error={save.error ? describeError(save.error) : undefined}
+      error={save.message}
       submit={{ label: t('common.save'), busy: save.busy, onPress: save.run }}>
       {file ? (
         <Row

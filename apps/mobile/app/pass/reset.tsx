@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { oneTimeCode, SecondFactorInput } from '~/components/auth/SecondFactorInput';
-import { Banner, Button, FormScreen, Input, Text } from '~/components/common';
+import { EmailCodeInput } from '~/components/auth/EmailCodeInput';
+import { SecondFactorInput } from '~/components/auth/SecondFactorInput';
+import { Banner, Button, FormScreen, Text } from '~/components/common';
 import { useAccount } from '~/hooks/useAccount';
 import { useReset } from '~/hooks/vault/useReset';
 import { t } from '~/services/i18n';
@@ -38,13 +39,7 @@ export default function ResetScreen(): ReactElement {
       error={error}
       submit={{ label: t('vault.reset.submit'), variant: 'danger', onPress: erase, busy }}
       footer={<Button variant="text" label={t('auth.code.resend')} onPress={sendCode} />}>
-      <Input
-        autoFocus
-        {...oneTimeCode}
-        {...field('code')}
-        label={t('auth.code.label')}
-        icon="number"
-      />
+      <EmailCodeInput {...field('code')} />
       {needsTotp && <SecondFactorInput {...field('totp')} />}
       {loss}
     </FormScreen>

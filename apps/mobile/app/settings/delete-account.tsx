@@ -7,16 +7,15 @@ import { useAccount } from '~/hooks/useAccount';
 import { useAccountActions } from '~/hooks/useAccountActions';
 import { useAccountDeletion } from '~/hooks/useAccountDeletion';
 import { useResource } from '~/hooks/useResource';
-import { describeError, t } from '~/services/i18n';
+import { t } from '~/services/i18n';
 
 export default function DeleteAccountScreen(): ReactElement {
   const account = useAccount();
   const { value: user } = useResource(account.profile);
   const { exportData } = useAccountActions();
-  const { run, busy, error } = useAccountDeletion();
+  const { run, busy, error, message } = useAccountDeletion();
   const [email, setEmail] = useState('');
   const [totp, setTotp] = useState('');
-  const message = error ? describeError(error) : undefined;
   const aboutEmail = hasCode(error, 'otherEmail');
   const aboutCode = hasCode(error, 'totpRequired', 'invalidTotp');
   return (

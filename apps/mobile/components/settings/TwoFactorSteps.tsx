@@ -10,7 +10,7 @@ import { palettes } from '~/constants/theme';
 import { useAction, type Action } from '~/hooks/useAction';
 import type { Enrolment } from '~/hooks/useTwoFactor';
 import { copySecret } from '~/services/clipboard';
-import { describeError, t } from '~/services/i18n';
+import { t } from '~/services/i18n';
 import { goBack } from '~/utils/navigation';
 
 type CodeAction = Action<[code: string]>;
@@ -22,7 +22,7 @@ function useCodeField(action: CodeAction): Omit<ComponentProps<typeof Input>, 'l
   return {
     value,
     onChangeText,
-    error: action.error ? describeError(action.error) : undefined,
+    error: action.message,
     onSubmitEditing: () => action.run(value),
   };
 }

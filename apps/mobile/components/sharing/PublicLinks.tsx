@@ -1,14 +1,14 @@
-import * as Clipboard from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { Platform, Share, View } from 'react-native';
 
 import { Button, Card, RoundButton, Section, Text } from '~/components/common';
 import { useAction } from '~/hooks/useAction';
 import type { Shares } from '~/hooks/useShares';
+import { copyText } from '~/services/clipboard';
 import { t } from '~/services/i18n';
 
 function PublicLink({ url, onRevoke }: { url: string; onRevoke(): unknown }): ReactElement {
-  const copy = useAction(() => Clipboard.setStringAsync(url), {
+  const copy = useAction(() => copyText(url), {
     success: t('sharing.link.copied'),
   });
   const send = useAction(() => Share.share({ message: url }));

@@ -5,7 +5,7 @@ import { Dialog, Portal } from 'react-native-paper';
 import { Button, Input, Text } from '~/components/common';
 import { radii } from '~/constants/theme';
 import { useAction } from '~/hooks/useAction';
-import { describeError, t } from '~/services/i18n';
+import { t } from '~/services/i18n';
 import type { Question } from '~/stores/overlays';
 
 function QuestionForm({ question }: { question: Question }): ReactElement {
@@ -30,13 +30,11 @@ function QuestionForm({ question }: { question: Question }): ReactElement {
           <Input
             autoFocus
             selectTextOnFocus
-            {...(field.inputProps as object)}
             label={field.label}
-            secret={field.secret}
             value={text}
             onChangeText={setText}
             onSubmitEditing={() => blank || submit.run()}
-            error={submit.error ? describeError(submit.error) : undefined}
+            error={submit.message}
           />
         )}
         <View className="mt-2 gap-2">

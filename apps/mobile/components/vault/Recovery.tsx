@@ -9,7 +9,7 @@ import { useAction } from '~/hooks/useAction';
 import { usePasswordForm } from '~/hooks/vault/usePasswordForm';
 import { useRemedies, type Remedy } from '~/hooks/vault/useRemedies';
 import { useVault, useVaultState } from '~/hooks/vault/useVault';
-import { describeError, t } from '~/services/i18n';
+import { t } from '~/services/i18n';
 
 export function NewPasswordRecovery(): ReactElement {
   const vault = useVault();
@@ -44,7 +44,7 @@ export function Recovery({
     <Form
       title={t(`vault.problems.${problem}.title`)}
       subtitle={t(`vault.problems.${problem}.cause`)}
-      error={action.error ? describeError(action.error) : undefined}
+      error={action.message}
       submit={{
         label: t(`vault.remedies.${safest.name}.label`),
         busy: action.busy,

@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { useVault } from './useVault';
 
 import { useAction } from '~/hooks/useAction';
-import { describeError, t } from '~/services/i18n';
+import { t } from '~/services/i18n';
 import { goBack } from '~/utils/navigation';
 
 export interface LoginForm {
@@ -24,14 +24,13 @@ export function useLoginForm(entry: VaultEntry | undefined): LoginForm {
   const [opened] = useState(entry);
   const original = opened?.login ?? emptyLogin;
   const [login, setLogin] = useState(original);
-  const { run, busy, error, clearError } = useAction(
+  const { run, busy, error, message, clearError } = useAction(
     async () => {
       await vault.save(tidyLogin(login), opened);
       goBack();
     },
     { inline: true, success: t('vault.form.saved') }
   );
-  const message = error ? describeError(error) : undefined;
   const aboutName = hasCode(error, 'loginNameRequired');
   return {
     field: (name) => ({

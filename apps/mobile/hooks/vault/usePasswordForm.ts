@@ -3,7 +3,6 @@ import { Failure } from '@docvault/protocol';
 import { useState } from 'react';
 
 import { useAction } from '~/hooks/useAction';
-import { describeError } from '~/services/i18n';
 
 export interface Passwords {
   current: string;
@@ -39,7 +38,7 @@ export function usePasswordForm(
   work: (typed: Passwords) => Promise<void>
 ): PasswordForm {
   const [typed, setTyped] = useState(BLANK);
-  const { run, busy, error, clearError } = useAction(
+  const { run, busy, error, message, clearError } = useAction(
     async () => {
       if (asks.includes('current') && typed.current === '') throw new Failure('passwordRequired');
       if (asks.includes('next') && !isLongEnough(typed.next)) throw new Failure('passwordTooShort');
@@ -49,7 +48,6 @@ export function usePasswordForm(
     },
     { inline: true }
   );
-  const message = error ? describeError(error) : undefined;
   const faulty = error instanceof Failure ? fieldOfCode[error.code] : undefined;
   return {
     field: (name) => ({

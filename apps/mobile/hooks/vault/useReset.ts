@@ -7,7 +7,7 @@ import { useVault } from './useVault';
 import { useAccount } from '~/hooks/useAccount';
 import { useAction } from '~/hooks/useAction';
 import { useResource } from '~/hooks/useResource';
-import { describeError, t } from '~/services/i18n';
+import { t } from '~/services/i18n';
 import { session } from '~/services/session';
 import { toast } from '~/services/toast';
 
@@ -30,9 +30,12 @@ export function useReset(): Reset {
   const needsTotp = useResource(profile).value?.mfaEnabled ?? false;
   const [codeSent, setCodeSent] = useState(false);
   const [typed, setTyped] = useState({ code: '', totp: '' });
-  const { run, busy, error, clearError } = useAction((work: () => Promise<void>) => work(), {
-    inline: true,
-  });
+  const { run, busy, error, message, clearError } = useAction(
+    (work: () => Promise<void>) => work(),
+    {
+      inline: true,
+    }
+  );
 
   async function sendCode(): Promise<void> {
     await Promise.all([session.sendCode(serverUrl, email), profile.refresh()]);
@@ -47,7 +50,6 @@ export function useReset(): Reset {
     router.dismissTo('/pass');
   }
 
-  const message = error ? describeError(error) : undefined;
   return {
     codeSent,
     needsTotp,
