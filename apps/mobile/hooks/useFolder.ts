@@ -56,6 +56,8 @@ export function useFolder(): FolderView {
     }, [folderId, parentId, open])
   );
 
-  const rows = known || arriving.length > 0 ? [...arriving, ...entries] : undefined;
+  // A new array has the list lay out a whole folder again, at each step of any upload.
+  const listed = known ? entries : undefined;
+  const rows = arriving.length > 0 ? [...arriving, ...entries] : listed;
   return { path, folderId, rows, error, search, setSearch, open };
 }

@@ -55,7 +55,10 @@ export function createListing(account: Account): Listing {
           else tree.put(entryOf(change));
         }
         ({ cursor, hasMore } = page);
-        state.setState({ tree, known: true, error: undefined });
+        const { known, error } = state.getState();
+        // Most reads bring nothing, and a new state has each screen go through the tree again.
+        if (page.changes.length > 0 || page.reset || !known || error)
+          state.setState({ tree, known: true, error: undefined });
       }
     } catch (error) {
       state.setState({ error });
