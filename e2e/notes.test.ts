@@ -71,7 +71,9 @@ describe.skipIf(!hasBrowser)('notes', () => {
     const server = await startApp();
     const owner = await server.signIn();
     const note = await createNote(owner, 'bread', 'Shopping');
-    const [a, b] = await Promise.all([0, 1].map(async () => (await openPhone(server)).signIn()));
+    const [a, b] = await Promise.all([openPhone(server), openPhone(server)]);
+    // An address has one code at a time, so its devices sign in one after the other.
+    for (const phone of [a, b]) await phone.signIn();
     for (const phone of [a, b]) {
       await phone.go(`/notes/${note.id}`);
       await phone.see(/^Saved$|· Saved$/);
