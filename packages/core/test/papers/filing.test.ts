@@ -35,6 +35,8 @@ test('a paper added offline survives a restart, and is filed once', async () => 
   phone.device.setNetwork({ online: false });
   await add();
   await phone.device.relaunch();
+  // Until its first calls have failed, an upload would share their failure and wait on the clock.
+  await phone.drive.sync();
   await filing().flush();
   expect(drafts()).toMatchObject([PASSPORT]);
   expect(phone.device.account.unsent()).toBe(1);
