@@ -103,6 +103,13 @@ export const NewUpload = z.object({
 });
 export type NewUpload = z.infer<typeof NewUpload>;
 
+/** Holds a `WholeFile` as percent-encoded JSON. In the address, its name would reach proxies' logs. */
+export const WHOLE_FILE_HEADER = 'docvault-file';
+export const WholeFile = NewUpload.omit({ id: true });
+export type WholeFile = z.infer<typeof WholeFile>;
+
+const Skipped = z.object({ skipped: z.literal(true) });
+
 /** `id` is the future file's. A completed upload has received every chunk; an empty file has none. */
 export const Upload = z.object({ id: Id, chunkBytes: z.number(), received: z.array(z.number()) });
 export type Upload = z.infer<typeof Upload>;
@@ -113,7 +120,7 @@ export const uploadsApi = {
     path: '/uploads',
     summary: 'Starts an upload and reserves its quota, or answers 200 for a known sourceRef',
     body: NewUpload,
-    reply: z.union([Upload, z.object({ skipped: z.literal(true) })]),
+    reply: z.union([Upload, Skipped]),
     status: 201,
   },
   get: {
@@ -129,6 +136,13 @@ export const uploadsApi = {
     path: '/uploads/:id/chunks/:n',
     summary: 'Stores chunk n, counted from 0, sent as application/octet-stream',
     params: z.object({ id: Id, n: z.coerce.number<number>().int().min(0) }),
+  },
+  putWhole: {
+    method: 'PUT',
+    path: '/uploads/:id',
+    summary: `Stores a file of up to 1 MiB in one call. Its ${WHOLE_FILE_HEADER} header describes it.`,
+    params: ById,
+    reply: z.union([File, Skipped]),
   },
   complete: {
     method: 'POST',

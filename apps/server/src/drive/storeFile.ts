@@ -1,7 +1,7 @@
 import { limits, type File, type FileSource } from '@docvault/protocol';
 import { createHash, randomUUID } from 'node:crypto';
 
-import { editDrive, survivingPlace, type DriveEdit } from './edit';
+import { editDrive, idTaken, isIdUsed, survivingPlace, type DriveEdit } from './edit';
 import { findFreeName, tidyName } from './names';
 import { presentFile, sealFileDetails, type FileDetails } from './present';
 import { addUsage, requireRoom } from './quota';
@@ -18,6 +18,7 @@ interface Origin {
 }
 
 export interface NewFile extends Origin {
+  id?: string;
   ownerId: string;
   /** Any text: it is made into a valid and free name. */
   name: string;
@@ -64,8 +65,7 @@ export async function storeFile(
   { bytes, ...file }: NewFile,
   alongside?: (transaction: Context, stored: File) => Promise<unknown>
 ): Promise<File> {
-  const { ownerId } = file;
-  const id = randomUUID();
+  const { ownerId, id = randomUUID() } = file;
   const sizeBytes = bytes.length;
   const wrappedKey = drawFileKey(await context.keys.of(context.db, ownerId), id, sizeBytes);
   const content = await unlockContent(context, { id, ownerId, sizeBytes, wrappedKey });
@@ -79,6 +79,7 @@ export async function storeFile(
       written.push(await writeChunk(context, content, position, [part]));
     }
     return await editDrive(context, ownerId, ['drive', 'account'], async (edit) => {
+      if (await isIdUsed(edit, id)) throw idTaken();
       requireRoom(edit.owner, sizeBytes);
       for (const chunk of written) await recordChunk(edit, chunk);
       await addUsage(edit, ownerId, { used: sizeBytes });

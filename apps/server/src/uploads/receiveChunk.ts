@@ -15,28 +15,29 @@ import type { Row } from '../database/schema';
 // However slow a chunk is, only silence ends it.
 const LONGEST_SILENCE = 2 * MINUTE;
 
-async function* bodyOf(
+export async function* bodyOf(
   request: IncomingMessage,
   length: number,
-  arrival: Arrival
+  arrival?: Arrival
 ): AsyncGenerator<Buffer> {
   const wrongLength = (): ApiError =>
     new ApiError('invalidRequest', `This chunk must have ${length} bytes`);
   if (Number(request.headers['content-length'] ?? length) !== length) throw wrongLength();
+  request.socket.setTimeout(LONGEST_SILENCE);
   let received = 0;
   try {
     // Destroying the request would close the connection before a refusal could be sent.
     for await (const piece of request.iterator({ destroyOnReturn: false })) {
       received += (piece as Buffer).length;
       if (received > length) break;
-      arrival.update(piece as Buffer);
+      arrival?.update(piece as Buffer);
       yield piece as Buffer;
     }
   } catch {
     throw new ApiError('invalidRequest', 'The chunk was interrupted');
   }
   if (received !== length) throw wrongLength();
-  arrival.received();
+  arrival?.received();
 }
 
 async function digestOf(pieces: Pieces): Promise<string> {
@@ -114,7 +115,6 @@ export async function receiveChunk(
   const content = await unlockContent(context, await requireUpload(context, userId, id));
   if (position >= Math.max(chunkCount(content), 1))
     throw new ApiError('invalidRequest', `This upload has ${chunkCount(content)} chunks`);
-  request.socket.setTimeout(LONGEST_SILENCE);
   const running = hashes.of(content);
   const arrival = await running.follow(position);
   let committed = false;

@@ -6,6 +6,7 @@ import { receiveChunk } from './receiveChunk';
 import { RunningHashes } from './runningHash';
 import { knownSourceRefs } from './sourceRefs';
 import { cancelUpload, discardIdleUploads, getUpload, startUpload } from './uploads';
+import { receiveWholeFile } from './wholeFile';
 import type { Feature } from '../feature';
 
 const BYTES = 'application/octet-stream';
@@ -34,6 +35,12 @@ export const uploads: Feature = ({ context, route, jobs, app }) => {
     ({ userId, params, request: { raw } }) =>
       // A client reads a refusal only after it has sent the rest.
       receiveChunk(context, hashes, userId, params, raw).finally(() => raw.resume()),
+    asBytes
+  );
+  route(
+    uploadsApi.putWhole,
+    ({ userId, params, request: { raw } }) =>
+      receiveWholeFile(context, userId, params.id, raw).finally(() => raw.resume()),
     asBytes
   );
   route(uploadsApi.complete, ({ userId, params }) =>

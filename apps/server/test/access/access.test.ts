@@ -43,10 +43,10 @@ test('every route gives each kind of caller the answer in the table, and no secr
     const [method, pattern] = route.split(' ');
     const answers = {};
     for (const actor of ACTORS.toReversed()) {
-      const { query, body, ...params } = (await call?.(world, actor)) ?? {};
+      const { query, body, headers, ...params } = (await call?.(world, actor)) ?? {};
       const path = pattern.replace(/\{(\w+)\}/g, (_match, name) => String(params[name]));
       const address = `${path}?${new URLSearchParams(query as Record<string, string>)}`;
-      const { status, bytes } = await world.users[actor].send(method, address, body);
+      const { status, bytes } = await world.users[actor].send(method, address, body, headers);
       answers[actor] = status;
       const secrets = pattern.startsWith('/s/') ? [PRIVATE] : secretsFrom(actor, world);
       const leaked = secrets.filter((secret) => bytes.includes(secret));

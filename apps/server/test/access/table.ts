@@ -1,13 +1,13 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
 import { SHARED, type Actor, type World } from './world';
-import { createFolder, startUpload, uploadFile } from '../support/drive';
+import { createFolder, describing, startUpload, uploadFile } from '../support/drive';
 import { createNote, share } from '../support/sharing';
 
 /** One answer for each of `ACTORS`: owner, editor, viewer, link holder, revoked, stranger, deleted. */
 type Answers = (number | string)[];
 
-/** `query` and `body`; any other field fills the path parameter of its name. */
+/** `query`, `body` and `headers`; any other field fills the path parameter of its name. */
 type Call = Record<string, unknown>;
 type Case = [route: string, Answers, call?: (world: World, actor: Actor) => Call | Promise<Call>];
 
@@ -90,6 +90,7 @@ export const routes: Case[] = [
   ['GET /changes', personal(200)],
 
   ['POST /uploads', writers(201), (w) => ({ body: { name: freshName(), mime: 'text/plain', sizeBytes: 1, folderId: w.folder.id } })],
+  ['PUT /uploads/{id}', writers(200), (w) => ({ id: randomUUID(), body: Buffer.of(1), headers: describing({ name: freshName(), sizeBytes: 1, folderId: w.folder.id }) })],
   ['GET /uploads/{id}', unshared(200), (w) => freshUpload(w)],
   ['PUT /uploads/{id}/chunks/{n}', unshared(204), async (w) => ({ ...(await freshUpload(w, 1)), n: 0, body: Buffer.of(1) })],
   ['POST /uploads/{id}/complete', unshared(200), (w) => freshUpload(w)],

@@ -1,5 +1,5 @@
 import { limits } from '@docvault/protocol';
-import { createHash } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 
 import { startTestServer, type httpClient, type TestServer } from './server';
@@ -53,4 +53,26 @@ export async function storedObjects(server: TestServer, ownerId: string) {
   const ids: string[] = [];
   for await (const page of server.context.chunks.list(ownerId)) ids.push(...page);
   return ids;
+}
+
+/** The header of a file that is sent in one call. */
+export const describing = (file: object) => ({
+  'docvault-file': encodeURIComponent(
+    JSON.stringify({ mime: 'application/octet-stream', ...file })
+  ),
+});
+
+export function putWhole(
+  user: Client,
+  name: string,
+  content: Buffer | string,
+  { id = randomUUID(), ...fields }: Record<string, unknown> = {}
+) {
+  const bytes = Buffer.from(content);
+  return user.send(
+    'PUT',
+    `/uploads/${id}`,
+    bytes,
+    describing({ name, sizeBytes: bytes.length, ...fields })
+  );
 }

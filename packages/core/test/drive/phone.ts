@@ -139,6 +139,10 @@ export async function phoneAndServer(env?: Record<string, string>) {
     phone: await createPhone(proxy.url),
     stored: () => filesOnServer(owner),
     storedNames: async () => (await filesOnServer(owner)).map(({ name }) => name),
-    chunksSent: () => proxy.seen.flatMap((call) => /\/chunks\/(\d+)$/.exec(call)?.[1] ?? []),
+    /** A file that is sent whole counts as its chunk 0. */
+    chunksSent: () =>
+      proxy.seen
+        .filter((call) => call.startsWith('PUT /uploads/'))
+        .map((call) => /\/chunks\/(\d+)$/.exec(call)?.[1] ?? '0'),
   };
 }

@@ -111,11 +111,11 @@ test('three transfers run at once, and bad items block none of the others', asyn
 });
 
 test('cancelling offline frees the reserved quota later, and a failed upload can be retried', async () => {
-  const { phone, proxy, storedNames } = await phoneAndServer({ DOCVAULT_QUOTA_BYTES: '1000' });
+  const { phone, proxy, storedNames } = await phoneAndServer({ DOCVAULT_QUOTA_BYTES: '3000000' });
   proxy.handle = (call) => (call.method === 'PUT' ? 'drop' : call.forward());
-  const first = await phone.pick('first', Buffer.alloc(800));
+  const first = await phone.pick('first', Buffer.alloc(2_000_000));
   await phone.drive.queue.idle();
-  await phone.pick('second', Buffer.alloc(800));
+  await phone.pick('second', Buffer.alloc(2_000_000));
   await phone.drive.queue.idle();
   phone.device.setNetwork({ online: false });
   await phone.drive.queue.cancel(first);

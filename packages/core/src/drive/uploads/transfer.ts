@@ -1,5 +1,14 @@
-import { Failure, hasCode, MINUTE, uploadsApi, type Input } from '@docvault/protocol';
+import {
+  Failure,
+  hasCode,
+  limits,
+  MINUTE,
+  uploadsApi,
+  WHOLE_FILE_HEADER,
+  type Input,
+} from '@docvault/protocol';
 
+import type { CallOptions } from '../../api/transport';
 import type { Account } from '../../session/account';
 import type { Outbox } from '../platform';
 
@@ -15,17 +24,17 @@ export interface Transfer {
   onProgress(sentBytes: number): void;
 }
 
-interface Chunk {
-  n: number;
+interface Span {
   start: number;
   length: number;
 }
 
-/** A chunk may take any time, as long as its bytes keep moving. */
-async function sendChunk(
+/** Bytes may take any time, as long as they keep moving. */
+async function sendBytes(
   { account, outbox, upload: { id }, signal }: Transfer,
-  { n, start, length }: Chunk,
-  onProgress: (sentBytes: number) => void
+  { start, length }: Span,
+  onProgress: (sentBytes: number) => void,
+  send: (options: CallOptions) => Promise<unknown>
 ): Promise<void> {
   const body = await outbox.slice(id, start, length);
   const request = new AbortController();
@@ -36,22 +45,18 @@ async function sendChunk(
   signal.addEventListener('abort', abort);
   if (signal.aborted) abort();
   try {
-    await account.api.call(
-      uploadsApi.putChunk,
-      { params: { id, n } },
-      {
-        ...body,
-        headers: { 'Content-Type': 'application/octet-stream' },
-        timeout: 0,
-        signal: request.signal,
-        onUploadProgress({ loaded }) {
-          if (settled) return;
-          stopWatching();
-          stopWatching = watch();
-          onProgress(loaded);
-        },
-      }
-    );
+    await send({
+      ...body,
+      headers: { 'Content-Type': 'application/octet-stream' },
+      timeout: 0,
+      signal: request.signal,
+      onUploadProgress({ loaded }) {
+        if (settled) return;
+        stopWatching();
+        stopWatching = watch();
+        onProgress(loaded);
+      },
+    });
   } catch (error) {
     throw request.signal.aborted && !signal.aborted ? new Failure('offline') : error;
   } finally {
@@ -61,15 +66,30 @@ async function sendChunk(
   }
 }
 
+function refuseAsFolderGone(error: unknown): never {
+  throw hasCode(error, 'notFound', 'forbidden') ? new Failure('folderGone') : error;
+}
+
+async function sendWhole(parts: Transfer): Promise<void> {
+  const { id, ...file } = parts.upload;
+  const described = { [WHOLE_FILE_HEADER]: encodeURIComponent(JSON.stringify(file)) };
+  await sendBytes(parts, { start: 0, length: file.sizeBytes }, parts.onProgress, (options) =>
+    parts.account.api.call(
+      uploadsApi.putWhole,
+      { params: { id } },
+      { ...options, headers: { ...options.headers, ...described } }
+    )
+  ).catch(refuseAsFolderGone);
+}
+
 /** One attempt, which sends what the server lacks, a chunk at a time. Repeating it is harmless. */
 export async function transfer(parts: Transfer): Promise<void> {
   const { account, upload, signal, onProgress } = parts;
+  if (upload.sizeBytes > 0 && upload.sizeBytes <= limits.wholeFileBytes) return sendWhole(parts);
   // Never aborted: a start that overtook its own cancellation would hold quota for days.
   const started = await account.api
     .call(uploadsApi.start, { body: upload })
-    .catch((error: unknown) => {
-      throw hasCode(error, 'notFound', 'forbidden') ? new Failure('folderGone') : error;
-    });
+    .catch(refuseAsFolderGone);
   if ('skipped' in started) return;
 
   const { chunkBytes } = started;
@@ -83,7 +103,13 @@ export async function transfer(parts: Transfer): Promise<void> {
   let sent = missing.reduce((bytes, { length }) => bytes - length, upload.sizeBytes);
   onProgress(sent);
   for (const chunk of missing) {
-    await sendChunk(parts, chunk, (bytes) => onProgress(sent + bytes));
+    await sendBytes(
+      parts,
+      chunk,
+      (bytes) => onProgress(sent + bytes),
+      (options) =>
+        account.api.call(uploadsApi.putChunk, { params: { id: upload.id, n: chunk.n } }, options)
+    );
     onProgress((sent += chunk.length));
   }
   await account.api.call(
