@@ -1,6 +1,6 @@
 import type { ExpoConfig } from 'expo/config';
 
-import english from './locales/en/system.json';
+import english from './locales/system/en.json';
 
 const APP_ID = 'org.docvault.app';
 const BRAND = '#fc8019';
@@ -14,7 +14,7 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  locales: { en: './locales/en/system.json', fr: './locales/fr/system.json' },
+  locales: { en: './locales/system/en.json', fr: './locales/system/fr.json' },
   ios: {
     bundleIdentifier: APP_ID,
     infoPlist: { NSLocalNetworkUsageDescription: asks.NSLocalNetworkUsageDescription },

@@ -2,8 +2,8 @@ import { Failure } from '@docvault/protocol';
 import { getLocales } from 'expo-localization';
 import { I18n } from 'i18n-js';
 
-import { en } from '~/locales/en';
-import { fr } from '~/locales/fr';
+import en from '~/locales/en.json';
+import fr from '~/locales/fr.json';
 import { usePreferences } from '~/stores/preferences';
 
 type Paths<Tree> = {
@@ -43,7 +43,7 @@ export function t(key: TextKey, values?: Record<string, string | number>): strin
   return i18n.t(key, { ...values, locale: currentLanguage() });
 }
 
-/** A code's text is in errors.json, or under `errors` in the file of the area that raises it. */
+/** A code's text is under `errors`, at the top or in the area that raises it. */
 export function describeCode(code: string): string {
   const texts = translations[currentLanguage()];
   const tables: unknown[] = [

@@ -1,7 +1,7 @@
 import { errorStatus, Failure, GiB, MiB } from '@docvault/protocol';
 
-import { en } from '~/locales/en';
-import { fr } from '~/locales/fr';
+import en from '~/locales/en.json';
+import fr from '~/locales/fr.json';
 import { describeCode, describeError, t } from '~/services/i18n';
 import { usePreferences } from '~/stores/preferences';
 import { formatDate, formatMoney, formatSize } from '~/utils/format';
