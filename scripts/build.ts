@@ -4,7 +4,7 @@ import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 
 import { bundleServer } from './bundleServer';
-import { EXPO_ENVIRONMENT, run } from './run';
+import { EXPO_ENVIRONMENT, EXPO_EXPORT, run } from './run';
 
 const WEB_STAMP = 'dist/.web-sources';
 const NOT_SOURCES = ['node_modules', 'test', 'android', 'ios', 'dist', 'expo-env.d.ts'];
@@ -29,7 +29,7 @@ function buildWebApp(): void {
     hash.update(file).update(readFileSync(file));
   const sources = hash.digest('hex');
   if (existsSync(WEB_STAMP) && readFileSync(WEB_STAMP, 'utf8') === sources) return;
-  run('npx', ['expo', 'export', '--platform', 'web', '--output-dir', path.resolve('dist/web')], {
+  run('npx', [...EXPO_EXPORT, '--platform', 'web', '--output-dir', path.resolve('dist/web')], {
     cwd: 'apps/mobile',
     env: { ...EXPO_ENVIRONMENT, DOCVAULT_WEB_BASE: '/app' },
   });

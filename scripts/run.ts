@@ -1,5 +1,7 @@
 import { spawnSync, type SpawnSyncOptions } from 'node:child_process';
+import { availableParallelism } from 'node:os';
 
+export const EXPO_EXPORT = ['expo', 'export', '--max-workers', String(availableParallelism())];
 export const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
 /** Runs a command in the open, and ends this script if it fails. */

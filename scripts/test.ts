@@ -2,7 +2,7 @@ import { cpSync, mkdirSync, mkdtempSync, rmSync } from 'node:fs';
 import path from 'node:path';
 
 import { allPrograms, hasPrograms, installPrograms } from './programs';
-import { EXPO_ENVIRONMENT, run } from './run';
+import { EXPO_ENVIRONMENT, EXPO_EXPORT, run } from './run';
 
 const mobile = { cwd: 'apps/mobile', env: EXPO_ENVIRONMENT };
 
@@ -10,7 +10,7 @@ const mobile = { cwd: 'apps/mobile', env: EXPO_ENVIRONMENT };
 function checkPhoneBuilds(): void {
   const scratch = path.resolve(mkdtempSync('.cache/phone-'));
   const bundles = ['--platform', 'ios', '--platform', 'android', '--no-bytecode', '--no-minify'];
-  run('npx', ['expo', 'export', ...bundles, '--output-dir', path.join(scratch, 'bundles')], mobile);
+  run('npx', [...EXPO_EXPORT, ...bundles, '--output-dir', path.join(scratch, 'bundles')], mobile);
   // Prebuild rewrites package.json and leaves two large folders.
   const copy = path.join(scratch, 'app');
   cpSync(mobile.cwd, copy, {
