@@ -18,6 +18,8 @@ export async function bundleServer(outdir: string): Promise<void> {
     // What is behind `import()` then costs neither memory nor start-up time until it is used.
     splitting: true,
     chunkNames: '[name].[hash]',
+    // Split off, its CommonJS build would have no named exports.
+    alias: { 'pdf-lib': 'pdf-lib/es/index.js' },
     platform: 'node',
     target: 'node20',
     format: 'esm',

@@ -1,7 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 
-/** A bundled `docvault serve` in local mode, as a child process. `command` ends with the bundle. */
+/** A bundled `docvault serve`, as a child process. `command` ends with the bundle. */
 export async function startServerProcess(command: string[], env: Record<string, string>) {
   const child = spawn(command[0], [...command.slice(1), 'serve'], {
     env: { ...process.env, DOCVAULT_PORT: '0', ...env },
@@ -13,7 +13,7 @@ export async function startServerProcess(command: string[], env: Record<string, 
     for (const stream of [child.stdout, child.stderr]) {
       stream.on('data', (text) => {
         output += text;
-        const ready = /localhost:(\d+)\//.exec(output);
+        const ready = /(?:localhost|127\.0\.0\.1):(\d+)\D/.exec(output);
         if (ready) resolve(ready[1]);
       });
     }
