@@ -63,7 +63,7 @@ export async function insertFile(
 export async function storeFile(
   context: Context,
   { bytes, ...file }: NewFile,
-  alongside?: (transaction: Context, stored: File) => Promise<unknown>
+  alongside?: (edit: DriveEdit, stored: File) => Promise<unknown>
 ): Promise<File> {
   const { ownerId, id = randomUUID() } = file;
   const sizeBytes = bytes.length;

@@ -1,8 +1,7 @@
 import { ApiError, type File } from '@docvault/protocol';
 
 import type { RunningHashes } from './runningHash';
-import { rememberSourceRef } from './sourceRefs';
-import { discardUploads, noSuchUpload, requireUpload, type UploadDetails } from './uploads';
+import { noSuchUpload, requireUpload, settleOriginal, type UploadDetails } from './uploads';
 import type { Context } from '../context';
 import { prepared } from '../database/prepared';
 import { editDrive, requirePlace } from '../drive/edit';
@@ -40,11 +39,7 @@ export async function completeUpload(
       return presentFile(ownerKey, meanwhile);
     }
     if (ownerId !== userId) await requirePlace(edit, userId, upload.folderId, 'write');
-    if (upload.sourceRefHash) {
-      await rememberSourceRef(edit, userId, upload.sourceRefHash);
-      // Another upload of the same original, as from before a reinstall, would double it.
-      await discardUploads(edit, 'sourceRefHash', '=', upload.sourceRefHash);
-    }
+    if (upload.sourceRefHash) await settleOriginal(edit, userId, upload.sourceRefHash);
     await addUsage(edit, ownerId, { used: sizeBytes, reserved: -sizeBytes });
     const details = JSON.parse(
       ownerKey.openText('uploads.details', id, upload.details)

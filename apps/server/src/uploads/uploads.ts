@@ -1,7 +1,7 @@
 import { ApiError, DAY, limits, type NewUpload, type Upload } from '@docvault/protocol';
 import { randomUUID } from 'node:crypto';
 
-import { hashSourceRef, knownSourceRefs } from './sourceRefs';
+import { hashSourceRef, knownSourceRefs, rememberSourceRef } from './sourceRefs';
 import { discardChunks } from '../content/cleanUp';
 import { drawFileKey } from '../content/content';
 import type { Context } from '../context';
@@ -131,6 +131,16 @@ export async function discardUploads(
     await discardChunks(edit, [id]);
     await addUsage(edit, edit.owner.id, { reserved: -sizeBytes });
   }
+}
+
+/** Records that an original has arrived. Another upload of it, as from before a reinstall, would double it. */
+export async function settleOriginal(
+  edit: DriveEdit,
+  userId: string,
+  sourceRefHash: string
+): Promise<void> {
+  await rememberSourceRef(edit, userId, sourceRefHash);
+  await discardUploads(edit, 'sourceRefHash', '=', sourceRefHash);
 }
 
 export async function cancelUpload(context: Context, userId: string, id: string): Promise<void> {

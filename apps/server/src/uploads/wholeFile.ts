@@ -1,10 +1,18 @@
-import { ApiError, limits, WHOLE_FILE_HEADER, WholeFile, type File } from '@docvault/protocol';
+import {
+  ApiError,
+  Failure,
+  hasCode,
+  limits,
+  WHOLE_FILE_HEADER,
+  WholeFile,
+  type File,
+} from '@docvault/protocol';
 import { createHash } from 'node:crypto';
 import type { IncomingMessage } from 'node:http';
 
 import { bodyOf } from './receiveChunk';
-import { hashSourceRef, knownSourceRefs, rememberSourceRef } from './sourceRefs';
-import { requireUpload } from './uploads';
+import { hashSourceRef, knownSourceRefs } from './sourceRefs';
+import { requireUpload, settleOriginal } from './uploads';
 import type { Context } from '../context';
 import { requirePlace } from '../drive/edit';
 import { presentFile } from '../drive/present';
@@ -51,18 +59,21 @@ export async function receiveWholeFile(
   const pieces: Buffer[] = [];
   for await (const piece of bodyOf(request, sizeBytes)) pieces.push(piece);
   const bytes = Buffer.concat(pieces);
-  if (sourceRef && (await knownSourceRefs(context, userId, [sourceRef])).length > 0)
-    return { skipped: true };
+  const isKnown = async (within: Context): Promise<boolean> =>
+    sourceRef !== undefined && (await knownSourceRefs(within, userId, [sourceRef])).length > 0;
+  if (await isKnown(context)) return { skipped: true };
 
   try {
     const place = await requirePlace(context, userId, described.folderId, 'write');
     return await storeFile(context, { ...described, ...place, id, bytes }, async (edit) => {
       // An editor may have been revoked meanwhile.
       if (place.ownerId !== userId) await requirePlace(edit, userId, place.folderId, 'write');
+      if (await isKnown(edit)) throw new Failure('sentMeanwhile');
       if (sourceRef)
-        await rememberSourceRef(edit, userId, await hashSourceRef(edit, userId, sourceRef));
+        await settleOriginal(edit, userId, await hashSourceRef(edit, userId, sourceRef));
     });
   } catch (error) {
+    if (hasCode(error, 'sentMeanwhile')) return { skipped: true };
     const file = error instanceof ApiError && (await storedBefore(context, userId, id, bytes));
     if (!file) throw error;
     return file;

@@ -1,7 +1,14 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 
-import { createFolder, namesAt, putWhole, sha256, storedObjects } from '../support/drive';
+import {
+  createFolder,
+  namesAt,
+  putWhole,
+  sha256,
+  startUpload,
+  storedObjects,
+} from '../support/drive';
 import { startTestServer } from '../support/server';
 
 test('a small file is stored in one call, and repeats of it, even at once, store nothing more', async () => {
@@ -30,6 +37,18 @@ test('a known sourceRef is skipped', async () => {
   expect((await putWhole(user, 'a.jpg', 'a', { sourceRef: 'photo' })).body).toEqual({
     skipped: true,
   });
+  expect(await namesAt(user, '/files')).toEqual(['a.jpg']);
+});
+
+test('one original sent several ways at once is stored once', async () => {
+  const user = await (await startTestServer()).signIn();
+  const original = { sourceRef: 'photo' };
+  const chunked = (await startUpload(user, 'a.jpg', 0, original)).body;
+  const replies = await Promise.all(
+    [1, 2, 3].map(() => putWhole(user, 'a.jpg', randomBytes(500_000), original))
+  );
+  expect(replies.filter(({ body }) => body.skipped)).toHaveLength(2);
+  expect((await user.post(`/uploads/${chunked.id}/complete`)).status).toBe(404);
   expect(await namesAt(user, '/files')).toEqual(['a.jpg']);
 });
 
