@@ -1,7 +1,8 @@
-import { createAdapter } from '@socket.io/postgres-adapter';
+import { createAdapter, type PostgresAdapter } from '@socket.io/postgres-adapter';
 import { sql } from 'kysely';
 import { setImmediate } from 'node:timers/promises';
 import pg from 'pg';
+import type { Namespace } from 'socket.io';
 
 import { openPool } from './open';
 import type { Context } from '../context';
@@ -9,6 +10,22 @@ import type { Context } from '../context';
 const PAYLOAD = 'socket_io_attachments.payload';
 // Any number that nothing else locks.
 const TABLE_LOCK = 0x646f6376;
+
+/**
+ * The adapter tells its own sockets only once PostgreSQL has answered, which would let their events
+ * overtake each other and keep a signed-out socket open while the database is slow.
+ */
+function servingOwnSocketsFirst(
+  adapter: PostgresAdapter,
+  report: (error: Error) => void
+): PostgresAdapter {
+  const publish = adapter['doPublish'].bind(adapter);
+  adapter['doPublish'] = async (message) => {
+    publish(message).catch(report);
+    return '';
+  };
+  return adapter;
+}
 
 /** Carries socket events between nodes through PostgreSQL. Returns how to stop. */
 export async function joinOtherNodes(
@@ -50,11 +67,13 @@ export async function joinOtherNodes(
     query,
     connect: async () => ready.pop() ?? connect(),
   } as unknown as pg.Pool;
-  realtime.io.adapter(
-    createAdapter(connections, {
-      errorHandler: (error) => log.error({ err: error }, 'An event did not reach the other nodes'),
-    })
-  );
+  const report = (error: Error): void =>
+    log.error({ err: error }, 'An event did not reach the other nodes');
+  const adapterFor = createAdapter(connections, { errorHandler: report });
+  // Socket.IO calls this with `new`.
+  realtime.io.adapter(function (namespace: Namespace) {
+    return servingOwnSocketsFirst(adapterFor(namespace), report);
+  });
   // The adapter does not say when it listens, but a query queued behind its own does.
   await setImmediate();
   await first.query('select 1');

@@ -91,6 +91,23 @@ test('a note is edited, and its share revoked, across nodes', async () => {
   expect(there.heard('note:update')).toHaveLength(1);
 });
 
+test("a node's own sockets hear edits in order, however slow the way to the other nodes", async () => {
+  const { first, owner } = await startTwoNodes();
+  const { id: noteId, version } = (await owner.post('/notes', { title: 'List', content: '' })).body;
+  const [writer, reader] = await Promise.all([1, 2].map(() => connectSocket(first.url, owner)));
+  await reader.ask('note:join', { noteId });
+
+  await first.context.db.transaction().execute(async (transaction) => {
+    await sql`lock table socket_io_attachments`.execute(transaction);
+    await writer.edit(noteId, version, [{ insert: 'long '.repeat(2000) }]);
+    await writer.edit(noteId, version + 1, [{ insert: 'short' }]);
+    await reader.flush();
+    expect(reader.heard('note:update')).toMatchObject(
+      [1, 2].map((n) => ({ version: version + n }))
+    );
+  });
+});
+
 test('signing out on one node closes the socket on the other', async () => {
   const { second, owner } = await startTwoNodes();
   const { socket } = await connectSocket(second.url, owner);
