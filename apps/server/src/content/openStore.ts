@@ -10,5 +10,7 @@ export function chunkFolder({ dataDir }: Pick<Settings, 'dataDir'>): string {
 }
 
 export function openChunkStore(settings: Settings): ChunkStore {
-  return settings.s3 ? new S3Store(settings.s3) : new FolderStore(chunkFolder(settings));
+  return settings.s3
+    ? new S3Store(settings.s3, settings.dataDir)
+    : new FolderStore(chunkFolder(settings));
 }

@@ -1,9 +1,10 @@
 import { DAY, limits, MiB } from '@docvault/protocol';
 import { randomBytes, randomUUID } from 'node:crypto';
-import { existsSync } from 'node:fs';
+import { existsSync, readdirSync } from 'node:fs';
 import { Readable } from 'node:stream';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
+import { startProxy } from '../../../../packages/core/test/support/proxy';
 import { chunkFolder } from '../../src/content/openStore';
 import { readSettings } from '../../src/settings';
 import { chunkOf, sha256, startUpload, storedObjects, uploadFile } from '../support/drive';
@@ -63,6 +64,20 @@ describe.skipIf(onSharedStores || !hasPrograms('weed'))('on an S3 store', () => 
     await server.context.chunks.removeOwner(ownerId);
     expect(await storedObjects(server, ownerId)).toEqual([]);
     expect(await storedObjects(server, other.id)).toHaveLength(1);
+  });
+
+  test('a write that the store fails for a moment is sent again, whole', async () => {
+    const proxy = await startProxy(seaweed.env.DOCVAULT_S3_ENDPOINT);
+    const setbacks = [500, 503];
+    proxy.handle = ({ method, forward }) =>
+      method === 'PUT' && setbacks.length > 0 ? { status: setbacks.shift() } : forward();
+    const server = await startTestServer({ ...seaweed.env, DOCVAULT_S3_ENDPOINT: proxy.url });
+    const user = await server.signIn();
+    const bytes = randomBytes(MiB + 7);
+    const { id } = await uploadFile(user, 'scan.pdf', bytes);
+    expect(setbacks).toEqual([]);
+    expect(sha256((await user.get(`/files/${id}/content`)).bytes)).toBe(sha256(bytes));
+    expect(readdirSync(server.dataDir).join()).not.toContain('sending');
   });
 
   test('a store that refuses gives an error, and the chunk is not counted', async () => {
