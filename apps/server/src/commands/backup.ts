@@ -6,7 +6,7 @@ import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 
 import { requireData } from './requireData';
-import { syncFolder } from '../content/folderStore';
+import { syncFolder } from '../content/durableFiles';
 import { chunkFolder } from '../content/openStore';
 import { openDatabase, sqliteFile } from '../database/open';
 import { localKeyFile } from '../encryption/masterKey';

@@ -1,5 +1,5 @@
 import { Failure } from '@docvault/protocol';
-import { sql } from 'kysely';
+import Sqlite from 'better-sqlite3';
 import { existsSync } from 'node:fs';
 import { readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
@@ -8,21 +8,23 @@ import { requireData } from './requireData';
 import { disconnected } from '../connectors/states';
 import { unlockData } from '../database/identity';
 import { migrate } from '../database/migrate';
-import { openDatabase } from '../database/open';
-import type { Database } from '../database/schema';
+import { openDatabase, sqliteFile } from '../database/open';
 import { loadMasterKey, localKeyFile } from '../encryption/masterKey';
 import type { Settings } from '../settings';
 
 const STAND_INS = ['demo-bank', 'demo-telecom'];
 
 /** SQLite grants this lock only while no other process has the database open. */
-async function requireServerStopped(db: Database): Promise<void> {
-  await sql`pragma busy_timeout = 0`.execute(db);
-  await sql`pragma locking_mode = exclusive`.execute(db);
-  await sql`begin exclusive`
-    .execute(db)
-    .catch(() => Promise.reject(new Failure('inUse', 'Stop the server first.')));
-  await sql`commit`.execute(db);
+function requireServerStopped(settings: Settings): void {
+  const probe = new Sqlite(sqliteFile(settings), { timeout: 0 });
+  try {
+    probe.pragma('locking_mode = exclusive');
+    probe.exec('begin exclusive');
+  } catch {
+    throw new Failure('inUse', 'Stop the server first.');
+  } finally {
+    probe.close();
+  }
 }
 
 async function saveKey(file: string, key: Buffer): Promise<void> {
@@ -39,9 +41,9 @@ export async function promote(given: Settings, keyFile = `${given.dataDir}.env`)
   if (target.startsWith(settings.dataDir + path.sep))
     throw new Failure('usage', '--key-file must be outside the data folder.');
   requireData(settings);
+  if (!settings.databaseUrl) requireServerStopped(settings);
   const db = openDatabase(settings);
   try {
-    if (!settings.databaseUrl) await requireServerStopped(db);
     await unlockData(db, settings);
     await migrate(db);
     await saveKey(target, await loadMasterKey(settings, { mayDraw: false }));

@@ -14,6 +14,13 @@ export const SEALED_SEGMENT_BYTES = SEGMENT_BYTES + TAG_BYTES;
 
 export type Pieces = AsyncIterable<Buffer> | Iterable<Buffer>;
 
+// `buffer` of node:stream/consumers goes through a Blob, which copies twice.
+export async function joined(pieces: Pieces): Promise<Buffer> {
+  const all: Buffer[] = [];
+  for await (const piece of pieces) all.push(piece);
+  return Buffer.concat(all);
+}
+
 /** All that a chunk's key is bound to. */
 export interface ChunkIdentity {
   id: string;

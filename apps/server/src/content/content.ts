@@ -16,8 +16,13 @@ export interface Content extends ContentRow {
 // With the size bound in, a file cannot be cut at a chunk's edge by editing its row.
 const keyPlace = (id: string, sizeBytes: number): string => `${id}:${sizeBytes}`;
 
-export function drawFileKey(ownerKey: SealingKey, id: string, sizeBytes: number): Buffer {
-  return ownerKey.seal('files.wrappedKey', keyPlace(id, sizeBytes), randomBytes(KEY_BYTES));
+export function drawFileKey(
+  ownerKey: SealingKey,
+  id: string,
+  sizeBytes: number
+): Pick<Content, 'key' | 'wrappedKey'> {
+  const key = randomBytes(KEY_BYTES);
+  return { key, wrappedKey: ownerKey.seal('files.wrappedKey', keyPlace(id, sizeBytes), key) };
 }
 
 export async function unlockContent(

@@ -1,26 +1,17 @@
 import { MiB } from '@docvault/protocol';
 import { LRUCache } from 'lru-cache';
-import { createReadStream, createWriteStream, existsSync } from 'node:fs';
-import { mkdir, open, readdir, rm } from 'node:fs/promises';
+import { createReadStream, existsSync } from 'node:fs';
+import { mkdir, readdir, rm } from 'node:fs/promises';
 import path from 'node:path';
-import { pipeline } from 'node:stream/promises';
 
-import { SEALED_SEGMENT_BYTES } from './chunkCipher';
+import { joined, SEALED_SEGMENT_BYTES } from './chunkCipher';
 import type { ChunkAddress, ChunkStore } from './chunkStore';
+import { streamDurably, syncFolder, writeDurably } from './durableFiles';
 import { batches } from '../database/batches';
 
 // Whole segments, so that none has to be pieced together.
 const READ_BYTES = 16 * SEALED_SEGMENT_BYTES;
-
-/** A new name survives a power cut only once the folder that holds it is synced. */
-export async function syncFolder(folder: string): Promise<void> {
-  const handle = await open(folder, 'r');
-  try {
-    await handle.sync();
-  } finally {
-    await handle.close();
-  }
-}
+const HELD_BYTES = MiB / 2;
 
 /** Chunks as files: `<root>/<ownerId>/<chunkId>`. */
 export class FolderStore implements ChunkStore {
@@ -28,11 +19,12 @@ export class FolderStore implements ChunkStore {
 
   constructor(private readonly root: string) {}
 
-  async write(address: ChunkAddress, pieces: AsyncIterable<Buffer>): Promise<void> {
-    const folder = await this.#makeFolder(address.ownerId);
-    const options = { flags: 'wx', mode: 0o600, flush: true, highWaterMark: MiB };
-    await pipeline(pieces, createWriteStream(this.#fileOf(address), options));
-    await syncFolder(folder);
+  async write(address: ChunkAddress, pieces: AsyncIterable<Buffer>, length: number): Promise<void> {
+    await this.#makeFolder(address.ownerId);
+    const file = this.#fileOf(address);
+    await (length > HELD_BYTES
+      ? streamDurably(file, pieces)
+      : writeDurably(file, await joined(pieces)));
   }
 
   read(address: ChunkAddress, start: number, end: number): AsyncIterable<Buffer> {
@@ -61,13 +53,10 @@ export class FolderStore implements ChunkStore {
     return path.join(this.root, ownerId, id);
   }
 
-  async #makeFolder(ownerId: string): Promise<string> {
-    const folder = path.join(this.root, ownerId);
-    if (!this.#durableFolders.get(ownerId)) {
-      await mkdir(folder, { recursive: true, mode: 0o700 });
-      await Promise.all([this.root, path.dirname(this.root)].map(syncFolder));
-      this.#durableFolders.set(ownerId, true);
-    }
-    return folder;
+  async #makeFolder(ownerId: string): Promise<void> {
+    if (this.#durableFolders.get(ownerId)) return;
+    await mkdir(path.join(this.root, ownerId), { recursive: true, mode: 0o700 });
+    await Promise.all([this.root, path.dirname(this.root)].map(syncFolder));
+    this.#durableFolders.set(ownerId, true);
   }
 }

@@ -1,14 +1,14 @@
 import { ApiError, DAY, KiB } from '@docvault/protocol';
 import { randomUUID } from 'node:crypto';
 
-import { ChunkCipher, type Pieces } from './chunkCipher';
+import { ChunkCipher, joined, type Pieces } from './chunkCipher';
 import { chunkLength, type Content } from './content';
 import type { Context } from '../context';
 import { prepared } from '../database/prepared';
 import type { Row } from '../database/schema';
 
 /** Up to here, a row is cheaper than an object: it is synced by a commit that happens anyway. */
-const INLINE_BYTES = 128 * KiB;
+const INLINE_BYTES = 32 * KiB;
 
 /** A chunk that took longer is refused, so that an older object with no row is surely an orphan. */
 export const LONGEST_WRITE = DAY / 2;
@@ -29,11 +29,7 @@ export async function writeChunk(
   const chunk = { id, ownerId: content.ownerId, fileId: content.id, position, content: null };
   const length = chunkLength(content, position);
   const cipher = new ChunkCipher(content.key, chunk, length);
-  if (length <= INLINE_BYTES) {
-    const sealed: Buffer[] = [];
-    for await (const piece of cipher.seal(plain)) sealed.push(piece);
-    return { ...chunk, content: Buffer.concat(sealed) };
-  }
+  if (length <= INLINE_BYTES) return { ...chunk, content: await joined(cipher.seal(plain)) };
   try {
     await context.chunks.write(chunk, cipher.seal(plain), cipher.sealedLength);
   } catch (error) {

@@ -50,11 +50,12 @@ export class GroupCommit {
   }
 
   async #commit(group: Member[]): Promise<void> {
-    // No timer: the group closes after the first whole turn of the event loop that adds nobody.
+    // No timer: the group sets off after the first whole turn of the event loop that adds nobody.
     await setImmediate();
     for (let size = 0; size < group.length; await setImmediate()) size = group.length;
-    if (this.#gathering === group) this.#gathering = undefined;
     const answers = await this.db.transaction().execute(async (transaction) => {
+      // While it waited for the commit before it, more could join.
+      if (this.#gathering === group) this.#gathering = undefined;
       const pending: (() => void)[] = [];
       for (const member of group) pending.push(await runMember(transaction, member));
       return pending;

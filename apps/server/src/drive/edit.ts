@@ -1,5 +1,4 @@
 import { ApiError, type Topic } from '@docvault/protocol';
-import { sql } from 'kysely';
 
 import { recordVersion } from './changes';
 import type { Place } from './names';
@@ -34,7 +33,8 @@ export async function editDrive<Result>(
     const ownerKey = await context.keys.of(transaction.db, ownerId);
     const version = owner.changeCounter;
     if (topics.includes('drive')) await recordVersion(transaction, ownerId, version);
-    return work({ ...transaction, owner, ownerKey, version });
+    // On Node 20, fields that follow a spread take ten times as long to add.
+    return work(Object.assign({}, transaction, { owner, ownerKey, version }));
   });
   for (const topic of topics) context.realtime.changed(ownerId, topic);
   if (topics.length > 0) await announceToMembers(context, ownerId, ['file', 'folder']);
@@ -84,14 +84,14 @@ export async function survivingPlace(
   return { ownerId, folderId: survives ? folderId : null };
 }
 
+const selectUsesOfId = prepared((db, { id }: { id: string }) =>
+  (['files', 'folders', 'uploads', 'deletedItems'] as const)
+    .map((table) => db.selectFrom(table).select('id').where('id', '=', id))
+    .reduce((all, more) => all.unionAll(more))
+);
+
 export async function isIdUsed({ db }: Context, id: string): Promise<boolean> {
-  const { rows } = await sql`
-    select id from files where id = ${id}
-    union all select id from folders where id = ${id}
-    union all select id from uploads where id = ${id}
-    union all select id from "deletedItems" where id = ${id}
-  `.execute(db);
-  return rows.length > 0;
+  return (await selectUsesOfId(db, { id })).rows.length > 0;
 }
 
 /** An id is never given twice, or a new item could inherit what pointed at an old one. */

@@ -1,7 +1,7 @@
 import { ApiError, limits } from '@docvault/protocol';
-import { sql } from 'kysely';
 
 import type { Context } from '../context';
+import { prepared } from '../database/prepared';
 
 /** A folder of one owner; a null `folderId` is their root. */
 export interface Place {
@@ -36,17 +36,25 @@ async function hashName({ db, keys }: Context, place: Place, name: string): Prom
   return key.hash('name', `${place.folderId ?? ''}/${name.toLowerCase()}`);
 }
 
+const selectHolders = prepared((db, nameHashes: { files: string; folders: string }) =>
+  (['files', 'folders'] as const)
+    .map((table) =>
+      db
+        .selectFrom(table)
+        .select('id')
+        .where('nameHash', '=', nameHashes[table])
+        .where('trashedAt', 'is', null)
+    )
+    .reduce((all, more) => all.unionAll(more))
+);
+
 /** Files and folders share their names, as they do on the disk that an export is unpacked to. */
 async function holderOf(
   { db }: Context,
   nameHash: string,
   only?: 'files'
 ): Promise<string | undefined> {
-  const { rows } = await sql<{ id: string }>`
-    select id from files where "nameHash" = ${nameHash} and "trashedAt" is null
-    union all
-    select id from folders where "nameHash" = ${only ? '' : nameHash} and "trashedAt" is null
-  `.execute(db);
+  const { rows } = await selectHolders(db, { files: nameHash, folders: only ? '' : nameHash });
   return rows[0]?.id;
 }
 

@@ -41,7 +41,11 @@ export function openFileDetails(
 
 /** `key` is that of the file's owner. */
 export function presentFile(key: SealingKey, row: ListedFile): File {
-  const { name, mime, sha256 } = openFileDetails(key, row);
+  return describeFile(row, openFileDetails(key, row));
+}
+
+export function describeFile(row: ListedFile, { name, mime, sha256 }: FileDetails): File {
+  const createdAt = toTimestamp(row.createdAt);
   return {
     id: row.id,
     ownerId: row.ownerId,
@@ -53,8 +57,9 @@ export function presentFile(key: SealingKey, row: ListedFile): File {
     syncState: 'synced',
     source: row.source,
     connectorAccountId: row.connectorAccountId,
-    createdAt: toTimestamp(row.createdAt),
-    updatedAt: toTimestamp(row.updatedAt),
+    createdAt,
+    // Formatting dates is a tenth of a long list's time.
+    updatedAt: row.updatedAt === row.createdAt ? createdAt : toTimestamp(row.updatedAt),
     trashedAt: toTimestamp(row.trashedAt),
   };
 }

@@ -3,9 +3,9 @@ import { createHash, randomUUID } from 'node:crypto';
 
 import { editDrive, idTaken, isIdUsed, survivingPlace, type DriveEdit } from './edit';
 import { findFreeName, tidyName } from './names';
-import { presentFile, sealFileDetails, type FileDetails } from './present';
+import { describeFile, sealFileDetails, type FileDetails } from './present';
 import { addUsage, requireRoom } from './quota';
-import { chunkCount, drawFileKey, unlockContent, type ContentRow } from '../content/content';
+import { chunkCount, drawFileKey, type ContentRow } from '../content/content';
 import { abandonChunk, recordChunk, writeChunk } from '../content/write';
 import type { Context } from '../context';
 import { prepared } from '../database/prepared';
@@ -31,21 +31,25 @@ const insertRow = prepared((db, row: Row<'files'>) => db.insertInto('files').val
 /** Adds the row of a file whose chunks are recorded. The caller counts its bytes. */
 export async function insertFile(
   edit: DriveEdit,
-  file: ContentRow & Origin & FileDetails
+  { id, ownerId, wrappedKey, sizeBytes }: ContentRow,
+  origin: Origin,
+  { name: wanted, mime, sha256 }: FileDetails
 ): Promise<File> {
   const { db, ownerKey, clock } = edit;
-  const place = await survivingPlace(edit, file.folderId);
-  const { name, nameHash } = await findFreeName(edit, place, file.name);
+  const place = await survivingPlace(edit, origin.folderId);
+  const { name, nameHash } = await findFreeName(edit, place, wanted);
+  const details = { name, mime, sha256 };
   const row: Row<'files'> = {
-    id: file.id,
-    ...place,
+    id,
+    ownerId,
+    folderId: place.folderId,
     nameHash,
-    details: sealFileDetails(ownerKey, file.id, { ...file, name }),
-    contentHash: ownerKey.hash('content', file.sha256),
-    wrappedKey: file.wrappedKey,
-    sizeBytes: file.sizeBytes,
-    source: file.source,
-    connectorAccountId: file.connectorAccountId ?? null,
+    details: sealFileDetails(ownerKey, id, details),
+    contentHash: ownerKey.hash('content', sha256),
+    wrappedKey,
+    sizeBytes,
+    source: origin.source,
+    connectorAccountId: origin.connectorAccountId ?? null,
     createdAt: clock.now(),
     updatedAt: clock.now(),
     trashedAt: null,
@@ -53,7 +57,7 @@ export async function insertFile(
     version: edit.version,
   };
   await insertRow(db, row);
-  return presentFile(ownerKey, row);
+  return describeFile(row, details);
 }
 
 /**
@@ -62,13 +66,17 @@ export async function insertFile(
  */
 export async function storeFile(
   context: Context,
-  { bytes, ...file }: NewFile,
+  file: NewFile,
   alongside?: (edit: DriveEdit, stored: File) => Promise<unknown>
 ): Promise<File> {
-  const { ownerId, id = randomUUID() } = file;
+  const { ownerId, bytes, mime, id = randomUUID() } = file;
   const sizeBytes = bytes.length;
-  const wrappedKey = drawFileKey(await context.keys.of(context.db, ownerId), id, sizeBytes);
-  const content = await unlockContent(context, { id, ownerId, sizeBytes, wrappedKey });
+  const { key, wrappedKey } = drawFileKey(
+    await context.keys.of(context.db, ownerId),
+    id,
+    sizeBytes
+  );
+  const content = { id, ownerId, sizeBytes, wrappedKey, key };
   const plain = Buffer.from(bytes.buffer, bytes.byteOffset, sizeBytes);
   const sha256 = createHash('sha256').update(plain).digest('hex');
 
@@ -84,7 +92,7 @@ export async function storeFile(
       for (const chunk of written) await recordChunk(edit, chunk);
       await addUsage(edit, ownerId, { used: sizeBytes });
       const name = tidyName(file.name);
-      const stored = await insertFile(edit, { ...file, ...content, name, sha256 });
+      const stored = await insertFile(edit, content, file, { name, mime, sha256 });
       await alongside?.(edit, stored);
       return stored;
     });

@@ -60,13 +60,15 @@ export function createRouter(app: FastifyInstance, context: Context): Route {
       handler(request, reply) {
         reply.code(status);
         const { params, query, body } = request;
+        const caller = callers.get(request);
         return handler({
           params,
           query,
           body,
-          ...callers.get(request),
           request,
           reply,
+          userId: caller?.userId,
+          sessionId: caller?.sessionId,
         } as unknown as Call<E>);
       },
     });

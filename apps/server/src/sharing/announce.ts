@@ -1,6 +1,7 @@
 import { ItemType } from '@docvault/protocol';
 
 import type { Context } from '../context';
+import { prepared } from '../database/prepared';
 import type { Row } from '../database/schema';
 import { userRoom } from '../realtime';
 
@@ -20,20 +21,23 @@ export function announceRevoked({ realtime }: Context, share: Membership): void 
   realtime.changed(inviteeUserId, 'shares');
 }
 
+const selectMembers = prepared((db, { ownerId }: { ownerId: string }) =>
+  db
+    .selectFrom('shares')
+    .select(['inviteeUserId', 'itemType'])
+    .distinct()
+    .where('ownerId', '=', ownerId)
+    .where('revokedAt', 'is', null)
+);
+
 /** Tells everyone with whom an owner shares to read their lists again. Call it after the commit. */
 export async function announceToMembers(
   { db, realtime }: Context,
   ownerId: string,
   types: ItemType[] = ItemType.options
 ): Promise<void> {
-  const members = await db
-    .selectFrom('shares')
-    .select('inviteeUserId')
-    .distinct()
-    .where('ownerId', '=', ownerId)
-    .where('itemType', 'in', types)
-    .where('revokedAt', 'is', null)
-    .execute();
-  for (const { inviteeUserId } of members)
-    if (inviteeUserId) realtime.changed(inviteeUserId, 'shares');
+  const { rows } = await selectMembers(db, { ownerId });
+  const concerned = rows.filter(({ itemType }) => types.includes(itemType));
+  for (const userId of new Set(concerned.map(({ inviteeUserId }) => inviteeUserId)))
+    if (userId) realtime.changed(userId, 'shares');
 }

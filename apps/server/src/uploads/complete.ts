@@ -41,9 +41,9 @@ export async function completeUpload(
     if (ownerId !== userId) await requirePlace(edit, userId, upload.folderId, 'write');
     if (upload.sourceRefHash) await settleOriginal(edit, userId, upload.sourceRefHash);
     await addUsage(edit, ownerId, { used: sizeBytes, reserved: -sizeBytes });
-    const details = JSON.parse(
+    const { name, mime } = JSON.parse(
       ownerKey.openText('uploads.details', id, upload.details)
     ) as UploadDetails;
-    return insertFile(edit, { ...upload, ...details, sha256: running.digest() });
+    return insertFile(edit, upload, upload, { name, mime, sha256: running.digest() });
   });
 }

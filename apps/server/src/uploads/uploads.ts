@@ -104,7 +104,7 @@ export async function startUpload(
       uploaderId: userId,
       folderId,
       details: edit.ownerKey.seal('uploads.details', id, JSON.stringify(details)),
-      wrappedKey: drawFileKey(edit.ownerKey, id, sizeBytes),
+      wrappedKey: drawFileKey(edit.ownerKey, id, sizeBytes).wrappedKey,
       sizeBytes,
       source,
       sourceRefHash: sourceRef ? await hashSourceRef(edit, userId, sourceRef) : null,

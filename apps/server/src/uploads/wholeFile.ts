@@ -13,6 +13,7 @@ import type { IncomingMessage } from 'node:http';
 import { bodyOf } from './receiveChunk';
 import { hashSourceRef, knownSourceRefs } from './sourceRefs';
 import { requireUpload, settleOriginal } from './uploads';
+import { joined } from '../content/chunkCipher';
 import type { Context } from '../context';
 import { requirePlace } from '../drive/edit';
 import { presentFile } from '../drive/present';
@@ -55,17 +56,15 @@ export async function receiveWholeFile(
   id: string,
   request: IncomingMessage
 ): Promise<File | { skipped: true }> {
-  const { sourceRef, sizeBytes, ...described } = describedIn(request);
-  const pieces: Buffer[] = [];
-  for await (const piece of bodyOf(request, sizeBytes)) pieces.push(piece);
-  const bytes = Buffer.concat(pieces);
+  const { name, mime, sizeBytes, folderId, source, sourceRef } = describedIn(request);
+  const bytes = await joined(bodyOf(request, sizeBytes));
   const isKnown = async (within: Context): Promise<boolean> =>
     sourceRef !== undefined && (await knownSourceRefs(within, userId, [sourceRef])).length > 0;
   if (await isKnown(context)) return { skipped: true };
 
   try {
-    const place = await requirePlace(context, userId, described.folderId, 'write');
-    return await storeFile(context, { ...described, ...place, id, bytes }, async (edit) => {
+    const place = await requirePlace(context, userId, folderId, 'write');
+    return await storeFile(context, { id, name, mime, source, bytes, ...place }, async (edit) => {
       // An editor may have been revoked meanwhile.
       if (place.ownerId !== userId) await requirePlace(edit, userId, place.folderId, 'write');
       if (await isKnown(edit)) throw new Failure('sentMeanwhile');

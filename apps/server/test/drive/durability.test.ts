@@ -123,7 +123,7 @@ describe.skipIf(onSharedStores)('the bundled server', () => {
     const user = httpClient(server.url, () => token);
     const before = await uploadFile(user, 'before', randomBytes(MiB));
     const waiting = await Promise.all(
-      [4 * MiB, 128 * KiB].map(async (size) => ({
+      [4 * MiB, 128 * KiB, 32 * KiB].map(async (size) => ({
         bytes: randomBytes(size),
         id: (await startUpload(user, `${size}`, size)).body.id,
       }))

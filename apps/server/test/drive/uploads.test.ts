@@ -41,8 +41,9 @@ describe('uploads', () => {
       1,
       64 * KiB,
       64 * KiB + 1,
-      128 * KiB,
-      128 * KiB + 1,
+      32 * KiB,
+      32 * KiB + 1,
+      512 * KiB,
       8 * MiB,
       8 * MiB + 1,
     ]) {
