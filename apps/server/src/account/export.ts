@@ -11,7 +11,7 @@ import { listBankAccounts, listTransactions } from '../banks/banks';
 import { readContent } from '../content/read';
 import type { Context } from '../context';
 import { BATCH_ROWS } from '../database/batches';
-import { pastCursor, toPage } from '../database/paging';
+import { inPage, toPage } from '../database/paging';
 import { FILE_COLUMNS, presentFile, presentFolder } from '../drive/present';
 import { ownNotes } from '../notes/lists';
 import { listPapers } from '../papers/papers';
@@ -37,10 +37,7 @@ async function ownFiles(
       .selectFrom('files')
       .select([...FILE_COLUMNS, 'wrappedKey'])
       .where('ownerId', '=', ownerId)
-      .where(pastCursor('createdAt', cursor))
-      .orderBy('createdAt')
-      .orderBy('id')
-      .limit(limit + 1)
+      .$call(inPage('createdAt', { cursor, limit }))
       .execute();
     return toPage(
       rows,

@@ -10,7 +10,7 @@ import {
 import { openWording } from './wording';
 import { toTimestamp } from '../clock';
 import type { Context } from '../context';
-import { idBefore, pastCursor, toPage } from '../database/paging';
+import { idBefore, inPage, toPage } from '../database/paging';
 import type { Database } from '../database/schema';
 import { notFound } from '../refusals';
 
@@ -66,10 +66,7 @@ export async function listTransactions(
     .selectAll('transactions')
     .select('files.trashedAt')
     .where('bankAccountId', '=', bankAccountId)
-    .where(pastCursor('transactions.date', cursor, 'desc', CalendarDate))
-    .orderBy('transactions.date', 'desc')
-    .orderBy('transactions.id', 'desc')
-    .limit(limit + 1)
+    .$call(inPage('transactions.date', { cursor, limit }, 'desc', CalendarDate))
     .execute();
   const key = await keys.of(db, ownerId);
   return toPage(

@@ -1,5 +1,5 @@
-import { ApiError, Id, type Page } from '@docvault/protocol';
-import { sql, type Expression, type SqlBool } from 'kysely';
+import { ApiError, Id, type Page, type PageQuery } from '@docvault/protocol';
+import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { z } from 'zod';
 
 /** Reads the sort key of the last item that a client saw. */
@@ -17,17 +17,23 @@ export function idBefore(cursor: string | undefined): string {
   return readCursor(cursor, Id) ?? '';
 }
 
-/** The rows that follow a page's cursor, in a list sorted by `column` and then by its table's id. */
-export function pastCursor(
+/** For `$call`: one page's rows and one more, sorted by `column` and then by its table's id. */
+export function inPage(
   column: string,
-  cursor: string | undefined,
+  { cursor, limit }: PageQuery,
   order: 'asc' | 'desc' = 'asc',
   value: z.ZodType = z.int()
-): Expression<SqlBool> {
+): <Tables, Name extends keyof Tables, Row>(
+  rows: SelectQueryBuilder<Tables, Name, Row>
+) => SelectQueryBuilder<Tables, Name, Row> {
   const last = readCursor(cursor, z.tuple([value, Id]));
-  if (!last) return sql.lit(true);
-  const id = sql.ref(column.replace(/\w+$/, 'id'));
-  return sql`(${sql.ref(column)}, ${id}) ${order === 'asc' ? sql`>` : sql`<`} (${last[0]}, ${last[1]})`;
+  const [sorted, id] = [sql.ref(column), sql.ref(column.replace(/\w+$/, 'id'))];
+  const past = order === 'asc' ? sql`>` : sql`<`;
+  return (rows) =>
+    (last ? rows.where(sql<SqlBool>`(${sorted}, ${id}) ${past} (${last[0]}, ${last[1]})`) : rows)
+      .orderBy(sorted, order)
+      .orderBy(id, order)
+      .limit(limit + 1);
 }
 
 export function writeCursor(key: unknown): string {

@@ -12,7 +12,7 @@ import { requireFreeName } from './names';
 import { FILE_COLUMNS, presentFile, sealFileDetails } from './present';
 import { callerOf, type Caller } from '../auth/sessions';
 import type { Context } from '../context';
-import { pastCursor, toPage } from '../database/paging';
+import { inPage, toPage } from '../database/paging';
 import type { Row } from '../database/schema';
 import { announceIfPaper } from '../papers/announce';
 import { requireAccess } from '../sharing/access';
@@ -53,10 +53,7 @@ export async function pageOfFiles(
       files.where('folderId', folderId ? '=' : 'is', folderId ?? null)
     )
     .where('trashedAt', 'is', null)
-    .where(pastCursor('createdAt', cursor, order))
-    .orderBy('createdAt', order)
-    .orderBy('id', order)
-    .limit(limit + 1)
+    .$call(inPage('createdAt', { cursor, limit }, order))
     .execute();
   return toPage(
     rows,

@@ -14,7 +14,7 @@ import { findFreeName, requireFreeName, tidyName, type PlacedName } from './name
 import { presentFolder } from './present';
 import { requireFit } from './tree';
 import type { Context } from '../context';
-import { pastCursor, toPage } from '../database/paging';
+import { inPage, toPage } from '../database/paging';
 import type { Row } from '../database/schema';
 import { requireAccess } from '../sharing/access';
 
@@ -52,10 +52,7 @@ export async function listFolders(
     .where('parentId', folderId ? '=' : 'is', folderId)
     .where('ownerId', '=', ownerId)
     .where('trashedAt', 'is', null)
-    .where(pastCursor('createdAt', cursor))
-    .orderBy('createdAt')
-    .orderBy('id')
-    .limit(limit + 1)
+    .$call(inPage('createdAt', { cursor, limit }))
     .execute();
   return toPage(
     rows,

@@ -7,7 +7,7 @@ import { findFreeName } from './names';
 import { presentItem, sealFileDetails, type ItemRow } from './present';
 import { subtree } from './tree';
 import type { Context } from '../context';
-import { pastCursor, toPage } from '../database/paging';
+import { inPage, toPage } from '../database/paging';
 import { announceIfPaper } from '../papers/announce';
 import { notFound } from '../refusals';
 
@@ -115,10 +115,7 @@ export async function listTrash(
         .where('ownerId', '=', ownerId)
         .where('trashedWith', 'is not', null)
         .whereRef('trashedWith', '=', 'id')
-        .where(pastCursor('trashedAt', cursor, 'desc'))
-        .orderBy('trashedAt', 'desc')
-        .orderBy('id', 'desc')
-        .limit(limit + 1)
+        .$call(inPage('trashedAt', { cursor, limit }, 'desc'))
         .execute()
     )
   );

@@ -16,7 +16,7 @@ import { toTimestamp } from '../clock';
 import { readContent } from '../content/read';
 import { inTransaction, type Context } from '../context';
 import { lockOwner } from '../database/lockOwner';
-import { pastCursor, toPage } from '../database/paging';
+import { inPage, toPage } from '../database/paging';
 import type { Database, Row, Tables } from '../database/schema';
 import { openFileDetails } from '../drive/present';
 import type { SealingKey } from '../encryption/sealingKey';
@@ -58,12 +58,7 @@ export async function listPapers(
   let query = visiblePapers(db, ownerId);
   if (type) query = query.where('papers.type', '=', type);
   if (slug) query = query.where('papers.slug', '=', slug);
-  const rows = await query
-    .where(pastCursor('papers.createdAt', cursor, 'desc'))
-    .orderBy('papers.createdAt', 'desc')
-    .orderBy('papers.id', 'desc')
-    .limit(limit + 1)
-    .execute();
+  const rows = await query.$call(inPage('papers.createdAt', { cursor, limit }, 'desc')).execute();
   const key = await keys.of(db, ownerId);
   return toPage(
     rows,

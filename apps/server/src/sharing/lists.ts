@@ -10,7 +10,7 @@ import { locate, requireAccess } from './access';
 import { itemIdOf } from './announce';
 import { presentShare } from './present';
 import type { Context } from '../context';
-import { pastCursor, toPage } from '../database/paging';
+import { inPage, toPage } from '../database/paging';
 import type { Row } from '../database/schema';
 import { openFileDetails } from '../drive/present';
 import { notFound } from '../refusals';
@@ -38,19 +38,14 @@ export async function listShares(
     .selectFrom('shares')
     .selectAll()
     .where('ownerId', '=', userId)
-    .where('revokedAt', 'is', null)
-    .where(pastCursor('shares.createdAt', cursor));
+    .where('revokedAt', 'is', null);
   if (itemId) {
     await requireOwnItem(context, userId, itemId);
     shares = shares.where((share) =>
       share.or(ItemType.options.map((type) => share(`${type}Id`, '=', itemId)))
     );
   }
-  const rows = await shares
-    .orderBy('createdAt')
-    .orderBy('id')
-    .limit(limit + 1)
-    .execute();
+  const rows = await shares.$call(inPage('shares.createdAt', { cursor, limit })).execute();
   const key = await keys.of(db, userId);
   return toPage(rows, limit, sortKeyOf, (row) => presentShare(key, origin, row));
 }
@@ -63,7 +58,6 @@ export async function listReceivedShares(
 ): Promise<Page<ReceivedShare>> {
   const rows = await db
     .selectFrom('shares')
-    .where(pastCursor('shares.createdAt', cursor))
     .innerJoin('users', 'users.id', 'shares.ownerId')
     .leftJoin('files', 'files.id', 'shares.fileId')
     .leftJoin('folders', 'folders.id', 'shares.folderId')
@@ -75,9 +69,7 @@ export async function listReceivedShares(
     .where('deletionRequestedAt', 'is', null)
     .where('files.trashedAt', 'is', null)
     .where('folders.trashedAt', 'is', null)
-    .orderBy('shares.createdAt')
-    .orderBy('shares.id')
-    .limit(limit + 1)
+    .$call(inPage('shares.createdAt', { cursor, limit }))
     .execute();
 
   const received: (Row<'shares'> & { share: ReceivedShare })[] = [];
