@@ -1,4 +1,4 @@
-import { ApiError, SECOND } from '@docvault/protocol';
+import { ApiError, KiB, SECOND } from '@docvault/protocol';
 import cookie from '@fastify/cookie';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
@@ -65,6 +65,10 @@ export async function createApp(
         : undefined
     );
   });
+  // A long reply is encoded once. As a string, it would be measured and copied several times.
+  app.addHook('onSend', (_request, _reply, body, done) =>
+    done(null, typeof body === 'string' && body.length > 64 * KiB ? Buffer.from(body) : body)
+  );
 
   await app.register(cookie);
   await app.register(rateLimit, {
