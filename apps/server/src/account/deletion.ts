@@ -5,6 +5,7 @@ import { emailHashOf } from '../auth/emailCodes';
 import { sessionIdsOf } from '../auth/sessions';
 import { requireSecondFactor } from '../auth/twoFactor';
 import { inTransaction, type Context } from '../context';
+import { wipeErased } from '../database/wipeErased';
 import { announceToMembers } from '../sharing/announce';
 
 const BLOCKED_FOR = 30 * DAY;
@@ -40,6 +41,7 @@ export async function requestDeletion(
   context.runs.abort(({ ownerId }) => ownerId === userId);
   context.realtime.endSessions(await sessionIdsOf(context, userId));
   await announceToMembers(context, userId);
+  await wipeErased(context);
 }
 
 export async function purgeDeletedAccounts({ db, chunks, clock, keys }: Context): Promise<void> {

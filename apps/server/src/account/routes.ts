@@ -4,6 +4,7 @@ import { purgeDeletedAccounts, requestDeletion } from './deletion';
 import { exportPath, sendExport, sendExportByTicket } from './export';
 import { getUser } from './users';
 import { confirmTwoFactor, startTwoFactor, stopTwoFactor } from '../auth/twoFactor';
+import { wipeErased } from '../database/wipeErased';
 import type { Feature } from '../feature';
 import { publicOrigin } from '../http/origin';
 
@@ -21,5 +22,8 @@ export const account: Feature = ({ context, route, jobs }) => {
   );
   route(accountApi.remove, ({ userId, body }) => requestDeletion(context, userId, body));
 
-  jobs.add(10 * MINUTE, () => purgeDeletedAccounts(context));
+  jobs.add(10 * MINUTE, async () => {
+    await purgeDeletedAccounts(context);
+    await wipeErased(context);
+  });
 };

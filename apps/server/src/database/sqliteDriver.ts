@@ -17,6 +17,8 @@ const WRITER_PRAGMAS = [
   IN_MEMORY,
 ];
 const CHECKPOINT_PAGES = 1000;
+/** The one write that SQLite refuses inside a transaction. */
+export const EMPTY_LOG = 'pragma wal_checkpoint(truncate)';
 
 /**
  * SQLite with each commit synced off the main thread. Until that sync ends, the commit is not
@@ -99,6 +101,7 @@ export class SqliteDriver implements Driver {
       if (!this.#writer.inTransaction) throw new Error('SQLite has undone this transaction');
       return this.#writer.run(sql, parameters);
     }
+    if (sql === EMPTY_LOG) return this.#turn.runExclusive(() => this.#writer.run(sql));
     // Each commit empties the reader's cache, so the writer serves reads whenever it is free.
     if (this.#writer.onlyReads(sql))
       return (this.#writing ? this.#reader : this.#writer).run(sql, parameters);

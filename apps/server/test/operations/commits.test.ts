@@ -1,3 +1,4 @@
+import { MINUTE } from '@docvault/protocol';
 import { sql } from 'kysely';
 import { randomBytes } from 'node:crypto';
 import { open, stat } from 'node:fs/promises';
@@ -6,7 +7,7 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 import { migrate } from '../../src/database/migrate';
 import { openDatabase, sqliteFile } from '../../src/database/open';
 import { readSettings } from '../../src/settings';
-import { scratchFolder, startTestServer } from '../support/server';
+import { everyByteUnder, scratchFolder, startTestServer } from '../support/server';
 
 /** Holds the next sync of SQLite's log until the test lets it go, or fails it. */
 async function holdNextSync() {
@@ -77,6 +78,20 @@ test('a write that fails gives up its turn, and the log stays small', async () =
 
   expect((await sql`select count(*) as rows from kept`.execute(db)).rows).toEqual([{ rows: 30 }]);
   expect((await stat(log)).size).toBeLessThan(6e6);
+});
+
+test('no file keeps the key of a deleted account, nor its address after the purge', async () => {
+  const server = await startTestServer();
+  const user = await server.signIn();
+  const [{ wrappedKey }] = await server.context.db.selectFrom('users').selectAll().execute();
+  const isOnDisk = async (trace: Buffer | string) =>
+    (await everyByteUnder(server.dataDir)).includes(trace);
+  expect(await isOnDisk(wrappedKey)).toBe(true);
+
+  await user.delete('/me', { email: user.email });
+  expect(await isOnDisk(wrappedKey)).toBe(false);
+  await server.advance(10 * MINUTE);
+  expect(await isOnDisk(user.email)).toBe(false);
 });
 
 test('a migration that is interrupted leaves nothing half done', async () => {
