@@ -2,12 +2,13 @@ import { SECOND } from '@docvault/protocol';
 
 import type { Platform } from '../platform';
 
-const REST_PER_WORK = 4;
+const MOST_REST_PER_WORK = 4;
 const LONGEST_REST = 5 * SECOND;
 
 /**
- * Runs `task` at once when asked, then rests for longer than it took. All that is asked meanwhile
- * makes one further run, so a stream of changes keeps the device busy only part of the time.
+ * Runs `task` at once when asked. All that is asked meanwhile makes one further run, after a rest
+ * that grows with each run in a row. So a short burst of changes shows without delay, and a long
+ * stream keeps the device busy only part of the time.
  */
 export function paced(
   clock: Platform['clock'],
@@ -16,14 +17,15 @@ export function paced(
   let busy = false;
   let asked = false;
 
-  async function run(): Promise<void> {
+  async function run(runsBefore = 0): Promise<void> {
     busy = true;
     asked = false;
     const start = clock.now();
     await task().catch(() => undefined);
-    clock.after(Math.min((clock.now() - start) * REST_PER_WORK, LONGEST_REST), () => {
+    const rest = (clock.now() - start) * Math.min(runsBefore / 2, MOST_REST_PER_WORK);
+    clock.after(Math.min(rest, LONGEST_REST), () => {
       busy = false;
-      if (asked) run();
+      if (asked) run(runsBefore + 1);
     });
   }
 
