@@ -11,7 +11,7 @@ import { listBankAccounts, listTransactions } from '../banks/banks';
 import { readContent } from '../content/read';
 import type { Context } from '../context';
 import { BATCH_ROWS } from '../database/batches';
-import { inPage, toPage } from '../database/paging';
+import { byCreation, inPage, toPage } from '../database/paging';
 import { FILE_COLUMNS, presentFile, presentFolder } from '../drive/present';
 import { ownNotes } from '../notes/lists';
 import { listPapers } from '../papers/papers';
@@ -39,12 +39,10 @@ async function ownFiles(
       .where('ownerId', '=', ownerId)
       .$call(inPage('createdAt', { cursor, limit }))
       .execute();
-    return toPage(
-      rows,
-      limit,
-      (row) => [row.createdAt, row.id],
-      (row) => ({ file: presentFile(key, row), wrappedKey: row.wrappedKey })
-    );
+    return toPage(rows, limit, byCreation, (row) => ({
+      file: presentFile(key, row),
+      wrappedKey: row.wrappedKey,
+    }));
   });
 }
 

@@ -10,7 +10,7 @@ import {
 import { openWording } from './wording';
 import { toTimestamp } from '../clock';
 import type { Context } from '../context';
-import { idBefore, inPage, toPage } from '../database/paging';
+import { byId, inIdPage, inPage, toPage } from '../database/paging';
 import type { Database } from '../database/schema';
 import { notFound } from '../refusals';
 
@@ -34,22 +34,15 @@ export async function listBankAccounts(
     .selectFrom('bankAccounts')
     .selectAll()
     .where('ownerId', '=', ownerId)
-    .where('id', '>', idBefore(cursor))
-    .orderBy('id')
-    .limit(limit + 1)
+    .$call(inIdPage({ cursor, limit }))
     .execute();
   const key = await keys.of(db, ownerId);
-  return toPage(
-    rows,
-    limit,
-    ({ id }) => id,
-    (row) => ({
-      ...row,
-      label: key.openText('bankAccounts.label', row.id, row.label),
-      ibanMasked: key.openText('bankAccounts.ibanMasked', row.id, row.ibanMasked),
-      updatedAt: toTimestamp(row.updatedAt),
-    })
-  );
+  return toPage(rows, limit, byId, (row) => ({
+    ...row,
+    label: key.openText('bankAccounts.label', row.id, row.label),
+    ibanMasked: key.openText('bankAccounts.ibanMasked', row.id, row.ibanMasked),
+    updatedAt: toTimestamp(row.updatedAt),
+  }));
 }
 
 export async function listTransactions(

@@ -17,7 +17,7 @@ import { disconnected, freshStart } from './states';
 import { deleteBankData } from '../banks/saveBankData';
 import { inTransaction, type Context } from '../context';
 import { lockOwner } from '../database/lockOwner';
-import { idBefore, toPage } from '../database/paging';
+import { byId, inIdPage, toPage } from '../database/paging';
 import { deleteFiles } from '../drive/purge';
 import { requireCurrentKey } from '../vault/currentKey';
 
@@ -32,11 +32,9 @@ export async function listAccounts(
     .selectFrom('connectorAccounts')
     .selectAll()
     .where('ownerId', '=', ownerId)
-    .where('id', '>', idBefore(cursor))
-    .orderBy('id')
-    .limit(limit + 1)
+    .$call(inIdPage({ cursor, limit }))
     .execute();
-  return toPage(rows, limit, ({ id }) => id, await presenter(context, ownerId));
+  return toPage(rows, limit, byId, await presenter(context, ownerId));
 }
 
 export async function connect(

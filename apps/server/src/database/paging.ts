@@ -12,9 +12,18 @@ export function readCursor<Key>(cursor: string | undefined, key: z.ZodType<Key>)
   }
 }
 
-/** The id that the page starts after, in a list sorted by id. */
-export function idBefore(cursor: string | undefined): string {
-  return readCursor(cursor, Id) ?? '';
+type Narrowing = <Tables, Name extends keyof Tables, Row>(
+  rows: SelectQueryBuilder<Tables, Name, Row>
+) => SelectQueryBuilder<Tables, Name, Row>;
+
+/** For `$call`: one page's rows and one more, sorted by id alone. */
+export function inIdPage({ cursor, limit }: PageQuery, column = 'id'): Narrowing {
+  const id = sql.ref(column);
+  return (rows) =>
+    rows
+      .where(id, '>', readCursor(cursor, Id) ?? '')
+      .orderBy(id)
+      .limit(limit + 1);
 }
 
 /** For `$call`: one page's rows and one more, sorted by `column` and then by its table's id. */
@@ -23,9 +32,7 @@ export function inPage(
   { cursor, limit }: PageQuery,
   order: 'asc' | 'desc' = 'asc',
   value: z.ZodType = z.int()
-): <Tables, Name extends keyof Tables, Row>(
-  rows: SelectQueryBuilder<Tables, Name, Row>
-) => SelectQueryBuilder<Tables, Name, Row> {
+): Narrowing {
   const last = readCursor(cursor, z.tuple([value, Id]));
   const [sorted, id] = [sql.ref(column), sql.ref(column.replace(/\w+$/, 'id'))];
   const past = order === 'asc' ? sql`>` : sql`<`;
@@ -39,6 +46,12 @@ export function inPage(
 export function writeCursor(key: unknown): string {
   return Buffer.from(JSON.stringify(key)).toString('base64url');
 }
+
+export const byId = ({ id }: { id: string }): unknown => id;
+export const byCreation = (row: { createdAt: number; id: string }): unknown => [
+  row.createdAt,
+  row.id,
+];
 
 /** `rows` were selected with `limit + 1`: the extra one shows that more follow. */
 export function toPage<Row, Item>(

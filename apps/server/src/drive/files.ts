@@ -12,7 +12,7 @@ import { requireFreeName } from './names';
 import { FILE_COLUMNS, presentFile, sealFileDetails } from './present';
 import { callerOf, type Caller } from '../auth/sessions';
 import type { Context } from '../context';
-import { inPage, toPage } from '../database/paging';
+import { byCreation, inPage, toPage } from '../database/paging';
 import type { Row } from '../database/schema';
 import { announceIfPaper } from '../papers/announce';
 import { requireAccess } from '../sharing/access';
@@ -55,12 +55,7 @@ export async function pageOfFiles(
     .where('trashedAt', 'is', null)
     .$call(inPage('createdAt', { cursor, limit }, order))
     .execute();
-  return toPage(
-    rows,
-    limit,
-    (row) => [row.createdAt, row.id],
-    (row) => presentFile(key, row)
-  );
+  return toPage(rows, limit, byCreation, (row) => presentFile(key, row));
 }
 
 export async function listFiles(

@@ -14,7 +14,7 @@ import { findFreeName, requireFreeName, tidyName, type PlacedName } from './name
 import { presentFolder } from './present';
 import { requireFit } from './tree';
 import type { Context } from '../context';
-import { inPage, toPage } from '../database/paging';
+import { byCreation, inPage, toPage } from '../database/paging';
 import type { Row } from '../database/schema';
 import { requireAccess } from '../sharing/access';
 
@@ -54,12 +54,7 @@ export async function listFolders(
     .where('trashedAt', 'is', null)
     .$call(inPage('createdAt', { cursor, limit }))
     .execute();
-  return toPage(
-    rows,
-    limit,
-    (row) => [row.createdAt, row.id],
-    (row) => presentFolder(key, row)
-  );
+  return toPage(rows, limit, byCreation, (row) => presentFolder(key, row));
 }
 
 async function insertFolder(

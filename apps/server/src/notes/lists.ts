@@ -10,7 +10,7 @@ import {
 import { presentNote } from './notes';
 import { toTimestamp } from '../clock';
 import type { Context } from '../context';
-import { idBefore, toPage } from '../database/paging';
+import { byId, inIdPage, toPage } from '../database/paging';
 
 const PAGE_BYTES = 8 * MiB;
 
@@ -23,8 +23,7 @@ export async function listNotes(
   const remaining = db
     .selectFrom('notes')
     .where('ownerId', '=', ownerId)
-    .where('id', '>', idBefore(cursor))
-    .orderBy('id');
+    .$call(inIdPage({ cursor, limit }));
   const sizes = await remaining.select('sizeBytes').limit(limit).execute();
   let total = 0;
   const overflow = sizes.findIndex(({ sizeBytes }) => (total += sizeBytes) > PAGE_BYTES);
@@ -34,12 +33,7 @@ export async function listNotes(
     .limit(count + 1)
     .execute();
   const key = await keys.of(db, ownerId);
-  return toPage(
-    rows,
-    count,
-    ({ id }) => id,
-    (row) => presentNote(key, row)
-  );
+  return toPage(rows, count, byId, (row) => presentNote(key, row));
 }
 
 /** Every note of an owner, with one page in memory at a time. */
@@ -74,9 +68,7 @@ export async function listSummaries(
         .union(db.selectFrom('notes').select('id as noteId').where('ownerId', '=', userId))
     )
     .where('deletionRequestedAt', 'is', null)
-    .where('notes.id', '>', idBefore(cursor))
-    .orderBy('notes.id')
-    .limit(limit + 1)
+    .$call(inIdPage({ cursor, limit }, 'notes.id'))
     .execute();
 
   const summaries: NoteSummary[] = [];
@@ -90,10 +82,5 @@ export async function listSummaries(
       updatedAt: toTimestamp(row.updatedAt),
     });
   }
-  return toPage(
-    summaries,
-    limit,
-    ({ id }) => id,
-    (summary) => summary
-  );
+  return toPage(summaries, limit, byId, (summary) => summary);
 }

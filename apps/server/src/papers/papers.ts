@@ -16,7 +16,7 @@ import { toTimestamp } from '../clock';
 import { readContent } from '../content/read';
 import { inTransaction, type Context } from '../context';
 import { lockOwner } from '../database/lockOwner';
-import { inPage, toPage } from '../database/paging';
+import { byCreation, inPage, toPage } from '../database/paging';
 import type { Database, Row, Tables } from '../database/schema';
 import { openFileDetails } from '../drive/present';
 import type { SealingKey } from '../encryption/sealingKey';
@@ -60,12 +60,7 @@ export async function listPapers(
   if (slug) query = query.where('papers.slug', '=', slug);
   const rows = await query.$call(inPage('papers.createdAt', { cursor, limit }, 'desc')).execute();
   const key = await keys.of(db, ownerId);
-  return toPage(
-    rows,
-    limit,
-    (row) => [row.createdAt, row.id],
-    (row) => presentPaper(key, row)
-  );
+  return toPage(rows, limit, byCreation, (row) => presentPaper(key, row));
 }
 
 export async function getPaper({ db, keys }: Context, ownerId: string, id: string): Promise<Paper> {

@@ -10,12 +10,10 @@ import { locate, requireAccess } from './access';
 import { itemIdOf } from './announce';
 import { presentShare } from './present';
 import type { Context } from '../context';
-import { inPage, toPage } from '../database/paging';
+import { byCreation, inPage, toPage } from '../database/paging';
 import type { Row } from '../database/schema';
 import { openFileDetails } from '../drive/present';
 import { notFound } from '../refusals';
-
-const sortKeyOf = ({ createdAt, id }: Row<'shares'>): unknown => [createdAt, id];
 
 async function requireOwnItem(context: Context, userId: string, id: string): Promise<void> {
   const places = await Promise.all(
@@ -47,7 +45,7 @@ export async function listShares(
   }
   const rows = await shares.$call(inPage('shares.createdAt', { cursor, limit })).execute();
   const key = await keys.of(db, userId);
-  return toPage(rows, limit, sortKeyOf, (row) => presentShare(key, origin, row));
+  return toPage(rows, limit, byCreation, (row) => presentShare(key, origin, row));
 }
 
 export async function listReceivedShares(
@@ -86,5 +84,5 @@ export async function listReceivedShares(
     const share = { ...presentShare(key, origin, row), ...facts, ownerEmail: row.email };
     received.push({ ...row, share });
   }
-  return toPage(received, limit, sortKeyOf, ({ share }) => share);
+  return toPage(received, limit, byCreation, ({ share }) => share);
 }
