@@ -65,7 +65,11 @@ export function createTransport(platform: Platform, serverUrl: string): Call {
   });
   axiosRetry(http, {
     shouldResetTimeout: true,
-    retryCondition: (error) => isPassingFault(error) && platform.retryDelayMs(1) !== null,
+    // With no network, repeats would only delay the screen that says so.
+    retryCondition: (error) =>
+      isPassingFault(error) &&
+      platform.network.current().online &&
+      platform.retryDelayMs(1) !== null,
     retryDelay: (attempt) => platform.retryDelayMs(attempt) ?? 0,
   });
 

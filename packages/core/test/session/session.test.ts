@@ -1,5 +1,5 @@
 import { accountApi, MINUTE } from '@docvault/protocol';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
 import { startTestServer } from '../../../../apps/server/test/support/server';
 import { createDevice } from '../support/device';
@@ -44,6 +44,19 @@ test("V1: a 502, a cut, a proxy's 403 and a lost reply sign nobody out", async (
   expect(users.map(({ email }) => email)).toEqual(Array(10).fill('owner@example.org'));
   expect(proxy.seen.filter((call) => call === 'POST /auth/refresh')).toHaveLength(1);
   expect(await phone.account.storage.get('queue')).toBe('unsent');
+});
+
+test('a failed read is repeated, unless the device knows that it has no network', async () => {
+  const { proxy, phone, me } = await signedInBehindProxy();
+  proxy.handle = () => ({ status: 502 });
+  proxy.seen.length = 0;
+  await expect(me()).rejects.toMatchObject({ code: 'offline' });
+  expect(proxy.seen).toEqual(Array(4).fill('GET /me'));
+
+  phone.setNetwork({ online: false });
+  const waits = vi.spyOn(phone.platform, 'retryDelayMs');
+  await expect(me()).rejects.toMatchObject({ code: 'offline' });
+  expect(waits).not.toHaveBeenCalled();
 });
 
 test('a sign-out by the server takes only the tokens and the connector key', async () => {
