@@ -18,9 +18,10 @@ interface Status {
   waiting: number;
   offline: boolean;
   paused: boolean;
+  known: boolean;
 }
 
-function badgeOf({ failed, waiting, offline, paused }: Status): {
+function badgeOf({ failed, waiting, offline, paused, known }: Status): {
   label: string;
   tone: Tone;
   icon: IconName;
@@ -31,7 +32,8 @@ function badgeOf({ failed, waiting, offline, paused }: Status): {
   if (offline)
     return { label: label ?? t('drive.sync.offline'), tone: 'neutral', icon: 'cloud-offline' };
   if (paused) return { label: label ?? t('drive.sync.paused'), tone: 'warning', icon: 'pause' };
-  if (label) return { label, tone: 'accent', icon: 'sync' };
+  if (label || !known)
+    return { label: label ?? t('drive.sync.starting'), tone: 'accent', icon: 'sync' };
   return { label: t('drive.sync.upToDate'), tone: 'success', icon: 'check' };
 }
 
@@ -43,7 +45,8 @@ export function SyncStatus(): ReactElement {
   const online = useOnline();
   const unsentLogins = useVaultState(({ unsent }) => unsent);
   const vaultPaused = useVaultState(({ problem }) => problem !== undefined);
-  const offline = Boolean(useListing().error) || !online;
+  const { known, error } = useListing();
+  const offline = Boolean(error) || !online;
 
   const uploads = [...picked, ...backedUp];
   const failed = uploads.filter(({ state }) => state === 'failed');
@@ -55,6 +58,7 @@ export function SyncStatus(): ReactElement {
     waiting: waiting + unsentLogins,
     offline,
     paused: paused || vaultPaused,
+    known,
   });
 
   return (
