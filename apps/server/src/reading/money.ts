@@ -1,15 +1,18 @@
+import { MONTH } from './dates';
 import { anyOf } from './text';
 
 export interface Money {
   cents: number;
   /** The code of the currency written beside it, or `$`, which several countries share. */
   currency: string | undefined;
+  /** A measure, or a currency that is not known here, is written beside it. */
+  hasOtherUnit: boolean;
   start: number;
   end: number;
 }
 
 const CODES =
-  'eur usd gbp chf cad aud nzd sgd hkd sek nok dkk pln czk huf inr jpy cny brl mxn zar aed';
+  'eur usd gbp chf cad aud nzd sgd hkd sek nok dkk pln czk huf inr jpy cny brl mxn zar aed mad ron';
 const SIGNS: Record<string, string> = {
   '€': 'EUR',
   euro: 'EUR',
@@ -39,12 +42,22 @@ const AMOUNT = new RegExp(
   'gm'
 );
 
+// ¤ is what some fonts make of €.
+const OTHER_UNIT_AFTER =
+  /^ ?(?:(?!¤)\p{Sc}|(?!ht|ttc|net|due|paid|tvac)\p{L}{1,4}\.?(?:$|\n| \|))/u;
+const OTHER_UNIT_BEFORE = /(?!¤)\p{Sc} ?$/u;
+const AFTER_A_DAY = new RegExp(`\\d ${MONTH}\\.? $`);
+
 /** The sums in folded text. A number counts only with two decimals or a currency beside it. */
 export function amountsIn(folded: string): Money[] {
   return [...folded.matchAll(AMOUNT)].flatMap(({ groups = {}, index, 0: whole }) => {
     const { open, minus, innerMinus, before, after, close, units = '', point, decimals } = groups;
     const sign = point === '€' ? point : (after ?? before);
     if (!sign && decimals?.length !== 2) return [];
+    const end = index + whole.length;
+    const [lead, tail] = [folded.slice(Math.max(index - 14, 0), index), folded.slice(end, end + 8)];
+    // In "30 mai 26 145,00", 26 may be the year or the thousands.
+    if (/^\d\d \d/.test(whole) && AFTER_A_DAY.test(lead)) return [];
     // "1,250 €" is a thousand to some and a unit price to others.
     if (!decimals && after && groups.group === ',' && SIGNS[after] === 'EUR') return [];
     const cents = Number(units.replace(/\D/g, '') + (decimals ?? '').padEnd(2, '0'));
@@ -52,8 +65,9 @@ export function amountsIn(folded: string): Money[] {
     return {
       cents: isNegative ? 0 - cents : cents,
       currency: sign && SIGNS[sign],
+      hasOtherUnit: !sign && (OTHER_UNIT_BEFORE.test(lead) || OTHER_UNIT_AFTER.test(tail)),
       start: index,
-      end: index + whole.length,
+      end,
     };
   });
 }

@@ -4,6 +4,7 @@ import { INVOICE_XML_NAME, readInvoiceXml } from './facturX';
 import { linesOf, type Line } from './layout';
 import { readPages } from './readPages';
 import { UNREAD, type InvoiceFields, type Reading } from './reading';
+import { plainRuns } from './typography';
 
 type Pdf = Awaited<ReturnType<typeof getDocumentProxy>>;
 
@@ -31,7 +32,7 @@ async function linesOfPage(pdf: Pdf, number: number): Promise<Line[]> {
     const isLevel = Math.abs(aheadY - y) < 0.1 * (aheadX - x);
     return isLevel ? [{ text: item.str, x, y, width: item.width, size: Math.hypot(c, d) }] : [];
   });
-  return linesOf(runs, number);
+  return linesOf(plainRuns(runs), number);
 }
 
 async function visibleLines(pdf: Pdf): Promise<Line[]> {

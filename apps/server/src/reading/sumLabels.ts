@@ -63,7 +63,7 @@ const RULES: [Role | undefined, RegExp][] = [
   [
     'total',
     whole(
-      '(?:montant |prix )?totale?|total (?:amount|price|charges)|order total|total (?:de la )?commande|totaal(?:bedrag)?|summe|gesamt'
+      '(?:montant |prix )?totale?|total (?:amount|price|charges)|order total|(?:montant )?total (?:de (?:la|votre) )?commande|totaal(?:bedrag)?|summe|gesamt'
     ),
   ],
   ['gross', whole(`(?:${TOTAL})(?: ttc)? (?:apres|after) (?:${DISCOUNT})`)],
@@ -81,6 +81,7 @@ function wordingOf(label: string): string {
   return datesIn(label)
     .reduceRight((text, { start, end }) => text.slice(0, start) + text.slice(end), label)
     .replace(PERIOD, ' ')
+    .replace(/\(\d+ (?:articles?|items?)\)/, ' ')
     .replace(CURRENCY_NOTE, ' ')
     .replace(/t\.t\.c/g, 'ttc')
     .replace(/t\.v\.a/g, 'tva')

@@ -26,7 +26,7 @@ function totalOfRow(row: Money[], role: Role): Money | undefined {
 function toSum(label: string, row: Money[], context: string): Sum[] {
   const role = row.length > 0 ? roleOf(label) : undefined;
   const money = role && totalOfRow(row, role);
-  if (!role || !money) return [];
+  if (!role || !money || money.hasOtherUnit) return [];
   return [{ role, cents: money.cents, currency: money.currency ?? currenciesIn(context)[0] }];
 }
 
@@ -71,8 +71,9 @@ function sumsUnder(lines: Line[], line: Line, index: number): Sum[] {
     const below = neighbour(lines, index, cell, 1);
     if (!below || !isFigure(below.cell)) return [];
     const further = neighbour(lines, below.index, below.cell, 1);
-    const isRowOfMany =
-      further && isFigure(further.cell) && figuresOf(further.line) >= figuresOf(below.line);
+    // The next row of a wide table may leave some columns empty.
+    const enough = Math.min(figuresOf(below.line), 3);
+    const isRowOfMany = further && isFigure(further.cell) && figuresOf(further.line) >= enough;
     if (isRowOfMany) return [];
     return toSum(cell.folded, amountsIn(below.cell.folded), cell.folded);
   });

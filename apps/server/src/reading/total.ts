@@ -1,5 +1,5 @@
 import { textOf, type Line } from './layout';
-import { amountsIn, currencyOf } from './money';
+import { amountsIn, currencyOf, type Money } from './money';
 import { CARRIED, type Role } from './sumLabels';
 import { labelledSums, type Sum } from './sums';
 import { anyOf } from './text';
@@ -39,6 +39,18 @@ function withoutInterimTotals(sums: Sum[]): Sum[] {
     }
     return true;
   });
+}
+
+/** Where money carries its sign, a bare "Total" with none may count hours or kilowatts. */
+function withoutQuantities(sums: Sum[], printed: Money[]): Sum[] {
+  const signed = sizes(printed.filter(({ currency }) => currency));
+  const othersAreBare = sums.some(
+    ({ role, currency }) => role !== 'total' && role !== 'carried' && !currency
+  );
+  if (signed.length === 0 || othersAreBare) return sums;
+  return sums.filter(
+    ({ role, cents, currency }) => role !== 'total' || currency || signed.includes(Math.abs(cents))
+  );
 }
 
 /** The printed amounts that are `net` plus tax. */
@@ -113,14 +125,17 @@ export function readTotal(
   isCreditNote: boolean
 ): { amountCents: number; currency: string } | undefined {
   const document = textOf(lines);
-  const all = labelledSums(lines);
+  const printed = amountsIn(document);
+  const all = withoutQuantities(labelledSums(lines), printed);
   // A conversion into a second currency comes after the invoice's own total.
   const written = all.find(({ role, currency }) => currency && TOTALS.includes(role))?.currency;
   const currency = currencyOf(written, document);
   const spellings = [undefined, currency, currencyOf('$', document) === currency && '$'];
   const sums = withoutInterimTotals(all.filter((sum) => spellings.includes(sum.currency)));
   const of: Evidence['of'] = (...roles) => sizes(sums.filter(({ role }) => roles.includes(role)));
-  const printed = amountsIn(document);
+  // A total with tax of 0.00 makes any other total an interim one.
+  if (sums.some(({ role }) => role === 'gross') && of('gross', 'due', 'paid').length === 0)
+    return undefined;
   // "Deposit: 0.00" settles the question that the word alone would leave open.
   const isCarried = sums.some(({ role }) => role === 'carried')
     ? of('carried').length > 0

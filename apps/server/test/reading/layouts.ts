@@ -213,6 +213,48 @@ export const layouts: Record<string, [string, unknown[]]> = {
      Total due | £58.00`,
     [null, null, null, '2026-05-21'],
   ],
+  'a total of hours': [
+    `# Invoice
+     Issued: 1 Oct 2026
+     Audit | 7.50
+     Training | 5.00
+     Total | 12.50
+     Please remit | $1,250.00`,
+    [null, null, null, '2026-10-01'],
+  ],
+  'a currency that is not known, billed to a French buyer': [
+    `# Facture du 9 mars 2026
+     Client : SIRET 123 456 789
+     Total TTC | 1 200,00 DH`,
+    [null, null, null, '2026-03-09'],
+  ],
+  'a short year that runs into the amount': [
+    `# Facture du 9 mai 2026
+     Abonnement | 145,00 €
+     Total à payer avant le 30 mai 26 145,00 €`,
+    [null, null, null, '2026-05-09'],
+  ],
+  'a total that a gesture brings down to nothing': [
+    `# Facture du 9 mars 2026
+     Total | 19,99 €
+     Geste commercial | -19,99 €
+     Total TTC | 0,00 €`,
+    [null, null, null, '2026-03-09'],
+  ],
+  'a row for each tax rate, with a gap in one': [
+    `# Facture du 9 mars 2026
+     Port | Total HT | TVA | Total TTC
+     5,00 | 105,00 | 21,00 | 126,00 €
+     | 40,00 | 2,20 | 42,20 €
+     5,00 | 145,00 | 23,20 | 168,20 €`,
+    [null, null, null, '2026-03-09'],
+  ],
+  'widely spaced letters': [
+    `# I N V O I C E
+     D AT E | 14 Aug 2026
+     T O TA L | £ 1 , 0 8 0 . 0 0`,
+    [null, 108000, 'GBP', '2026-08-14'],
+  ],
   'dashes between labels and values': [
     `# Invoice
      Date - 21 May 2026

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { existsSync, readFileSync } from 'node:fs';
+import { PDFDocument, StandardFonts } from 'pdf-lib';
 import { describe, expect, test } from 'vitest';
 
 import { layouts } from './layouts';
@@ -27,6 +28,21 @@ test.each([
   ['other', ''],
 ])('sorts as %s: %j', async (kind, text) => {
   expect((await read(text)).kind).toBe(kind);
+});
+
+test.each([
+  ['$49', '95', 4995],
+  ['49 €', '95', 4995],
+  ['19', '€99', 1999],
+  ['1 249', ',95 €', 124995],
+  ['49,00 €', '12', 4900],
+])('reads %s followed by a small, raised %s', async (large, small, cents) => {
+  const pdf = await PDFDocument.load(await drawPdf('Total TTC'));
+  const font = await pdf.embedFont(StandardFonts.Helvetica);
+  pdf.getPage(0).drawText(large, { x: 200, y: 810, font, size: 20 });
+  const x = 200 + font.widthOfTextAtSize(large, 20);
+  pdf.getPage(0).drawText(small, { x, y: 817, font, size: 10 });
+  expect((await readPdf(await pdf.save())).amountCents).toBe(cents);
 });
 
 test('an amount reads the same however a country writes it', () => {
