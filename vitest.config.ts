@@ -1,7 +1,10 @@
 import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
-const timeouts = {
+const shared = {
+  // Loading the server again for each file would take a fifth of the time.
+  isolate: false,
+  restoreMocks: true,
   testTimeout: 60_000,
   hookTimeout: 60_000,
   expect: { poll: { timeout: 15_000, interval: 20 } },
@@ -14,10 +17,10 @@ export default defineConfig({
     // The default spares one core, which is half of a small machine.
     maxWorkers: Math.min(availableParallelism(), 6),
     projects: [
-      { test: { ...timeouts, name: 'server', include: [serverSuites], exclude: [severalNodes] } },
+      { test: { ...shared, name: 'server', include: [serverSuites], exclude: [severalNodes] } },
       {
         test: {
-          ...timeouts,
+          ...shared,
           name: 'postgres',
           include: [serverSuites],
           // These are about SQLite and the local folder, or use no store at all.
@@ -28,8 +31,16 @@ export default defineConfig({
           globalSetup: 'apps/server/test/support/sharedStores.setup.ts',
         },
       },
-      { test: { ...timeouts, name: 'core', include: ['packages/*/test/**/*.test.ts'] } },
-      { test: { ...timeouts, name: 'e2e', include: ['e2e/**/*.test.ts'], testTimeout: 120_000 } },
+      { test: { ...shared, name: 'core', include: ['packages/*/test/**/*.test.ts'] } },
+      {
+        test: {
+          ...shared,
+          name: 'e2e',
+          include: ['e2e/**/*.test.ts'],
+          testTimeout: 120_000,
+          isolate: true,
+        },
+      },
     ],
   },
 });
