@@ -4,6 +4,7 @@ import { Readable } from 'node:stream';
 import { ChunkCipher } from './chunkCipher';
 import { chunkLength, unlockContent, type Content, type ContentRow } from './content';
 import type { Context } from '../context';
+import { prepared } from '../database/prepared';
 import type { Row } from '../database/schema';
 
 /** Both ends are included, as in HTTP. */
@@ -12,17 +13,16 @@ export interface ByteRange {
   end: number;
 }
 
-export function findChunk(
+const selectChunk = prepared((db, { fileId, position }: { fileId: string; position: number }) =>
+  db.selectFrom('chunks').selectAll().where('fileId', '=', fileId).where('position', '=', position)
+);
+
+export async function findChunk(
   { db }: Context,
   fileId: string,
   position: number
 ): Promise<Row<'chunks'> | undefined> {
-  return db
-    .selectFrom('chunks')
-    .selectAll()
-    .where('fileId', '=', fileId)
-    .where('position', '=', position)
-    .executeTakeFirst();
+  return (await selectChunk(db, { fileId, position })).rows[0];
 }
 
 export function readChunk(

@@ -95,10 +95,13 @@ describe.skipIf(!hasPrograms('unzip'))('the export', () => {
   test('a damaged file breaks the download, not the archive silently', async () => {
     const server = await startTestServer();
     const user = await server.signIn();
-    await uploadFile(user, 'a.txt');
+    await uploadFile(user, 'sound.bin', randomBytes(1_000_000));
+    await server.advance(MINUTE);
+    const { id } = await uploadFile(user, 'a.txt');
     await server.context.db
       .updateTable('chunks')
       .set({ content: randomBytes(21) })
+      .where('fileId', '=', id)
       .execute();
     await expect(user.get('/me/export')).rejects.toThrow();
   });

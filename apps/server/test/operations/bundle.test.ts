@@ -40,4 +40,5 @@ test('the bundled server loads the libraries that it defers', async () => {
     await account.start();
     await expect.poll(account.read).toMatchObject(outcome);
   }
+  expect((await user.get('/me/export')).bytes.includes('files.json')).toBe(true);
 });
