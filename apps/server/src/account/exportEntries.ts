@@ -13,10 +13,14 @@ import { FILE_COLUMNS, presentFile, presentFolder } from '../drive/present';
 import { ownNotes } from '../notes/lists';
 import { listPapers } from '../papers/papers';
 
-const jsonEntry = (name: string, value: unknown): Entry => ({
-  name,
-  content: JSON.stringify(value, null, 2),
-});
+const json = (value: object): string => JSON.stringify(value, null, 2);
+
+/** Item by item, since the whole may run to tens of megabytes. */
+function* jsonList(items: object[]): Generator<string> {
+  yield '[';
+  for (const [index, item] of items.entries()) yield (index > 0 ? ', ' : '') + json(item);
+  yield ']';
+}
 
 /** In short pages, with a turn for other requests before each. */
 function readAll<Item>(readPage: (query: PageQuery) => Promise<Page<Item>>): Promise<Item[]> {
@@ -80,11 +84,11 @@ async function* driveEntries(
     const path = paths.inside(placeOf(file.folderId, file.trashedAt !== null), file.name);
     // Small files come from SQLite with no pause of their own.
     await otherWork();
-    const content = readContent(context, { wrappedKey, ...file });
-    yield { name: path, content, date: file.updatedAt };
+    const bytes = readContent(context, { wrappedKey, ...file });
+    yield { name: path, bytes, date: file.updatedAt };
     listed.push(Object.assign(file, { path }));
   }
-  yield jsonEntry('files.json', listed);
+  yield { name: 'files.json', text: jsonList(listed) };
 }
 
 async function bankData(context: Context, ownerId: string): Promise<object[]> {
@@ -100,12 +104,13 @@ async function bankData(context: Context, ownerId: string): Promise<object[]> {
 /** All that an export holds. Each entry is read only when the archive gets to it. */
 export async function* exportEntries(context: Context, userId: string): AsyncGenerator<Entry> {
   const paths = new EntryPaths();
-  yield jsonEntry('account.json', await getUser(context, userId));
-  yield jsonEntry('papers.json', await readAll((query) => listPapers(context, userId, query)));
-  yield jsonEntry('banks.json', await bankData(context, userId));
+  yield { name: 'account.json', text: [json(await getUser(context, userId))] };
+  const papers = await readAll((query) => listPapers(context, userId, query));
+  yield { name: 'papers.json', text: jsonList(papers) };
+  yield { name: 'banks.json', text: jsonList(await bankData(context, userId)) };
   for await (const { title, content, updatedAt } of ownNotes(context, userId)) {
     const name = paths.inside('Notes', `${title || 'Untitled'}.txt`);
-    yield { name, content, date: updatedAt };
+    yield { name, text: [content], date: updatedAt };
   }
   yield* driveEntries(context, userId, paths);
 }

@@ -3,10 +3,12 @@ import { pipeline, Readable, Transform } from 'node:stream';
 import { promisify } from 'node:util';
 import ZipStream from 'zip-stream';
 
-/** With no content, a folder. */
+/** With neither text nor bytes, a folder. */
 export interface Entry {
   name: string;
-  content?: string | Readable;
+  text?: Iterable<string>;
+  /** Stored as they are: photos, videos and PDFs are compressed already. */
+  bytes?: Readable;
   date?: string;
 }
 
@@ -47,12 +49,10 @@ export function zipOf(entries: AsyncIterable<Entry>): Readable {
   output.on('close', () => reading?.destroy());
 
   async function fill(): Promise<void> {
-    for await (const { name, content, date } of entries) {
+    for await (const { name, text, bytes, date } of entries) {
       if (output.destroyed) return;
-      const isText = typeof content === 'string';
-      reading = isText ? Readable.from(Buffer.from(content)) : content;
-      // Photos, videos and PDFs are compressed already.
-      await add(reading, { name, date, store: !isText, ...(reading ? FILE : FOLDER) });
+      reading = text ? Readable.from(text, { objectMode: false }) : bytes;
+      await add(reading, { name, date, store: !text, ...(reading ? FILE : FOLDER) });
     }
     zip.finalize();
   }
