@@ -9,7 +9,7 @@ import {
 
 import { editDrive, requireMove, requirePlace } from './edit';
 import { requireFreeName } from './names';
-import { FILE_COLUMNS, presentFile, sealFileDetails } from './present';
+import { presentFile, sealFileDetails, VARYING_COLUMNS } from './present';
 import { callerOf, type Caller } from '../auth/sessions';
 import type { Context } from '../context';
 import { byCreation, inPage, toPage } from '../database/paging';
@@ -47,7 +47,8 @@ export async function pageOfFiles(
   const key = await keys.of(db, ownerId);
   const rows = await db
     .selectFrom('files')
-    .select(FILE_COLUMNS)
+    .select(VARYING_COLUMNS)
+    .$if(folderId === undefined, (files) => files.select('folderId'))
     .where('ownerId', '=', ownerId)
     .$if(folderId !== undefined, (files) =>
       files.where('folderId', folderId ? '=' : 'is', folderId ?? null)
@@ -55,7 +56,11 @@ export async function pageOfFiles(
     .where('trashedAt', 'is', null)
     .$call(inPage('createdAt', { cursor, limit }, order))
     .execute();
-  return toPage(rows, limit, byCreation, (row) => presentFile(key, row));
+  // Reading what the query has fixed would add a tenth to a long list's time.
+  return toPage(rows, limit, byCreation, (row) => {
+    const place = { ownerId, folderId: row.folderId ?? folderId ?? null, trashedAt: null };
+    return presentFile(key, Object.assign(row, place));
+  });
 }
 
 export async function listFiles(

@@ -6,17 +6,21 @@ import type { SealingKey } from '../encryption/sealingKey';
 
 export type FileDetails = Pick<File, 'name' | 'mime' | 'sha256'>;
 
-/** All that `presentFile` needs of a row. */
-export const FILE_COLUMNS = [
+/** What differs between the files of one folder. */
+export const VARYING_COLUMNS = [
   'files.id',
-  'files.ownerId',
-  'files.folderId',
   'files.details',
   'files.sizeBytes',
   'files.source',
   'files.connectorAccountId',
   'files.createdAt',
   'files.updatedAt',
+] as const;
+/** All that `presentFile` needs of a row. */
+export const FILE_COLUMNS = [
+  ...VARYING_COLUMNS,
+  'files.ownerId',
+  'files.folderId',
   'files.trashedAt',
 ] as const;
 export type ListedFile = Omit<
