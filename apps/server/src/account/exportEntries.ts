@@ -7,7 +7,7 @@ import type { Entry } from './zip';
 import { listBankAccounts, listTransactions } from '../banks/banks';
 import { readContent } from '../content/read';
 import type { Context } from '../context';
-import { BATCH_ROWS } from '../database/batches';
+import { BATCH_ROWS, batches } from '../database/batches';
 import { byCreation, inPage, toPage } from '../database/paging';
 import { FILE_COLUMNS, presentFile, presentFolder } from '../drive/present';
 import { ownNotes } from '../notes/lists';
@@ -15,10 +15,11 @@ import { listPapers } from '../papers/papers';
 
 const json = (value: object): string => JSON.stringify(value, null, 2);
 
-/** Item by item, since the whole may run to tens of megabytes. */
+/** In batches, since the whole may run to tens of megabytes. */
 function* jsonList(items: object[]): Generator<string> {
   yield '[';
-  for (const [index, item] of items.entries()) yield (index > 0 ? ', ' : '') + json(item);
+  for (const [index, batch] of [...batches(items)].entries())
+    yield (index > 0 ? ', ' : '') + batch.map(json).join(', ');
   yield ']';
 }
 
