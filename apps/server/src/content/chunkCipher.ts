@@ -1,12 +1,5 @@
 import { KiB } from '@docvault/protocol';
-import {
-  createCipheriv,
-  createDecipheriv,
-  createHmac,
-  createSecretKey,
-  type CipherGCM,
-  type KeyObject,
-} from 'node:crypto';
+import { createCipheriv, createDecipheriv, createHmac, type CipherGCM } from 'node:crypto';
 
 const SEGMENT_BYTES = 64 * KiB;
 const TAG_BYTES = 16;
@@ -31,7 +24,7 @@ export interface ChunkIdentity {
 /** One chunk as AES-256-GCM segments, each of which can be checked on its own. */
 export class ChunkCipher {
   readonly sealedLength: number;
-  readonly #key: KeyObject;
+  readonly #key: Buffer;
   readonly #segments: number;
 
   constructor(
@@ -39,9 +32,9 @@ export class ChunkCipher {
     { id, fileId, position }: ChunkIdentity,
     private readonly length: number
   ) {
-    this.#key = createSecretKey(
-      createHmac('sha256', fileKey).update(`docvault:1:chunk:${fileId}:${position}:${id}`).digest()
-    );
+    this.#key = createHmac('sha256', fileKey)
+      .update(`docvault:1:chunk:${fileId}:${position}:${id}`)
+      .digest();
     this.#segments = Math.ceil(length / SEGMENT_BYTES);
     this.sealedLength = length + this.#segments * TAG_BYTES;
   }

@@ -13,6 +13,16 @@ const IV_BYTES = 12;
 const TAG_BYTES = 16;
 export const KEY_BYTES = 32;
 
+let unusedIvs = Buffer.alloc(0);
+
+/** A call to the generator costs more than sealing a value does, so one call serves many. */
+function drawIv(): Buffer {
+  if (unusedIvs.length === 0) unusedIvs = randomBytes(256 * IV_BYTES);
+  const iv = unusedIvs.subarray(0, IV_BYTES);
+  unusedIvs = unusedIvs.subarray(IV_BYTES);
+  return iv;
+}
+
 /** `table.column`: where a sealed value belongs. */
 export type Column = `${string}.${string}`;
 
@@ -34,7 +44,7 @@ export class SealingKey {
 
   /** The result opens only in the same column of the same row. */
   seal(column: Column, rowId: string, value: string | Uint8Array): Buffer {
-    const iv = randomBytes(IV_BYTES);
+    const iv = drawIv();
     const cipher = createCipheriv('aes-256-gcm', this.#sealing, iv);
     cipher.setAAD(Buffer.from(`${column}:${rowId}`));
     return Buffer.concat([
