@@ -38,7 +38,8 @@ export function Text({
   return (
     <NativeText
       role={variant === 'title' || variant === 'heading' ? 'heading' : undefined}
-      className={`${variants[variant]} ${tones[tone]} ${className}`}
+      // A browser would let one long word widen centred text past the screen.
+      className={`web:max-w-full ${variants[variant]} ${tones[tone]} ${className}`}
       {...rest}
     />
   );

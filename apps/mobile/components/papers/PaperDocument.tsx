@@ -8,8 +8,10 @@ import { usePreview } from '~/hooks/usePreview';
 import { t } from '~/services/i18n';
 import { inlineKind } from '~/utils/fileKinds';
 
-function Photo({ paper, onPress }: { paper: Paper; onPress(): void }): ReactElement {
-  const { uri } = usePreview(paper.fileId);
+function Photo({ paper, onPress }: { paper: Paper; onPress(): void }): ReactElement | null {
+  const { uri, error } = usePreview(paper.fileId);
+  // The row below it opens the file's own screen, which explains and offers to try again.
+  if (error) return null;
   return (
     <Touchable
       onPress={uri ? onPress : undefined}
