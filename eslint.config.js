@@ -41,8 +41,7 @@ export default defineConfig([
   native,
   // `prettier --check` does this job, and also covers what is not code.
   { rules: { 'prettier/prettier': 'off' } },
-  // These read every imported package, to find what the type checker finds.
-  { rules: { 'import/namespace': 'off', 'import/no-named-as-default-member': 'off' } },
+  { rules: { 'import/no-named-as-default-member': 'off' } },
   {
     files: ['**/*.js'],
     languageOptions: { globals: { process: 'readonly', __dirname: 'readonly' } },
