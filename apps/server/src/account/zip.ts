@@ -19,7 +19,7 @@ const FOLDER = { type: 'directory', mode: 0o700 } as const;
 
 /**
  * The archive's index is written in one go, two or four bytes at a time. Left in such pieces, it
- * would take fifty times its size in memory, so there must be room here for all of it.
+ * would take many times its size in memory, so there must be room here for all of it.
  */
 function inBlocks(): Transform {
   let pieces: Buffer[] = [];
