@@ -1,6 +1,7 @@
-import { randomBytes, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 
 import type { Dovecot } from './dovecot';
+import { random } from './random';
 import type { TestUser } from './server';
 import { RunFailure, type Connector, type FoundDocument } from '../../src/connectors/connector';
 import { mailboxes } from '../../src/connectors/providers/mailbox/mailboxes';
@@ -12,8 +13,6 @@ type Server = { context: Context };
 type User = Pick<TestUser, 'get' | 'post' | 'put'>;
 
 export const DEMO = { login: 'customer', password: 'demo' };
-
-const random = (bytes: number) => randomBytes(bytes).toString('base64url');
 
 /** The server cannot tell sealed bytes from random ones, so this vault is made of those. */
 export async function sealedFor(user: User) {

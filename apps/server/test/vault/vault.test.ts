@@ -1,11 +1,11 @@
 import { KDF_PARAMS, limits } from '@docvault/protocol';
-import { randomBytes, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 
 import { uploadFile } from '../support/drive';
+import { random } from '../support/random';
 import { everyByteUnder, startTestServer, type TestUser } from '../support/server';
 
-const random = (bytes: number) => randomBytes(bytes).toString('base64url');
 const sealed = (bytes = 512) => ({ cipher: random(bytes + 16), nonce: random(24) });
 const item = (bytes?: number) => ({ id: randomUUID(), ...sealed(bytes) });
 const newKey = () => ({
