@@ -57,6 +57,15 @@ export default defineConfig([
     },
   },
   { files: ['**/test/**', 'e2e/**', 'bench/**'], rules: { 'no-void': 'off' } },
+  {
+    files: ['apps/server/src/{features,content,reading}/**'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { property: 'realtime', message: 'Send events through `announce` or `afterCommit`.' },
+      ],
+    },
+  },
   mayNotImport('packages/protocol/**', [...server, ...mobile, ...core, 'node:*']),
   mayNotImport('packages/core/**', [...server, ...mobile, 'node:*']),
   mayNotImport('apps/server/**', [...mobile, ...core]),

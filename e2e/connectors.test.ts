@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 
 import { hasBrowser, openPhone, startApp, type Phone } from './support/app';
 import { MASTER_PASSWORD, setUpVault, unlockVault } from './support/vault';
-import { RunFailure } from '../apps/server/src/connectors/connector';
+import { RunFailure } from '../apps/server/src/features/connectors/kit/connector';
 import {
   addScriptedWithSms,
   papersOf,

@@ -6,7 +6,7 @@ import path from 'node:path';
 export async function bundleServer(outdir: string): Promise<void> {
   await build({
     entryPoints: {
-      docvault: 'apps/server/src/docvault.ts',
+      docvault: 'apps/server/src/commands/docvault.ts',
       pdfReader: 'apps/server/src/reading/pdfReader.ts',
     },
     outdir,
@@ -30,7 +30,7 @@ export async function bundleServer(outdir: string): Promise<void> {
     },
   });
   chmodSync(path.join(outdir, 'docvault.js'), 0o755);
-  cpSync('apps/server/src/connectors/woob/bridge', path.join(outdir, 'bridge'), {
+  cpSync('apps/server/src/features/connectors/woob/bridge', path.join(outdir, 'bridge'), {
     recursive: true,
   });
 }

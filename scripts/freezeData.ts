@@ -3,8 +3,8 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { existsSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { readSettings } from '../apps/server/src/platform/basics/settings';
 import { startServer } from '../apps/server/src/server';
-import { readSettings } from '../apps/server/src/settings';
 
 const [folder] = process.argv.slice(2);
 if (!folder || existsSync(folder)) throw new Error('Name a folder that does not exist yet');

@@ -4,7 +4,7 @@ import { installPrograms } from './programs';
 import { run } from './run';
 
 const TOOLS = '.cache/python-lint';
-const BRIDGE = 'apps/server/src/connectors/woob/bridge';
+const BRIDGE = 'apps/server/src/features/connectors/woob/bridge';
 const settings = ['--config', `${BRIDGE}/pyproject.toml`];
 const everything = [BRIDGE, 'apps/server/test/woob/modules'];
 

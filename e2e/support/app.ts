@@ -3,8 +3,8 @@ import { fileURLToPath } from 'node:url';
 import { chromium, type Browser, type Page } from 'playwright-core';
 import { afterAll, expect, onTestFinished } from 'vitest';
 
-import en from '../../apps/mobile/locales/en.json';
-import fr from '../../apps/mobile/locales/fr.json';
+import { en } from '../../apps/mobile/locales/en';
+import { fr } from '../../apps/mobile/locales/fr';
 import { TestClock } from '../../apps/server/test/support/clock';
 import { findProgram, hasPrograms } from '../../apps/server/test/support/programs';
 import { startTestServer } from '../../apps/server/test/support/server';

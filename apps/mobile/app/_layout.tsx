@@ -5,8 +5,8 @@ import type { ReactElement } from 'react';
 
 import { Providers } from '~/components/shell/Providers';
 import { RouteGuard } from '~/components/shell/RouteGuard';
-import { useColors } from '~/hooks/useColors';
-import { useStartup } from '~/hooks/useStartup';
+import { useColors } from '~/hooks/common/useColors';
+import { useStartup } from '~/hooks/shell/useStartup';
 
 export default function RootLayout(): ReactElement {
   const ready = useStartup();

@@ -6,7 +6,7 @@ import { Banner, ErrorState, Screen, Skeleton, Title } from '~/components/common
 import { InviteForm } from '~/components/sharing/InviteForm';
 import { Members } from '~/components/sharing/Members';
 import { PublicLinks } from '~/components/sharing/PublicLinks';
-import { useShares } from '~/hooks/useShares';
+import { useShares } from '~/hooks/sharing/useShares';
 import { describeError, t } from '~/services/i18n';
 
 export default function ShareScreen(): ReactElement {

@@ -6,7 +6,7 @@ import { defineTask } from 'expo-task-manager';
 
 import { connectorsOf } from './connectors';
 import { driveOf } from './drive';
-import { filingOf } from './papers';
+import { paperDraftsOf } from './papers';
 import { platform } from './platform';
 import { currentAccount, session } from './session';
 
@@ -17,7 +17,7 @@ const TIME_ALLOWED = 25 * SECOND;
 /** They run side by side, and must wait for no timer. */
 const jobs: ((account: Account) => Promise<unknown>)[] = [
   (account) => connectorsOf(account).runDue(),
-  (account) => driveOf(account).sync().then(filingOf(account).flush),
+  (account) => driveOf(account).sync().then(paperDraftsOf(account).flush),
 ];
 
 defineTask(TASK, async () => {

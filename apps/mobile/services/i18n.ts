@@ -2,8 +2,8 @@ import { Failure } from '@docvault/protocol';
 import { getLocales } from 'expo-localization';
 import { I18n } from 'i18n-js';
 
-import en from '~/locales/en.json';
-import fr from '~/locales/fr.json';
+import { en } from '~/locales/en';
+import { fr } from '~/locales/fr';
 import { usePreferences } from '~/stores/preferences';
 
 type Paths<Tree> = {

@@ -1,8 +1,8 @@
 import type { Account } from '@docvault/core';
-import { createFiling, type Filing } from '@docvault/core/papers';
+import { createPaperDrafts, type PaperDrafts } from '@docvault/core/papers';
 
 import { driveOf } from './drive';
 
-const create = (account: Account): Filing => createFiling(account, driveOf(account));
+const create = (account: Account): PaperDrafts => createPaperDrafts(account, driveOf(account));
 
-export const filingOf = (account: Account): Filing => account.feature(create);
+export const paperDraftsOf = (account: Account): PaperDrafts => account.feature(create);

@@ -5,7 +5,7 @@ import { watchForAutoLock } from './autoLock';
 import { scheduleBackgroundTask } from './backgroundTask';
 import { startConnectors } from './connectors';
 import { startDrive } from './drive';
-import { filingOf } from './papers';
+import { paperDraftsOf } from './papers';
 
 /** Starts what runs for as long as the app is open and signed in. Each part stops at `account.ended`. */
 export function startAccount(account: Account): void {
@@ -14,6 +14,6 @@ export function startAccount(account: Account): void {
   account.feature(createNotes);
   startDrive(account);
   startConnectors(account);
-  filingOf(account);
+  paperDraftsOf(account);
   scheduleBackgroundTask();
 }

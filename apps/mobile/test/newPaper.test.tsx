@@ -15,8 +15,8 @@ jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
 jest.mock('expo-router', () => ({ useNavigation() {}, useFocusEffect() {} }));
 jest.mock('@react-native-community/datetimepicker', () => () => null);
 jest.mock('~/utils/navigation');
-jest.mock('~/hooks/useAccount', () => ({ useAccount() {} }));
-jest.mock('~/services/papers', () => ({ filingOf: () => ({ add: mockAdd }) }));
+jest.mock('~/hooks/account/useAccount', () => ({ useAccount() {} }));
+jest.mock('~/services/papers', () => ({ paperDraftsOf: () => ({ add: mockAdd }) }));
 
 const press = (name: string | RegExp) =>
   act(async () => fireEvent.press(screen.getByRole('button', { name })));

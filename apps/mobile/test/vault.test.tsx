@@ -13,7 +13,7 @@ import { secureStore } from './support/secureStore';
 
 import { LoginDetail } from '~/components/vault/LoginDetail';
 import { VaultGate } from '~/components/vault/VaultGate';
-import en from '~/locales/en.json';
+import { en } from '~/locales/en';
 import { watchForAutoLock } from '~/services/autoLock';
 import { session } from '~/services/session';
 import { vaultOf } from '~/services/vault';

@@ -3,7 +3,7 @@ import { act, renderHook } from '@testing-library/react-native';
 
 import { setAppState } from './support/appState';
 
-import { useRenewedAddress } from '~/hooks/useRenewedAddress';
+import { useRenewedAddress } from '~/hooks/drive/useRenewedAddress';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());

@@ -40,24 +40,11 @@ export const errorStatus = {
 export type ErrorCode = keyof typeof errorStatus;
 
 export const ErrorReply = z.object({
-  error: z.object({ code: z.string(), message: z.string(), retryAt: z.iso.datetime().optional() }),
+  error: z.object({
+    // Read as any text, since a later server may have added a code.
+    code: z.string() as z.ZodType<ErrorCode>,
+    message: z.string(),
+    retryAt: z.iso.datetime().optional(),
+  }),
 });
 export type ErrorReply = z.infer<typeof ErrorReply>;
-
-/** An expected failure. The app translates `code`; `message` is for other clients and developers. */
-export class Failure<Code extends string = string> extends Error {
-  constructor(
-    readonly code: Code,
-    message: string = code,
-    readonly retryAt?: string
-  ) {
-    super(message);
-  }
-}
-
-/** A failure that crosses the wire. */
-export class ApiError extends Failure<ErrorCode> {}
-
-export function hasCode(error: unknown, ...codes: string[]): boolean {
-  return error instanceof Failure && codes.includes(error.code);
-}

@@ -5,6 +5,7 @@ export * from './connectors';
 export * from './drive';
 export * from './endpoint';
 export * from './errors';
+export * from './failures';
 export * from './limits';
 export * from './notes';
 export * from './papers';

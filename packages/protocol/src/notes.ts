@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
 import type { Endpoints } from './endpoint';
-import { ApiError, type ErrorReply } from './errors';
+import type { ErrorReply } from './errors';
+import { ApiError } from './failures';
 import { KiB, limits } from './limits';
 import { ById, Id, pageOf, PageQuery, Timestamp } from './primitives';
 import { Role } from './sharing';

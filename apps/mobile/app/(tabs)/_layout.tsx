@@ -7,7 +7,7 @@ import { Icon } from '~/components/common';
 import { TabHeader } from '~/components/shell/TabHeader';
 import { areaIcons } from '~/constants/areas';
 import { fonts } from '~/constants/theme';
-import { useColors } from '~/hooks/useColors';
+import { useColors } from '~/hooks/common/useColors';
 import { t } from '~/services/i18n';
 
 const TABS = ['home', 'drive', 'papers', 'notes', 'pass'] as const;

@@ -6,9 +6,9 @@ import { Breadcrumbs } from '~/components/drive/Breadcrumbs';
 import { DriveOverview } from '~/components/drive/DriveOverview';
 import { FileRow } from '~/components/drive/FileRow';
 import { UploadRow } from '~/components/drive/UploadRow';
-import { useDrive } from '~/hooks/useDrive';
-import { useDriveMenus } from '~/hooks/useDriveMenus';
-import { useFolder } from '~/hooks/useFolder';
+import { useDrive } from '~/hooks/drive/useDrive';
+import { useDriveMenus } from '~/hooks/drive/useDriveMenus';
+import { useFolder } from '~/hooks/drive/useFolder';
 import { t } from '~/services/i18n';
 
 export default function DriveScreen(): ReactElement {

@@ -9,7 +9,7 @@ import { NewInvoices } from '~/components/home/NewInvoices';
 import { Shortcuts } from '~/components/home/Shortcuts';
 import { ProblemBanner } from '~/components/vault/ProblemBanner';
 import { areaIcons } from '~/constants/areas';
-import { useHome } from '~/hooks/useHome';
+import { useHome } from '~/hooks/home/useHome';
 import { describeError, t } from '~/services/i18n';
 import { formatMoney, formatNumber } from '~/utils/format';
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { List, RoundButton, Title } from '~/components/common';
 import { NoteRow } from '~/components/notes/NoteRow';
-import { useNoteList } from '~/hooks/useNotes';
+import { useNoteList } from '~/hooks/notes/useNotes';
 import { t } from '~/services/i18n';
 
 export default function NotesScreen(): ReactElement {

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Chips, List, RoundButton, SettingsRow, Title } from '~/components/common';
 import { Drafts } from '~/components/papers/Drafts';
 import { PaperRow } from '~/components/papers/PaperRow';
-import { usePaperList, useServices } from '~/hooks/usePapers';
+import { usePaperList, useServices } from '~/hooks/papers/usePapers';
 import { t } from '~/services/i18n';
 import { showMenu } from '~/stores/overlays';
 import { typeOptions } from '~/utils/paperLooks';

@@ -4,7 +4,7 @@ import { EmailCodeInput } from '~/components/auth/EmailCodeInput';
 import { EmailStep } from '~/components/auth/EmailStep';
 import { SecondFactorInput } from '~/components/auth/SecondFactorInput';
 import { Banner, Button, Form, Screen } from '~/components/common';
-import { useSignIn } from '~/hooks/useSignIn';
+import { useSignIn } from '~/hooks/account/useSignIn';
 import { t } from '~/services/i18n';
 
 export default function WelcomeScreen(): ReactElement {

@@ -5,7 +5,7 @@ import { useMemo, type ReactElement } from 'react';
 import { SpendingChart } from '~/components/banks/SpendingChart';
 import { TransactionRow } from '~/components/banks/TransactionRow';
 import { List, RoundButton, Screen, SummaryCard, Text, Title } from '~/components/common';
-import { useStatement } from '~/hooks/useStatement';
+import { useStatement } from '~/hooks/banks/useStatement';
 import { t } from '~/services/i18n';
 import { formatAgo, formatDate, formatMoney } from '~/utils/format';
 

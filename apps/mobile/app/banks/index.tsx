@@ -3,8 +3,8 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { List, RoundButton, Row, Screen, SummaryCard, Title } from '~/components/common';
-import { useFeature } from '~/hooks/useAccount';
-import { useResource } from '~/hooks/useResource';
+import { useFeature } from '~/hooks/account/useAccount';
+import { useResource } from '~/hooks/common/useResource';
 import { t } from '~/services/i18n';
 import { formatMoney } from '~/utils/format';
 

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 
 import { ErrorState, RoundButton, Screen, Spinner } from '~/components/common';
 import { FilePreview } from '~/components/drive/FilePreview';
-import { useDriveMenus } from '~/hooks/useDriveMenus';
-import { usePreview } from '~/hooks/usePreview';
+import { useDriveMenus } from '~/hooks/drive/useDriveMenus';
+import { usePreview } from '~/hooks/drive/usePreview';
 import { t } from '~/services/i18n';
 import { goBack } from '~/utils/navigation';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { EmptyState, Screen, Title } from '~/components/common';
 import { BackupSettings } from '~/components/drive/BackupSettings';
-import { useDrive } from '~/hooks/useDrive';
+import { useDrive } from '~/hooks/drive/useDrive';
 import { t } from '~/services/i18n';
 
 export default function BackupScreen(): ReactElement {

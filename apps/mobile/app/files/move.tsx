@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import { Button, List, RoundButton, Screen } from '~/components/common';
 import { Breadcrumbs } from '~/components/drive/Breadcrumbs';
 import { FileRow } from '~/components/drive/FileRow';
-import { useAction } from '~/hooks/useAction';
-import { useDrive, useListing } from '~/hooks/useDrive';
-import { useDriveMenus } from '~/hooks/useDriveMenus';
+import { useAction } from '~/hooks/common/useAction';
+import { useDrive, useListing } from '~/hooks/drive/useDrive';
+import { useDriveMenus } from '~/hooks/drive/useDriveMenus';
 import { t } from '~/services/i18n';
 import { goBack } from '~/utils/navigation';
 

@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 
 import { Button, List, Screen, Title } from '~/components/common';
 import { FileRow } from '~/components/drive/FileRow';
-import { useAction } from '~/hooks/useAction';
-import { useDrive } from '~/hooks/useDrive';
-import { useOwnResource } from '~/hooks/useResource';
+import { useAction } from '~/hooks/common/useAction';
+import { useOwnResource } from '~/hooks/common/useResource';
+import { useDrive } from '~/hooks/drive/useDrive';
 import { t } from '~/services/i18n';
 import { toast } from '~/services/toast';
 import { confirm, showMenu } from '~/stores/overlays';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Screen, Skeleton } from '~/components/common';
 import { NoteView } from '~/components/notes/NoteView';
-import { useNoteEditor } from '~/hooks/useNotes';
+import { useNoteEditor } from '~/hooks/notes/useNotes';
 
 export default function NoteScreen(): ReactElement {
   const { id, new: isNew } = useLocalSearchParams<{ id: string; new?: string }>();

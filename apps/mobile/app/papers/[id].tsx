@@ -7,9 +7,9 @@ import { Banner, Card, RoundButton, Screen, SummaryCard, Text, Title } from '~/c
 import { ExpiryBadge } from '~/components/papers/ExpiryBadge';
 import { PaperDocument } from '~/components/papers/PaperDocument';
 import { PaperLoading } from '~/components/papers/PaperLoading';
-import { useAction } from '~/hooks/useAction';
-import { useDrive } from '~/hooks/useDrive';
-import { usePaper, useServices } from '~/hooks/usePapers';
+import { useAction } from '~/hooks/common/useAction';
+import { useDrive } from '~/hooks/drive/useDrive';
+import { usePaper, useServices } from '~/hooks/papers/usePapers';
 import { t } from '~/services/i18n';
 import { toast } from '~/services/toast';
 import { confirm } from '~/stores/overlays';

@@ -6,8 +6,8 @@ import { Platform, View } from 'react-native';
 import { DateField, FormScreen, Input } from '~/components/common';
 import { PaperLoading } from '~/components/papers/PaperLoading';
 import { TypeField } from '~/components/papers/TypeField';
-import { usePaperForm } from '~/hooks/usePaperForm';
-import { usePaper } from '~/hooks/usePapers';
+import { usePaperForm } from '~/hooks/papers/usePaperForm';
+import { usePaper } from '~/hooks/papers/usePapers';
 import { t } from '~/services/i18n';
 
 // A credit note needs a minus sign, which iOS's decimal pad lacks.

@@ -12,7 +12,7 @@ import {
 } from '~/components/common';
 import { AccessNotice } from '~/components/drive/AccessNotice';
 import { TypeField } from '~/components/papers/TypeField';
-import { useNewPaper } from '~/hooks/useNewPaper';
+import { useNewPaper } from '~/hooks/papers/useNewPaper';
 import { pickFiles, takePhoto } from '~/services/files/pickers';
 import { t } from '~/services/i18n';
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { EmailCodeInput } from '~/components/auth/EmailCodeInput';
 import { SecondFactorInput } from '~/components/auth/SecondFactorInput';
 import { Banner, Button, FormScreen, Text } from '~/components/common';
-import { useAccount } from '~/hooks/useAccount';
+import { useAccount } from '~/hooks/account/useAccount';
 import { useReset } from '~/hooks/vault/useReset';
 import { t } from '~/services/i18n';
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Screen, Section, SettingsRow, SwitchRow, Title } from '~/components/common';
 import { VaultGate } from '~/components/vault/VaultGate';
-import { useAction } from '~/hooks/useAction';
+import { useAction } from '~/hooks/common/useAction';
 import { useLockNow, useVault, useVaultState } from '~/hooks/vault/useVault';
 import { canGuardWithBiometrics } from '~/services/biometrics';
 import { t } from '~/services/i18n';

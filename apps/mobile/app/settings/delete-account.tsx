@@ -3,10 +3,10 @@ import { useState, type ReactElement } from 'react';
 
 import { SecondFactorInput } from '~/components/auth/SecondFactorInput';
 import { Banner, Button, FormScreen, Input, verbatim } from '~/components/common';
-import { useAccount } from '~/hooks/useAccount';
-import { useAccountActions } from '~/hooks/useAccountActions';
-import { useAccountDeletion } from '~/hooks/useAccountDeletion';
-import { useResource } from '~/hooks/useResource';
+import { useAccount } from '~/hooks/account/useAccount';
+import { useAccountActions } from '~/hooks/account/useAccountActions';
+import { useAccountDeletion } from '~/hooks/account/useAccountDeletion';
+import { useResource } from '~/hooks/common/useResource';
 import { t } from '~/services/i18n';
 
 export default function DeleteAccountScreen(): ReactElement {

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 
 import { EmptyState, ErrorState, Screen, Skeleton } from '~/components/common';
 import { RecoveryStep, ScanStep, TurnOffStep } from '~/components/settings/TwoFactorSteps';
-import { useAccount } from '~/hooks/useAccount';
-import { useResource } from '~/hooks/useResource';
-import { useTwoFactor } from '~/hooks/useTwoFactor';
+import { useAccount } from '~/hooks/account/useAccount';
+import { useTwoFactor } from '~/hooks/account/useTwoFactor';
+import { useResource } from '~/hooks/common/useResource';
 import { t } from '~/services/i18n';
 
 export default function TwoFactorScreen(): ReactElement {

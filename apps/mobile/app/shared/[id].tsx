@@ -5,8 +5,8 @@ import type { ReactElement } from 'react';
 import { EmptyState, List, RoundButton, Screen, Title } from '~/components/common';
 import { FileRow } from '~/components/drive/FileRow';
 import { UploadRow } from '~/components/drive/UploadRow';
-import { useDriveMenus } from '~/hooks/useDriveMenus';
-import { useSharedFolder } from '~/hooks/useSharedFolder';
+import { useDriveMenus } from '~/hooks/drive/useDriveMenus';
+import { useSharedFolder } from '~/hooks/sharing/useSharedFolder';
 import { t } from '~/services/i18n';
 import { sizeAndDate } from '~/utils/fileKinds';
 

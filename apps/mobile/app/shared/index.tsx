@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 
 import { List, Screen, Title } from '~/components/common';
 import { ReceivedRow } from '~/components/sharing/ReceivedRow';
-import { useAccount, useFeature } from '~/hooks/useAccount';
-import { useResource } from '~/hooks/useResource';
+import { useAccount, useFeature } from '~/hooks/account/useAccount';
+import { useResource } from '~/hooks/common/useResource';
 import { t } from '~/services/i18n';
 
 export default function SharedWithMeScreen(): ReactElement {

@@ -3,7 +3,7 @@ import { Platform, View } from 'react-native';
 
 import { Banner, Form, Input, SafeFrame, verbatim } from '~/components/common';
 import { Wordmark } from '~/components/shell/Wordmark';
-import type { SignIn } from '~/hooks/useSignIn';
+import type { SignIn } from '~/hooks/account/useSignIn';
 import { describeCode, t } from '~/services/i18n';
 import { formatCountdown } from '~/utils/format';
 

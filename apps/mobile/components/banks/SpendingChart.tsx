@@ -5,7 +5,7 @@ import { BarChart } from 'react-native-chart-kit';
 
 import { Card, Text } from '~/components/common';
 import { fonts } from '~/constants/theme';
-import { useColors } from '~/hooks/useColors';
+import { useColors } from '~/hooks/common/useColors';
 import { t } from '~/services/i18n';
 import { formatDate, formatMoney, formatNumber } from '~/utils/format';
 

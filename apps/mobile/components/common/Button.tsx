@@ -5,7 +5,7 @@ import { Button as PaperButton } from 'react-native-paper';
 import { Icon, type IconName } from './Icon';
 
 import { fonts, radii, TOUCH_TARGET } from '~/constants/theme';
-import { useColors } from '~/hooks/useColors';
+import { useColors } from '~/hooks/common/useColors';
 
 const buttonColors = {
   primary: { fill: 'accent', text: 'onAccent' },

@@ -3,7 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { Chip } from 'react-native-paper';
 
 import { fonts, TOUCH_TARGET } from '~/constants/theme';
-import { useColors } from '~/hooks/useColors';
+import { useColors } from '~/hooks/common/useColors';
 
 interface ChipsProps<Value> {
   options: readonly { value: Value; label: string }[];

@@ -9,7 +9,7 @@ import { Icon } from './Icon';
 import { Field, type FieldProps } from './Input';
 import { Text } from './Text';
 
-import { useColors } from '~/hooks/useColors';
+import { useColors } from '~/hooks/common/useColors';
 import { currentLocale, t } from '~/services/i18n';
 import { formatDate } from '~/utils/format';
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { DateFieldProps } from './DateField';
 import { Field } from './Input';
 
-import { useScheme } from '~/hooks/useColors';
+import { useScheme } from '~/hooks/common/useColors';
 
 export function DateField({ value, onChange, ...field }: DateFieldProps): ReactElement {
   return (

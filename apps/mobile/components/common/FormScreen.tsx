@@ -8,7 +8,7 @@ import { EnterAction } from './Input';
 import { Page, Screen, type ScreenProps } from './Screen';
 import { Title } from './Title';
 
-import { useBrowserEvent } from '~/hooks/useBrowserEvent';
+import { useBrowserEvent } from '~/hooks/common/useBrowserEvent';
 import { t } from '~/services/i18n';
 import { confirm } from '~/stores/overlays';
 import { goBack } from '~/utils/navigation';

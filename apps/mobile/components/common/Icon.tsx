@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { radii, type Palette, type Tone } from '~/constants/theme';
-import { useColors } from '~/hooks/useColors';
+import { useColors } from '~/hooks/common/useColors';
 import { unspoken } from '~/utils/accessibility';
 
 export type IconName = keyof typeof Octicons.glyphMap;

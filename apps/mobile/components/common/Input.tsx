@@ -7,7 +7,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
 import { radii, TOUCH_TARGET } from '~/constants/theme';
-import { useColors } from '~/hooks/useColors';
+import { useColors } from '~/hooks/common/useColors';
 import { t } from '~/services/i18n';
 
 export interface FieldProps {

@@ -6,7 +6,7 @@ import { Banner } from './Banner';
 import { EmptyState, ErrorState, Skeleton, type EmptyStateProps } from './States';
 
 import { GUTTER } from '~/constants/theme';
-import { usePullToRefresh } from '~/hooks/usePullToRefresh';
+import { usePullToRefresh } from '~/hooks/common/usePullToRefresh';
 import { describeError, t } from '~/services/i18n';
 
 interface ListProps<Item> extends Pick<FlashListProps<Item>, 'getItemType' | 'onEndReached'> {

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RoundButton } from './Button';
 import { Text } from './Text';
 
-import { usePullToRefresh } from '~/hooks/usePullToRefresh';
+import { usePullToRefresh } from '~/hooks/common/usePullToRefresh';
 import { t } from '~/services/i18n';
 import { goBack } from '~/utils/navigation';
 

@@ -6,7 +6,7 @@ import { Portal } from 'react-native-paper';
 import { Text } from './Text';
 
 import { GUTTER } from '~/constants/theme';
-import { useColors } from '~/hooks/useColors';
+import { useColors } from '~/hooks/common/useColors';
 import { t } from '~/services/i18n';
 
 interface SheetProps {

@@ -13,7 +13,7 @@ import { IconTile, type IconName } from './Icon';
 import { Text } from './Text';
 
 import type { Tone } from '~/constants/theme';
-import { useAction } from '~/hooks/useAction';
+import { useAction } from '~/hooks/common/useAction';
 import { describeError, t } from '~/services/i18n';
 
 export interface EmptyStateProps {

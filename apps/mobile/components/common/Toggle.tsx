@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Switch } from 'react-native-paper';
 
 import { palettes } from '~/constants/theme';
-import { useColors } from '~/hooks/useColors';
+import { useColors } from '~/hooks/common/useColors';
 
 export interface ToggleProps {
   label: string;

@@ -8,14 +8,14 @@ import { NextStep } from './NextStep';
 import { iconOf, stateLook } from './looks';
 
 import { Badge, IconTile, Screen, SettingsRow, Text } from '~/components/common';
-import { useAccountActions } from '~/hooks/connectors/useAccountActions';
+import { useConnectorActions } from '~/hooks/connectors/useConnectorActions';
 import { useCatalogue, useLogin } from '~/hooks/connectors/useConnectors';
 import { t } from '~/services/i18n';
 
 export function AccountDetails({ account }: { account: ConnectorAccount }): ReactElement {
   const { slug, name, category, state, docCount, lastSuccessAt } = account;
   const login = useLogin(account, useCatalogue().value);
-  const { edit, askToDisconnect, askToDelete } = useAccountActions(account);
+  const { edit, askToDisconnect, askToDelete } = useConnectorActions(account);
   const connected = state !== 'disconnected';
   return (
     <Screen scroll>

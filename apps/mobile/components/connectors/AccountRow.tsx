@@ -7,13 +7,13 @@ import { View } from 'react-native';
 import { iconOf, stateLook } from './looks';
 
 import { Badge, RoundButton, Row, Spinner, Text } from '~/components/common';
-import { useAccountActions } from '~/hooks/connectors/useAccountActions';
+import { useConnectorActions } from '~/hooks/connectors/useConnectorActions';
 import { useLogin } from '~/hooks/connectors/useConnectors';
 import { t } from '~/services/i18n';
 import { formatAgo } from '~/utils/format';
 
 function Shortcut({ account }: { account: ConnectorAccount }): ReactElement {
-  const { fetchNow, edit } = useAccountActions(account);
+  const { fetchNow, edit } = useConnectorActions(account);
   const { id, name, state, challenge } = account;
   if (state === 'running' || fetchNow.busy)
     return (

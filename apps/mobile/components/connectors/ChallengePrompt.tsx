@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { FieldInputs } from './FieldInputs';
 
 import { Banner, Button } from '~/components/common';
+import type { Action } from '~/hooks/common/useAction';
 import { useFields } from '~/hooks/connectors/useFields';
-import type { Action } from '~/hooks/useAction';
 import { t } from '~/services/i18n';
 
 interface Props {

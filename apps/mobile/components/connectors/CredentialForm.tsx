@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { FieldInputs } from './FieldInputs';
 
 import { Banner, Button, FormScreen, Text } from '~/components/common';
+import { useAction } from '~/hooks/common/useAction';
 import { useFields } from '~/hooks/connectors/useFields';
-import { useAction } from '~/hooks/useAction';
 import { t } from '~/services/i18n';
 import { openWebsite } from '~/services/openWebsite';
 

@@ -2,8 +2,8 @@ import type { ConnectorAccount, ConnectorDef } from '@docvault/protocol';
 import type { ReactElement } from 'react';
 
 import { EmptyState, ErrorState, Screen, Skeleton } from '~/components/common';
+import type { ResourceView } from '~/hooks/common/useResource';
 import { useCatalogue, useConnectorAccounts } from '~/hooks/connectors/useConnectors';
-import type { ResourceView } from '~/hooks/useResource';
 import { t } from '~/services/i18n';
 
 function Missing({ list, title }: { list: ResourceView<unknown>; title: string }): ReactElement {

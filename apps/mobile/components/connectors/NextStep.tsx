@@ -6,14 +6,14 @@ import { ChallengePrompt } from './ChallengePrompt';
 import { stateLook } from './looks';
 
 import { Banner, Button } from '~/components/common';
-import { useAccountActions } from '~/hooks/connectors/useAccountActions';
+import { useConnectorActions } from '~/hooks/connectors/useConnectorActions';
 import { useIsUnusable } from '~/hooks/connectors/useConnectors';
 import { t } from '~/services/i18n';
 
 /** What went wrong, if anything, and the one thing to do now. */
 export function NextStep({ account }: { account: ConnectorAccount }): ReactElement {
   const { slug, state, lastError, challenge } = account;
-  const { fetchNow, edit } = useAccountActions(account);
+  const { fetchNow, edit } = useConnectorActions(account);
   const unusable = useIsUnusable()(account);
 
   if (challenge) return <ChallengePrompt challenge={challenge} fetchNow={fetchNow} />;

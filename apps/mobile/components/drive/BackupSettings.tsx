@@ -8,7 +8,7 @@ import { BackupSummary } from './BackupSummary';
 import { UploadRow } from './UploadRow';
 
 import { SettingsRow, SwitchRow, Text } from '~/components/common';
-import { useAction } from '~/hooks/useAction';
+import { useAction } from '~/hooks/common/useAction';
 import { t } from '~/services/i18n';
 import { showMenu } from '~/stores/overlays';
 

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Icon, Progress, Text, Touchable, type IconName } from '~/components/common';
-import { useAccount } from '~/hooks/useAccount';
-import { useResource } from '~/hooks/useResource';
+import { useAccount } from '~/hooks/account/useAccount';
+import { useResource } from '~/hooks/common/useResource';
 import { t } from '~/services/i18n';
 import { formatSize } from '~/utils/format';
 

@@ -6,8 +6,8 @@ import { InlineImage } from './InlineImage';
 import { InlineVideo } from './InlineVideo';
 
 import { Button, EmptyState, Spinner, Text } from '~/components/common';
-import { useAction } from '~/hooks/useAction';
-import { useDrive } from '~/hooks/useDrive';
+import { useAction } from '~/hooks/common/useAction';
+import { useDrive } from '~/hooks/drive/useDrive';
 import { handOver } from '~/services/files/handOver';
 import { t } from '~/services/i18n';
 import { inlineKind, lookOf, sizeAndDate } from '~/utils/fileKinds';

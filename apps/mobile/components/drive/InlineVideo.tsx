@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 
 import type { InlineProps } from './InlineImage';
 
-import { useRenewedAddress } from '~/hooks/useRenewedAddress';
+import { useRenewedAddress } from '~/hooks/drive/useRenewedAddress';
 
 interface Props extends InlineProps {
   /** Gives a fresh address for the same video. */

@@ -4,7 +4,7 @@ import { useMemo, type ReactElement } from 'react';
 import { FileRow } from './FileRow';
 
 import { Button, ErrorState, Row, Section, Skeleton } from '~/components/common';
-import { useDrive, useListing } from '~/hooks/useDrive';
+import { useDrive, useListing } from '~/hooks/drive/useDrive';
 import { t } from '~/services/i18n';
 
 const SHOWN = 5;

@@ -6,8 +6,8 @@ import { UploadRow } from './UploadRow';
 
 import { Badge, Banner, EmptyState, Sheet, Text, type IconName } from '~/components/common';
 import type { Tone } from '~/constants/theme';
-import { useBackupState, useListing, useUploads } from '~/hooks/useDrive';
-import { useOnline } from '~/hooks/useOnline';
+import { useOnline } from '~/hooks/common/useOnline';
+import { useBackupState, useListing, useUploads } from '~/hooks/drive/useDrive';
 import { useVaultState } from '~/hooks/vault/useVault';
 import { t } from '~/services/i18n';
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Progress, RoundButton, Row, Text } from '~/components/common';
-import { useDrive } from '~/hooks/useDrive';
+import { useDrive } from '~/hooks/drive/useDrive';
 import { describeCode, t } from '~/services/i18n';
 import { toast } from '~/services/toast';
 import { confirm } from '~/stores/overlays';

@@ -7,7 +7,7 @@ import { InlineAnchor } from './InlineAnchor';
 
 import { initialOf, toneOf } from '~/components/sharing/Avatar';
 import { fonts } from '~/constants/theme';
-import { useColors } from '~/hooks/useColors';
+import { useColors } from '~/hooks/common/useColors';
 import { unspoken } from '~/utils/accessibility';
 
 function Caret({ email }: { email: string }): ReactElement {

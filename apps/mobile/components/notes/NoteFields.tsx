@@ -7,7 +7,7 @@ import { useStore } from 'zustand';
 import { CursorLayer } from './CursorLayer';
 
 import { fonts } from '~/constants/theme';
-import { useColors } from '~/hooks/useColors';
+import { useColors } from '~/hooks/common/useColors';
 import { t } from '~/services/i18n';
 import { toast } from '~/services/toast';
 import { placeCaret } from '~/utils/caret';

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Badge, RoundButton, Row, Text } from '~/components/common';
-import { noteName, openNoteSharing, useNoteRemoval } from '~/hooks/useNotes';
+import { noteName, openNoteSharing, useNoteRemoval } from '~/hooks/notes/useNotes';
 import { t } from '~/services/i18n';
 import { showMenu } from '~/stores/overlays';
 import { formatAgo } from '~/utils/format';

@@ -8,9 +8,9 @@ import { NoteFields } from './NoteFields';
 
 import { Banner, EmptyState, RoundButton, Screen, Skeleton, Text } from '~/components/common';
 import { Avatar } from '~/components/sharing/Avatar';
-import { useAccount } from '~/hooks/useAccount';
-import { useAction } from '~/hooks/useAction';
-import { openNoteSharing, useNoteRemoval } from '~/hooks/useNotes';
+import { useAccount } from '~/hooks/account/useAccount';
+import { useAction } from '~/hooks/common/useAction';
+import { openNoteSharing, useNoteRemoval } from '~/hooks/notes/useNotes';
 import { describeError, t } from '~/services/i18n';
 import { goBack } from '~/utils/navigation';
 

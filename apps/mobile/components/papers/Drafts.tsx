@@ -4,14 +4,14 @@ import { useStore } from 'zustand';
 
 import { Row } from '~/components/common';
 import { UploadRow } from '~/components/drive/UploadRow';
-import { useAccount } from '~/hooks/useAccount';
-import { useUploads } from '~/hooks/useDrive';
+import { useAccount } from '~/hooks/account/useAccount';
+import { useUploads } from '~/hooks/drive/useDrive';
 import { t } from '~/services/i18n';
-import { filingOf } from '~/services/papers';
+import { paperDraftsOf } from '~/services/papers';
 
 /** The papers that are still on their way to the server. */
 export function Drafts(): ReactElement | null {
-  const { drafts } = useStore(filingOf(useAccount()).state);
+  const { drafts } = useStore(paperDraftsOf(useAccount()).state);
   const { picked } = useUploads();
   if (drafts.length === 0) return null;
   return (

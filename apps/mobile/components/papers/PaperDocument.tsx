@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Image } from 'react-native';
 
 import { SettingsRow, Touchable } from '~/components/common';
-import { usePreview } from '~/hooks/usePreview';
+import { usePreview } from '~/hooks/drive/usePreview';
 import { t } from '~/services/i18n';
 import { inlineKind } from '~/utils/fileKinds';
 

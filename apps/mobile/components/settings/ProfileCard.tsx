@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Card, IconTile, Progress, Text } from '~/components/common';
-import { useAccount } from '~/hooks/useAccount';
+import { useAccount } from '~/hooks/account/useAccount';
 import { t } from '~/services/i18n';
 import { formatSize } from '~/utils/format';
 

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Text } from '~/components/common';
 import type { Tone } from '~/constants/theme';
-import { useColors } from '~/hooks/useColors';
+import { useColors } from '~/hooks/common/useColors';
 
 const TONES = ['success', 'accent', 'error', 'warning', 'neutral'] as const;
 

@@ -3,9 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Button, Chips, Input, Text, verbatim } from '~/components/common';
-import { useAccount } from '~/hooks/useAccount';
-import { useAction } from '~/hooks/useAction';
-import type { Shares } from '~/hooks/useShares';
+import { useAccount } from '~/hooks/account/useAccount';
+import { useAction } from '~/hooks/common/useAction';
+import type { Shares } from '~/hooks/sharing/useShares';
 import { describeError, t } from '~/services/i18n';
 import { toast } from '~/services/toast';
 

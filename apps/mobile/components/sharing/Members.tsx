@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { Avatar } from './Avatar';
 
 import { RoundButton, Row, Section } from '~/components/common';
-import { useAccount } from '~/hooks/useAccount';
-import type { Shares } from '~/hooks/useShares';
+import { useAccount } from '~/hooks/account/useAccount';
+import type { Shares } from '~/hooks/sharing/useShares';
 import { t } from '~/services/i18n';
 import { showMenu } from '~/stores/overlays';
 

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { Platform, Share, View } from 'react-native';
 
 import { Button, Card, RoundButton, Section, Text } from '~/components/common';
-import { useAction } from '~/hooks/useAction';
-import type { Shares } from '~/hooks/useShares';
+import { useAction } from '~/hooks/common/useAction';
+import type { Shares } from '~/hooks/sharing/useShares';
 import { copyText } from '~/services/clipboard';
 import { t } from '~/services/i18n';
 

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 
 import { Row } from '~/components/common';
 import { FileRow } from '~/components/drive/FileRow';
-import { useDriveMenus } from '~/hooks/useDriveMenus';
-import { noteName } from '~/hooks/useNotes';
+import { useDriveMenus } from '~/hooks/drive/useDriveMenus';
+import { noteName } from '~/hooks/notes/useNotes';
 import { t } from '~/services/i18n';
 
 export function ReceivedRow({ share }: { share: ReceivedShare }): ReactElement {

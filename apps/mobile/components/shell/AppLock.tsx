@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { Logo } from './Wordmark';
 
 import { Button, Text } from '~/components/common';
-import { useAction } from '~/hooks/useAction';
+import { useAction } from '~/hooks/common/useAction';
 import { openApp, unlockApp, useAppLock, watchAbsences } from '~/services/appLock';
 import { hideFromAppSwitcher } from '~/services/appSwitcher';
 import { t } from '~/services/i18n';

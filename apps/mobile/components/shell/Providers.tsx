@@ -14,8 +14,8 @@ import { Toasts } from './Toasts';
 import type { IconName } from '~/components/common';
 import { paperThemes } from '~/config/paperTheme';
 import { COLUMN_WIDTH, palettes } from '~/constants/theme';
-import { useBrowserEvent } from '~/hooks/useBrowserEvent';
-import { useScheme } from '~/hooks/useColors';
+import { useBrowserEvent } from '~/hooks/common/useBrowserEvent';
+import { useScheme } from '~/hooks/common/useColors';
 import { closeOverlays, useOverlays } from '~/stores/overlays';
 import { unspoken } from '~/utils/accessibility';
 

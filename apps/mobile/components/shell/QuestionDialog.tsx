@@ -4,7 +4,7 @@ import { Dialog, Portal } from 'react-native-paper';
 
 import { Button, Input, Text } from '~/components/common';
 import { radii } from '~/constants/theme';
-import { useAction } from '~/hooks/useAction';
+import { useAction } from '~/hooks/common/useAction';
 import { t } from '~/services/i18n';
 import type { Question } from '~/stores/overlays';
 

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 
 import { Text } from '~/components/common';
-import { useColors } from '~/hooks/useColors';
+import { useColors } from '~/hooks/common/useColors';
 
 /** A sheet of paper with a keyhole: the drawing of assets/icon.svg, in the theme's colours. */
 export function Logo({ size }: { size: number }): ReactElement {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ProblemBanner } from './ProblemBanner';
 
 import { Banner } from '~/components/common';
-import { useAction } from '~/hooks/useAction';
+import { useAction } from '~/hooks/common/useAction';
 import { useVault, useVaultState } from '~/hooks/vault/useVault';
 import { t } from '~/services/i18n';
 

@@ -8,7 +8,7 @@ import { Monogram, nameOf } from './Monogram';
 import { PasswordText } from './PasswordText';
 
 import { Banner, EmptyState, RoundButton, Screen, Text } from '~/components/common';
-import { useAction } from '~/hooks/useAction';
+import { useAction } from '~/hooks/common/useAction';
 import { useCopy } from '~/hooks/vault/useCopy';
 import { useEntry, useVault } from '~/hooks/vault/useVault';
 import { t } from '~/services/i18n';

@@ -5,8 +5,8 @@ import { View } from 'react-native';
 
 import { Banner, Input, Text } from '~/components/common';
 import type { Tone } from '~/constants/theme';
-import { useAccount } from '~/hooks/useAccount';
-import { useColors } from '~/hooks/useColors';
+import { useAccount } from '~/hooks/account/useAccount';
+import { useColors } from '~/hooks/common/useColors';
 import type { PasswordForm } from '~/hooks/vault/usePasswordForm';
 import { t } from '~/services/i18n';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Platform, Text } from 'react-native';
 
-import { useColors } from '~/hooks/useColors';
+import { useColors } from '~/hooks/common/useColors';
 
 const MONOSPACE = Platform.select({ ios: 'Menlo', default: 'monospace' });
 

@@ -5,7 +5,7 @@ import { SecretInput } from './PasswordInputs';
 import { ForgotPasswordButton, UnlockForm } from './UnlockForm';
 
 import { Button, Card, Form, Text } from '~/components/common';
-import { useAction } from '~/hooks/useAction';
+import { useAction } from '~/hooks/common/useAction';
 import { usePasswordForm } from '~/hooks/vault/usePasswordForm';
 import { useRemedies, type Remedy } from '~/hooks/vault/useRemedies';
 import { useVault, useVaultState } from '~/hooks/vault/useVault';

@@ -3,8 +3,8 @@ import type { ConnectorAccount, ConnectorDef, FieldValues } from '@docvault/prot
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
-import { useAccount } from '~/hooks/useAccount';
-import { useOwnResource, useResource, type ResourceView } from '~/hooks/useResource';
+import { useAccount } from '~/hooks/account/useAccount';
+import { useOwnResource, useResource, type ResourceView } from '~/hooks/common/useResource';
 import { useVaultState } from '~/hooks/vault/useVault';
 import { connectorsOf } from '~/services/connectors';
 import { currentLanguage } from '~/services/i18n';

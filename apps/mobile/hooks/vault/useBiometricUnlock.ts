@@ -3,7 +3,7 @@ import { useCallback, useRef } from 'react';
 
 import { useVault, useVaultState } from './useVault';
 
-import { useAction, type Action } from '~/hooks/useAction';
+import { useAction, type Action } from '~/hooks/common/useAction';
 import { useVaultView } from '~/stores/vaultView';
 
 /** Shows the system's prompt once by itself. Whatever goes wrong, the master password remains. */

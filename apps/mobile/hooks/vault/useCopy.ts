@@ -1,4 +1,4 @@
-import { useAction } from '~/hooks/useAction';
+import { useAction } from '~/hooks/common/useAction';
 import { copySecret, copyText, SECRET_SECONDS } from '~/services/clipboard';
 import { t } from '~/services/i18n';
 

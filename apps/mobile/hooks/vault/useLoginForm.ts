@@ -5,7 +5,7 @@ import { useState } from 'react';
 
 import { useVault } from './useVault';
 
-import { useAction } from '~/hooks/useAction';
+import { useAction } from '~/hooks/common/useAction';
 import { t } from '~/services/i18n';
 import { goBack } from '~/utils/navigation';
 

@@ -2,7 +2,7 @@ import { isLongEnough } from '@docvault/core/vault';
 import { Failure } from '@docvault/protocol';
 import { useState } from 'react';
 
-import { useAction } from '~/hooks/useAction';
+import { useAction } from '~/hooks/common/useAction';
 
 export interface Passwords {
   current: string;

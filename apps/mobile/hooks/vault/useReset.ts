@@ -4,14 +4,14 @@ import { useState } from 'react';
 
 import { useVault } from './useVault';
 
-import { useAccount } from '~/hooks/useAccount';
-import { useAction } from '~/hooks/useAction';
-import { useResource } from '~/hooks/useResource';
+import { useAccount } from '~/hooks/account/useAccount';
+import { useAction } from '~/hooks/common/useAction';
+import { useResource } from '~/hooks/common/useResource';
 import { t } from '~/services/i18n';
 import { session } from '~/services/session';
 import { toast } from '~/services/toast';
 
-const refusals = { code: ['invalidCode'], totp: ['invalidTotp', 'totpRequired'] };
+const refusals = { code: ['invalidCode'], totp: ['invalidTotp', 'totpRequired'] } as const;
 
 export interface Reset {
   codeSent: boolean;

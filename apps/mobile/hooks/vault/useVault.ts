@@ -1,7 +1,7 @@
 import type { Vault, VaultEntry, VaultState } from '@docvault/core/vault';
 import { useStore } from 'zustand';
 
-import { useAccount } from '~/hooks/useAccount';
+import { useAccount } from '~/hooks/account/useAccount';
 import { vaultOf } from '~/services/vault';
 import { useVaultView } from '~/stores/vaultView';
 

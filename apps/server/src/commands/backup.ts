@@ -8,9 +8,9 @@ import { pipeline } from 'node:stream/promises';
 import { requireData } from './requireData';
 import { syncFolder } from '../content/durableFiles';
 import { chunkFolder } from '../content/openStore';
-import { openDatabase, sqliteFile } from '../database/open';
-import { localKeyFile } from '../encryption/masterKey';
-import type { Settings } from '../settings';
+import type { Settings } from '../platform/basics/settings';
+import { openDatabase, sqliteFile } from '../platform/database/open';
+import { localKeyFile } from '../platform/keys/masterKey';
 
 const ATTEMPTS = 5;
 

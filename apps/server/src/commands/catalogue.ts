@@ -1,6 +1,6 @@
-import { installCatalogue, type InstallRequest } from '../connectors/woob/install';
-import { labelOf } from '../connectors/woob/labels';
-import { readSettings } from '../settings';
+import { installCatalogue, type InstallRequest } from '../features/connectors/woob/install';
+import { labelOf } from '../features/connectors/woob/labels';
+import { readSettings } from '../platform/basics/settings';
 
 export async function installCatalogueCommand(request: InstallRequest): Promise<void> {
   const { services, leftOut, commit } = await installCatalogue(

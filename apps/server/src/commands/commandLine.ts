@@ -5,7 +5,7 @@ import { backUp } from './backup';
 import { installCatalogueCommand } from './catalogue';
 import { promote } from './promote';
 import { serve } from './serve';
-import { readSettings } from '../settings';
+import { readSettings } from '../platform/basics/settings';
 
 const HELP = `Document Vault: a private personal cloud
 

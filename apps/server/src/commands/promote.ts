@@ -5,12 +5,12 @@ import { readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { requireData } from './requireData';
-import { disconnected } from '../connectors/states';
-import { unlockData } from '../database/identity';
-import { migrate } from '../database/migrate';
-import { openDatabase, sqliteFile } from '../database/open';
-import { loadMasterKey, localKeyFile } from '../encryption/masterKey';
-import type { Settings } from '../settings';
+import { disconnected } from '../features/connectors/states';
+import type { Settings } from '../platform/basics/settings';
+import { migrate } from '../platform/database/migrate';
+import { openDatabase, sqliteFile } from '../platform/database/open';
+import { unlockData } from '../platform/keys/identity';
+import { loadMasterKey, localKeyFile } from '../platform/keys/masterKey';
 
 const STAND_INS = ['demo-bank', 'demo-telecom'];
 

@@ -1,8 +1,8 @@
 import { Failure } from '@docvault/protocol';
 import { existsSync } from 'node:fs';
 
-import { sqliteFile } from '../database/open';
-import type { Settings } from '../settings';
+import type { Settings } from '../platform/basics/settings';
+import { sqliteFile } from '../platform/database/open';
 
 /** Opening a database that is not there would create an empty one. */
 export function requireData(settings: Settings): void {

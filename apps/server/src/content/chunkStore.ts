@@ -16,3 +16,9 @@ export interface ChunkStore {
   list(ownerId: string): AsyncIterable<string[]>;
   removeOwner(ownerId: string): Promise<void>;
 }
+
+declare module '../platform/context' {
+  interface Context {
+    chunks: ChunkStore;
+  }
+}

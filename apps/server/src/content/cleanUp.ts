@@ -1,6 +1,6 @@
 import { LONGEST_WRITE, writtenAt } from './write';
-import type { Context } from '../context';
-import { BATCH_ROWS } from '../database/batches';
+import type { Context } from '../platform/context';
+import { BATCH_ROWS } from '../platform/database/batches';
 
 /**
  * Detaches the chunks of these files or uploads, in the transaction that deletes them. An object

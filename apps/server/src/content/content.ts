@@ -1,9 +1,9 @@
 import { limits } from '@docvault/protocol';
 import { randomBytes } from 'node:crypto';
 
-import type { Context } from '../context';
-import type { Row } from '../database/schema';
-import { KEY_BYTES, type SealingKey } from '../encryption/sealingKey';
+import type { Context } from '../platform/context';
+import type { Row } from '../platform/database/schema';
+import { KEY_BYTES, type SealingKey } from '../platform/keys/sealingKey';
 
 /** What a file and the upload that becomes it have in common. */
 export type ContentRow = Pick<Row<'files'>, 'id' | 'ownerId' | 'sizeBytes' | 'wrappedKey'>;

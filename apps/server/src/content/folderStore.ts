@@ -7,7 +7,7 @@ import path from 'node:path';
 import { joined, SEALED_SEGMENT_BYTES } from './chunkCipher';
 import type { ChunkAddress, ChunkStore } from './chunkStore';
 import { streamDurably, syncFolder, writeDurably } from './durableFiles';
-import { batches } from '../database/batches';
+import { batches } from '../platform/database/batches';
 
 // Whole segments, so that none has to be pieced together.
 const READ_BYTES = 16 * SEALED_SEGMENT_BYTES;

@@ -3,7 +3,7 @@ import path from 'node:path';
 import type { ChunkStore } from './chunkStore';
 import { FolderStore } from './folderStore';
 import { S3Store } from './s3Store';
-import type { Settings } from '../settings';
+import type { Settings } from '../platform/basics/settings';
 
 export function chunkFolder({ dataDir }: Pick<Settings, 'dataDir'>): string {
   return path.join(dataDir, 'chunks');

@@ -3,9 +3,9 @@ import { Readable } from 'node:stream';
 
 import { ChunkCipher } from './chunkCipher';
 import { chunkLength, unlockContent, type Content, type ContentRow } from './content';
-import type { Context } from '../context';
-import { prepared } from '../database/prepared';
-import type { Row } from '../database/schema';
+import type { Context } from '../platform/context';
+import { prepared } from '../platform/database/prepared';
+import type { Row } from '../platform/database/schema';
 
 /** Both ends are included, as in HTTP. */
 export interface ByteRange {

@@ -7,9 +7,9 @@ import path from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 
 import type { ChunkAddress, ChunkStore } from './chunkStore';
-import type { S3Settings } from '../settings';
+import type { S3Settings } from '../platform/basics/settings';
 
-interface Listing {
+interface BucketPage {
   ListBucketResult: { Contents?: { Key: string }[]; NextContinuationToken?: string };
 }
 
@@ -89,7 +89,7 @@ export class S3Store implements ChunkStore {
       const response = await this.#client.fetch(`${this.#bucketUrl}?${query}`);
       if (!response.ok) throw await refusal(response);
       const { Contents = [], NextContinuationToken } = (
-        this.#xml.parse(await response.text()) as Listing
+        this.#xml.parse(await response.text()) as BucketPage
       ).ListBucketResult;
       yield Contents.map(({ Key }) => Key.slice(prefix.length));
       if (!NextContinuationToken) return;

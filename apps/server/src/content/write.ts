@@ -3,9 +3,9 @@ import { randomUUID } from 'node:crypto';
 
 import { ChunkCipher, joined, type Pieces } from './chunkCipher';
 import { chunkLength, type Content } from './content';
-import type { Context } from '../context';
-import { prepared } from '../database/prepared';
-import type { Row } from '../database/schema';
+import type { Context } from '../platform/context';
+import { prepared } from '../platform/database/prepared';
+import type { Row } from '../platform/database/schema';
 
 /** Up to here, a row is cheaper than an object: it is synced by a commit that happens anyway. */
 const INLINE_BYTES = 32 * KiB;

@@ -1,7 +1,7 @@
 import { BOILERPLATE, INVOICE_WORDS } from './kind';
 import type { Reading } from './reading';
 import { anyOf, fold } from './text';
-import type { Context } from '../context';
+import type { Context } from '../platform/context';
 
 const SHORT_NAMES = anyOf('cg[uvas]', 'cgvu', 'agb', 'tos', 'terms', 't ?(?:&|and) ?cs?');
 

@@ -6,7 +6,7 @@ import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 
 import { UNREAD, type Reading } from './reading';
-import { systemClock, type Clock } from '../clock';
+import { systemClock, type Clock } from '../platform/basics/clock';
 
 const READERS = 2;
 const START_WITHIN = 30 * SECOND;
@@ -118,5 +118,11 @@ export class PdfReaders {
     this.#wake(reader);
     this.#alive.delete(reader);
     reader.kill('SIGKILL');
+  }
+}
+
+declare module '../platform/context' {
+  interface Context {
+    readers: PdfReaders;
   }
 }

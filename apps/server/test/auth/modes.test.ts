@@ -4,8 +4,8 @@ import { get } from 'node:http';
 import { io } from 'socket.io-client';
 import { describe, expect, test } from 'vitest';
 
+import { readSettings } from '../../src/platform/basics/settings';
 import { startServer } from '../../src/server';
-import { readSettings } from '../../src/settings';
 import { startHostedSurroundings } from '../support/hosted';
 import { httpClient, scratchFolder, startTestServer } from '../support/server';
 

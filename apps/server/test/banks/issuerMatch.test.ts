@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { namesIssuer, wordsOf } from '../../src/banks/issuerMatch';
+import { namesIssuer, wordsOf } from '../../src/features/banks/issuerMatch';
 import { cases } from '../fixtures/bank-labels.json';
 
 const more = [

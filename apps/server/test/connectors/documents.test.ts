@@ -2,7 +2,7 @@ import { limits } from '@docvault/protocol';
 import { PDFDocument, PDFString } from 'pdf-lib';
 import { expect, test } from 'vitest';
 
-import { RunFailure, type FoundDocument } from '../../src/connectors/connector';
+import { RunFailure, type FoundDocument } from '../../src/features/connectors/kit/connector';
 import { addScripted, connectService, listed, papersOf } from '../support/connectors';
 import { numberedInvoice, textPdf } from '../support/pdfs';
 import { startTestServer } from '../support/server';

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { createAddressGuard } from '../../src/connectors/publicAddress';
+import { createAddressGuard } from '../../src/features/connectors/kit/publicAddress';
 
 // The guard only looks at addresses. Nothing here opens a connection.
 const hosted = (...addresses: string[]) =>

@@ -3,7 +3,7 @@ import { randomBytes } from 'node:crypto';
 import { cp } from 'node:fs/promises';
 import { expect, test } from 'vitest';
 
-import { RunFailure, type Connector } from '../../src/connectors/connector';
+import { RunFailure, type Connector } from '../../src/features/connectors/kit/connector';
 import {
   addScripted,
   addScriptedWithSms,

@@ -2,7 +2,7 @@ import { limits } from '@docvault/protocol';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 
-import { ensureFolder } from '../../src/drive/folders';
+import { ensureFolder } from '../../src/features/drive/folders';
 import { createFolder, namesAt, startWithUser, uploadFile } from '../support/drive';
 
 describe('folders', () => {

@@ -6,7 +6,7 @@ import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
 import { startProxy } from '../../../../packages/core/test/support/proxy';
 import { chunkFolder } from '../../src/content/openStore';
-import { readSettings } from '../../src/settings';
+import { readSettings } from '../../src/platform/basics/settings';
 import { chunkOf, sha256, startUpload, storedObjects, uploadFile } from '../support/drive';
 import { hasPrograms } from '../support/programs';
 import { startSeaweed } from '../support/seaweed';

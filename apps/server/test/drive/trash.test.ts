@@ -3,7 +3,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { Readable } from 'node:stream';
 import { describe, expect, test } from 'vitest';
 
-import { hasContent, storeFile } from '../../src/drive/storeFile';
+import { hasContent, storeFile } from '../../src/features/drive/storeFile';
 import {
   createFolder,
   namesAt,

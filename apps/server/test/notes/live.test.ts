@@ -1,7 +1,7 @@
 import { limits } from '@docvault/protocol';
 import { expect, test } from 'vitest';
 
-import { KEPT_EDITS } from '../../src/notes/edits';
+import { KEPT_EDITS } from '../../src/features/notes/edits';
 import { startTestServer } from '../support/server';
 import { createNote, share } from '../support/sharing';
 import { connectSocket } from '../support/socket';

@@ -2,7 +2,7 @@ import { limits } from '@docvault/protocol';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 
-import { ownNotes } from '../../src/notes/lists';
+import { ownNotes } from '../../src/features/notes/lists';
 import { everyByteUnder, startTestServer } from '../support/server';
 import { createNote, share } from '../support/sharing';
 import { connectSocket } from '../support/socket';

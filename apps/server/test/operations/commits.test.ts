@@ -4,9 +4,9 @@ import { randomBytes } from 'node:crypto';
 import { open, stat } from 'node:fs/promises';
 import { expect, onTestFinished, test, vi } from 'vitest';
 
-import { migrate } from '../../src/database/migrate';
-import { openDatabase, sqliteFile } from '../../src/database/open';
-import { readSettings } from '../../src/settings';
+import { readSettings } from '../../src/platform/basics/settings';
+import { migrate } from '../../src/platform/database/migrate';
+import { openDatabase, sqliteFile } from '../../src/platform/database/open';
 import { everyByteUnder, scratchFolder, startTestServer } from '../support/server';
 
 /** Holds the next sync of SQLite's log until the test lets it go, or fails it. */

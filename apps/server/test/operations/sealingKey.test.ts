@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { expect, test } from 'vitest';
 
-import { SealingKey } from '../../src/encryption/sealingKey';
+import { SealingKey } from '../../src/platform/keys/sealingKey';
 
 test('a value never seals twice to the same bytes, and opens only where it was sealed', () => {
   const key = new SealingKey(randomBytes(32));

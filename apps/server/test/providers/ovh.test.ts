@@ -2,8 +2,8 @@ import { createHash } from 'node:crypto';
 import { expect, test } from 'vitest';
 
 import { connectProvider } from './provider';
-import { ovh, signGet } from '../../src/connectors/providers/ovh';
-import { createAddressGuard } from '../../src/connectors/publicAddress';
+import { createAddressGuard } from '../../src/features/connectors/kit/publicAddress';
+import { ovh, signGet } from '../../src/features/connectors/providers/ovh';
 import { papersOf } from '../support/connectors';
 import { everyByteUnder } from '../support/server';
 import { startSite } from '../support/site';

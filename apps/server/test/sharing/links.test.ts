@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 
-import { sealFileDetails } from '../../src/drive/present';
+import { sealFileDetails } from '../../src/features/drive/present';
 import { createFolder, uploadFile } from '../support/drive';
 import { httpClient, startTestServer } from '../support/server';
 import { createNote, share } from '../support/sharing';

@@ -1,7 +1,7 @@
 import { DAY } from '@docvault/protocol';
 import { expect, test } from 'vitest';
 
-import { INVITATIONS_PER_DAY } from '../../src/sharing/invitations';
+import { INVITATIONS_PER_DAY } from '../../src/features/sharing/invitations';
 import { createFolder, namesAt, uploadFile } from '../support/drive';
 import { startHostedSurroundings } from '../support/hosted';
 import { httpClient, startTestServer } from '../support/server';

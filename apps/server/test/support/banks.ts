@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { matchInvoices } from '../../src/banks/matching';
-import { saveBankData, type FetchedBankAccount } from '../../src/banks/saveBankData';
-import type { Context } from '../../src/context';
+import { matchInvoices } from '../../src/features/banks/matching';
+import { saveBankData, type FetchedBankAccount } from '../../src/features/banks/saveBankData';
+import type { Context } from '../../src/platform/context';
 
 export type Payment = [date: string, label: string, amountCents: number];
 

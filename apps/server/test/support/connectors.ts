@@ -3,11 +3,15 @@ import { randomUUID } from 'node:crypto';
 import type { Dovecot } from './dovecot';
 import { random } from './random';
 import type { TestUser } from './server';
-import { RunFailure, type Connector, type FoundDocument } from '../../src/connectors/connector';
-import { mailboxes } from '../../src/connectors/providers/mailbox/mailboxes';
-import { standInForm } from '../../src/connectors/providers/standIns/standIn';
-import { createAddressGuard } from '../../src/connectors/publicAddress';
-import type { Context } from '../../src/context';
+import {
+  RunFailure,
+  type Connector,
+  type FoundDocument,
+} from '../../src/features/connectors/kit/connector';
+import { createAddressGuard } from '../../src/features/connectors/kit/publicAddress';
+import { mailboxes } from '../../src/features/connectors/providers/mailbox/mailboxes';
+import { standInForm } from '../../src/features/connectors/providers/standIns/standIn';
+import type { Context } from '../../src/platform/context';
 
 type Server = { context: Context };
 type User = Pick<TestUser, 'get' | 'post' | 'put'>;

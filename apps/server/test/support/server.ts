@@ -6,8 +6,8 @@ import { onTestFinished } from 'vitest';
 import { TestClock } from './clock';
 import { httpClient } from './httpClient';
 import { storesFor } from './sharedStores';
+import { readSettings } from '../../src/platform/basics/settings';
 import { startServer } from '../../src/server';
-import { readSettings } from '../../src/settings';
 
 export { httpClient };
 

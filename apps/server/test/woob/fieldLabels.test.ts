@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { readableField } from '../../src/connectors/woob/fieldLabels';
+import { readableField } from '../../src/features/connectors/woob/fieldLabels';
 
 const field = { name: 'website', type: 'choice', required: true } as const;
 

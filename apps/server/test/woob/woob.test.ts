@@ -5,8 +5,8 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
-import { installCatalogue, readInstallation } from '../../src/connectors/woob/install';
-import { woobSource } from '../../src/connectors/woob/source';
+import { installCatalogue, readInstallation } from '../../src/features/connectors/woob/install';
+import { woobSource } from '../../src/features/connectors/woob/source';
 import { connectService, gate, papersOf } from '../support/connectors';
 import { hasPrograms } from '../support/programs';
 import { everyByteUnder, startTestServer } from '../support/server';

@@ -1,7 +1,7 @@
 import { authApi, Failure, hasCode } from '@docvault/protocol';
 
 import type { Call } from './transport';
-import type { Platform } from '../platform';
+import type { Platform } from '../basics/platform';
 
 export interface Api {
   /** Calls an endpoint as the signed-in user. It rejects with a `Failure`, `offline` included. */

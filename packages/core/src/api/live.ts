@@ -4,7 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Api } from './api';
 import { paced } from './paced';
-import type { Platform } from '../platform';
+import type { Platform } from '../basics/platform';
 
 const RECONNECT_AFTER = 5 * SECOND;
 

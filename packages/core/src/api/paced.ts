@@ -1,6 +1,6 @@
 import { SECOND } from '@docvault/protocol';
 
-import type { Platform } from '../platform';
+import type { Platform } from '../basics/platform';
 
 const MOST_REST_PER_WORK = 4;
 const LONGEST_REST = 5 * SECOND;

@@ -9,7 +9,7 @@ import {
 import axios, { type AxiosError, type AxiosRequestConfig } from 'axios';
 import axiosRetry from 'axios-retry';
 
-import type { Platform } from '../platform';
+import type { Platform } from '../basics/platform';
 
 const TIMEOUT = 30 * SECOND;
 const GATEWAY_FAULTS = [502, 503, 504];

@@ -11,7 +11,7 @@ import { createConnectorAccounts } from './lists';
 import { createSchedule, type Schedule } from './schedule';
 import type { Resource } from '../api/resource';
 import type { Account } from '../session/account';
-import type { Credentials, Vault } from '../vault/types';
+import type { Credentials, Vault } from '../vault/contract/types';
 
 type Target = Pick<ConnectorAccount, 'id' | 'slug'>;
 

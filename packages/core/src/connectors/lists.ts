@@ -9,8 +9,8 @@ import {
 import { z } from 'zod';
 
 import { createResource, type Resource } from '../api/resource';
+import { fold } from '../basics/text';
 import type { Account } from '../session/account';
-import { fold } from '../text';
 
 export interface CatalogueSection {
   category: ConnectorCategory;

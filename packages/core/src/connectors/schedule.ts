@@ -4,12 +4,12 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { coalesce } from '../api/coalesce';
 import type { Resource } from '../api/resource';
 import type { Account } from '../session/account';
-import type { Vault } from '../vault/types';
+import type { Vault } from '../vault/contract/types';
 
 /** Keeps a phone that is offline, or whose clock is ahead, from asking without pause. */
 const SHORTEST_PAUSE = 30 * SECOND;
 /** The same sealed credentials would fail in the same way each time. */
-const LASTING = ['credentialsDamaged', 'credentialsRevoked', 'invalidRequest', 'gone'];
+const LASTING = ['credentialsDamaged', 'credentialsRevoked', 'invalidRequest', 'gone'] as const;
 
 export interface Schedule {
   /** The nonces of credentials that this device cannot run with. They have to be typed again. */

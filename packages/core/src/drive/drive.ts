@@ -1,9 +1,9 @@
-import { Failure, filesApi, type File } from '@docvault/protocol';
+import { Failure, filesApi, type File, type FailureCode } from '@docvault/protocol';
 
-import { createActions, type DriveActions } from './actions';
 import { createBackup, type Backup } from './backup/backup';
+import type { DrivePlatform, LocalFile } from './basics/platform';
+import { createActions, type DriveActions } from './editing/actions';
 import { createListing, type Listing } from './listing/listing';
-import type { DrivePlatform, LocalFile } from './platform';
 import { createUploadQueue, type UploadQueue } from './uploads/queue';
 import type { QueuedUpload } from './uploads/records';
 import { createViewer, type Viewer } from './viewer';
@@ -47,7 +47,7 @@ export function createDrive(account: Account, device: DrivePlatform): Drive {
   });
 
   /** Resolves when the upload has left the queue, or with the reason why it has not. */
-  function outcome(id: string): Promise<string | undefined> {
+  function outcome(id: string): Promise<FailureCode | undefined> {
     return new Promise((resolve) => {
       const stops = [queue.state.subscribe(look), network.subscribe(look)];
       function look(): void {

@@ -2,9 +2,9 @@ import { Failure, filesApi, hasCode, MiB } from '@docvault/protocol';
 import { Mutex } from 'async-mutex';
 import { z } from 'zod';
 
+import type { Downloads } from './basics/platform';
 import { DriveEntry, entryOf } from './listing/entry';
 import type { Listing } from './listing/listing';
-import type { Downloads } from './platform';
 import type { Account } from '../session/account';
 
 const OPENED = 'openedFiles';

@@ -1,7 +1,7 @@
 import { SECOND, type NotePayload, type Peer, type TextDelta } from '@docvault/protocol';
 
 import { moveSelection, type Selection } from './deltas';
-import type { Clock } from '../platform';
+import type { Clock } from '../basics/platform';
 
 /** How often an open editor repeats its cursor and asks for edits that it may have missed. */
 export const HEARTBEAT = 15 * SECOND;

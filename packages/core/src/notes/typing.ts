@@ -1,7 +1,7 @@
 import type { TextDelta } from '@docvault/protocol';
 
 import { compose, difference, sizeOf, transform } from './deltas';
-import type { Clock } from '../platform';
+import type { Clock } from '../basics/platform';
 
 const INPUT_LAG = 500;
 

@@ -1,4 +1,4 @@
-export * from './filing';
+export * from './drafts';
 export * from './form';
 export * from './papers';
 export * from './typedAmount';

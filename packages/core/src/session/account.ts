@@ -4,7 +4,7 @@ import { createApi, type Api } from '../api/api';
 import { createLive, type Live } from '../api/live';
 import { createResource, type Resource } from '../api/resource';
 import { createTransport } from '../api/transport';
-import type { KeyValueStore, Platform } from '../platform';
+import type { KeyValueStore, Platform } from '../basics/platform';
 import { accountStorage, createCache, type Cache } from '../storage/accountStorage';
 
 export interface Identity {

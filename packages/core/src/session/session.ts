@@ -17,7 +17,7 @@ import {
 } from './account';
 import { parseServerAddress } from './serverAddress';
 import { createTransport } from '../api/transport';
-import { keystoreSlots, type KeystoreSlot, type Platform } from '../platform';
+import { keystoreSlots, type KeystoreSlot, type Platform } from '../basics/platform';
 import { removeUnder } from '../storage/keys';
 
 const LAST_SIGN_IN = 'lastSignIn';

@@ -1,8 +1,8 @@
 import { Failure } from '@docvault/protocol';
 import type { z } from 'zod';
 
-import type { KeyValueStore } from '../platform';
 import { keysUnder, removeUnder } from './keys';
+import type { KeyValueStore } from '../basics/platform';
 
 const CACHE = 'cache/';
 // Android reads at most 2 MB in a row, and a character takes up to 3 bytes.

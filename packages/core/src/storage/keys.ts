@@ -1,4 +1,4 @@
-import type { KeyValueStore } from '../platform';
+import type { KeyValueStore } from '../basics/platform';
 
 export async function keysUnder(store: KeyValueStore, prefix: string): Promise<string[]> {
   return (await store.keys()).filter((key) => key.startsWith(prefix));

@@ -1,6 +1,6 @@
 import { canFetch } from './actions/credentials';
-import type { Parts } from './parts';
-import type { VaultEntry, VaultState, VaultStatus } from './types';
+import type { VaultEntry, VaultState, VaultStatus } from './contract/types';
+import type { Parts } from './device/parts';
 
 function statusOf({ copy, findings }: Parts): VaultStatus {
   if (copy.opened) return 'unlocked';

@@ -12,14 +12,14 @@ import {
   unlockWithBiometrics,
   verifyPassword,
 } from './actions/unlock';
+import type { VaultPlatform } from './contract/platform';
+import type { Vault, VaultEntry } from './contract/types';
 import { DeviceCopy, type Opened } from './device/deviceCopy';
+import { entriesOf } from './device/entries';
 import { KeptKeys } from './device/keptKeys';
-import { entriesOf } from './entries';
-import type { Findings, Parts } from './parts';
-import type { VaultPlatform } from './platform';
+import type { Findings, Parts } from './device/parts';
 import { stateOf } from './state';
 import { createSyncer } from './sync/syncer';
-import type { Vault, VaultEntry } from './types';
 import type { Account } from '../session/account';
 
 export function createVault(account: Account, platform: VaultPlatform): Vault {

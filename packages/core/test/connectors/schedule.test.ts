@@ -2,7 +2,7 @@ import { DAY, HOUR, MINUTE, SECOND } from '@docvault/protocol';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 
-import { signIn } from '../../../../apps/server/src/connectors/providers/standIns/standIn';
+import { signIn } from '../../../../apps/server/src/features/connectors/providers/standIns/standIn';
 import {
   addScripted,
   addScriptedWithSms,

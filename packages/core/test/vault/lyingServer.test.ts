@@ -11,7 +11,7 @@ import {
   type Phone,
 } from './world';
 import { Keyring } from '../../src/vault/keys/keyring';
-import { openSnapshot, sealSnapshot } from '../../src/vault/keys/snapshot';
+import { openSnapshot, sealSnapshot } from '../../src/vault/rules/snapshot';
 import { jsonAnswer } from '../support/proxy';
 import { login, MASTER_PASSWORD, setUpVault, unlockVault } from '../support/vault';
 import { quickVaultPlatform } from '../support/vaultPlatform';

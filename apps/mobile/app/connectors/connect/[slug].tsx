@@ -5,8 +5,8 @@ import { useState, type ReactElement } from 'react';
 import { CredentialForm } from '~/components/connectors/CredentialForm';
 import { WithService } from '~/components/connectors/Lookup';
 import { VaultGate } from '~/components/vault/VaultGate';
+import { useAccount } from '~/hooks/account/useAccount';
 import { useConnectors } from '~/hooks/connectors/useConnectors';
-import { useAccount } from '~/hooks/useAccount';
 import { t } from '~/services/i18n';
 
 export default function ConnectScreen(): ReactElement {

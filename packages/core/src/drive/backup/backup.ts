@@ -6,9 +6,9 @@ import { createLibrary, type Candidate } from './library';
 import { createQuotaGuard, freeBytes } from './quotaGuard';
 import { coalesce } from '../../api/coalesce';
 import type { Account } from '../../session/account';
-import type { DriveActions } from '../actions';
+import type { CameraRoll, LibraryAccess, Outbox } from '../basics/platform';
+import type { DriveActions } from '../editing/actions';
 import type { Listing } from '../listing/listing';
-import type { CameraRoll, LibraryAccess, Outbox } from '../platform';
 import { createUploadQueue, type UploadQueue } from '../uploads/queue';
 import type { QueuedUpload } from '../uploads/records';
 

@@ -2,7 +2,7 @@ import { uploadsApi } from '@docvault/protocol';
 
 import { createStoredSet } from './storedSet';
 import type { Account } from '../../session/account';
-import type { Asset, CameraRoll } from '../platform';
+import type { Asset, CameraRoll } from '../basics/platform';
 
 const REFS_A_REQUEST = 1000;
 

@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 
-import type { KeyValueStore } from '../../platform';
+import type { KeyValueStore } from '../../basics/platform';
 import { keysUnder, removeUnder } from '../../storage/keys';
 
 const PAGE_ITEMS = 500;

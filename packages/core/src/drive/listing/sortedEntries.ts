@@ -1,6 +1,6 @@
 import type { DriveEntry } from './entry';
-import { fold } from '../../text';
-import { sortKey } from '../names';
+import { fold } from '../../basics/text';
+import { sortKey } from '../basics/names';
 
 /** An entry, with what sorting and searching work out about it once. */
 export class Slot {

@@ -1,12 +1,12 @@
-import { Failure, hasCode, limits, uploadsApi } from '@docvault/protocol';
+import { Failure, hasCode, limits, uploadsApi, type FailureCode } from '@docvault/protocol';
 import type { StoreApi } from 'zustand/vanilla';
 
 import { createRecords, type QueuedUpload, type QueueState } from './records';
 import { reasonOf, restAfter } from './setbacks';
 import { transfer } from './transfer';
 import type { Account } from '../../session/account';
-import { storableName } from '../names';
-import type { LocalFile, Outbox } from '../platform';
+import { storableName } from '../basics/names';
+import type { LocalFile, Outbox } from '../basics/platform';
 
 /** What differs between picked files and camera backup, which each have a queue. */
 export interface QueueRules {
@@ -19,7 +19,7 @@ export interface QueueRules {
   admit?(upload: QueuedUpload, sizeBytes: number): Promise<string>;
   /** The last step of an attempt: the upload stays queued until this succeeds. */
   onSynced(upload: QueuedUpload): Promise<void>;
-  explain?(reason: string): string;
+  explain?(reason: FailureCode): FailureCode;
 }
 
 export interface UploadQueue {

@@ -1,7 +1,8 @@
+import { FailureCode } from '@docvault/protocol';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { KeyValueStore } from '../../platform';
+import type { KeyValueStore } from '../../basics/platform';
 import { keysUnder } from '../../storage/keys';
 
 const StoredUpload = z.object({
@@ -18,7 +19,7 @@ const StoredUpload = z.object({
   /** A synced upload leaves the queue. A cancelled one stays until the server has been told. */
   state: z.enum(['pending', 'uploading', 'failed', 'cancelled']),
   /** The error code of the last attempt. */
-  reason: z.string().optional(),
+  reason: FailureCode.optional(),
 });
 
 export type QueuedUpload = z.infer<typeof StoredUpload> & { sentBytes: number; blob?: Blob };

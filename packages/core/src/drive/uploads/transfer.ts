@@ -10,7 +10,7 @@ import {
 
 import type { CallOptions } from '../../api/transport';
 import type { Account } from '../../session/account';
-import type { Outbox } from '../platform';
+import type { Outbox } from '../basics/platform';
 
 export const STALLED_AFTER = 2 * MINUTE;
 // The server may have to read the whole file back to finish its hash.

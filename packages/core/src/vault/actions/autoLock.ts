@@ -1,6 +1,6 @@
-import type { Parts } from '../parts';
+import type { Vault } from '../contract/types';
+import type { Parts } from '../device/parts';
 import { AUTO_LOCK_AFTER, mustLock, type Moment } from '../rules/autoLock';
-import type { Vault } from '../types';
 
 export function createAutoLock({
   account,

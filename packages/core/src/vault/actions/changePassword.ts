@@ -1,6 +1,6 @@
 import { verifyPassword } from './unlock';
-import { VaultFailure } from '../failure';
-import type { Parts } from '../parts';
+import { VaultFailure } from '../contract/failure';
+import type { Parts } from '../device/parts';
 import { acknowledge, prepareAttempt, pull } from '../sync/exchange';
 import { alone, untilNotStale } from '../sync/remote';
 import { sendKey } from '../sync/writes';

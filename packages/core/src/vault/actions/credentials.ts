@@ -1,10 +1,10 @@
 import type { StoredCredentials } from '@docvault/protocol';
 
+import { VaultFailure } from '../contract/failure';
+import type { Credentials, VaultProblem } from '../contract/types';
+import type { Parts } from '../device/parts';
 import { changePreferences, readPreferences } from '../device/preferences';
-import { VaultFailure } from '../failure';
 import type { ConnectorKey } from '../keys/connectorKey';
-import type { Parts } from '../parts';
-import type { Credentials, VaultProblem } from '../types';
 
 const KEY_NOT_CURRENT: (VaultProblem | undefined)[] = [
   'keyChanged',

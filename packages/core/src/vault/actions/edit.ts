@@ -1,14 +1,14 @@
 import { itemBytes, limits } from '@docvault/protocol';
 
+import { VaultFailure } from '../contract/failure';
+import type { Login, VaultEntry } from '../contract/types';
 import type { Opened } from '../device/deviceCopy';
-import { contentOf, entryOf } from '../entries';
-import { VaultFailure } from '../failure';
+import { contentOf, entryOf } from '../device/entries';
+import type { Parts } from '../device/parts';
 import { utf8 } from '../keys/cipher';
-import { withRow } from '../keys/snapshot';
-import type { Parts } from '../parts';
 import type { Edit } from '../rules/edits';
 import { asConflict, listedLogin, type Row } from '../rules/replica';
-import type { Login, VaultEntry } from '../types';
+import { withRow } from '../rules/snapshot';
 
 interface Change {
   id: string;

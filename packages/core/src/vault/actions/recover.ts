@@ -1,20 +1,20 @@
 import { vaultApi } from '@docvault/protocol';
 
 import { requireWithinLimits, withChanges } from './edit';
+import { VaultFailure } from '../contract/failure';
+import type { Vault } from '../contract/types';
 import type { Opened } from '../device/deviceCopy';
-import { contentOf, entriesOf } from '../entries';
-import { VaultFailure } from '../failure';
+import { contentOf, entriesOf } from '../device/entries';
+import type { Parts } from '../device/parts';
 import { isSameKey } from '../keys/keyring';
-import { openSnapshot, sealSnapshot, type Snapshot } from '../keys/snapshot';
-import type { Parts } from '../parts';
 import { nextAttempt, writerAfter } from '../rules/clocks';
 import { applyEdits, notLanded } from '../rules/edits';
 import { merge } from '../rules/merge';
 import { emptyReplica } from '../rules/replica';
+import { openSnapshot, sealSnapshot, type Snapshot } from '../rules/snapshot';
 import { inspect } from '../sync/inspect';
 import { alone, fetchRemote, untilNotStale, type Remote } from '../sync/remote';
 import { sendItems, sendKey } from '../sync/writes';
-import type { Vault } from '../types';
 
 /**
  * The result is stored before it is sent. Were its reply lost, a second restore from the old copy

@@ -1,9 +1,9 @@
-import { VaultFailure } from '../failure';
+import { VaultFailure } from '../contract/failure';
+import type { Parts } from '../device/parts';
 import { checkDevice } from '../keys/deviceCheck';
 import { isSameKey } from '../keys/keyring';
-import { sealSnapshot } from '../keys/snapshot';
-import type { Parts } from '../parts';
 import { emptyReplica } from '../rules/replica';
+import { sealSnapshot } from '../rules/snapshot';
 import { alone, fetchKey } from '../sync/remote';
 import { sendKey } from '../sync/writes';
 

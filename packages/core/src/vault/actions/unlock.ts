@@ -1,10 +1,10 @@
 import { Failure, hasCode } from '@docvault/protocol';
 
-import { VaultFailure } from '../failure';
+import { VaultFailure } from '../contract/failure';
+import type { Parts } from '../device/parts';
 import type { Keyring } from '../keys/keyring';
-import { openSnapshot, type Snapshot } from '../keys/snapshot';
 import type { VaultKeys } from '../keys/vaultKeys';
-import type { Parts } from '../parts';
+import { openSnapshot, type Snapshot } from '../rules/snapshot';
 import { pull } from '../sync/exchange';
 import { alone, fetchRemote } from '../sync/remote';
 

@@ -1,13 +1,13 @@
 import { parseSaved, sealedVaultOf, toSaved, type DeviceRecord, type Saved } from './saved';
 import { ShardedStore } from './shards';
 import type { Account } from '../../session/account';
-import { VaultFailure } from '../failure';
+import { VaultFailure } from '../contract/failure';
+import type { VaultPlatform } from '../contract/platform';
 import { Keyring } from '../keys/keyring';
-import { openSnapshot, withRow, type Snapshot } from '../keys/snapshot';
 import type { VaultKeys } from '../keys/vaultKeys';
-import type { VaultPlatform } from '../platform';
 import { newWriter, type Writer } from '../rules/clocks';
 import { notLanded, type Edit } from '../rules/edits';
+import { openSnapshot, withRow, type Snapshot } from '../rules/snapshot';
 
 /** The device's copy while it is unlocked. */
 export interface Opened {

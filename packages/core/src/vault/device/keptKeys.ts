@@ -2,9 +2,9 @@ import { Mutex } from 'async-mutex';
 
 import type { DeviceCopy } from './deviceCopy';
 import { changePreferences, Preferences, readPreferences } from './preferences';
-import type { KeystoreSlot } from '../../platform';
+import type { KeystoreSlot } from '../../basics/platform';
 import type { Account } from '../../session/account';
-import { VaultFailure } from '../failure';
+import { VaultFailure } from '../contract/failure';
 import type { ConnectorKey } from '../keys/connectorKey';
 import type { VaultKeys } from '../keys/vaultKeys';
 

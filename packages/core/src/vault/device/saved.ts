@@ -1,10 +1,10 @@
 import type { Sealed, VaultKeyInfo } from '@docvault/protocol';
 
 import type { Sections } from './shards';
-import type { SealedVault, Snapshot } from '../keys/snapshot';
+import type { Damage } from '../contract/types';
 import type { Writer } from '../rules/clocks';
 import type { EditHeader } from '../rules/edits';
-import type { Damage } from '../types';
+import type { SealedVault, Snapshot } from '../rules/snapshot';
 
 const ROWS = 'rows/';
 

@@ -1,6 +1,6 @@
 import { Failure } from '@docvault/protocol';
 
-import type { KeyValueStore } from '../../platform';
+import type { KeyValueStore } from '../../basics/platform';
 
 const HEAD = 'vault/head';
 const SHARD = 'vault/shard/';

@@ -1,7 +1,7 @@
 import { sealing, type Sealed } from '@docvault/protocol';
 import type { z } from 'zod';
 
-import type { Sodium } from '../platform';
+import type { Sodium } from '../contract/platform';
 
 const BLOCK_BYTES = 512;
 const SPACE = 0x20;

@@ -2,7 +2,7 @@ import { sealing, type SealedCredentials, type StoredCredentials } from '@docvau
 
 import type { Cipher } from './cipher';
 import { associatedData, CredentialsRecord } from './records';
-import type { Credentials } from '../types';
+import type { Credentials } from '../contract/types';
 
 type ConnectorPlace = Pick<StoredCredentials, 'id' | 'slug'>;
 

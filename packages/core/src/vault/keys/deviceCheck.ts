@@ -1,8 +1,8 @@
 import { KDF_PARAMS } from '@docvault/protocol';
 
 import { Cipher, utf8 } from './cipher';
-import { VaultFailure } from '../failure';
-import type { VaultPlatform } from '../platform';
+import { VaultFailure } from '../contract/failure';
+import type { VaultPlatform } from '../contract/platform';
 
 // Accents and a binary salt, since a native bridge is most likely to get those wrong.
 export const ARGON2_CHECK = {

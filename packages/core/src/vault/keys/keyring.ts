@@ -5,8 +5,8 @@ import { ConnectorKey } from './connectorKey';
 import { isLongEnough, normalisePassword } from './password';
 import { associatedData } from './records';
 import { VaultKeys } from './vaultKeys';
-import { VaultFailure } from '../failure';
-import type { VaultPlatform } from '../platform';
+import { VaultFailure } from '../contract/failure';
+import type { VaultPlatform } from '../contract/platform';
 
 export const isWellFormed = (info: VaultKeyInfo): boolean =>
   WellFormedKeyInfo.safeParse(info).success;

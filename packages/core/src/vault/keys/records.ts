@@ -18,11 +18,11 @@ export type Stamp = z.infer<typeof Stamp>;
 export const Clocks = z.record(z.string(), z.number());
 export type Clocks = z.infer<typeof Clocks>;
 
-export const Listing = z.looseObject({ nonce: z.string(), stamp: Stamp });
-export type Listing = z.infer<typeof Listing>;
+export const IndexEntry = z.looseObject({ nonce: z.string(), stamp: Stamp });
+export type IndexEntry = z.infer<typeof IndexEntry>;
 
 export const IndexRecord = z.looseObject({
-  items: z.record(z.string(), Listing),
+  items: z.record(z.string(), IndexEntry),
   clocks: Clocks,
   retiredKeys: z.array(z.string()),
 });

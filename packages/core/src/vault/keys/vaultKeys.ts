@@ -3,8 +3,8 @@ import type { Sealed, VaultKeyInfo } from '@docvault/protocol';
 import type { Cipher } from './cipher';
 import { ConnectorKey } from './connectorKey';
 import { associatedData, IndexRecord, LoginRecord } from './records';
-import { VaultFailure } from '../failure';
-import type { Login } from '../types';
+import { VaultFailure } from '../contract/failure';
+import type { Login } from '../contract/types';
 
 const ITEMS_KEY_ID = 1;
 const CONNECTOR_KEY_ID = 2;

@@ -1,7 +1,7 @@
 import { covers, isSameStamp } from './clocks';
 import { asConflict, written, type Item, type Replica, type Row } from './replica';
+import type { Login } from '../contract/types';
 import type { Clocks, Stamp } from '../keys/records';
-import type { Login } from '../types';
 
 export interface EditHeader {
   id: string;

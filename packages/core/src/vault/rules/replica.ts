@@ -1,8 +1,8 @@
 import type { Sealed } from '@docvault/protocol';
 
-import type { Clocks, Listing, Stamp } from '../keys/records';
+import type { Damage, Login } from '../contract/types';
+import type { Clocks, IndexEntry, Stamp } from '../keys/records';
 import type { VaultKeys } from '../keys/vaultKeys';
-import type { Damage, Login } from '../types';
 
 export const CONFLICT_SUFFIX = ' (conflict)';
 
@@ -13,7 +13,7 @@ export interface Row {
 }
 
 export interface Item {
-  listing: Listing;
+  listing: IndexEntry;
   /** Absent only with the damage `noCopy`. */
   login?: Login;
   row?: Row;

@@ -3,12 +3,12 @@ import { vaultApi } from '@docvault/protocol';
 import { inspect, inspectLocked } from './inspect';
 import { fetchKey, fetchRemote, orNoVault, untilNotStale, type Remote } from './remote';
 import { sendItems } from './writes';
-import { sealSnapshot, withRow, type Snapshot } from '../keys/snapshot';
+import type { Parts } from '../device/parts';
 import type { VaultKeys } from '../keys/vaultKeys';
-import type { Parts } from '../parts';
 import { accept } from '../rules/accept';
 import { nextAttempt, writerAfter } from '../rules/clocks';
 import { applyEdits } from '../rules/edits';
+import { sealSnapshot, withRow, type Snapshot } from '../rules/snapshot';
 
 // Everything here runs within `alone`.
 

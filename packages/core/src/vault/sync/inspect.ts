@@ -1,12 +1,12 @@
 import type { VaultKeyInfo } from '@docvault/protocol';
 
 import type { Remote } from './remote';
+import type { VaultProblem } from '../contract/types';
 import type { DeviceCopy } from '../device/deviceCopy';
 import { isSameKey, isWellFormed } from '../keys/keyring';
-import { openSnapshot, type Snapshot } from '../keys/snapshot';
 import type { VaultKeys } from '../keys/vaultKeys';
 import { coversAll } from '../rules/clocks';
-import type { VaultProblem } from '../types';
+import { openSnapshot, type Snapshot } from '../rules/snapshot';
 
 export interface Verdict {
   problem?: VaultProblem;

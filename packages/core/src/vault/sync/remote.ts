@@ -1,7 +1,7 @@
 import { Failure, hasCode, vaultApi, type Sealed, type VaultKeyInfo } from '@docvault/protocol';
 
-import type { SealedVault } from '../keys/snapshot';
-import type { Parts } from '../parts';
+import type { Parts } from '../device/parts';
+import type { SealedVault } from '../rules/snapshot';
 
 const READS = 3;
 const ROUNDS = 10;

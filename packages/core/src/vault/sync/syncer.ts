@@ -3,7 +3,7 @@ import { hasCode, SECOND } from '@docvault/protocol';
 import { exchange } from './exchange';
 import { alone } from './remote';
 import { coalesce } from '../../api/coalesce';
-import type { Parts } from '../parts';
+import type { Parts } from '../device/parts';
 
 const RETRY_AFTER = 30 * SECOND;
 

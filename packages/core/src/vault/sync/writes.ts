@@ -1,11 +1,11 @@
 import { vaultApi, WellFormedKeyInfo, type ItemsWrite, type KeyWrite } from '@docvault/protocol';
 
 import type { Remote } from './remote';
+import type { Parts } from '../device/parts';
 import { readPreferences } from '../device/preferences';
-import { isSameSealed, type Snapshot } from '../keys/snapshot';
 import type { VaultKeys } from '../keys/vaultKeys';
-import type { Parts } from '../parts';
 import type { Replica } from '../rules/replica';
+import { isSameSealed, type Snapshot } from '../rules/snapshot';
 
 /** The rows that `next` adds to `stored`. A damaged item's stand-in is never among them. */
 function putsOf({ replica }: Snapshot, stored?: Replica): ItemsWrite['puts'] {

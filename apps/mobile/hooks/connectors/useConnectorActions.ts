@@ -1,0 +1,70 @@
+import type { ConnectorAccount, FieldValues } from '@docvault/protocol';
+import { router } from 'expo-router';
+
+import { useConnectors } from './useConnectors';
+
+import { useAction, type Action } from '~/hooks/common/useAction';
+import { useVault } from '~/hooks/vault/useVault';
+import { t } from '~/services/i18n';
+import { toast } from '~/services/toast';
+import { confirm, showMenu } from '~/stores/overlays';
+import { goBack } from '~/utils/navigation';
+
+interface ConnectorActions {
+  fetchNow: Action<[answers?: FieldValues]>;
+  edit(): void;
+  askToDisconnect(): void;
+  askToDelete(): Promise<void>;
+}
+
+export function useConnectorActions({ id, name, category }: ConnectorAccount): ConnectorActions {
+  const connectors = useConnectors();
+  const vault = useVault();
+  const fetched = category === 'bank' ? 'bank' : 'documents';
+
+  const fetchNow = useAction(async (answers?: FieldValues) => {
+    await vault.ready;
+    if (vault.state.getState().canFetch) return connectors.run(id, answers);
+    // A typed code stays on its own screen, and never enters a route.
+    router.push(answers ? '/connectors/unlock' : `/connectors/unlock?run=${id}`);
+  });
+
+  const disconnect = useAction(async (deleteDocuments: boolean) => {
+    await connectors.disconnect(id, { deleteDocuments });
+    toast.success(t('connectors.disconnect.done', { name }));
+    goBack();
+  });
+
+  async function askToDelete(): Promise<void> {
+    const sure = await confirm({
+      title: t('connectors.disconnect.confirmTitle', { name }),
+      message: t(`connectors.disconnect.${fetched}.warning`),
+      confirmLabel: t('common.delete'),
+      destructive: true,
+    });
+    if (sure) await disconnect.run(true);
+  }
+
+  return {
+    fetchNow,
+    askToDelete,
+    edit: () => router.push(`/connectors/${id}/edit`),
+    askToDisconnect: () =>
+      showMenu({
+        title: t('connectors.disconnect.title', { name }),
+        actions: [
+          {
+            label: t(`connectors.disconnect.${fetched}.keep`),
+            icon: 'archive',
+            onPress: () => disconnect.run(false),
+          },
+          {
+            label: t(`connectors.disconnect.${fetched}.delete`),
+            icon: 'trash',
+            destructive: true,
+            onPress: askToDelete,
+          },
+        ],
+      }),
+  };
+}

@@ -1,0 +1,26 @@
+import { account } from './features/account/routes';
+import { auth } from './features/auth/routes';
+import { banks } from './features/banks/routes';
+import { connectors } from './features/connectors/routes';
+import { drive } from './features/drive/routes';
+import { notes } from './features/notes/routes';
+import { papers } from './features/papers/routes';
+import { publicLinks } from './features/publicLinks/routes';
+import { sharing } from './features/sharing/routes';
+import { uploads } from './features/uploads/routes';
+import { vault } from './features/vault/routes';
+import type { Feature } from './platform/feature';
+
+export const features: Feature[] = [
+  auth,
+  account,
+  vault,
+  drive,
+  uploads,
+  connectors,
+  notes,
+  sharing,
+  publicLinks,
+  papers,
+  banks,
+];

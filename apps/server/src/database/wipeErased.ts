@@ -1,9 +1,0 @@
-import { sql } from 'kysely';
-
-import { EMPTY_LOG } from './sqliteDriver';
-import type { Context } from '../context';
-
-/** What was erased stays in SQLite's files until its log is emptied: on a quiet server, for weeks. */
-export async function wipeErased({ db, settings }: Context): Promise<void> {
-  if (!settings.databaseUrl) await sql.raw(EMPTY_LOG).execute(db);
-}

@@ -1,0 +1,64 @@
+import { ApiError, DAY, HOUR, type accountApi, type Parsed } from '@docvault/protocol';
+
+import { afterCommit, inTransaction, type Context } from '../../platform/context';
+import { wipeErased } from '../../platform/wipeErased';
+import { announceToMembers } from '../access/announce';
+import { emailHashOf } from '../auth/emailCodes';
+import { sessionIdsOf } from '../auth/sessions';
+import { requireSecondFactor } from '../auth/twoFactor';
+import { getUser } from '../users/users';
+
+const BLOCKED_FOR = 30 * DAY;
+/** After this, another node takes over a purge that did not finish. */
+const PURGE_LEASE = HOUR;
+
+/** Blocks the account and destroys its key at once. `purgeDeletedAccounts` removes the rest. */
+export async function requestDeletion(
+  context: Context,
+  userId: string,
+  proof: Parsed<typeof accountApi.remove>['body']
+): Promise<void> {
+  const { email } = await getUser(context, userId);
+  if (proof.email !== email)
+    throw new ApiError('invalidRequest', 'email: not the address of this account');
+  await requireSecondFactor(context, userId, proof.totp);
+
+  const now = context.clock.now();
+  const until = now + BLOCKED_FOR;
+  await inTransaction(context, async ({ db }) => {
+    await db
+      .updateTable('users')
+      .set({ deletionRequestedAt: now, wrappedKey: null })
+      .where('id', '=', userId)
+      .execute();
+    await db
+      .insertInto('blockedAddresses')
+      .values({ emailHash: emailHashOf(context, email), until })
+      .onConflict((conflict) => conflict.column('emailHash').doUpdateSet({ until }))
+      .execute();
+  });
+  context.keys.forget(userId);
+  context.runs.abort(({ ownerId }) => ownerId === userId);
+  const sessionIds = await sessionIdsOf(context, userId);
+  afterCommit(context, (realtime) => realtime.endSessions(sessionIds));
+  await announceToMembers(context, userId);
+  await wipeErased(context);
+}
+
+export async function purgeDeletedAccounts({ db, chunks, clock, keys }: Context): Promise<void> {
+  const now = clock.now();
+  const claimed = await db
+    .updateTable('users')
+    .set({ purgeClaimedUntil: now + PURGE_LEASE })
+    .where('deletionRequestedAt', 'is not', null)
+    .where('purgeClaimedUntil', '<=', now)
+    .returning('id')
+    .execute();
+  for (const { id } of claimed) {
+    // The row goes last, so that a purge cut short is found again. Every table cascades from it.
+    await chunks.removeOwner(id);
+    await db.deleteFrom('users').where('id', '=', id).execute();
+    keys.forget(id);
+  }
+  await db.deleteFrom('blockedAddresses').where('until', '<=', now).execute();
+}

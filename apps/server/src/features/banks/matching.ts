@@ -1,0 +1,133 @@
+import { DAY } from '@docvault/protocol';
+import { sql } from 'kysely';
+
+import { namesIssuer, wordsOf } from './issuerMatch';
+import { openWording } from './wording';
+import { announce } from '../../platform/announce';
+import { inTransaction, type Context } from '../../platform/context';
+import { lockOwner } from '../../platform/database/lockOwner';
+import type { Database, Row } from '../../platform/database/schema';
+import type { SealingKey } from '../../platform/keys/sealingKey';
+
+const DAYS_APART = 5;
+
+interface Invoice {
+  id: string;
+  issuer: Buffer;
+  amountCents: number;
+  currency: string;
+  issuedOn: string;
+  trashedAt: number | null;
+  /** Made only for an invoice that has a payment of its amount near its date. */
+  isNamedIn?: ReturnType<typeof namesIssuer>;
+}
+type Payment = Row<'transactions'> & { currency: string };
+
+const dayOf = (date: string): number => Date.parse(date) / DAY;
+const slot = (side: Invoice | Payment, day: number): string =>
+  `${side.currency} ${Math.abs(side.amountCents)} ${day}`;
+
+function invoicesOf(db: Database, ownerId: string, amounts?: number[]): Promise<Invoice[]> {
+  return db
+    .selectFrom('papers')
+    .innerJoin('files', 'files.id', 'papers.fileId')
+    .select(['papers.id', 'issuer', 'amountCents', 'currency', 'issuedOn', 'files.trashedAt'])
+    .where('papers.ownerId', '=', ownerId)
+    .where('papers.type', '=', 'invoice')
+    .where('issuer', 'is not', null)
+    .where('amountCents', 'is not', null)
+    .where('issuedOn', 'is not', null)
+    .where((row) => (amounts ? row('amountCents', 'in', amounts) : row.lit(true)))
+    .orderBy('issuedOn')
+    .orderBy('papers.id')
+    .$castTo<Invoice>()
+    .execute();
+}
+
+/** The transactions of these amounts or, with none, those that are linked or have some paper's. */
+function paymentsOf(db: Database, ownerId: string, amounts?: number[]): Promise<Payment[]> {
+  const paperAmounts = db
+    .selectFrom('papers')
+    .select(sql<number>`abs(${sql.ref('papers.amountCents')})`.as('cents'))
+    .where('papers.ownerId', '=', ownerId);
+  return db
+    .selectFrom('transactions')
+    .innerJoin('bankAccounts', 'bankAccounts.id', 'transactions.bankAccountId')
+    .selectAll('transactions')
+    .select('bankAccounts.currency')
+    .where('bankAccounts.ownerId', '=', ownerId)
+    .where((row) =>
+      amounts
+        ? row('transactions.amountCents', 'in', amounts)
+        : row.or([
+            row('paperId', 'is not', null),
+            row(sql<number>`abs(${sql.ref('transactions.amountCents')})`, 'in', paperAmounts),
+          ])
+    )
+    .orderBy('transactions.id')
+    .execute();
+}
+
+/** Gives the invoice's id for each transaction's id: one to one, nearest date first. */
+function pair(key: SealingKey, invoices: Invoice[], payments: Payment[]): Map<string, string> {
+  const slots = new Map<string, { payment: Payment; label?: string[] }[]>();
+  for (const payment of payments) {
+    const name = slot(payment, dayOf(payment.date));
+    if (!slots.get(name)?.push({ payment })) slots.set(name, [{ payment }]);
+  }
+  const links = new Map<string, string>();
+
+  function link(invoice: Invoice, offset: number): boolean {
+    const candidates = slots.get(slot(invoice, dayOf(invoice.issuedOn) + offset));
+    if (!candidates) return false;
+    invoice.isNamedIn ??= namesIssuer(key.openText('papers.issuer', invoice.id, invoice.issuer));
+    const { isNamedIn } = invoice;
+    const index = candidates.findIndex((candidate) =>
+      isNamedIn((candidate.label ??= wordsOf(openWording(key, candidate.payment).label)))
+    );
+    const [found] = index < 0 ? [] : candidates.splice(index, 1);
+    if (found) links.set(found.payment.id, invoice.id);
+    return found !== undefined;
+  }
+
+  // Trashed invoices choose last: they take nobody's payment, and come back linked if restored.
+  for (const trashed of [false, true]) {
+    let unlinked = invoices.filter(({ trashedAt }) => (trashedAt !== null) === trashed);
+    for (let days = 0; days <= DAYS_APART; days++)
+      for (const offset of new Set([days, -days]))
+        unlinked = unlinked.filter((invoice) => !link(invoice, offset));
+  }
+  return links;
+}
+
+/**
+ * Works out an owner's links anew, so that they do not depend on what arrived first. Different
+ * amounts never compete, so an edit needs `only` those that its paper had and has.
+ */
+export async function matchInvoices(
+  context: Context,
+  ownerId: string,
+  only?: (number | null)[]
+): Promise<void> {
+  const amounts = only?.flatMap((cents) => (cents === null ? [] : [cents, -cents]));
+  if (amounts?.length === 0) return;
+  const changed = await inTransaction(context, async ({ db, keys }) => {
+    await lockOwner(db, ownerId);
+    const payments = await paymentsOf(db, ownerId, amounts);
+    if (payments.length === 0) return false;
+    const links = pair(
+      await keys.of(db, ownerId),
+      await invoicesOf(db, ownerId, amounts),
+      payments
+    );
+    const outdated = payments.filter(({ id, paperId }) => paperId !== (links.get(id) ?? null));
+    for (const { id } of outdated)
+      await db
+        .updateTable('transactions')
+        .set({ paperId: links.get(id) ?? null })
+        .where('id', '=', id)
+        .execute();
+    return outdated.length > 0;
+  });
+  if (changed) announce(context, ownerId, 'banks');
+}

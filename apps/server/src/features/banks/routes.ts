@@ -1,0 +1,18 @@
+import { banksApi } from '@docvault/protocol';
+
+import { listBankAccounts, listTransactions, spendingByMonth } from './banks';
+import { matchInvoices } from './matching';
+import type { Feature } from '../../platform/feature';
+import { paperChanged } from '../papers/hooks';
+
+export const banks: Feature = ({ context, route }) => {
+  route(banksApi.list, ({ userId, query }) => listBankAccounts(context, userId, query));
+  route(banksApi.transactions, ({ userId, params, query }) =>
+    listTransactions(context, userId, params.id, query)
+  );
+  route(banksApi.spending, ({ userId, params }) => spendingByMonth(context, userId, params.id));
+
+  context.hooks.on(paperChanged, (context, { ownerId, amounts }) =>
+    matchInvoices(context, ownerId, amounts)
+  );
+};

@@ -1,0 +1,139 @@
+import {
+  ApiError,
+  type ConnectorAccount,
+  type Page,
+  type PageQuery,
+  type SealedCredentials,
+} from '@docvault/protocol';
+
+import { changeAccount, presentAccount, presenter, type AccountRef } from './rows';
+import { disconnected, freshStart } from './states';
+import { announce } from '../../platform/announce';
+import { afterCommit, inTransaction, type Context } from '../../platform/context';
+import { lockOwner } from '../../platform/database/lockOwner';
+import { byId, inIdPage, toPage } from '../../platform/database/paging';
+import { deleteBankData } from '../banks/saveBankData';
+import { deleteFiles } from '../drive/purge';
+import { credentialColumns } from '../vault/credentialColumns';
+import { requireCurrentKey } from '../vault/currentKey';
+
+const MOST_ACCOUNTS = 200;
+
+export async function listAccounts(
+  context: Context,
+  ownerId: string,
+  { cursor, limit }: PageQuery
+): Promise<Page<ConnectorAccount>> {
+  const rows = await context.db
+    .selectFrom('connectorAccounts')
+    .selectAll()
+    .where('ownerId', '=', ownerId)
+    .$call(inIdPage({ cursor, limit }))
+    .execute();
+  return toPage(rows, limit, byId, await presenter(context, ownerId));
+}
+
+export async function connect(
+  context: Context,
+  ownerId: string,
+  { id, slug, ...sealed }: SealedCredentials & { id: string; slug: string }
+): Promise<ConnectorAccount> {
+  if (!(await context.catalogue.find(slug)))
+    throw new ApiError('invalidRequest', 'slug: not a service of this catalogue');
+  const account = await inTransaction(context, async (transaction) => {
+    const { db, clock } = transaction;
+    await lockOwner(db, ownerId);
+    const accounts = db.selectFrom('connectorAccounts');
+    const existing = await accounts.selectAll().where('id', '=', id).executeTakeFirst();
+    if (existing?.ownerId === ownerId && existing.slug === slug) return existing;
+    if (existing) throw new ApiError('conflict', 'This id is taken');
+    await requireCurrentKey(transaction, ownerId, sealed.keyNonce);
+    const connected = await accounts
+      .select('id')
+      .where('ownerId', '=', ownerId)
+      .where('state', '!=', 'disconnected')
+      .execute();
+    if (connected.length >= MOST_ACCOUNTS)
+      throw new ApiError('tooLarge', `At most ${MOST_ACCOUNTS} accounts can be connected`);
+    return db
+      .insertInto('connectorAccounts')
+      .values({
+        id,
+        ownerId,
+        slug,
+        ...credentialColumns(sealed),
+        state: 'idle',
+        createdAt: clock.now(),
+      })
+      .returningAll()
+      .executeTakeFirstOrThrow();
+  });
+  announce(context, ownerId, 'connectors');
+  return presentAccount(context, account);
+}
+
+export async function editCredentials(
+  context: Context,
+  ref: AccountRef,
+  sealed: SealedCredentials
+): Promise<ConnectorAccount> {
+  const columns = credentialColumns(sealed);
+  const account = await changeAccount(context, ref, async ({ nonce }, transaction) => {
+    if (!nonce) throw new ApiError('conflict', 'This account is disconnected: connect it anew');
+    // A repeat of the same request must not clear a refusal that came in between.
+    if (nonce.equals(columns.nonce)) return undefined;
+    await requireCurrentKey(transaction, ref.ownerId, sealed.keyNonce);
+    return { ...freshStart, ...columns, state: 'idle' };
+  });
+  context.runs.abort(({ accountId, runId }) => accountId === account.id && runId !== account.runId);
+  return presentAccount(context, account);
+}
+
+async function deleteFetched(context: Context, { ownerId, accountId }: AccountRef): Promise<void> {
+  const files = await context.db
+    .selectFrom('files')
+    .select('id')
+    .where('ownerId', '=', ownerId)
+    .where('connectorAccountId', '=', accountId)
+    .execute();
+  await deleteFiles(
+    context,
+    ownerId,
+    files.map(({ id }) => id)
+  );
+  await deleteBankData(context, accountId);
+  // Whoever connects the service again expects its documents again.
+  await context.db
+    .deleteFrom('fetchedReferences')
+    .where('connectorAccountId', '=', accountId)
+    .execute();
+}
+
+export async function disconnect(
+  context: Context,
+  ref: AccountRef,
+  deleteDocuments: boolean
+): Promise<ConnectorAccount> {
+  const account = await changeAccount(context, ref, async (_account, transaction) => {
+    if (!deleteDocuments) return disconnected;
+    await deleteFetched(transaction, ref);
+    return { ...disconnected, docCount: 0, lastSuccessAt: null };
+  });
+  context.runs.abort(({ accountId }) => accountId === account.id);
+  if (deleteDocuments) announce(context, ref.ownerId, 'drive', 'papers', 'banks');
+  return presentAccount(context, account);
+}
+
+/** With the vault key gone, no device can open the credentials again. */
+export async function disconnectAll(
+  context: Context,
+  { ownerId }: { ownerId: string }
+): Promise<void> {
+  await context.db
+    .updateTable('connectorAccounts')
+    .set(disconnected)
+    .where('ownerId', '=', ownerId)
+    .execute();
+  afterCommit(context, () => context.runs.abort((claim) => claim.ownerId === ownerId));
+  announce(context, ownerId, 'connectors');
+}

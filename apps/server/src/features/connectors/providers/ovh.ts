@@ -1,0 +1,100 @@
+import { SECOND } from '@docvault/protocol';
+import { createHash } from 'node:crypto';
+import { z } from 'zod';
+
+import { DayInParis, providerClient, type ProviderTools } from './providerHttp';
+import type { Connector } from '../kit/connector';
+
+const REFUSALS = [
+  'INVALID_KEY',
+  'INVALID_CREDENTIAL',
+  'NOT_CREDENTIAL',
+  'NOT_GRANTED_CALL',
+  'FORBIDDEN',
+];
+
+// A bill also carries a `password`, which this leaves behind.
+const Bill = z.object({
+  date: DayInParis,
+  pdfUrl: z.url(),
+  priceWithTax: z.object({ value: z.number(), currencyCode: z.string() }),
+});
+
+export function signGet(
+  secret: string,
+  consumerKey: string,
+  url: string,
+  timestamp: number
+): string {
+  return `$1$${createHash('sha1').update([secret, consumerKey, 'GET', url, '', timestamp].join('+')).digest('hex')}`;
+}
+
+export const ovh = (tools: ProviderTools): Connector => ({
+  definition: {
+    slug: 'ovh',
+    name: 'OVHcloud',
+    category: 'telecom',
+    kind: 'documents',
+    confirmedLive: false,
+    help: {
+      en: 'Fetches your OVHcloud invoices. Create the three keys on OVHcloud’s token page, with only the rights GET /me/bill and GET /me/bill/*, and no expiry.',
+      fr: 'Récupère vos factures OVHcloud. Créez les trois clés sur la page de jetons d’OVHcloud, avec les seuls droits GET /me/bill et GET /me/bill/*, sans expiration.',
+    },
+    helpUrl: 'https://eu.api.ovh.com/createToken/?GET=/me/bill&GET=/me/bill/*',
+    fields: [
+      { name: 'applicationKey', label: 'Application key', type: 'text', required: true },
+      { name: 'applicationSecret', label: 'Application secret', type: 'password', required: true },
+      { name: 'consumerKey', label: 'Consumer key', type: 'password', required: true },
+    ],
+  },
+
+  async *fetch(run) {
+    const { applicationKey = '', applicationSecret = '', consumerKey = '' } = run.credentials;
+    const now = (): number => Math.floor(tools.clock.now() / SECOND);
+    let drift: number | undefined;
+    const api = providerClient(tools, run, {
+      slug: 'ovh',
+      baseUrl: 'https://eu.api.ovh.com/1.0',
+      authenticate(url): Record<string, string> {
+        if (drift === undefined) return {};
+        const timestamp = now() + drift;
+        // Keys are pasted, and never hold spaces of their own.
+        return {
+          'X-Ovh-Application': applicationKey,
+          'X-Ovh-Consumer': consumerKey.trim(),
+          'X-Ovh-Timestamp': String(timestamp),
+          'X-Ovh-Signature': signGet(applicationSecret.trim(), consumerKey.trim(), url, timestamp),
+        };
+      },
+      refusesLogin: (status, { errorCode, message }) =>
+        (status === 403 && REFUSALS.includes(String(errorCode))) ||
+        (status === 400 && /invalid signature/i.test(String(message))),
+    });
+    drift = (await api.json('/auth/time', z.number())) - now();
+
+    for (const id of await api.json('/me/bill', z.array(z.string()))) {
+      if (await run.seen(id)) continue;
+      const {
+        date,
+        pdfUrl,
+        priceWithTax: price,
+      } = await api.json(`/me/bill/${encodeURIComponent(id)}`, Bill);
+      const isMoney = /^[A-Z]{3}$/.test(price.currencyCode);
+      yield {
+        kind: 'document',
+        reference: id,
+        name: `OVHcloud ${date} ${id}`,
+        facts: {
+          type: 'invoice',
+          issuer: 'OVH',
+          issuedOn: date,
+          ...(isMoney && {
+            amountCents: Math.round(price.value * 100),
+            currency: price.currencyCode,
+          }),
+        },
+        download: () => api.download(pdfUrl),
+      };
+    }
+  },
+});

@@ -1,0 +1,88 @@
+import type { DriveItem, File, Folder } from '@docvault/protocol';
+
+import { toTimestamp } from '../../platform/basics/clock';
+import type { Row } from '../../platform/database/schema';
+import type { SealingKey } from '../../platform/keys/sealingKey';
+
+export type FileDetails = Pick<File, 'name' | 'mime' | 'sha256'>;
+
+/** What differs between the files of one folder. */
+export const VARYING_COLUMNS = [
+  'files.id',
+  'files.details',
+  'files.sizeBytes',
+  'files.source',
+  'files.connectorAccountId',
+  'files.createdAt',
+  'files.updatedAt',
+] as const;
+/** All that `presentFile` needs of a row. */
+export const FILE_COLUMNS = [
+  ...VARYING_COLUMNS,
+  'files.ownerId',
+  'files.folderId',
+  'files.trashedAt',
+] as const;
+export type ListedFile = Omit<
+  Row<'files'>,
+  'nameHash' | 'contentHash' | 'wrappedKey' | 'trashedWith' | 'version'
+>;
+
+export function sealFileDetails(
+  key: SealingKey,
+  id: string,
+  { name, mime, sha256 }: FileDetails
+): Buffer {
+  return key.seal('files.details', id, JSON.stringify({ name, mime, sha256 }));
+}
+
+export function openFileDetails(
+  key: SealingKey,
+  { id, details }: Pick<Row<'files'>, 'id' | 'details'>
+): FileDetails {
+  return JSON.parse(key.openText('files.details', id, details)) as FileDetails;
+}
+
+/** `key` is that of the file's owner. */
+export function presentFile(key: SealingKey, row: ListedFile): File {
+  return describeFile(row, openFileDetails(key, row));
+}
+
+export function describeFile(row: ListedFile, { name, mime, sha256 }: FileDetails): File {
+  const createdAt = toTimestamp(row.createdAt);
+  return {
+    id: row.id,
+    ownerId: row.ownerId,
+    folderId: row.folderId,
+    name,
+    mime,
+    sizeBytes: row.sizeBytes,
+    sha256,
+    syncState: 'synced',
+    source: row.source,
+    connectorAccountId: row.connectorAccountId,
+    createdAt,
+    // Formatting dates is a tenth of a long list's time.
+    updatedAt: row.updatedAt === row.createdAt ? createdAt : toTimestamp(row.updatedAt),
+    trashedAt: toTimestamp(row.trashedAt),
+  };
+}
+
+export function presentFolder(key: SealingKey, row: Row<'folders'>): Folder {
+  return {
+    id: row.id,
+    ownerId: row.ownerId,
+    parentId: row.parentId,
+    name: key.openText('folders.name', row.id, row.name),
+    createdAt: toTimestamp(row.createdAt),
+    trashedAt: toTimestamp(row.trashedAt),
+  };
+}
+
+export type ItemRow = Row<'files'> | Row<'folders'>;
+
+export function presentItem(key: SealingKey, row: ItemRow): DriveItem {
+  return 'details' in row
+    ? { type: 'file', ...presentFile(key, row) }
+    : { type: 'folder', ...presentFolder(key, row) };
+}

@@ -1,0 +1,99 @@
+import { ApiError, DAY } from '@docvault/protocol';
+import { sql, type Expression, type SqlBool } from 'kysely';
+import { setImmediate } from 'node:timers/promises';
+
+import { editDrive, type DriveEdit } from './edit';
+import { addUsage } from './quota';
+import { requireOwnItem } from './trash';
+import { discardChunks } from '../../content/cleanUp';
+import type { Context } from '../../platform/context';
+import { BATCH_ROWS, batches } from '../../platform/database/batches';
+
+const TRASH_LIFETIME = 30 * DAY;
+
+async function deleteRows(
+  edit: DriveEdit,
+  table: 'files' | 'folders',
+  wanted: string[]
+): Promise<void> {
+  const { db, version } = edit;
+  const ownerId = edit.owner.id;
+  const rows = await db
+    .selectFrom(table)
+    .select([
+      'id',
+      'ownerId',
+      sql<number>`${table === 'files' ? sql.ref('sizeBytes') : sql.lit(0)}`.as('bytes'),
+    ])
+    .where('id', 'in', wanted)
+    .execute();
+  const own = rows.filter((row) => row.ownerId === ownerId);
+  const ids = own.map(({ id }) => id);
+  if (ids.length === 0) return;
+  await db.deleteFrom(table).where('id', 'in', ids).execute();
+  await db
+    .insertInto('deletedItems')
+    .values(ids.map((id) => ({ id, ownerId, version })))
+    .execute();
+  await discardChunks(edit, ids);
+  await addUsage(edit, ownerId, { used: -own.reduce((sum, { bytes }) => sum + bytes, 0) });
+}
+
+/** Deletes files for good, without passing through the trash. It may run inside a transaction. */
+export function deleteFiles(context: Context, ownerId: string, ids: string[]): Promise<void> {
+  return editDrive(context, ownerId, ['drive', 'account', 'papers', 'banks'], async (edit) => {
+    for (const batch of batches(ids)) await deleteRows(edit, 'files', batch);
+  });
+}
+
+/** In short transactions, so that a huge trash does not hold up everyone else. */
+async function purgeTrash(
+  context: Context,
+  ownerId: string,
+  chosen: Expression<SqlBool>
+): Promise<void> {
+  for (const table of ['files', 'folders'] as const) {
+    let purged: number;
+    do {
+      // Papers and their links have been hidden since their files were trashed.
+      purged = await editDrive(context, ownerId, ['drive', 'account'], async (edit) => {
+        const rows = await edit.db
+          .selectFrom(table)
+          .select('id')
+          .where('ownerId', '=', ownerId)
+          .where('trashedWith', 'is not', null)
+          .where(chosen)
+          .limit(BATCH_ROWS)
+          .execute();
+        const ids = rows.map(({ id }) => id);
+        if (ids.length > 0) await deleteRows(edit, table, ids);
+        return ids.length;
+      });
+      await setImmediate();
+    } while (purged === BATCH_ROWS);
+  }
+}
+
+export function emptyTrash(context: Context, ownerId: string): Promise<void> {
+  return purgeTrash(context, ownerId, sql.lit(true));
+}
+
+export async function removeFromTrash(
+  context: Context,
+  ownerId: string,
+  id: string
+): Promise<void> {
+  const item = await requireOwnItem(context, ownerId, id);
+  if (item.trashedWith !== id) throw new ApiError('notFound', 'Not in the trash');
+  await purgeTrash(context, ownerId, sql`"trashedWith" = ${id}`);
+}
+
+export async function purgeOldTrash(context: Context): Promise<void> {
+  const expired = sql<SqlBool>`"trashedAt" <= ${context.clock.now() - TRASH_LIFETIME}`;
+  const { rows } = await sql<{ id: string }>`
+    select id from users where "deletionRequestedAt" is null and id in (
+      select "ownerId" from files where "trashedWith" is not null and ${expired}
+      union select "ownerId" from folders where "trashedWith" is not null and ${expired}
+    )`.execute(context.db);
+  for (const { id } of rows) await purgeTrash(context, id, expired);
+}

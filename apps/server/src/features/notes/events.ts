@@ -1,0 +1,117 @@
+import {
+  ApiError,
+  noteEvents,
+  type ErrorReply,
+  type NoteAnswers,
+  type NoteEvent,
+  type NotePayload,
+} from '@docvault/protocol';
+import type { Socket } from 'socket.io';
+
+import { announceNoteChange, audienceOf, tellEditors, noteRoom } from './audience';
+import { editNote, readHistory } from './edits';
+import { readNote } from './notes';
+import { internalError, notFound } from '../../platform/basics/refusals';
+import type { Context } from '../../platform/context';
+import type { CallerSocket } from '../../platform/sockets/realtime';
+import { requireAccess } from '../access/access';
+import { getUser } from '../users/users';
+
+type Handlers = {
+  [Event in NoteEvent]: (payload: NotePayload<Event>) => Promise<NoteAnswers[Event]>;
+};
+
+interface Presence {
+  email: string;
+  hasEdited: boolean;
+}
+
+function refusalOf({ log }: Context, error: unknown): ErrorReply {
+  if (!(error instanceof ApiError)) log.error({ err: error }, 'A socket event failed');
+  const { code, message } = error instanceof ApiError ? error : internalError();
+  return { error: { code, message } };
+}
+
+function parse<Event extends NoteEvent>(event: Event, payload: unknown): NotePayload<Event> {
+  const parsed = noteEvents[event].safeParse(payload);
+  if (parsed.success) return parsed.data as NotePayload<Event>;
+  const [problem] = parsed.error.issues;
+  throw new ApiError('invalidRequest', `${problem?.path.join('.') || event}: ${problem?.message}`);
+}
+
+/** Serves one socket. Access is checked at every event: joining grants nothing. */
+export function serveNoteEvents(context: Context, socket: CallerSocket): void {
+  const { userId } = socket.data;
+  const joined = new Map<string, Presence>();
+  const requireReader = (id: string): ReturnType<typeof requireAccess> =>
+    requireAccess(context, userId, { type: 'note', id }, 'read');
+
+  async function leave(noteId: string): Promise<void> {
+    const presence = joined.get(noteId);
+    if (!presence) return;
+    joined.delete(noteId);
+    await socket.leave(noteRoom(noteId, userId));
+    const audience = await audienceOf(context, noteId);
+    tellEditors(context, noteId, audience, (editors) =>
+      editors.emit('note:left', { noteId, peerId: socket.id })
+    );
+    if (presence.hasEdited) announceNoteChange(context, audience);
+  }
+
+  const handlers: Handlers = {
+    async 'note:join'({ noteId }) {
+      const { role } = await requireReader(noteId);
+      const { email } = await getUser(context, userId);
+      joined.set(noteId, joined.get(noteId) ?? { email, hasEdited: false });
+      // Before reading, so that no edit falls between the text and the first broadcast.
+      await socket.join(noteRoom(noteId, userId));
+      const { version, content, title } = await readNote(context, noteId);
+      return { version, content, title, role };
+    },
+    async 'note:leave'({ noteId }) {
+      await leave(noteId);
+      return {};
+    },
+    'note:history': async (payload) => ({ revisions: await readHistory(context, userId, payload) }),
+    async 'note:update'(update) {
+      const version = await editNote(context, socket, update);
+      const presence = joined.get(update.noteId);
+      if (presence) presence.hasEdited = true;
+      return { version };
+    },
+    async 'note:cursor'(cursor) {
+      const { noteId } = cursor;
+      const email = joined.get(noteId)?.email;
+      if (!email) throw notFound();
+      await requireReader(noteId);
+      tellEditors(context, noteId, await audienceOf(context, noteId), (editors) =>
+        editors
+          .except(socket.id)
+          .emit('note:cursor', { ...cursor, peerId: socket.id, userId, email })
+      );
+      return {};
+    },
+  };
+
+  async function answer<Event extends NoteEvent>(event: Event, payload: unknown): Promise<object> {
+    try {
+      return await handlers[event](parse(event, payload));
+    } catch (error) {
+      return refusalOf(context, error);
+    }
+  }
+
+  for (const event of Object.keys(handlers) as NoteEvent[])
+    // A client may send any arguments at all, so the socket's typed view would mislead here.
+    (socket as Socket).on(event, async (...given: unknown[]) => {
+      const acknowledge = given.at(-1);
+      const answered = await answer(event, given[0]);
+      if (typeof acknowledge === 'function') acknowledge(answered);
+    });
+
+  socket.on('disconnect', (reason) => {
+    // The server is stopping, and its database with it.
+    if (reason === 'forced close') return;
+    for (const noteId of joined.keys()) answer('note:leave', { noteId });
+  });
+}

@@ -1,0 +1,153 @@
+import {
+  ApiError,
+  limits,
+  type NewPaper,
+  type Page,
+  type Paper,
+  type PaperFields,
+  type PaperQuery,
+} from '@docvault/protocol';
+import type { SelectQueryBuilder } from 'kysely';
+import { buffer } from 'node:stream/consumers';
+
+import { paperChanged } from './hooks';
+import { insertPaper, sealIssuer } from './insertPaper';
+import { readContent } from '../../content/read';
+import { announce } from '../../platform/announce';
+import { toTimestamp } from '../../platform/basics/clock';
+import { notFound } from '../../platform/basics/refusals';
+import { inTransaction, type Context } from '../../platform/context';
+import { lockOwner } from '../../platform/database/lockOwner';
+import { byCreation, inPage, toPage } from '../../platform/database/paging';
+import type { Database, Row, Tables } from '../../platform/database/schema';
+import type { SealingKey } from '../../platform/keys/sealingKey';
+import { UNREAD, type InvoiceFields } from '../../reading/reading';
+import { openFileDetails } from '../drive/present';
+
+type PaperRow = Row<'papers'> & Pick<Row<'files'>, 'details'>;
+
+/** A paper whose file is in the trash is hidden with it. */
+function visiblePapers(
+  db: Database,
+  ownerId: string
+): SelectQueryBuilder<Tables, 'papers' | 'files', PaperRow> {
+  return db
+    .selectFrom('papers')
+    .innerJoin('files', 'files.id', 'papers.fileId')
+    .selectAll('papers')
+    .select('files.details')
+    .where('papers.ownerId', '=', ownerId)
+    .where('files.trashedAt', 'is', null);
+}
+
+function presentPaper(key: SealingKey, { details, ...row }: PaperRow): Paper {
+  const { name, mime } = openFileDetails(key, { id: row.fileId, details });
+  return {
+    ...row,
+    fileName: name,
+    mime,
+    issuer: row.issuer && key.openText('papers.issuer', row.id, row.issuer),
+    createdAt: toTimestamp(row.createdAt),
+  };
+}
+
+export async function listPapers(
+  { db, keys }: Context,
+  ownerId: string,
+  { type, slug, cursor, limit }: PaperQuery
+): Promise<Page<Paper>> {
+  let query = visiblePapers(db, ownerId);
+  if (type) query = query.where('papers.type', '=', type);
+  if (slug) query = query.where('papers.slug', '=', slug);
+  const rows = await query.$call(inPage('papers.createdAt', { cursor, limit }, 'desc')).execute();
+  const key = await keys.of(db, ownerId);
+  return toPage(rows, limit, byCreation, (row) => presentPaper(key, row));
+}
+
+export async function getPaper({ db, keys }: Context, ownerId: string, id: string): Promise<Paper> {
+  const row = await visiblePapers(db, ownerId).where('papers.id', '=', id).executeTakeFirst();
+  if (!row) throw notFound();
+  return presentPaper(await keys.of(db, ownerId), row);
+}
+
+function ownFile(db: Database, ownerId: string, id: string): Promise<Row<'files'>> {
+  return db
+    .selectFrom('files')
+    .selectAll()
+    .where('id', '=', id)
+    .where('ownerId', '=', ownerId)
+    .where('trashedAt', 'is', null)
+    .executeTakeFirstOrThrow(notFound);
+}
+
+async function readInvoice(context: Context, file: Row<'files'>): Promise<InvoiceFields> {
+  const { name, mime } = openFileDetails(await context.keys.of(context.db, file.ownerId), file);
+  const isPdf = mime === 'application/pdf' || /\.pdf$/i.test(name);
+  if (!isPdf || file.sizeBytes > limits.fetchedDocumentBytes) return UNREAD;
+  return context.readers.read(await buffer(readContent(context, file)));
+}
+
+async function writeFields(
+  { db, keys }: Context,
+  ownerId: string,
+  id: string,
+  { issuer, ...plain }: PaperFields
+): Promise<void> {
+  const sealed =
+    issuer === undefined ? {} : { issuer: sealIssuer(await keys.of(db, ownerId), id, issuer) };
+  await db
+    .updateTable('papers')
+    .set({ id, ...plain, ...sealed })
+    .where('id', '=', id)
+    .execute();
+}
+
+/** Runs `write` with the owner locked, then links anew the amounts that the paper had and has. */
+async function changePaper(
+  context: Context,
+  ownerId: string,
+  write: (transaction: Context) => Promise<{ id: string; formerCents: number | null }>
+): Promise<Paper> {
+  const { paper, formerCents } = await inTransaction(context, async (transaction) => {
+    await lockOwner(transaction.db, ownerId);
+    const { id, formerCents } = await write(transaction);
+    return { paper: await getPaper(transaction, ownerId, id), formerCents };
+  });
+  await paperChanged(context, { ownerId, amounts: [formerCents, paper.amountCents] });
+  announce(context, ownerId, 'papers');
+  return paper;
+}
+
+/** A file is one paper: filing it again edits that paper, unless the same request is repeated. */
+export async function createPaper(
+  context: Context,
+  ownerId: string,
+  { id, fileId, ...given }: NewPaper
+): Promise<Paper> {
+  const file = await ownFile(context.db, ownerId, fileId);
+  const read = given.type === 'invoice' ? await readInvoice(context, file) : UNREAD;
+  return changePaper(context, ownerId, async (context) => {
+    await ownFile(context.db, ownerId, fileId);
+    const papers = context.db.selectFrom('papers').select(['id', 'amountCents as formerCents']);
+    const filed = await papers.where('fileId', '=', fileId).executeTakeFirst();
+    if (filed && filed.id !== id) await writeFields(context, ownerId, filed.id, given);
+    if (filed) return filed;
+    if (id && (await papers.where('id', '=', id).executeTakeFirst()))
+      throw new ApiError('conflict', 'id: already names another paper');
+    const paper = { ...read, ...given, id, ownerId, fileId };
+    return { id: await insertPaper(context, paper), formerCents: null };
+  });
+}
+
+export function updatePaper(
+  context: Context,
+  ownerId: string,
+  id: string,
+  fields: PaperFields
+): Promise<Paper> {
+  return changePaper(context, ownerId, async (context) => {
+    const { amountCents } = await getPaper(context, ownerId, id);
+    await writeFields(context, ownerId, id, fields);
+    return { id, formerCents: amountCents };
+  });
+}

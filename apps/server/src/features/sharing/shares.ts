@@ -1,0 +1,135 @@
+import { ApiError, type NewShare, type Share } from '@docvault/protocol';
+import { randomUUID } from 'node:crypto';
+
+import { countInvitation, mailInvitation } from './invitations';
+import { drawLinkToken, linkHashOf } from './linkTokens';
+import { presentShare } from './present';
+import { readItem } from './sharedItems';
+import { announce } from '../../platform/announce';
+import { notFound } from '../../platform/basics/refusals';
+import { inTransaction, type Context } from '../../platform/context';
+import { lockOwner } from '../../platform/database/lockOwner';
+import type { Row } from '../../platform/database/schema';
+import { requireAccess } from '../access/access';
+import { announceRevoked, itemIdOf } from '../access/announce';
+
+const SHARES_PER_ITEM = 200;
+
+interface Granted {
+  row: Row<'shares'>;
+  outcome: 'created' | 'roleChanged' | 'repeated';
+}
+
+async function insertShare(
+  context: Context,
+  ownerId: string,
+  { id = randomUUID(), itemType, itemId, role, inviteeEmail }: NewShare
+): Promise<Row<'shares'>> {
+  const { db, keys, clock } = context;
+  const key = await keys.of(db, ownerId);
+  const token = inviteeEmail ? null : drawLinkToken(context);
+  const row = await db
+    .insertInto('shares')
+    .values({
+      id,
+      ownerId,
+      itemType,
+      [`${itemType}Id`]: itemId,
+      role,
+      inviteeEmail,
+      inviteeUserId:
+        inviteeEmail && db.selectFrom('users').select('id').where('email', '=', inviteeEmail),
+      linkHash: token && linkHashOf(context, token),
+      linkToken: token === null ? null : key.seal('shares.linkToken', id, token),
+      createdAt: clock.now(),
+    })
+    .onConflict((conflict) => conflict.doNothing())
+    .returningAll()
+    .executeTakeFirst();
+  if (!row) throw new ApiError('conflict', 'This id is in use');
+  if (inviteeEmail && !row.inviteeUserId) await countInvitation(context, ownerId);
+  return row;
+}
+
+async function grant(context: Context, ownerId: string, wanted: NewShare): Promise<Granted> {
+  const { db } = context;
+  const { itemType, itemId, inviteeEmail, role } = wanted;
+  const shares = await db
+    .selectFrom('shares')
+    .selectAll()
+    .where(`${itemType}Id`, '=', itemId)
+    .where((share) => share.or([share('revokedAt', 'is', null), share('id', '=', wanted.id ?? '')]))
+    .execute();
+  const repeated = shares.find(({ id }) => id === wanted.id);
+  if (repeated) return { row: repeated, outcome: 'repeated' };
+
+  const member = shares.find((share) => inviteeEmail && share.inviteeEmail === inviteeEmail);
+  if (member?.role === role) return { row: member, outcome: 'repeated' };
+  if (member) {
+    await db.updateTable('shares').set({ role }).where('id', '=', member.id).execute();
+    return { row: { ...member, role }, outcome: 'roleChanged' };
+  }
+  if (shares.length >= SHARES_PER_ITEM)
+    throw new ApiError('tooLarge', `An item has at most ${SHARES_PER_ITEM} members and links`);
+  return { row: await insertShare(context, ownerId, wanted), outcome: 'created' };
+}
+
+export async function createShare(
+  context: Context,
+  userId: string,
+  origin: string,
+  wanted: NewShare
+): Promise<Share> {
+  const { db, keys } = context;
+  const item = { type: wanted.itemType, id: wanted.itemId };
+  const { row, outcome, from } = await inTransaction(context, async (transaction) => {
+    const { email } = await lockOwner(transaction.db, userId);
+    await requireAccess(transaction, userId, item, 'own');
+    if (wanted.inviteeEmail === email)
+      throw new ApiError('invalidRequest', 'inviteeEmail: the owner needs no invitation');
+    return { ...(await grant(transaction, userId, wanted)), from: email };
+  });
+
+  if (outcome === 'created' && row.inviteeEmail && !row.inviteeUserId) {
+    try {
+      const { name } = await readItem(context, userId, item);
+      await mailInvitation(context, {
+        to: row.inviteeEmail,
+        from,
+        itemType: item.type,
+        name,
+        origin,
+      });
+    } catch (error) {
+      // Otherwise trying again would find the member listed, and mail nothing.
+      await db.deleteFrom('shares').where('id', '=', row.id).execute();
+      throw error;
+    }
+  }
+  if (outcome === 'roleChanged' && row.role === 'viewer') announceRevoked(context, row);
+  else if (row.inviteeUserId) announce(context, row.inviteeUserId, 'shares');
+  announce(context, userId, 'shares');
+  return presentShare(await keys.of(db, userId), origin, row);
+}
+
+export async function revokeShare(context: Context, userId: string, id: string): Promise<void> {
+  const revoked = await inTransaction(context, async (transaction) => {
+    const { db, clock } = transaction;
+    // Edits take the same lock, so none is accepted or passed on after this commit.
+    await lockOwner(db, userId);
+    const row = await db.selectFrom('shares').selectAll().where('id', '=', id).executeTakeFirst();
+    if (row?.inviteeUserId === userId && row.revokedAt === null)
+      await requireAccess(transaction, userId, { type: row.itemType, id: itemIdOf(row) }, 'own');
+    if (row?.ownerId !== userId) throw notFound();
+    if (row.revokedAt !== null) return undefined;
+    await db
+      .updateTable('shares')
+      .set({ revokedAt: clock.now(), linkToken: null })
+      .where('id', '=', id)
+      .execute();
+    return row;
+  });
+  if (!revoked) return;
+  announceRevoked(context, revoked);
+  announce(context, userId, 'shares');
+}

@@ -1,0 +1,55 @@
+import type { StoredCredentials, VaultContents, VaultKeyInfo } from '@docvault/protocol';
+
+import { currentNonces, noVault } from './currentKey';
+import { toTimestamp } from '../../platform/basics/clock';
+import type { Context } from '../../platform/context';
+
+export async function readKey({ db, keys }: Context, ownerId: string): Promise<VaultKeyInfo> {
+  const { keyInfo } = await db
+    .selectFrom('vaults')
+    .select('keyInfo')
+    .where('ownerId', '=', ownerId)
+    .executeTakeFirstOrThrow(noVault);
+  const key = await keys.of(db, ownerId);
+  return JSON.parse(key.openText('vaults.keyInfo', ownerId, keyInfo)) as VaultKeyInfo;
+}
+
+export async function readContents(context: Context, ownerId: string): Promise<VaultContents> {
+  const { db } = context;
+  const { keyNonce, indexCipher, indexNonce } = await db
+    .selectFrom('vaults')
+    .select(['keyNonce', 'indexCipher', 'indexNonce'])
+    .where('ownerId', '=', ownerId)
+    .executeTakeFirstOrThrow(noVault);
+  const rows = await db
+    .selectFrom('vaultItems')
+    .select(['id', 'cipher', 'nonce', 'updatedAt'])
+    .where('ownerId', '=', ownerId)
+    .execute();
+  // Every write replaces the index, so an unchanged nonce shows that the rows belong to it.
+  if ((await currentNonces(context, ownerId)).indexNonce !== indexNonce)
+    return readContents(context, ownerId);
+  return {
+    keyNonce,
+    index: { cipher: indexCipher, nonce: indexNonce },
+    items: rows.map((row) => ({ ...row, ownerId, updatedAt: toTimestamp(row.updatedAt) })),
+  };
+}
+
+export async function readCredentials(
+  { db }: Context,
+  ownerId: string
+): Promise<StoredCredentials[]> {
+  const rows = await db
+    .selectFrom('connectorAccounts')
+    .select(['id', 'slug', 'encryptedCredentials', 'nonce'])
+    .where('ownerId', '=', ownerId)
+    .where('nonce', 'is not', null)
+    .$narrowType<{ encryptedCredentials: Buffer; nonce: Buffer }>()
+    .execute();
+  return rows.map((row) => ({
+    ...row,
+    encryptedCredentials: row.encryptedCredentials.toString('base64url'),
+    nonce: row.nonce.toString('base64url'),
+  }));
+}

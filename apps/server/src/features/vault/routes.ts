@@ -1,0 +1,20 @@
+import { vaultApi } from '@docvault/protocol';
+
+import { currentNonces } from './currentKey';
+import { readContents, readCredentials, readKey } from './read';
+import { resetVault } from './reset';
+import { writeItems } from './writeItems';
+import { writeKey } from './writeKey';
+import type { Feature } from '../../platform/feature';
+
+export const vault: Feature = ({ context, route }) => {
+  route(vaultApi.key, ({ userId }) => readKey(context, userId));
+  route(vaultApi.writeKey, ({ userId, body }) => writeKey(context, userId, body));
+  route(vaultApi.reset, ({ userId, body }) => resetVault(context, userId, body));
+  route(vaultApi.items, ({ userId }) => readContents(context, userId));
+  route(vaultApi.writeItems, ({ userId, body }) => writeItems(context, userId, body));
+  route(vaultApi.head, ({ userId }) => currentNonces(context, userId));
+  route(vaultApi.credentials, async ({ userId }) => ({
+    items: await readCredentials(context, userId),
+  }));
+};

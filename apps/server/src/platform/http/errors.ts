@@ -1,0 +1,41 @@
+import { ApiError, errorStatus, type ErrorReply } from '@docvault/protocol';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+
+import { internalError } from '../basics/refusals';
+
+const DISK_FULL = ['ENOSPC', 'EDQUOT', 'SQLITE_FULL', '53100'];
+
+function asApiError(error: FastifyError | ApiError): ApiError {
+  if (error instanceof ApiError) return error;
+  if (error.validation) {
+    const problems = error.validation
+      .slice(0, 5)
+      .map(
+        ({ instancePath, message }) =>
+          `${instancePath.slice(1) || error.validationContext}: ${message}`
+      );
+    return new ApiError('invalidRequest', problems.join('; '));
+  }
+  if (DISK_FULL.includes(error.code))
+    return new ApiError('serverDiskFull', "The server's disk is full");
+  if (error.statusCode === 413) return new ApiError('tooLarge', error.message);
+  if (error.statusCode && error.statusCode < 500)
+    return new ApiError('invalidRequest', error.message);
+  return internalError();
+}
+
+export function sendError(
+  error: FastifyError | ApiError,
+  request: FastifyRequest,
+  reply: FastifyReply
+): void {
+  const { code, message, retryAt } = asApiError(error);
+  const status = errorStatus[code];
+  // The route's pattern, since the address itself may hold a ticket or a link.
+  if (status >= 500)
+    request.log.error({ err: error, route: request.routeOptions.url }, 'A request failed');
+  reply
+    .code(status)
+    .type('application/json')
+    .send({ error: { code, message, retryAt } } satisfies ErrorReply);
+}

@@ -1,0 +1,51 @@
+import { SECOND } from '@docvault/protocol';
+import { jwtVerify, SignJWT } from 'jose';
+import { LRUCache } from 'lru-cache';
+
+import type { Clock } from '../basics/clock';
+
+/** Who a token speaks for, and the one thing that it opens, if it is a ticket. */
+export interface Grant {
+  sessionId: string;
+  itemId?: string;
+}
+
+type Purpose = 'access' | 'export' | 'file';
+
+/** Short-lived tokens that the server checks without storing them. */
+export class SignedTokens {
+  // Web Crypto verifies on the thread pool, where a request would queue behind disk writes.
+  readonly #verified = new LRUCache<string, Grant & { exp: number }>({ max: 10_000 });
+
+  constructor(
+    private readonly key: Uint8Array,
+    private readonly clock: Clock
+  ) {}
+
+  sign(purpose: Purpose, grant: Grant, lifetimeMs: number): Promise<string> {
+    return new SignJWT({ ...grant })
+      .setProtectedHeader({ alg: 'HS256' })
+      .setAudience(purpose)
+      .setExpirationTime(new Date(this.clock.now() + lifetimeMs))
+      .sign(this.key);
+  }
+
+  /** Undefined for a token that is forged, expired or made for another purpose. */
+  async read(purpose: Purpose, token: string): Promise<Grant | undefined> {
+    const name = `${purpose}:${token}`;
+    let grant = this.#verified.get(name);
+    if (!grant) {
+      const options = {
+        audience: purpose,
+        algorithms: ['HS256'],
+        currentDate: new Date(this.clock.now()),
+      };
+      grant = await jwtVerify<Grant & { exp: number }>(token, this.key, options).then(
+        ({ payload }) => payload,
+        () => undefined
+      );
+      this.#verified.set(name, grant);
+    }
+    return grant && grant.exp * SECOND > this.clock.now() ? grant : undefined;
+  }
+}
