@@ -1,15 +1,18 @@
-import { hasCode, MINUTE, SECOND } from '@docvault/protocol';
+import { hasCode, MINUTE, SECOND, type RunProgress } from '@docvault/protocol';
 
 import type { Claim } from './activeRuns';
 import { RunFailure } from './kit/connector';
+import { sealProgress } from './progress';
 import { changeAccount, findAccount, sealChallenge } from './rows';
 import { afterRun, type AccountChange } from './states';
+import { announce } from '../../platform/announce';
 import { inTransaction, type Context } from '../../platform/context';
 import { lockOwner } from '../../platform/database/lockOwner';
 
 export const HEARTBEAT = 10 * SECOND;
 /** A node that has been silent for this long is taken for dead. */
 export const LEASE = MINUTE;
+const TIME_TO_ANSWER = 10 * MINUTE;
 
 /** Every write of a run goes through here, so that a late result revives nothing. */
 export function whileClaimed(
@@ -22,6 +25,22 @@ export function whileClaimed(
     if ((await findAccount(transaction, claim)).runId !== claim.runId)
       throw new RunFailure('interrupted');
     await write(transaction);
+  });
+}
+
+export function reportProgress(
+  context: Context,
+  claim: Claim,
+  progress: RunProgress
+): Promise<void> {
+  return whileClaimed(context, claim, async (transaction) => {
+    const { db, keys } = transaction;
+    await db
+      .updateTable('connectorAccounts')
+      .set({ progress: sealProgress(await keys.of(db, claim.ownerId), claim.accountId, progress) })
+      .where('id', '=', claim.accountId)
+      .execute();
+    announce(transaction, claim.ownerId, 'connectors');
   });
 }
 
@@ -63,6 +82,20 @@ export async function renewClaims({ db, runs, clock }: Context): Promise<void> {
       .returning('id')
       .executeTakeFirst();
     if (!renewed) runs.abort((each) => each === claim);
+  }
+}
+
+/** Closes what is held for a challenge that has lapsed, or that another node has dealt with. */
+export async function dropUnanswered({ db, runs, clock }: Context): Promise<void> {
+  for (const claim of runs.holders()) {
+    const waiting = await db
+      .selectFrom('connectorAccounts')
+      .select('id')
+      .where('id', '=', claim.accountId)
+      .where('challenge', 'is not', null)
+      .where('lastRunAt', '>', clock.now() - TIME_TO_ANSWER)
+      .executeTakeFirst();
+    if (!waiting) runs.abort((each) => each === claim);
   }
 }
 

@@ -2,9 +2,10 @@ import { connectorsApi, MINUTE } from '@docvault/protocol';
 import { z } from 'zod';
 
 import { connect, disconnect, disconnectAll, editCredentials, listAccounts } from './accounts';
-import { endAbandonedRuns, HEARTBEAT, LEASE, renewClaims } from './claims';
+import { dropUnanswered, endAbandonedRuns, HEARTBEAT, LEASE, renewClaims } from './claims';
 import { addProviders } from './providers';
 import { startRun } from './startRun';
+import { banksAwaitingWoob } from './woob/source';
 import { readCursor, toPage } from '../../platform/database/paging';
 import type { Feature } from '../../platform/feature';
 import { vaultReset } from '../vault/reset';
@@ -14,7 +15,8 @@ export const connectors: Feature = async ({ context, route, jobs, app }) => {
   context.hooks.on(vaultReset, disconnectAll);
 
   route(connectorsApi.catalogue, async ({ query }) => {
-    const services = await context.catalogue.list(query.language);
+    const awaited = query.show === 'all' ? await banksAwaitingWoob(context.settings) : [];
+    const services = await context.catalogue.list(query.language, awaited);
     const after = readCursor(query.cursor, z.string());
     const rest = services.slice(services.findIndex(({ slug }) => slug === after) + 1);
     return toPage(
@@ -45,6 +47,7 @@ export const connectors: Feature = async ({ context, route, jobs, app }) => {
   jobs.add(HEARTBEAT, async () => {
     const silentSince = context.clock.now() - LEASE;
     await renewClaims(context);
+    await dropUnanswered(context);
     await endAbandonedRuns(context, silentSince);
   });
   app.addHook('onClose', async () => {

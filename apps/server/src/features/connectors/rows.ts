@@ -1,5 +1,6 @@
 import type { Challenge, ConnectorAccount } from '@docvault/protocol';
 
+import { openProgress } from './progress';
 import { dueAt, type AccountChange, type AccountRow } from './states';
 import { announce } from '../../platform/announce';
 import { toTimestamp } from '../../platform/basics/clock';
@@ -79,6 +80,7 @@ export async function presenter(
       nextRetryAt: toTimestamp(account.nextRetryAt),
       dueAt: toTimestamp(dueAt(account)),
       challenge: openChallenge(key, account),
+      progress: openProgress(key, account),
       docCount: account.docCount,
     };
   };

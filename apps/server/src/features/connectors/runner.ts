@@ -1,7 +1,7 @@
 import { hasCode, MINUTE, type RunRequest } from '@docvault/protocol';
 
 import type { Claim } from './activeRuns';
-import { releaseClaim, whileClaimed } from './claims';
+import { releaseClaim, reportProgress, whileClaimed } from './claims';
 import { createFiling, type Filing } from './filing';
 import { RunFailure, type Connector, type FoundDocument, type Run } from './kit/connector';
 import { announce } from '../../platform/announce';
@@ -21,6 +21,7 @@ interface Job {
   request: RunRequest;
   savedState: Buffer | null;
   ending: AbortController;
+  held: Run['held'];
 }
 
 /** Stops waiting for a connector once its run has ended, whether or not it heeds the signal. */
@@ -106,15 +107,23 @@ function asRunFailure(context: Context, job: Job, error: unknown): RunFailure {
   return new RunFailure('failed');
 }
 
+async function letGo(held: Run['held']): Promise<void> {
+  await held.value?.close();
+  held.value = undefined;
+}
+
 /** One run, from its claim to its last state. It never rejects. */
 export async function performRun(context: Context, job: Job): Promise<void> {
-  const { claim, connector, request, ending } = job;
+  const { claim, connector, request, ending, held } = job;
   const stateKey = new SealingKey(Buffer.from(request.stateKey, 'base64url'));
   const filing = createFiling(context, claim, connector.definition);
   let cancelStall: (() => void) | undefined;
   const run: Run = {
     credentials: request.credentials,
     answers: request.answers,
+    trustDomain: request.trustDomain,
+    takeOver: request.takeOver ?? false,
+    accountId: claim.accountId,
     userPresent: request.trigger === 'manual',
     signal: ending.signal,
     state: { value: openState(stateKey, job) },
@@ -129,14 +138,21 @@ export async function performRun(context: Context, job: Job): Promise<void> {
         ending.abort(new RunFailure('timedOut'))
       );
     },
+    report(progress) {
+      run.progress();
+      return reportProgress(context, claim, progress);
+    },
+    held,
   };
 
+  if (!request.answers) await letGo(held);
   run.progress();
   const failure = await collect(context, job, run, filing).then(
     () => undefined,
     (error: unknown) => asRunFailure(context, job, error)
   );
   cancelStall?.();
+  if (!failure?.challenge) await letGo(held);
   const report = (error: unknown): void => {
     if (!hasCode(error, 'notFound')) logFault(context, job, error);
   };

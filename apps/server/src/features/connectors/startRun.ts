@@ -8,6 +8,7 @@ import {
 import { randomUUID } from 'node:crypto';
 
 import type { Field } from './kit/connector';
+import { openProgress } from './progress';
 import { changeAccount, findAccount, openChallenge, presentAccount, type AccountRef } from './rows';
 import { performRun } from './runner';
 import { dueAt, type AccountRow } from './states';
@@ -40,6 +41,9 @@ export async function startRun(
 ): Promise<ConnectorAccount> {
   const connector = await context.catalogue.find((await findAccount(context, ref)).slug);
   if (!connector) throw new ApiError('gone', 'This service is no longer in the catalogue');
+  const { trigger, takeOver, trustDomain } = request;
+  if (takeOver && (trigger === 'auto' || connector.definition.method !== 'website'))
+    throw new ApiError('invalidRequest', 'takeOver: only for a manual run on a website');
   const claim = { ...ref, runId: randomUUID() };
   let { credentials, answers } = request;
 
@@ -47,8 +51,11 @@ export async function startRun(
     const now = clock.now();
     requireRunnable(before, request, now);
     credentials = checked('credentials', connector.definition.fields, credentials);
+    const key = await keys.of(db, ref.ownerId);
+    if (trustDomain !== undefined && trustDomain !== openProgress(key, before)?.domain)
+      throw new ApiError('conflict', 'This domain has not asked for the password');
     if (answers) {
-      const challenge = openChallenge(await keys.of(db, ref.ownerId), before);
+      const challenge = openChallenge(key, before);
       if (!challenge) throw new ApiError('conflict', 'The service is not waiting for an answer');
       answers = checked('answers', challenge.fields, answers);
     }
@@ -60,13 +67,15 @@ export async function startRun(
       lastError: null,
       nextRetryAt: null,
       challenge: null,
+      progress: null,
     };
   });
-  context.runs.start(claim, (ending) =>
+  context.runs.start(claim, (ending, held) =>
     performRun(context, {
       claim,
       connector,
       ending,
+      held,
       request: { ...request, credentials, answers },
       savedState: account.savedState,
     })

@@ -15,6 +15,7 @@ export const freshStart = {
   nextRetryAt: null,
   lastError: null,
   challenge: null,
+  progress: null,
   savedState: null,
 } satisfies AccountChange;
 
@@ -28,6 +29,8 @@ export const disconnected = {
 const RETRY_DELAYS = [1 * MINUTE, 5 * MINUTE, 30 * MINUTE];
 /** Trying again cannot help until the user has acted. */
 const WAITS_FOR_USER: (RunError | null)[] = ['loginFailed', 'needsUser', 'storageFull'];
+/** A retry would meet the same end or, for a document that is reported once, hide the report. */
+const WAITS_A_DAY: RunError[] = ['documentTooLarge', 'limitReached', 'noBrowser'];
 
 /** Where a run that ends now leaves its account. */
 export function afterRun(
@@ -36,11 +39,10 @@ export function afterRun(
   now: number
 ): AccountChange {
   const ended = { runId: null, aliveAt: null, lastError: error, failures: 0, nextRetryAt: null };
-  if (error === null) return { ...ended, state: 'ok', lastSuccessAt: now };
+  if (error === null) return { ...ended, state: 'ok', lastSuccessAt: now, progress: null };
   if (error === 'loginFailed') return { ...ended, state: 'loginFailed' };
   const delay = RETRY_DELAYS[failures];
-  // A document that is too large is reported once, so a retry would only hide the report.
-  if (delay === undefined || WAITS_FOR_USER.includes(error) || error === 'documentTooLarge')
+  if (delay === undefined || WAITS_FOR_USER.includes(error) || WAITS_A_DAY.includes(error))
     return { ...ended, state: 'error' };
   return { ...ended, state: 'error', failures: failures + 1, nextRetryAt: now + delay };
 }

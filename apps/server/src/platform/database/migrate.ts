@@ -5,6 +5,7 @@ import * as connectors from './migrations/connectors';
 import * as drive from './migrations/drive';
 import * as notes from './migrations/notes';
 import * as papers from './migrations/papers';
+import * as runProgress from './migrations/runProgress';
 import * as shares from './migrations/shares';
 import * as vault from './migrations/vault';
 import type { Database } from './schema';
@@ -18,6 +19,7 @@ const migrations: Record<string, Migration> = {
   '005-papers': papers,
   '006-notes': notes,
   '007-shares': shares,
+  '009-run-progress': runProgress,
 };
 
 export async function migrate(db: Database): Promise<void> {

@@ -1,4 +1,5 @@
-import { connectorCategories, type ConnectorDef } from '@docvault/protocol';
+import { connectorCategories, mostUsedFirst, type ConnectorDef } from '@docvault/protocol';
+import { getDomain } from 'tldts';
 
 import type { Connector, Definition, Text } from './connector';
 
@@ -7,10 +8,14 @@ type Language = keyof Exclude<Text, string>;
 /** Asked at each use, so one that reads the data folder needs no restart, and should cache. */
 export type ConnectorSource = () => Connector[] | Promise<Connector[]>;
 
-function present(definition: Definition, language: Language): ConnectorDef {
+function present(
+  { frenchName, mailDomains: _, ...definition }: Definition,
+  language: Language
+): ConnectorDef {
   const say = (text: Text): string => (typeof text === 'string' ? text : text[language]);
   return {
     ...definition,
+    name: say({ en: definition.name, fr: frenchName ?? definition.name }),
     help: definition.help && say(definition.help),
     fields: definition.fields.map((field) => ({
       ...field,
@@ -39,11 +44,29 @@ export class Catalogue {
     return (await this.bySlug()).get(slug);
   }
 
-  async list(language: Language): Promise<ConnectorDef[]> {
-    const rank = ({ category }: ConnectorDef): number => connectorCategories.indexOf(category);
-    return [...(await this.bySlug()).values()]
-      .map(({ definition }) => present(definition, language))
-      .sort((a, b) => rank(a) - rank(b) || a.name.localeCompare(b.name, language));
+  /** The services that write from a host or an e-mail address, most used first. */
+  async mailingFrom(sender: string): Promise<Definition[]> {
+    const domain = getDomain(sender) ?? '';
+    const all = await this.#definitions();
+    return all.filter(({ mailDomains }) => mailDomains?.includes(domain)).sort(mostUsedFirst);
+  }
+
+  /** By category. `also` are entries that are only to be shown. */
+  async list(language: Language, also: Definition[] = []): Promise<ConnectorDef[]> {
+    const definitions = await this.#definitions();
+    const slugs = new Set<string | undefined>(definitions.map(({ slug }) => slug));
+    const place = ({ category }: ConnectorDef): number => connectorCategories.indexOf(category);
+    return [...definitions, ...also]
+      .map((each) => (slugs.has(each.otherWay) ? each : { ...each, otherWay: undefined }))
+      .map((definition) => present(definition, language))
+      .sort(
+        (a, b) =>
+          place(a) - place(b) || mostUsedFirst(a, b) || a.name.localeCompare(b.name, language)
+      );
+  }
+
+  async #definitions(): Promise<Definition[]> {
+    return [...(await this.bySlug()).values()].map(({ definition }) => definition);
   }
 }
 

@@ -5,6 +5,7 @@ import {
   type ConnectorField,
   type FieldValues,
   type RunError,
+  type RunProgress,
 } from '@docvault/protocol';
 
 /** A plain string is the same in every language. */
@@ -19,6 +20,16 @@ export interface Field extends Omit<ConnectorField, 'label' | 'help' | 'choices'
 export interface Definition extends Omit<ConnectorDef, 'fields' | 'help'> {
   fields: Field[];
   help?: Text;
+  /** For the rare name that is not a proper one. */
+  frenchName?: string;
+  /** The registrable domains that its mails come from. */
+  mailDomains?: string[];
+}
+
+/** What a run leaves open for the answer to its challenge, such as a page that waits for a code. */
+export interface Held {
+  /** Never rejects. */
+  close(): Promise<void>;
 }
 
 /** What a connector is handed for one run. */
@@ -27,6 +38,11 @@ export interface Run {
   credentials: FieldValues;
   /** The reply to the last challenge, if this run continues one; `{}` after an approval. */
   answers: FieldValues | undefined;
+  /** A domain that the user has just confirmed, by name, as one that may be given the password. */
+  trustDomain: string | undefined;
+  /** The user asks to be shown the website. */
+  takeOver: boolean;
+  accountId: string;
   /** False in an automatic run, which must never make a service send a code. */
   userPresent: boolean;
   /** Aborted when the run stalls or is ended from outside: close connections and child processes. */
@@ -40,6 +56,13 @@ export interface Run {
   seen(reference: string): Promise<boolean>;
   /** Puts off the stall limit during long work that yields nothing. */
   progress(): void;
+  /** Tells the user's devices where the run is. The last report stays after a failure. */
+  report(progress: RunProgress): Promise<void>;
+  /**
+   * What the last run held, if this one answers its challenge on the same node. Whatever `value` is
+   * at the end is closed: at once, or after a challenge that has gone unanswered.
+   */
+  held: { value: Held | undefined };
 }
 
 /** What the service itself says of a document. The rest is read from the PDF. */

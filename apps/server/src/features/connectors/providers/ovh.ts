@@ -35,6 +35,8 @@ export const ovh = (tools: ProviderTools): Connector => ({
     name: 'OVHcloud',
     category: 'telecom',
     kind: 'documents',
+    method: 'api',
+    otherWay: 'woob-ovh',
     confirmedLive: false,
     help: {
       en: 'Fetches your OVHcloud invoices. Create the three keys on OVHcloud’s token page, with only the rights GET /me/bill and GET /me/bill/*, and no expiry.',

@@ -49,6 +49,7 @@ export const qonto = (tools: ProviderTools): Connector => ({
     name: 'Qonto',
     category: 'bank',
     kind: 'bank',
+    method: 'api',
     confirmedLive: false,
     help: {
       en: 'Fetches your Qonto accounts and transactions. The login and secret key are in Qonto’s web app, under Settings → API. They are not your e-mail address and password.',

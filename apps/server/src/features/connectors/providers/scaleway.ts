@@ -29,6 +29,8 @@ export const scaleway = (tools: ProviderTools): Connector => ({
     name: 'Scaleway',
     category: 'telecom',
     kind: 'documents',
+    method: 'api',
+    otherWay: 'woob-scaleway',
     confirmedLive: false,
     help: {
       en: 'Fetches your Scaleway invoices. In the console, under IAM → API keys, create a key whose only permission is BillingReadOnly.',

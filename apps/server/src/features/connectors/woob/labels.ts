@@ -127,6 +127,9 @@ const NAMES: Partial<Record<ConnectorCategory, Record<string, string>>> = {
   },
 };
 
+/** Each module, with its bank's name. */
+export const knownBanks = Object.entries(NAMES.bank ?? {});
+
 export interface Label {
   name: string;
   category: ConnectorCategory;

@@ -4,11 +4,11 @@ import { stat } from 'node:fs/promises';
 import { readableField } from './fieldLabels';
 import { readInstallation } from './install';
 import { layoutOf, recordFile, type Service } from './installation';
-import { labelOf } from './labels';
+import { knownBanks, labelOf } from './labels';
 import { runModule, type Engine } from './run';
 import type { Context } from '../../../platform/context';
 import type { ConnectorSource } from '../kit/catalogue';
-import type { Connector } from '../kit/connector';
+import type { Connector, Definition } from '../kit/connector';
 
 const RUNS_AT_ONCE = 3;
 
@@ -21,6 +21,7 @@ function connectorOf(engine: Engine, service: Service): Connector {
       category,
       kind: service.banks ? 'bank' : 'documents',
       fields: service.fields.map(readableField),
+      method: 'module',
       confirmedLive: false,
       help: service.sendsCodesUnasked
         ? {
@@ -52,4 +53,19 @@ export function woobSource({
     }
     return known.connectors;
   };
+}
+
+/** The banks that woob would bring, so that whoever looks for one learns how to get it. */
+export async function banksAwaitingWoob({ dataDir }: Context['settings']): Promise<Definition[]> {
+  if (await readInstallation(dataDir)) return [];
+  return knownBanks.map(([module, name]) => ({
+    slug: `woob-${module}`,
+    name,
+    category: 'bank',
+    kind: 'bank',
+    method: 'module',
+    needs: 'woob',
+    fields: [],
+    confirmedLive: false,
+  }));
 }

@@ -20,8 +20,9 @@ export interface ConnectorTables {
     lastRunAt: number | null;
     lastSuccessAt: number | null;
     lastError: RunError | null;
-    /** JSON, sealed under the owner's key. */
+    /** JSON, sealed under the owner's key, like `progress`. */
     challenge: Buffer | null;
+    progress: Buffer | null;
     /** Sealed under the `stateKey` that comes with each run. */
     savedState: Buffer | null;
     docCount: Generated<number>;

@@ -69,6 +69,7 @@ const PRESETS: Preset[] = [
 const mailbox = {
   category: 'mailbox',
   kind: 'documents',
+  method: 'mailbox',
   confirmedLive: false,
   help: {
     en: 'Collects the PDFs attached to your mail, and changes nothing in the mailbox. Billers that mail only a link, such as EDF, Engie or Free, are not reached this way.',
