@@ -1,26 +1,8 @@
 import { z } from 'zod';
 
 import type { Endpoints } from './endpoint';
-import { limits } from './limits';
+import { ItemName } from './names';
 import { ById, Id, pageOf, PageQuery, Ticket, Timestamp } from './primitives';
-
-/** The name of a file or folder, as it is stored. */
-export const ItemName = z
-  .string()
-  .max(4 * limits.nameCharacters, `At most ${limits.nameCharacters} characters`)
-  // Half of a surrogate pair, left by cutting a name short, cannot be written as UTF-8.
-  .overwrite((name) => name.replace(/[\ud800-\udfff]/gu, '\ufffd'))
-  .normalize('NFC')
-  .min(1, 'A name is needed')
-  .refine(
-    (name) => [...name].length <= limits.nameCharacters,
-    `At most ${limits.nameCharacters} characters`
-  )
-  .refine(
-    (name) => !/[/\u0000-\u001f\u007f-\u009f]/.test(name),
-    'A name cannot hold "/" or a control character'
-  )
-  .refine((name) => name !== '.' && name !== '..', 'A name cannot be "." or ".."');
 
 /** Pickers give odd types or none, which is no reason to refuse a file. */
 const Mime = z

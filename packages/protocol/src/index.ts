@@ -7,6 +7,7 @@ export * from './endpoint';
 export * from './errors';
 export * from './failures';
 export * from './limits';
+export * from './names';
 export * from './notes';
 export * from './papers';
 export * from './primitives';

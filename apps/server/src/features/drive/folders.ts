@@ -1,4 +1,4 @@
-import type { Folder, foldersApi, Page, Parsed } from '@docvault/protocol';
+import { tidyName, type Folder, type foldersApi, type Page, type Parsed } from '@docvault/protocol';
 import { randomUUID } from 'node:crypto';
 
 import {
@@ -10,7 +10,7 @@ import {
   survivingPlace,
   type DriveEdit,
 } from './edit';
-import { findFreeName, requireFreeName, tidyName, type PlacedName } from './names';
+import { findFreeName, requireFreeName, type PlacedName } from './names';
 import { presentFolder } from './present';
 import { requireFit } from './tree';
 import type { Context } from '../../platform/context';

@@ -1,7 +1,9 @@
-import { ApiError, limits } from '@docvault/protocol';
+import { ApiError, nameKey, numberedName } from '@docvault/protocol';
 
 import type { Context } from '../../platform/context';
 import { prepared } from '../../platform/database/prepared';
+
+export { tidyName } from '@docvault/protocol';
 
 /** A folder of one owner; a null `folderId` is their root. */
 export interface Place {
@@ -14,26 +16,9 @@ export interface PlacedName {
   nameHash: string;
 }
 
-/** Makes a valid name of text that nobody can be asked to correct, such as a mail attachment's. */
-export function tidyName(text: string): string {
-  const name = text
-    .normalize('NFC')
-    .replace(/[/\p{Cc}\p{Cs}]/gu, '_')
-    .trim();
-  return /^\.{0,2}$/.test(name) ? '_' : withSuffix(name, '');
-}
-
-/** Puts `suffix` before the extension, and shortens the rest if the name would be too long. */
-function withSuffix(name: string, suffix: string): string {
-  const extension = /(?<=.)\.[^.\s]{1,16}$/u.exec(name)?.[0] ?? '';
-  const stem = [...name.slice(0, name.length - extension.length)];
-  const ending = suffix + extension;
-  return stem.slice(0, limits.nameCharacters - [...ending].length).join('') + ending;
-}
-
 async function hashName({ db, keys }: Context, place: Place, name: string): Promise<string> {
   const key = await keys.of(db, place.ownerId);
-  return key.hash('name', `${place.folderId ?? ''}/${name.toLowerCase()}`);
+  return key.hash('name', `${place.folderId ?? ''}/${nameKey(name)}`);
 }
 
 const selectHolders = prepared((db, nameHashes: { files: string; folders: string }) =>
@@ -69,10 +54,6 @@ export async function requireFreeName(
   if (((await holderOf(context, nameHash)) ?? id) !== id)
     throw new ApiError('nameTaken', 'This folder already holds something of that name');
   return nameHash;
-}
-
-function numberedName(name: string, number: number): string {
-  return number === 1 ? name : withSuffix(name, ` (${number})`);
 }
 
 /** `wanted` or, if that is taken, "wanted (2).ext" and so on. The owner must be locked. */

@@ -1,8 +1,8 @@
-import { limits, type File, type FileSource } from '@docvault/protocol';
+import { limits, tidyName, type File, type FileSource } from '@docvault/protocol';
 import { createHash, randomUUID } from 'node:crypto';
 
 import { editDrive, idTaken, isIdUsed, survivingPlace, type DriveEdit } from './edit';
-import { findFreeName, tidyName } from './names';
+import { findFreeName } from './names';
 import { describeFile, sealFileDetails, type FileDetails } from './present';
 import { addUsage, requireRoom } from './quota';
 import { chunkCount, drawFileKey, type ContentRow } from '../../content/content';
