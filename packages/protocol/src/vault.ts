@@ -85,14 +85,16 @@ export type ItemsWrite = z.infer<typeof ItemsWrite>;
 export const KeyWrite = ItemsWrite.extend({
   baseNonce: Nonce.nullable(),
   key: WellFormedKeyInfo,
-  connectors: z.array(
-    z.object({
-      id: Id,
-      baseNonce: Nonce,
-      encryptedCredentials: cipherOfAtMost(limits.vaultItemBytes),
-      nonce: Nonce,
-    })
-  ),
+  connectors: z
+    .array(
+      z.object({
+        id: Id,
+        baseNonce: Nonce,
+        encryptedCredentials: cipherOfAtMost(limits.vaultItemBytes),
+        nonce: Nonce,
+      })
+    )
+    .max(limits.vaultItems),
   /** Items and connector accounts that are carried over as they are. */
   unreadable: Ids,
 });

@@ -7,12 +7,16 @@ import {
   type Reply,
 } from '@docvault/protocol';
 import axios, { type AxiosError, type AxiosRequestConfig } from 'axios';
-import axiosRetry from 'axios-retry';
+import axiosRetry, { retryAfter } from 'axios-retry';
 
 import type { Platform } from '../basics/platform';
 
 const TIMEOUT = 30 * SECOND;
 const GATEWAY_FAULTS = [502, 503, 504];
+const RETRIES_AFTER_FAULT = 3;
+const RETRIES_WHILE_BUSY = 10;
+/** A longer wait, as for another sign-in code, is for the user to know of. */
+const LONGEST_WAIT = 5 * SECOND;
 
 /** Passed on to axios. `data` is a raw body, for endpoints that take no JSON. */
 export type CallOptions = Pick<
@@ -55,6 +59,12 @@ function isPassingFault({ response, code }: AxiosError): boolean {
     : !['ERR_CANCELED', 'ECONNABORTED'].includes(code ?? '');
 }
 
+/** The server did nothing, so even a call that is not repeatable may be sent again. */
+function isBusy(error: AxiosError): boolean {
+  const wait = retryAfter(error);
+  return error.response?.status === 429 && wait > 0 && wait <= LONGEST_WAIT;
+}
+
 /** The one HTTP client. It knows nothing of sign-in. */
 export function createTransport(platform: Platform, serverUrl: string): Call {
   const http = axios.create({
@@ -65,13 +75,17 @@ export function createTransport(platform: Platform, serverUrl: string): Call {
   });
   axiosRetry(http, {
     shouldResetTimeout: true,
-    // With no network, repeats would only delay the screen that says so.
-    retryCondition: (error) =>
-      isPassingFault(error) &&
-      platform.network.current().online &&
-      platform.retryDelayMs(1) !== null,
-    retryDelay: (attempt) => platform.retryDelayMs(attempt) ?? 0,
+    retries: RETRIES_WHILE_BUSY,
+    retryDelay: (attempt, error) =>
+      isBusy(error) ? retryAfter(error) : (platform.retryDelayMs(attempt) ?? 0),
   });
+
+  function maySendAgain(error: AxiosError, repeatable: boolean): boolean {
+    // With no network, repeats would only delay the screen that says so.
+    if (!platform.network.current().online || platform.retryDelayMs(1) === null) return false;
+    const retries = error.config?.['axios-retry']?.retryCount ?? 0;
+    return isBusy(error) || (repeatable && isPassingFault(error) && retries < RETRIES_AFTER_FAULT);
+  }
 
   return async <E extends Endpoint>(endpoint: E, input: Input<E>, options: CallOptions = {}) => {
     const { params, query, body } = input as Parts;
@@ -83,7 +97,7 @@ export function createTransport(platform: Platform, serverUrl: string): Call {
         params: query,
         // axios would label a POST that has no body as a form.
         data: body ?? (method === 'POST' ? {} : undefined),
-        'axios-retry': { retries: repeatable ? 3 : 0 },
+        'axios-retry': { retryCondition: (error) => maySendAgain(error, repeatable) },
         ...options,
       })
       .catch((error: unknown) => Promise.reject(toFailure(error)));

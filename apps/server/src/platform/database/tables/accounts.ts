@@ -1,7 +1,7 @@
 import type { Generated } from 'kysely';
 
 export interface AccountTables {
-  serverFacts: { name: 'mode' | 'masterKeyCheck'; value: string };
+  serverFacts: { name: 'mode' | 'masterKeyCheck' | 'time'; value: string };
   users: {
     id: string;
     email: string;
