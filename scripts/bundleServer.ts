@@ -2,12 +2,17 @@ import { build } from 'esbuild';
 import { chmodSync, cpSync } from 'node:fs';
 import path from 'node:path';
 
-/** `outdir` must be able to reach `node_modules`, for the one native module. */
+import manifest from '../package.json';
+
+/**
+ * `outdir` must be able to reach `node_modules`, for the root package's dependencies: they load
+ * native code, WebAssembly or data from their own folders, so they are not bundled.
+ */
 export async function bundleServer(outdir: string): Promise<void> {
   await build({
     entryPoints: {
       docvault: 'apps/server/src/commands/docvault.ts',
-      pdfReader: 'apps/server/src/reading/pdfReader.ts',
+      reader: 'apps/server/src/reading/reader.ts',
     },
     outdir,
     bundle: true,
@@ -23,7 +28,7 @@ export async function bundleServer(outdir: string): Promise<void> {
     platform: 'node',
     target: 'node20',
     format: 'esm',
-    external: ['better-sqlite3', 'pg-native'],
+    external: [...Object.keys(manifest.dependencies), 'pg-native'],
     // Bundled CommonJS packages still call `require` for Node's own modules.
     banner: {
       js: "#!/usr/bin/env node\nimport { createRequire as requireFrom } from 'node:module';\nconst require = requireFrom(import.meta.url);",

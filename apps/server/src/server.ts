@@ -26,13 +26,14 @@ import { createMailer } from './platform/mail';
 import { joinOtherNodes } from './platform/otherNodes';
 import { createRouter } from './platform/router';
 import { Realtime } from './platform/sockets/realtime';
-import { PdfReaders } from './reading/readers';
+import { Readers, type ReaderOptions } from './reading/readers';
 
 export interface Surroundings {
   /** Takes the log and, in local mode, the mail. */
   print: (text: string) => void;
   clock?: Clock;
   webRoot?: string;
+  readers?: ReaderOptions;
 }
 
 export interface RunningServer {
@@ -45,7 +46,7 @@ export interface RunningServer {
 
 export async function startServer(
   settings: Settings,
-  { print, clock = systemClock, webRoot }: Surroundings
+  { print, clock = systemClock, webRoot, readers }: Surroundings
 ): Promise<RunningServer> {
   await mkdir(settings.dataDir, { recursive: true, mode: 0o700 });
   const db = openDatabase(settings);
@@ -68,7 +69,7 @@ export async function startServer(
     tokens: new SignedTokens(keys.master.derive('tokens'), clock),
     sendMail: createMailer(settings, print, app.log),
     realtime: new Realtime(app.server, settings, callerOf),
-    readers: new PdfReaders(),
+    readers: new Readers(readers),
     catalogue: new Catalogue(),
     runs: new ActiveRuns(),
   };

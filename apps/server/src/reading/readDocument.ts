@@ -1,23 +1,27 @@
-import { BOILERPLATE, INVOICE_WORDS } from './kind';
-import type { Reading } from './reading';
-import { anyOf, fold } from './text';
+import { LARGEST_READ } from './basics/limits';
+import { UNREAD, type Hints, type Reading } from './basics/reading';
+import { Unreadable } from './basics/unreadable';
 import type { Context } from '../platform/context';
 
-const SHORT_NAMES = anyOf('cg[uvas]', 'cgvu', 'agb', 'tos', 'terms', 't ?(?:&|and) ?cs?');
-
-function isBoilerplateName(fileName: string): boolean {
-  const words = fold(fileName.replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2').replace(/[_.+-]/g, ' '));
-  return (BOILERPLATE.test(words) || SHORT_NAMES.test(words)) && !INVOICE_WORDS.test(words);
+export interface ReadOptions {
+  hints?: Hints;
+  /** Whether a scan or a picture is worth a few seconds of OCR. */
+  ocr?: boolean;
+  /** Whether nobody waits for it. */
+  backlog?: boolean;
 }
 
-/** Reads a PDF off the main thread. One that cannot be read is `other`, with empty fields. */
+/** The text and fields of a PDF, a picture or an e-invoice, or else the `problem` with it. */
 export async function readDocument(
-  { readers }: Context,
-  pdf: Uint8Array,
-  fileName = ''
+  { readers }: Pick<Context, 'readers'>,
+  bytes: Uint8Array,
+  { hints, ocr, backlog }: ReadOptions = {}
 ): Promise<Reading> {
-  const reading = await readers.read(pdf);
-  return reading.kind === 'other' && isBoilerplateName(fileName)
-    ? { ...reading, kind: 'boilerplate' }
-    : reading;
+  if (bytes.length > LARGEST_READ) return { ...UNREAD, problem: 'tooLarge' };
+  try {
+    return await readers.run(ocr ? 'readWithOcr' : 'read', { bytes, hints }, { backlog });
+  } catch (error) {
+    if (error instanceof Unreadable) return { ...UNREAD, problem: error.problem };
+    throw error;
+  }
 }

@@ -1,128 +1,59 @@
 import { MiB, SECOND } from '@docvault/protocol';
-import { Semaphore } from 'async-mutex';
-import { fork, type ChildProcess } from 'node:child_process';
-import { createRequire } from 'node:module';
-import path from 'node:path';
-import { pathToFileURL } from 'node:url';
+import { constants } from 'node:os';
 
-import { UNREAD, type Reading } from './reading';
+import { Pool } from './pool';
+import { tasks, type InputOf, type OutputOf, type TaskName } from './tasks';
 import { systemClock, type Clock } from '../platform/basics/clock';
 
-const READERS = 2;
-const START_WITHIN = 30 * SECOND;
-const READ_WITHIN = 10 * SECOND;
-const IDLE_FOR = 20 * SECOND;
-const MEMORY_BYTES = 400 * MiB;
-
-function launch(memoryBytes: number): ChildProcess {
-  // The build puts `pdfReader.js` beside the bundled command. From source, tsx must compile it.
-  const extension = path.extname(import.meta.url);
-  const execArgv =
-    extension === '.ts'
-      ? ['--import', pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href]
-      : [];
-  return fork(new URL(`pdfReader${extension}`, import.meta.url), [String(memoryBytes)], {
-    // It takes about a third off a reader's memory.
-    execArgv: [...execArgv, '--optimize-for-size'],
-    // A reader parses strangers' files: it gets none of the server's settings, and cannot log.
-    env: {},
-    stdio: 'ignore',
-    serialization: 'advanced',
-  });
+export interface ReaderOptions {
+  clock?: Clock;
+  /** What one process may hold before it is killed. */
+  memoryBytes?: number;
+  backlogNiceness?: number;
 }
 
-/** The reader's next message, or undefined if it dies or is late. */
-function nextMessage<Message>(
-  reader: ChildProcess,
-  clock: Clock,
-  ms: number
-): Promise<Message | undefined> {
-  return new Promise((resolve) => {
-    const settle = (message?: Message): void => {
-      cancelTimer();
-      reader.off('message', settle).off('exit', fail).off('error', fail);
-      resolve(message);
-    };
-    const fail = (): void => settle();
-    const cancelTimer = clock.after(ms, fail);
-    reader.on('message', settle).on('exit', fail).on('error', fail);
-  });
-}
+// On a busy machine, a process of low priority gets about a tenth of a core.
+const BACKLOG_PATIENCE = 10;
 
-/**
- * A small pool of processes that read PDFs. Threads would not do: their memory limit leaves out
- * buffers, which is where a compressed stream swells.
- */
-export class PdfReaders {
-  readonly #turns = new Semaphore(READERS);
-  readonly #alive = new Set<ChildProcess>();
-  readonly #idle = new Map<ChildProcess, () => void>();
-  #stopped = false;
+/** Runs the decoders. A backlog has a process of its own, so that a user never waits behind it. */
+export class Readers {
+  readonly #awaited: Pool;
+  readonly #backlog: Pool;
 
-  constructor(
-    private readonly clock: Clock = systemClock,
-    private readonly memoryBytes = MEMORY_BYTES
-  ) {}
-
-  get size(): number {
-    return this.#alive.size;
+  constructor({
+    clock = systemClock,
+    memoryBytes = 1024 * MiB,
+    backlogNiceness = constants.priority.PRIORITY_BELOW_NORMAL,
+  }: ReaderOptions = {}) {
+    this.#awaited = new Pool({ clock, memoryBytes, processes: 2, niceness: 0 });
+    this.#backlog = new Pool({ clock, memoryBytes, processes: 1, niceness: backlogNiceness });
   }
 
-  /** A PDF that is damaged, locked, too slow or too large gives `UNREAD`. */
-  read(pdf: Uint8Array): Promise<Reading> {
-    return this.#turns.runExclusive(async () => {
-      if (this.#stopped) throw new Error('The server is stopping');
-      const reader = this.#takeIdle() ?? (await this.#start());
-      reader.send(pdf);
-      const reading = await nextMessage<Reading>(reader, this.clock, READ_WITHIN);
-      if (this.#stopped) throw new Error('The server is stopping');
-      if (reading) this.#rest(reader);
-      else this.#end(reader);
-      return reading ?? UNREAD;
-    });
+  get size(): number {
+    return this.#awaited.size + this.#backlog.size;
+  }
+
+  /** Throws `Unreadable` for content that is damaged, locked, too slow or too large. */
+  run<Name extends TaskName>(
+    name: Name,
+    input: InputOf<Name>,
+    { backlog = false } = {}
+  ): Promise<OutputOf<Name>> {
+    const ms = tasks[name].seconds * SECOND;
+    const output = backlog
+      ? this.#backlog.ask({ name, input }, ms * BACKLOG_PATIENCE)
+      : this.#awaited.ask({ name, input }, ms);
+    return output as Promise<OutputOf<Name>>;
   }
 
   stop(): void {
-    this.#stopped = true;
-    for (const reader of this.#alive) this.#end(reader);
-  }
-
-  async #start(): Promise<ChildProcess> {
-    const reader = launch(this.memoryBytes);
-    this.#alive.add(reader);
-    reader.on('exit', () => this.#end(reader)).on('error', () => this.#end(reader));
-    if (await nextMessage(reader, this.clock, START_WITHIN)) return reader;
-    this.#end(reader);
-    throw new Error('The PDF reader did not start');
-  }
-
-  #takeIdle(): ChildProcess | undefined {
-    const [reader] = this.#idle.keys();
-    if (reader) this.#wake(reader);
-    return reader;
-  }
-
-  #rest(reader: ChildProcess): void {
-    this.#idle.set(
-      reader,
-      this.clock.after(IDLE_FOR, () => this.#end(reader))
-    );
-  }
-
-  #wake(reader: ChildProcess): void {
-    this.#idle.get(reader)?.();
-    this.#idle.delete(reader);
-  }
-
-  #end(reader: ChildProcess): void {
-    this.#wake(reader);
-    this.#alive.delete(reader);
-    reader.kill('SIGKILL');
+    this.#awaited.stop();
+    this.#backlog.stop();
   }
 }
 
 declare module '../platform/context' {
   interface Context {
-    readers: PdfReaders;
+    readers: Readers;
   }
 }

@@ -4,11 +4,18 @@ import { PDFDocument, StandardFonts } from 'pdf-lib';
 import { describe, expect, test } from 'vitest';
 
 import { layouts } from './layouts';
-import { amountsIn } from '../../src/reading/money';
-import { readPdf } from '../../src/reading/readPdf';
-import { fold } from '../../src/reading/text';
+import { fold } from '../../src/reading/basics/text';
+import { amountsIn } from '../../src/reading/fields/money';
+import { read as readBytes } from '../../src/reading/read';
 import { drawPdf } from '../support/pages';
 
+async function readPdf(bytes: Uint8Array) {
+  const {
+    kind,
+    fields: { type, expiresOn: _, ...fields },
+  } = await readBytes({ bytes });
+  return { kind: kind === 'document' ? type : kind, ...fields };
+}
 const read = async (text: string) => readPdf(await drawPdf(text));
 
 test.each(Object.entries(layouts))('reads %s', async (_, [text, expected]) => {

@@ -42,6 +42,8 @@ export async function startTestServer(
       {
         clock,
         webRoot,
+        // Other tests keep the cores busy, and would starve a backlog.
+        readers: { backlogNiceness: 0 },
         print: (text) => printed.push(text),
       }
     );

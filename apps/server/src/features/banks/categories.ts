@@ -1,6 +1,6 @@
 import type { Category } from '@docvault/protocol';
 
-import { anyOf, fold } from '../../reading/text';
+import { anyOf, fold } from '../../reading/basics/text';
 
 // The first rule that fits wins, so what was bought comes before how it was paid.
 const WORDS: [Category, string][] = [

@@ -1,5 +1,5 @@
-import { LEGAL_FORMS } from '../../reading/legalForms';
-import { fold } from '../../reading/text';
+import { LEGAL_FORMS } from '../../reading/basics/legalForms';
+import { fold } from '../../reading/basics/text';
 
 // Banks write "&" as ET, or drop it.
 const IGNORED = new Set([...LEGAL_FORMS, 'et', 'and', 'com', 'fr', 'www']);

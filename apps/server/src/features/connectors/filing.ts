@@ -56,10 +56,10 @@ async function describe(
   };
   if (given.type && !Object.values(given).includes(undefined))
     return { ...given, type: given.type };
-  const read = await readDocument(context, pdf, name);
-  if (unsorted && read.kind === 'boilerplate') return undefined;
+  const { kind, fields: read } = await readDocument(context, pdf, { hints: { fileName: name } });
+  if (unsorted && kind === 'boilerplate') return undefined;
   return {
-    type: given.type ?? (read.kind === 'invoice' ? 'invoice' : 'other'),
+    type: given.type ?? read.type,
     issuer: given.issuer ?? read.issuer,
     amountCents: given.amountCents ?? read.amountCents,
     currency: given.currency ?? read.currency,

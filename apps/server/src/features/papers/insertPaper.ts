@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Context } from '../../platform/context';
 import type { SealingKey } from '../../platform/keys/sealingKey';
-import type { InvoiceFields } from '../../reading/reading';
+import type { InvoiceFields } from '../../reading/basics/reading';
 
 export interface PaperToInsert extends Partial<InvoiceFields> {
   id?: string;

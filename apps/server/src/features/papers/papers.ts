@@ -21,7 +21,8 @@ import { lockOwner } from '../../platform/database/lockOwner';
 import { byCreation, inPage, toPage } from '../../platform/database/paging';
 import type { Database, Row, Tables } from '../../platform/database/schema';
 import type { SealingKey } from '../../platform/keys/sealingKey';
-import { UNREAD, type InvoiceFields } from '../../reading/reading';
+import { NO_FIELDS, type InvoiceFields } from '../../reading/basics/reading';
+import { readDocument } from '../../reading/readDocument';
 import { openFileDetails } from '../drive/present';
 
 type PaperRow = Row<'papers'> & Pick<Row<'files'>, 'details'>;
@@ -83,8 +84,8 @@ function ownFile(db: Database, ownerId: string, id: string): Promise<Row<'files'
 async function readInvoice(context: Context, file: Row<'files'>): Promise<InvoiceFields> {
   const { name, mime } = openFileDetails(await context.keys.of(context.db, file.ownerId), file);
   const isPdf = mime === 'application/pdf' || /\.pdf$/i.test(name);
-  if (!isPdf || file.sizeBytes > limits.fetchedDocumentBytes) return UNREAD;
-  return context.readers.read(await buffer(readContent(context, file)));
+  if (!isPdf || file.sizeBytes > limits.fetchedDocumentBytes) return NO_FIELDS;
+  return (await readDocument(context, await buffer(readContent(context, file)))).fields;
 }
 
 async function writeFields(
@@ -125,7 +126,7 @@ export async function createPaper(
   { id, fileId, ...given }: NewPaper
 ): Promise<Paper> {
   const file = await ownFile(context.db, ownerId, fileId);
-  const read = given.type === 'invoice' ? await readInvoice(context, file) : UNREAD;
+  const read = given.type === 'invoice' ? await readInvoice(context, file) : NO_FIELDS;
   return changePaper(context, ownerId, async (context) => {
     await ownFile(context.db, ownerId, fileId);
     const papers = context.db.selectFrom('papers').select(['id', 'amountCents as formerCents']);

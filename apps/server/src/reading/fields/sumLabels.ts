@@ -1,6 +1,6 @@
 import { datesIn, MONTH } from './dates';
 import { CURRENCY } from './money';
-import { anyOf, ending } from './text';
+import { anyOf, ending } from '../basics/text';
 
 /**
  * What a label says of the sum beside it. `gross` is plainly the total with tax; a bare `total` may

@@ -1,6 +1,6 @@
 import { dateOrderOf, datesIn } from './dates';
-import { isItemHeading, neighbour, textOf, type Line } from './layout';
-import { anyOf, ending } from './text';
+import { anyOf, ending } from '../basics/text';
+import { isItemHeading, neighbour, textOf, type Line } from '../layout/lines';
 
 const DOCUMENT =
   "(?:de |d'|du )?(?:la |l'|votre )?(?:facture|facturation|emission|avoir|recu|document)";

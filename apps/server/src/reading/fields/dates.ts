@@ -1,6 +1,6 @@
 import { CalendarDate } from '@docvault/protocol';
 
-import { anyOf } from './text';
+import { anyOf } from '../basics/text';
 
 /** Which comes first in a date such as 03/04/2026, where the document shows it. */
 export type DateOrder = 'day' | 'month' | undefined;

@@ -1,13 +1,5 @@
-import { anyOf, fold } from './text';
-
-/** A run of text as the PDF draws it, in points from the top left corner. `y` is its baseline. */
-export interface Run {
-  text: string;
-  x: number;
-  y: number;
-  width: number;
-  size: number;
-}
+import type { Run } from './sheet';
+import { anyOf, fold } from '../basics/text';
 
 /** Words that a reader sees as one piece: a label, a value, a sentence. */
 export interface Cell {
@@ -60,6 +52,11 @@ export function linesOf(runs: Run[], page: number): Line[] {
     const cells = cellsOf(row.runs);
     return { page, y: row.y, cells, folded: cells.map(({ folded }) => folded).join(' | ') };
   });
+}
+
+/** The plain text of each line. */
+export function rowsOf(runs: Run[]): string[] {
+  return linesOf(runs, 1).map(({ cells }) => cells.map(({ text }) => text).join(' '));
 }
 
 /** The nearest cell in the same column, one row down (1) or up (-1). */

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { readPdf } from '../../src/reading/readPdf';
+import { read } from '../../src/reading/read';
 import { drawPdf } from '../support/pages';
 
 const nest = (path: string, content: string) =>
@@ -52,8 +52,9 @@ test.each([
   ],
 ])('%s outweighs the page, among other attachments', async (_, name, xml, amountCents) => {
   const pdf = await drawPdf('Total TTC | 1,00 €', { 'a.xml': '<a/>', [name]: xml });
-  expect(await readPdf(pdf)).toEqual({
-    kind: 'invoice',
+  expect((await read({ bytes: pdf })).fields).toEqual({
+    type: 'invoice',
+    expiresOn: null,
     issuer: 'Sel & Café',
     amountCents,
     currency: 'EUR',
@@ -65,6 +66,9 @@ test.each(['<x:Cross', facturX('380', 'n/a')])(
   'the page fills in for unusable XML %#',
   async (xml) => {
     const pdf = await drawPdf('# Facture\nTotal TTC | 1,00 €', { 'factur-x.xml': xml });
-    expect(await readPdf(pdf)).toMatchObject({ kind: 'invoice', amountCents: 100 });
+    expect((await read({ bytes: pdf })).fields).toMatchObject({
+      type: 'invoice',
+      amountCents: 100,
+    });
   }
 );

@@ -1,6 +1,5 @@
-import type { Cell, Line } from './layout';
-import type { Reading } from './reading';
-import { anyOf } from './text';
+import { anyOf, fold } from '../basics/text';
+import type { Cell, Line } from '../layout/lines';
 
 const CREDIT_NOTE =
   "(?:facture d')?avoir|note de credit|credit (?:note|memo)|gutschrift|creditnota|creditfactuur";
@@ -50,7 +49,11 @@ export function isCreditNote(lines: Line[]): boolean {
 }
 
 /** A document is what its most prominent title says. Terms often mention invoices, and the reverse. */
-export function kindOf(lines: Line[], hasTotal: boolean, hasAmounts: boolean): Reading['kind'] {
+export function kindOf(
+  lines: Line[],
+  hasTotal: boolean,
+  hasAmounts: boolean
+): 'invoice' | 'other' | 'boilerplate' {
   for (const { cell, standsOut } of titlesOf(lines)) {
     const isInvoice = INVOICE_WORDS.test(cell.folded);
     if (standsOut && OTHER_PAPERS.test(cell.folded) && (!isInvoice || /forma/.test(cell.folded)))
@@ -59,4 +62,11 @@ export function kindOf(lines: Line[], hasTotal: boolean, hasAmounts: boolean): R
     if (isInvoice && hasAmounts) return 'invoice';
   }
   return hasTotal && lines.some(({ folded }) => INVOICE_WORDS.test(folded)) ? 'invoice' : 'other';
+}
+
+const SHORT_NAMES = anyOf('cg[uvas]', 'cgvu', 'agb', 'tos', '^terms', 't ?(?:&|and) ?cs?');
+
+export function isBoilerplateName(fileName: string): boolean {
+  const words = fold(fileName.replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2').replace(/[_.+-]/g, ' '));
+  return (BOILERPLATE.test(words) || SHORT_NAMES.test(words)) && !INVOICE_WORDS.test(words);
 }

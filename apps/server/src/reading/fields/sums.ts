@@ -1,6 +1,6 @@
-import { isItemHeading, neighbour, type Cell, type Line } from './layout';
 import { amountsIn, CURRENCY, currenciesIn, type Money } from './money';
 import { roleOf, type Role } from './sumLabels';
+import { isItemHeading, neighbour, type Cell, type Line } from '../layout/lines';
 
 export interface Sum {
   role: Role;

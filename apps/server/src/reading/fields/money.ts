@@ -1,5 +1,5 @@
 import { MONTH } from './dates';
-import { anyOf } from './text';
+import { anyOf } from '../basics/text';
 
 export interface Money {
   cents: number;

@@ -2,9 +2,9 @@ import { Issuer } from '@docvault/protocol';
 
 import { datesIn } from './dates';
 import { INVOICE_WORDS } from './kind';
-import { neighbour, textOf, type Cell, type Line } from './layout';
-import { LEGAL_FORMS } from './legalForms';
-import { anyOf, fold } from './text';
+import { LEGAL_FORMS } from '../basics/legalForms';
+import { anyOf, fold } from '../basics/text';
+import { neighbour, textOf, type Cell, type Line } from '../layout/lines';
 
 // The weight of each sign that a name is the seller's. None but the first two is enough alone.
 const WEIGHT = { labelled: 5, legalNotice: 4, website: 2, letterhead: 2, legalForm: 1, address: 1 };

@@ -1,8 +1,8 @@
-import { textOf, type Line } from './layout';
 import { amountsIn, currencyOf, type Money } from './money';
 import { CARRIED, type Role } from './sumLabels';
 import { labelledSums, type Sum } from './sums';
-import { anyOf } from './text';
+import { anyOf } from '../basics/text';
+import { textOf, type Line } from '../layout/lines';
 
 const TOTALS: Role[] = ['gross', 'total', 'due', 'paid'];
 const INSTALMENTS = anyOf('mensualites?|en \\d+ fois|echeancier|install?ments?');

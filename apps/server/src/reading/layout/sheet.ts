@@ -1,0 +1,20 @@
+/** A piece of text as it is drawn, in points from the top left corner. `y` is its baseline. */
+export interface Run {
+  text: string;
+  x: number;
+  y: number;
+  width: number;
+  size: number;
+  bold?: boolean;
+  /** How sure OCR is of it, from 0 to 1. */
+  confidence?: number;
+}
+
+/** The text of a page, turned so that most of it is upright. */
+export interface Sheet {
+  width: number;
+  height: number;
+  runs: Run[];
+  /** Lines that run another way than the rest, as legal notices do in a margin. */
+  sideways: string[];
+}

@@ -1,0 +1,28 @@
+import * as mupdf from 'mupdf';
+
+import { freeing } from './open';
+
+const A4 = { width: 595, height: 842 };
+const FONT_SIZE = 10;
+const MOST_PAGES = 50;
+
+export const escapeHtml = (text: string): string =>
+  text.replace(/[&<>"]/g, (sign) => `&#${sign.charCodeAt(0)};`);
+
+/** Lays HTML out on A4 pages. MuPDF has no network and no files here, so it loads nothing. */
+export function pdfFromHtml(html: string): Uint8Array {
+  return freeing(mupdf.Document.openDocument(Buffer.from(html), 'text/html'), (source) =>
+    freeing(new mupdf.Buffer(), (output) => {
+      source.layout(A4.width, A4.height, FONT_SIZE);
+      freeing(new mupdf.DocumentWriter(output, 'pdf', 'compress'), (writer) => {
+        for (let index = 0; index < Math.min(source.countPages(), MOST_PAGES); index++)
+          freeing(source.loadPage(index), (page) => {
+            page.run(writer.beginPage(page.getBounds()), mupdf.Matrix.identity);
+            writer.endPage();
+          });
+        writer.close();
+      });
+      return output.asUint8Array().slice();
+    })
+  );
+}

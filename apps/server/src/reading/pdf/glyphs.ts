@@ -1,0 +1,51 @@
+import type * as mupdf from 'mupdf';
+
+import { freeing } from './open';
+import type { Run } from '../layout/sheet';
+
+/** Characters that MuPDF takes for one line, placed as if the page were turned to read them. */
+export interface Stroke {
+  /** Quarter turns, clockwise, from level text. */
+  turns: number;
+  glyphs: Run[];
+}
+
+// The sine of the steepest slope that is still level. Watermarks are steeper.
+const LEVEL = 0.1;
+
+export function strokesOf(page: mupdf.Page): Stroke[] {
+  const [left, top, right, bottom] = page.getBounds();
+  const turned = ([x, y]: mupdf.Point, turns: number): mupdf.Point => {
+    if (turns === 0) return [x - left, y - top];
+    if (turns === 1) return [y - top, right - x];
+    return turns === 2 ? [right - x, bottom - y] : [bottom - y, x - left];
+  };
+  const boldness = new Map<number, boolean>();
+  function isBold(font: mupdf.Font): boolean {
+    const bold =
+      boldness.get(font.pointer) ?? (font.isBold() || /bold|black|heavy/i.test(font.getName()));
+    boldness.set(font.pointer, bold);
+    return bold;
+  }
+  const strokes: Stroke[] = [];
+  let stroke: Stroke | undefined;
+  // Unlike the page itself, its display list holds what was typed into its form fields.
+  const text = freeing(page.toDisplayList(), (list) => list.toStructuredText(''));
+  freeing(text, () =>
+    text.walk({
+      beginLine(_box, _mode, [dx, dy]) {
+        const turns = (Math.round(Math.atan2(dy, dx) / (Math.PI / 2)) + 4) % 4;
+        stroke = Math.min(Math.abs(dx), Math.abs(dy)) < LEVEL ? { turns, glyphs: [] } : undefined;
+        if (stroke) strokes.push(stroke);
+      },
+      onChar(character, origin, font, size, quad) {
+        const bold = freeing(font, isBold);
+        if (!stroke) return;
+        const [x, y] = turned(origin, stroke.turns);
+        const width = Math.hypot(quad[2] - quad[0], quad[3] - quad[1]);
+        stroke.glyphs.push({ text: character, x, y, width, size, bold });
+      },
+    })
+  );
+  return strokes;
+}

@@ -1,0 +1,27 @@
+import type * as mupdf from 'mupdf';
+
+import { strokesOf } from './glyphs';
+import { freeing } from './open';
+import { rowsOf } from '../layout/lines';
+import type { Run, Sheet } from '../layout/sheet';
+import { runsFrom } from '../layout/typography';
+
+export function sheetOf(pdf: mupdf.PDFDocument, index: number): Sheet {
+  return freeing(pdf.loadPage(index), (page) => {
+    const strokes = strokesOf(page);
+    const ways = [0, 1, 2, 3].map((way): Run[][] =>
+      strokes.filter(({ turns }) => turns === way).map(({ glyphs }) => glyphs)
+    );
+    const counts = ways.map((lines) => lines.flat().length);
+    const upright = counts.indexOf(Math.max(...counts));
+    const [left, top, right, bottom] = page.getBounds();
+    const [across, down] = [right - left, bottom - top];
+    const runs = ways.map(runsFrom);
+    return {
+      width: upright % 2 ? down : across,
+      height: upright % 2 ? across : down,
+      runs: runs[upright] ?? [],
+      sideways: runs.filter((_, way) => way !== upright).flatMap(rowsOf),
+    };
+  });
+}

@@ -1,0 +1,53 @@
+import { UNREAD, type Fields, type Hints, type Reading } from './basics/reading';
+import { fieldsOfInvoice, type EInvoice } from './eInvoice/parse';
+import { readPages } from './fields/readPages';
+import { rowsOf } from './layout/lines';
+import { bothEnds, pagesOf, type Pages } from './pages';
+
+export interface ReadRequest {
+  bytes: Uint8Array;
+  hints?: Hints;
+}
+
+const FIELD_PAGES_AT_EACH_END = 4;
+const MOST_CHARACTERS = 200_000;
+// A shop sign or a logo's slogan has fewer.
+const WORDS_OF_A_DOCUMENT = 40;
+
+/** An e-invoice's own data comes before what its page seems to say. */
+function withInvoice(seen: Fields, invoice: EInvoice): Fields {
+  const stated = fieldsOfInvoice(invoice);
+  const { amountCents, currency } = stated.amountCents === null ? seen : stated;
+  return {
+    type: 'invoice',
+    issuer: stated.issuer ?? seen.issuer,
+    amountCents,
+    currency,
+    issuedOn: stated.issuedOn ?? seen.issuedOn,
+    expiresOn: null,
+  };
+}
+
+export function interpret({ source, sheets, invoice }: Pages, hints: Hints = {}): Reading {
+  const text = sheets
+    .flatMap(({ runs, sideways }) => [...rowsOf(runs), ...sideways])
+    .join('\n')
+    .slice(0, MOST_CHARACTERS);
+  const { kind, fields } = readPages(bothEnds(sheets, FIELD_PAGES_AT_EACH_END), hints);
+  if (invoice) return { ...UNREAD, text, fields: withInvoice(fields, invoice) };
+  const isPicture =
+    source === 'picture' &&
+    fields.type === 'other' &&
+    (text.match(/\p{L}{3,}/gu) ?? []).length < WORDS_OF_A_DOCUMENT;
+  return isPicture ? { ...UNREAD, text, kind: 'picture' } : { ...UNREAD, text, kind, fields };
+}
+
+export async function read({ bytes, hints }: ReadRequest): Promise<Reading> {
+  const pages = await pagesOf(bytes, false);
+  const reading = pages.source === 'picture' ? UNREAD : interpret(pages, hints);
+  return { ...reading, needsOcr: pages.source !== 'text' };
+}
+
+export async function readWithOcr({ bytes, hints }: ReadRequest): Promise<Reading> {
+  return interpret(await pagesOf(bytes, true), hints);
+}
