@@ -35,6 +35,18 @@ export const SecondFactor = TypedCode.min(1);
 const Tokens = z.object({ accessToken: z.string(), refreshToken: z.string().optional() });
 export type Tokens = z.infer<typeof Tokens>;
 
+/**
+ * Tells a device that the server was restored from a backup. The device sends the last stamp that it
+ * was given, or `none`. The reply has a later one, or `wentBack` if the server has lost that one.
+ */
+export const stamps = { header: 'docvault-stamp', none: 'none', wentBack: 'went-back' } as const;
+
+export const Stamp = z
+  .string()
+  .transform((text) => text.split('.'))
+  .pipe(z.tuple([Id, Id, z.coerce.number<string>()]))
+  .transform(([userId, sessionId, count]) => ({ userId, sessionId, count }));
+
 export const serverApi = {
   health: {
     method: 'GET',

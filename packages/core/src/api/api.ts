@@ -16,10 +16,12 @@ interface ApiParts {
   firstToken: string | undefined;
   /** Aborted once this sign-in is over. */
   ended: AbortSignal;
+  onRefreshed(): Promise<void>;
   onRefused(reason: 'signedOut' | 'accountDeleted'): Promise<void>;
 }
 
-export function createApi({ platform, send, firstToken, ended, onRefused }: ApiParts): Api {
+export function createApi(parts: ApiParts): Api {
+  const { platform, send, firstToken, ended, onRefreshed, onRefused } = parts;
   let token = firstToken;
   let refreshing: Promise<string> | undefined;
 
@@ -42,6 +44,7 @@ export function createApi({ platform, send, firstToken, ended, onRefused }: ApiP
     const issued = await send(authApi.refresh, { body: refreshToken ? { refreshToken } : {} });
     requireSignedIn();
     if (issued.refreshToken) await platform.keystore.set('refreshToken', issued.refreshToken);
+    await onRefreshed();
     token = issued.accessToken;
     return token;
   }

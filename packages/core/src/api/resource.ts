@@ -4,7 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { coalesce } from './coalesce';
 import type { Live } from './live';
-import type { Cache } from '../storage/accountStorage';
+import type { Cache } from '../storage/cache';
 
 export interface ResourceState<Value> {
   /** Undefined until the cache or the server has answered. */

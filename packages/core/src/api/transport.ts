@@ -2,11 +2,12 @@ import {
   ErrorReply,
   Failure,
   SECOND,
+  stamps,
   type Endpoint,
   type Input,
   type Reply,
 } from '@docvault/protocol';
-import axios, { type AxiosError, type AxiosRequestConfig } from 'axios';
+import axios, { type AxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import axiosRetry, { retryAfter } from 'axios-retry';
 
 import type { Platform } from '../basics/platform';
@@ -29,6 +30,12 @@ export type Call = <E extends Endpoint>(
   input: Input<E>,
   options?: CallOptions
 ) => Promise<Reply<E>>;
+
+/** Keeps the stamp by which a server notices that it went back. */
+export interface StampKeeper {
+  /** The stamp for one request, and where to report its reply's. */
+  present(): Promise<{ stamp: string; hear(answer: string): Promise<void> }>;
+}
 
 interface Parts {
   params?: Record<string, string | number>;
@@ -66,7 +73,7 @@ function isBusy(error: AxiosError): boolean {
 }
 
 /** The one HTTP client. It knows nothing of sign-in. */
-export function createTransport(platform: Platform, serverUrl: string): Call {
+export function createTransport(platform: Platform, serverUrl: string, keeper?: StampKeeper): Call {
   const http = axios.create({
     baseURL: serverUrl,
     timeout: TIMEOUT,
@@ -90,7 +97,12 @@ export function createTransport(platform: Platform, serverUrl: string): Call {
   return async <E extends Endpoint>(endpoint: E, input: Input<E>, options: CallOptions = {}) => {
     const { params, query, body } = input as Parts;
     const { method, reply, repeatable = ['GET', 'PUT', 'DELETE'].includes(method) } = endpoint;
-    const { data, status } = await http
+    const presented = await keeper?.present();
+    async function hear(response: AxiosResponse | undefined): Promise<void> {
+      const answer: unknown = response?.headers[stamps.header];
+      if (typeof answer === 'string') await presented?.hear(answer);
+    }
+    const response = await http
       .request<unknown>({
         method,
         url: pathOf(endpoint, params),
@@ -99,8 +111,14 @@ export function createTransport(platform: Platform, serverUrl: string): Call {
         data: body ?? (method === 'POST' ? {} : undefined),
         'axios-retry': { retryCondition: (error) => maySendAgain(error, repeatable) },
         ...options,
+        headers: { ...options.headers, [stamps.header]: presented?.stamp },
       })
-      .catch((error: unknown) => Promise.reject(toFailure(error)));
+      .catch(async (error: unknown) => {
+        if (axios.isAxiosError(error)) await hear(error.response);
+        throw toFailure(error);
+      });
+    await hear(response);
+    const { data, status } = response;
     const parsed = reply?.safeParse(data) ?? { success: status === 204, data: undefined };
     if (!parsed.success)
       throw new Failure('badReply', 'The answer is not one that this app understands');

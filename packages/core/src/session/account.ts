@@ -3,15 +3,20 @@ import { accountApi, User } from '@docvault/protocol';
 import { createApi, type Api } from '../api/api';
 import { createLive, type Live } from '../api/live';
 import { createResource, type Resource } from '../api/resource';
+import { createRollback, type Rollback } from '../api/rollback';
 import { createTransport } from '../api/transport';
 import type { KeyValueStore, Platform } from '../basics/platform';
-import { accountStorage, createCache, type Cache } from '../storage/accountStorage';
+import { accountStorage } from '../storage/accountStorage';
+import { createCache, type Cache } from '../storage/cache';
 
 export interface Identity {
   serverUrl: string;
   userId: string;
   email: string;
 }
+
+/** Why a server ended a sign-in. */
+export type Ending = 'signedOut' | 'accountDeleted' | 'serverRestored';
 
 /** A feature's part in signing out. */
 export interface Leaving {
@@ -26,6 +31,7 @@ export interface Account extends Identity {
   platform: Platform;
   api: Api;
   live: Live;
+  rollback: Rollback;
   /** Kept per server and user. It survives being signed out by the server. */
   storage: KeyValueStore;
   cache: Cache;
@@ -50,20 +56,25 @@ export function openAccount(
   platform: Platform,
   identity: Identity,
   firstToken: string | undefined,
-  onRefused: (reason: 'signedOut' | 'accountDeleted') => Promise<void>
+  onRefused: (reason: Ending) => Promise<void>
 ): OpenAccount {
   const ending = new AbortController();
   const ended = ending.signal;
+  const storage = accountStorage(platform.storage, storagePrefix(identity), ended);
+  const rollback = createRollback(platform, storage, ended);
   const api = createApi({
     platform,
-    send: createTransport(platform, identity.serverUrl),
+    send: createTransport(platform, identity.serverUrl, rollback),
     firstToken,
     ended,
-    onRefused,
+    onRefreshed: () => rollback.settle('signIn').catch(() => undefined),
+    async onRefused(reason) {
+      const wentBack = reason === 'signedOut' && (await rollback.isPending('signIn'));
+      await onRefused(wentBack ? 'serverRestored' : reason);
+    },
   });
   const live = createLive(platform, identity.serverUrl, api, ended);
-  const storage = accountStorage(platform.storage, storagePrefix(identity), ended);
-  const cache = createCache(storage, platform.randomId);
+  const cache = createCache({ storage, platform });
   const features = new Map<unknown, unknown>();
   const leavings: Leaving[] = [];
 
@@ -72,6 +83,7 @@ export function openAccount(
     platform,
     api,
     live,
+    rollback,
     storage,
     cache,
     ended,

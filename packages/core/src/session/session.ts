@@ -12,6 +12,7 @@ import {
   openAccount,
   storagePrefix,
   type Account,
+  type Ending,
   type Identity,
   type OpenAccount,
 } from './account';
@@ -34,7 +35,7 @@ export type SessionState =
       phase: 'signedOut';
       serverUrl?: string;
       email?: string;
-      endedBy?: 'signedOut' | 'accountDeleted';
+      endedBy?: Ending;
     };
 
 export interface Session {

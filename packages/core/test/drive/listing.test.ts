@@ -44,7 +44,7 @@ test('lists come from the cache while the server is silent, and a damaged cache 
   expect(phone.tree.search(' ETE ')).toMatchObject([{ name: 'Été' }]);
 
   const { stored } = phone.device;
-  stored.delete([...stored.keys()].find((key) => /drive-1\/\w\w$/.test(key))!);
+  stored.delete([...stored.keys()].find((key) => key.includes('drive-2/shard/'))!);
   await phone.device.relaunch();
   proxy.behave();
   await phone.drive.sync();
@@ -66,7 +66,7 @@ test('a change rewrites one shard, and a device with no room for the cache still
   const written: string[] = [];
   storage.set = (key, value) => set(key, value).then(() => void written.push(key));
   await phone.drive.rename(phone.tree.list(null)[0], 'z');
-  expect(written.filter((key) => key.includes('drive-1'))).toHaveLength(2);
+  expect(written.filter((key) => key.includes('drive-2'))).toHaveLength(2);
 
   storage.set = (key, value) =>
     key.includes('/cache/') ? Promise.reject(new Error('full')) : set(key, value);

@@ -59,7 +59,9 @@ test('what a device stored in format 1 opens offline, and what was unsent is the
   const statement = openStatement(account, banks.state.getState().value[0].id);
   await shown(statement).toHaveProperty('transactions.0.label');
   await shown(notesOf(device)).toHaveLength(3);
-  const door = notesOf(device).state.getState().value.find(({ title }) => title === 'Door');
+  const door = notesOf(device)
+    .state.getState()
+    .value.find(({ title }) => title === 'Door');
   expect(textIn(await openNote(device, door.id))).toBe('Code 4821');
 
   const vault = vaultOf(device);
@@ -95,5 +97,7 @@ test('what a device stored in format 1 opens offline, and what was unsent is the
     ['Door', 'Code 4821'],
     ['Ideas', 'A garden'],
   ]);
-  expect(passwordsIn(await unlockVault(await createDevice().signIn(server.url)))).toEqual(PASSWORDS);
+  expect(passwordsIn(await unlockVault(await createDevice().signIn(server.url)))).toEqual(
+    PASSWORDS
+  );
 });

@@ -4,7 +4,7 @@ import { afterCommit, inTransaction, type Context } from '../../platform/context
 import { wipeErased } from '../../platform/wipeErased';
 import { announceToMembers } from '../access/announce';
 import { emailHashOf } from '../auth/emailCodes';
-import { sessionIdsOf } from '../auth/sessions';
+import { sessionIdsOf, sessionsEnded } from '../auth/sessions';
 import { requireSecondFactor } from '../auth/twoFactor';
 import { getUser } from '../users/users';
 
@@ -41,6 +41,7 @@ export async function requestDeletion(
   context.runs.abort(({ ownerId }) => ownerId === userId);
   const sessionIds = await sessionIdsOf(context, userId);
   afterCommit(context, (realtime) => realtime.endSessions(sessionIds));
+  await sessionsEnded(context, { sessionIds });
   await announceToMembers(context, userId);
   await wipeErased(context);
 }

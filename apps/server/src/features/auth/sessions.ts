@@ -3,11 +3,15 @@ import { randomBytes, randomUUID, timingSafeEqual } from 'node:crypto';
 
 import type { Caller } from '../../platform/basics/caller';
 import { afterCommit, type Context } from '../../platform/context';
+import { lockOwner } from '../../platform/database/lockOwner';
 import { prepared } from '../../platform/database/prepared';
+import { defineHook } from '../../platform/hooks';
 import type { Grant } from '../../platform/keys/signedTokens';
 
 const ACCESS_TOKEN_LIFETIME = 15 * MINUTE;
 export const IDLE_SESSION_LIFETIME = 400 * DAY;
+
+export const sessionsEnded = defineHook<{ sessionIds: string[] }>();
 
 export const accountDeleted = (): ApiError =>
   new ApiError('accountDeleted', 'This account was deleted');
@@ -96,6 +100,8 @@ export async function refreshSession(context: Context, token: string): Promise<R
     .where('id', '=', sessionId)
     .where('tokenHash', '=', session.tokenHash)
     .execute();
+  // Counted as a change, so that a device which a restore signs out is told why.
+  await lockOwner(db, session.ownerId);
   return tokensFor(context, sessionId, successorOf(tokenHash));
 }
 
@@ -112,6 +118,7 @@ export async function endSessions(context: Context, sessionIds: string[]): Promi
   if (sessionIds.length === 0) return;
   await context.db.deleteFrom('sessions').where('id', 'in', sessionIds).execute();
   afterCommit(context, (realtime) => realtime.endSessions(sessionIds));
+  await sessionsEnded(context, { sessionIds });
 }
 
 export async function endOtherSessions(

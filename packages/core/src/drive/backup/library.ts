@@ -25,11 +25,12 @@ export interface Library {
 export const sourceRefOf = ({ id, takenAt, traits, name }: Asset): string =>
   [id, takenAt, traits, [...name].slice(0, 128).join('')].join('|');
 
-export function createLibrary({ storage, api }: Account, cameraRoll: CameraRoll): Library {
+export function createLibrary(account: Account, cameraRoll: CameraRoll): Library {
+  const { api } = account;
   // The server knows these too, so the device may forget them.
-  const backedUp = createStoredSet(storage, 'cache/backedUp/');
-  const existing = createStoredSet(storage, 'backup/existing/');
-  const dismissed = createStoredSet(storage, 'backup/dismissed/');
+  const backedUp = createStoredSet(account, 'cache/backedUp');
+  const existing = createStoredSet(account, 'backup/existing');
+  const dismissed = createStoredSet(account, 'backup/dismissed');
 
   const isSettled = (ref: string): boolean => backedUp.has(ref) || dismissed.has(ref);
   const noteBackedUp = (refs: string[]): Promise<void> => backedUp.add(refs).catch(() => undefined);

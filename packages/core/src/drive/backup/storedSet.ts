@@ -1,9 +1,5 @@
-import { Mutex } from 'async-mutex';
-
-import type { KeyValueStore } from '../../basics/platform';
-import { keysUnder, removeUnder } from '../../storage/keys';
-
-const PAGE_ITEMS = 500;
+import type { StoreHost } from '../../storage/shardedStore';
+import { createStoredMap } from '../../storage/storedMap';
 
 export interface StoredSet {
   loaded: Promise<void>;
@@ -12,43 +8,26 @@ export interface StoredSet {
   clear(): Promise<void>;
 }
 
-/** A set of tens of thousands of strings, in pages, so that adding one rewrites only the last. */
-export function createStoredSet(storage: KeyValueStore, prefix: string): StoredSet {
+/** A set of tens of thousands of strings, which answers from memory once it is loaded. */
+export function createStoredSet(host: StoreHost, name: string): StoredSet {
+  const recordsIn = (items: unknown): [string, 1][] => (items as string[]).map((item) => [item, 1]);
+  const stored = createStoredMap(host, `${name}-2`, { prefix: `${name}/`, recordsIn });
   const items = new Set<string>();
-  const turns = new Mutex();
-  let last: { number: number; items: string[] } = { number: 0, items: [] };
-
-  const loaded = turns.runExclusive(async () => {
-    const keys = await keysUnder(storage, prefix);
-    for (const [position, text] of (await storage.getMany(keys)).entries()) {
-      const page = {
-        number: Number(keys[position]?.slice(prefix.length)),
-        items: JSON.parse(text ?? '[]') as string[],
-      };
-      for (const item of page.items) items.add(item);
-      if (page.number >= last.number) last = page;
-    }
-  });
-
-  async function add(added: string[]): Promise<void> {
-    const fresh = added.filter((item) => !items.has(item));
-    for (const item of fresh) items.add(item);
-    while (fresh.length > 0) {
-      if (last.items.length >= PAGE_ITEMS) last = { number: last.number + 1, items: [] };
-      last.items.push(...fresh.splice(0, PAGE_ITEMS - last.items.length));
-      await storage.set(prefix + last.number, JSON.stringify(last.items));
-    }
-  }
+  const loaded = stored.read().then((records) => records.forEach((_, item) => items.add(item)));
 
   return {
     loaded,
     has: (item) => items.has(item),
-    add: (added) => turns.runExclusive(() => add(added)),
-    clear: () =>
-      turns.runExclusive(async () => {
-        await removeUnder(storage, prefix);
-        items.clear();
-        last = { number: 0, items: [] };
-      }),
+    async add(added) {
+      await loaded;
+      const fresh = added.filter((item) => !items.has(item));
+      for (const item of fresh) items.add(item);
+      if (fresh.length > 0) await stored.write(recordsIn(fresh));
+    },
+    async clear() {
+      await loaded;
+      items.clear();
+      await stored.replace([]);
+    },
   };
 }

@@ -1,31 +1,27 @@
 import type { DriveEntry } from './entry';
-import { shardOf, type DriveTree } from './tree';
+import type { DriveTree } from './tree';
 import type { Account } from '../../session/account';
-import { removeUnder } from '../../storage/keys';
+import { createStoredMap } from '../../storage/storedMap';
 
-// The number is the version of the row format.
-const PREFIX = 'cache/drive-1/';
-const HEAD = `${PREFIX}head`;
+const NAME = 'cache/drive-2';
+/** Every other key is an entry's id. */
+const CURSOR = 'cursor';
 
-interface Head {
-  cursor: string;
-  shards: string[];
+type Row = [DriveEntry['type'], string | null, string, string, number, number];
+type Saved = [key: string, value: Row | string];
+
+function toRow({ type, parentId, name, mime, sizeBytes, addedAt }: DriveEntry): Row {
+  return [type, parentId, name, mime, sizeBytes, addedAt];
 }
 
-type Row = [DriveEntry['type'], string, string | null, string, string, number, number];
-
-const toRow = ({ type, id, parentId, name, mime, sizeBytes, addedAt }: DriveEntry): Row => [
-  type,
-  id,
-  parentId,
-  name,
-  mime,
-  sizeBytes,
-  addedAt,
-];
-
-function toEntry([type, id, parentId, name, mime, sizeBytes, addedAt]: Row): DriveEntry {
+function toEntry(id: string, [type, parentId, name, mime, sizeBytes, addedAt]: Row): DriveEntry {
   return { type, id, parentId, name, mime, sizeBytes, addedAt };
+}
+
+/** Format 1 had a head with the cursor, and lists of rows whose second member was the id. */
+function recordsIn(stored: unknown, name: string): Saved[] {
+  if (name === 'head') return [[CURSOR, (stored as { cursor: string }).cursor]];
+  return (stored as unknown[][]).map(([type, id, ...rest]) => [id, [type, ...rest]] as Saved);
 }
 
 export interface SavedTree {
@@ -34,50 +30,46 @@ export interface SavedTree {
   write(cursor: string, tree: DriveTree, changedIds?: string[]): Promise<void>;
 }
 
-/**
- * The tree in up to 256 shards, so that a change rewrites little. The cursor is written last: after
- * a crash the feed repeats some changes, which is harmless.
- */
-export function createSavedTree({ storage, platform }: Account): SavedTree {
+/** The tree and its place in the change feed, which are saved together. */
+export function createSavedTree(account: Account): SavedTree {
+  const stored = createStoredMap(account, NAME, { prefix: 'cache/drive-1/', recordsIn });
   let savedCursor: string | undefined;
   let hasRoom = true;
 
-  const readHead = async (): Promise<Head | null> =>
-    JSON.parse((await storage.get(HEAD)) ?? 'null') as Head | null;
-
   async function read(): ReturnType<SavedTree['read']> {
-    const head = await readHead();
-    if (!head) return undefined;
-    const shards = await storage.getMany(head.shards.map((name) => PREFIX + name));
-    if (shards.includes(null)) return undefined;
-    const entries = shards.flatMap((shard) => (JSON.parse(shard ?? '') as Row[]).map(toEntry));
-    savedCursor = head.cursor;
-    return { cursor: head.cursor, entries };
+    const entries: DriveEntry[] = [];
+    for (const [id, value] of await stored.read()) {
+      if (typeof value === 'string') savedCursor = value;
+      else entries.push(toEntry(id, value));
+    }
+    return savedCursor ? { cursor: savedCursor, entries } : undefined;
   }
 
-  const write: SavedTree['write'] = async (cursor, { shards }, changedIds) => {
+  const write: SavedTree['write'] = async (cursor, tree, changedIds) => {
     // Another tab may have written since, or the cache been given up for room.
-    const isOurs = changedIds && savedCursor && (await readHead())?.cursor === savedCursor;
-    if (!isOurs) await storage.remove([HEAD]);
-    for (const name of isOurs ? new Set(changedIds.map(shardOf)) : shards.keys()) {
-      const shard = shards.get(name);
-      const rows = shard && Array.from(shard.values(), ({ entry }) => toRow(entry));
-      if (rows) await storage.set(PREFIX + name, JSON.stringify(rows));
+    const isOurs = changedIds && savedCursor && (await stored.get(CURSOR)) === savedCursor;
+    const ids = isOurs ? changedIds : [...tree.shards.values()].flatMap((ids) => [...ids.keys()]);
+    const changes = new Map<string, Row | string | undefined>();
+    for (const id of ids) {
+      const entry = tree.get(id);
+      changes.set(id, entry && toRow(entry));
     }
-    await storage.set(HEAD, JSON.stringify({ cursor, shards: [...shards.keys()] } satisfies Head));
+    await stored[isOurs ? 'write' : 'replace'](changes.set(CURSOR, cursor));
     savedCursor = cursor;
   };
 
   async function giveUp(): Promise<void> {
     hasRoom = false;
-    await removeUnder(storage, PREFIX);
+    await stored.replace([]);
   }
 
   return {
-    read: () => platform.exclusive(PREFIX, read).catch(() => undefined),
+    read: () => read().catch(() => undefined),
     async write(...change) {
       if (!hasRoom) return;
-      await platform.exclusive(PREFIX, () => write(...change).catch(giveUp)).catch(() => undefined);
+      await account.platform
+        .exclusive(NAME, () => write(...change).catch(giveUp))
+        .catch(() => undefined);
     },
   };
 }

@@ -1,6 +1,6 @@
 import { parseSaved, sealedVaultOf, toSaved, type DeviceRecord, type Saved } from './saved';
-import { ShardedStore } from './shards';
 import type { Account } from '../../session/account';
+import { ShardedStore } from '../../storage/shardedStore';
 import { VaultFailure } from '../contract/failure';
 import type { VaultPlatform } from '../contract/platform';
 import { Keyring } from '../keys/keyring';
@@ -43,7 +43,11 @@ export class DeviceCopy {
     private readonly platform: VaultPlatform,
     private readonly onChange: () => void
   ) {
-    this.#store = new ShardedStore(account.storage, account.platform.randomId);
+    this.#store = new ShardedStore(account, 'vault', {
+      onDamage() {
+        throw new VaultFailure('vaultTampered', 'Part of the stored vault is gone');
+      },
+    });
     this.keyring = new Keyring(platform, account.userId);
   }
 

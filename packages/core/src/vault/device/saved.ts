@@ -1,6 +1,6 @@
 import type { Sealed, VaultKeyInfo } from '@docvault/protocol';
 
-import type { Sections } from './shards';
+import type { Sections } from '../../storage/shardedStore';
 import type { Damage } from '../contract/types';
 import type { Writer } from '../rules/clocks';
 import type { EditHeader } from '../rules/edits';
