@@ -12,6 +12,8 @@ export const BankAccount = z.object({
   ibanMasked: z.string(),
   balanceCents: z.number(),
   currency: z.string(),
+  /** The bank no longer lists it. It keeps its history, and counts in no total. */
+  closed: z.boolean().default(false),
   updatedAt: Timestamp,
 });
 export type BankAccount = z.infer<typeof BankAccount>;

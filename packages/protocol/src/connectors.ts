@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { Endpoints } from './endpoint';
-import { KiB } from './limits';
+import { KiB, limits } from './limits';
 import { ById, Bytes, Id, pageOf, PageQuery, Timestamp } from './primitives';
 
 /** In the order of the catalogue. */
@@ -136,11 +136,15 @@ export const ConnectorAccount = z.object({
   /** The service's name and category, or its slug and null if the catalogue has dropped it. */
   name: z.string(),
   category: ConnectorCategory.nullable(),
+  /** What the user calls this account. */
+  label: z.string().nullable().default(null),
   /** Null, like `nonce`, once disconnected. */
   encryptedCredentials: Bytes.nullable(),
   nonce: Bytes.nullable(),
   state: ConnectorState,
   createdAt: Timestamp,
+  /** The last time, even if it has been connected again since. */
+  disconnectedAt: Timestamp.nullable().default(null),
   lastRunAt: Timestamp.nullable(),
   lastSuccessAt: Timestamp.nullable(),
   lastError: z.enum(runErrors).catch('failed').nullable(),
@@ -206,10 +210,19 @@ export const connectorsApi = {
     status: 201,
     repeatable: true,
   },
+  rename: {
+    method: 'PATCH',
+    path: '/connectors/accounts/:id',
+    summary: 'Names an account',
+    params: ById,
+    body: z.object({ label: z.string().trim().max(limits.nameCharacters).nullable() }),
+    reply: ConnectorAccount,
+    repeatable: true,
+  },
   editCredentials: {
     method: 'PUT',
     path: '/connectors/accounts/:id/credentials',
-    summary: 'Replaces the sealed credentials',
+    summary: 'Replaces the sealed credentials, and connects a disconnected account again',
     params: ById,
     body: SealedCredentials,
     reply: ConnectorAccount,
@@ -226,7 +239,7 @@ export const connectorsApi = {
   disconnect: {
     method: 'POST',
     path: '/connectors/accounts/:id/disconnect',
-    summary: 'Erases the credentials, and on request what was fetched',
+    summary: 'Erases the credentials, and on request trashes what was fetched',
     params: ById,
     body: z.object({ deleteDocuments: z.boolean().default(false) }),
     reply: ConnectorAccount,

@@ -4,7 +4,7 @@ import { useMemo, type ReactElement } from 'react';
 
 import { SpendingChart } from '~/components/banks/SpendingChart';
 import { TransactionRow } from '~/components/banks/TransactionRow';
-import { List, RoundButton, Screen, SummaryCard, Text, Title } from '~/components/common';
+import { Banner, List, RoundButton, Screen, SummaryCard, Text, Title } from '~/components/common';
 import { useStatement } from '~/hooks/banks/useStatement';
 import { t } from '~/services/i18n';
 import { formatAgo, formatDate, formatMoney } from '~/utils/format';
@@ -47,9 +47,12 @@ export default function BankAccountScreen(): ReactElement {
                   onPress={() => router.push(`/connectors/${bankAccount.connectorAccountId}`)}
                 />
               </Title>
+              {bankAccount.closed && (
+                <Banner tone="neutral" icon="archive" message={t('banks.closedNotice')} />
+              )}
               <SummaryCard
                 icon="credit-card"
-                label={t('banks.balance')}
+                label={t(bankAccount.closed ? 'banks.lastBalance' : 'banks.balance')}
                 value={formatMoney(bankAccount.balanceCents, currency)}
                 caption={t('banks.updated', { ago: formatAgo(bankAccount.updatedAt) })}
               />

@@ -1,8 +1,8 @@
-import { createBankAccounts, totalBalances } from '@docvault/core/banks';
+import { createBankAccounts, openAccounts, totalBalances } from '@docvault/core/banks';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { List, RoundButton, Row, Screen, SummaryCard, Title } from '~/components/common';
+import { Badge, List, RoundButton, Row, Screen, SummaryCard, Title } from '~/components/common';
 import { useFeature } from '~/hooks/account/useAccount';
 import { useResource } from '~/hooks/common/useResource';
 import { t } from '~/services/i18n';
@@ -12,6 +12,7 @@ const connectBank = (): void => router.push('/connectors/catalogue?category=bank
 
 export default function BanksScreen(): ReactElement {
   const { value: accounts, error, refresh } = useResource(useFeature(createBankAccounts));
+  const open = openAccounts(accounts ?? []);
   return (
     <Screen>
       <List
@@ -19,12 +20,15 @@ export default function BanksScreen(): ReactElement {
         error={error}
         onRefresh={refresh}
         keyOf={({ id }) => id}
-        renderItem={({ id, label, ibanMasked, balanceCents, currency }) => (
+        renderItem={({ id, label, ibanMasked, balanceCents, currency, closed }) => (
           <Row
             icon="credit-card"
+            tone={closed ? 'neutral' : 'accent'}
             title={label}
             subtitle={ibanMasked}
-            trailing={formatMoney(balanceCents, currency)}
+            trailing={
+              closed ? <Badge label={t('banks.closed')} /> : formatMoney(balanceCents, currency)
+            }
             onPress={() => router.push(`/banks/${id}`)}
           />
         )}
@@ -38,14 +42,14 @@ export default function BanksScreen(): ReactElement {
                 onPress={connectBank}
               />
             </Title>
-            {accounts?.length ? (
+            {open.length > 0 ? (
               <SummaryCard
                 icon="graph"
                 label={t('banks.total')}
-                value={totalBalances(accounts).map(({ amountCents, currency }) =>
+                value={totalBalances(open).map(({ amountCents, currency }) =>
                   formatMoney(amountCents, currency)
                 )}
-                caption={t('banks.accounts', { count: accounts.length })}
+                caption={t('banks.accounts', { count: open.length })}
               />
             ) : null}
           </>

@@ -1,3 +1,4 @@
+import { nameOf } from '@docvault/core/connectors';
 import type { ConnectorAccount } from '@docvault/protocol';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -13,9 +14,9 @@ import { useCatalogue, useLogin } from '~/hooks/connectors/useConnectors';
 import { t } from '~/services/i18n';
 
 export function AccountDetails({ account }: { account: ConnectorAccount }): ReactElement {
-  const { slug, name, category, state, docCount, lastSuccessAt } = account;
+  const { slug, name, label, category, state, docCount, lastSuccessAt } = account;
   const login = useLogin(account, useCatalogue().value);
-  const { edit, askToDisconnect, askToDelete } = useConnectorActions(account);
+  const { edit, askName, askToDisconnect, askToDelete } = useConnectorActions(account);
   const connected = state !== 'disconnected';
   return (
     <Screen scroll>
@@ -23,11 +24,11 @@ export function AccountDetails({ account }: { account: ConnectorAccount }): Reac
         <IconTile name={iconOf(category)} tone={connected ? 'accent' : 'neutral'} size={72} />
         <View className="items-center">
           <Text variant="title" className="text-center">
-            {name}
+            {nameOf(account)}
           </Text>
-          {login ? (
+          {label || login ? (
             <Text tone="muted" className="text-center">
-              {login}
+              {[label && name, login].filter(Boolean).join(' · ')}
             </Text>
           ) : null}
         </View>
@@ -52,6 +53,7 @@ export function AccountDetails({ account }: { account: ConnectorAccount }): Reac
             onPress={() => router.push('/banks')}
           />
         ) : null}
+        <SettingsRow icon="tag" title={t('connectors.rename.action')} onPress={askName} />
         {connected && state !== 'loginFailed' && (
           <SettingsRow icon="pencil" title={t('connectors.edit')} onPress={edit} />
         )}

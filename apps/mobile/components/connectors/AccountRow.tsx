@@ -1,4 +1,4 @@
-import { needsAttention } from '@docvault/core/connectors';
+import { nameOf, needsAttention } from '@docvault/core/connectors';
 import type { ConnectorAccount, ConnectorDef } from '@docvault/protocol';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -14,7 +14,8 @@ import { formatAgo } from '~/utils/format';
 
 function Shortcut({ account }: { account: ConnectorAccount }): ReactElement {
   const { fetchNow, edit } = useConnectorActions(account);
-  const { id, name, state, challenge } = account;
+  const { id, state, challenge } = account;
+  const name = nameOf(account);
   if (state === 'running' || fetchNow.busy)
     return (
       <View className="size-11 items-center justify-center">
@@ -42,7 +43,7 @@ interface Props {
 }
 
 export function AccountRow({ account, services }: Props): ReactElement {
-  const { id, name, category, state, docCount, lastRunAt } = account;
+  const { id, category, state, docCount, lastRunAt } = account;
   const login = useLogin(account, services);
   const look = stateLook(account);
   const disconnected = state === 'disconnected';
@@ -51,7 +52,7 @@ export function AccountRow({ account, services }: Props): ReactElement {
   const calmTone = disconnected ? 'neutral' : 'accent';
   return (
     <Row
-      title={name}
+      title={nameOf(account)}
       subtitle={login}
       icon={iconOf(category)}
       tone={needsAttention(account) ? look.tone : calmTone}

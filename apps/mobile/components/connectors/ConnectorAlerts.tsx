@@ -1,4 +1,4 @@
-import { needsAttention } from '@docvault/core/connectors';
+import { nameOf, needsAttention } from '@docvault/core/connectors';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -30,7 +30,7 @@ export function ConnectorAlerts(): ReactElement | null {
         return (
           <Row
             key={account.id}
-            title={account.name}
+            title={nameOf(account)}
             icon={iconOf(account.category)}
             tone={look.tone}
             trailing={<Icon name="chevron-right" size={16} color="muted" />}

@@ -1,5 +1,4 @@
 import type { ConnectorAccount } from '@docvault/protocol';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { ChallengePrompt } from './ChallengePrompt';
@@ -12,19 +11,13 @@ import { t } from '~/services/i18n';
 
 /** What went wrong, if anything, and the one thing to do now. */
 export function NextStep({ account }: { account: ConnectorAccount }): ReactElement {
-  const { slug, state, lastError, challenge } = account;
+  const { state, lastError, challenge } = account;
   const { fetchNow, edit } = useConnectorActions(account);
   const unusable = useIsUnusable()(account);
 
   if (challenge) return <ChallengePrompt challenge={challenge} fetchNow={fetchNow} />;
   if (state === 'disconnected')
-    return (
-      <Button
-        icon="plug"
-        label={t('connectors.reconnect')}
-        onPress={() => router.push(`/connectors/connect/${slug}`)}
-      />
-    );
+    return <Button icon="plug" label={t('connectors.reconnect')} onPress={edit} />;
   const problem = unusable
     ? t('connectors.unusable.message')
     : lastError && t(`connectors.runErrors.${lastError}`);

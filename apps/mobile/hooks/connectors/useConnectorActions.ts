@@ -1,3 +1,4 @@
+import { nameOf } from '@docvault/core/connectors';
 import type { ConnectorAccount, FieldValues } from '@docvault/protocol';
 import { router } from 'expo-router';
 
@@ -7,17 +8,20 @@ import { useAction, type Action } from '~/hooks/common/useAction';
 import { useVault } from '~/hooks/vault/useVault';
 import { t } from '~/services/i18n';
 import { toast } from '~/services/toast';
-import { confirm, showMenu } from '~/stores/overlays';
+import { confirm, prompt, showMenu } from '~/stores/overlays';
 import { goBack } from '~/utils/navigation';
 
 interface ConnectorActions {
   fetchNow: Action<[answers?: FieldValues]>;
   edit(): void;
+  askName(): void;
   askToDisconnect(): void;
   askToDelete(): Promise<void>;
 }
 
-export function useConnectorActions({ id, name, category }: ConnectorAccount): ConnectorActions {
+export function useConnectorActions(account: ConnectorAccount): ConnectorActions {
+  const { id, category } = account;
+  const name = nameOf(account);
   const connectors = useConnectors();
   const vault = useVault();
   const fetched = category === 'bank' ? 'bank' : 'documents';
@@ -49,6 +53,14 @@ export function useConnectorActions({ id, name, category }: ConnectorAccount): C
     fetchNow,
     askToDelete,
     edit: () => router.push(`/connectors/${id}/edit`),
+    askName: () =>
+      prompt({
+        title: t('connectors.rename.action'),
+        label: t('connectors.rename.label'),
+        initialValue: name,
+        confirmLabel: t('common.save'),
+        onSubmit: (label) => connectors.rename(id, label),
+      }),
     askToDisconnect: () =>
       showMenu({
         title: t('connectors.disconnect.title', { name }),

@@ -1,4 +1,4 @@
-import { createBankAccounts, totalBalances, type Total } from '@docvault/core/banks';
+import { createBankAccounts, openAccounts, totalBalances, type Total } from '@docvault/core/banks';
 import { createConnectorAccounts } from '@docvault/core/connectors';
 import { createPapers, newInvoices } from '@docvault/core/papers';
 import type { Paper } from '@docvault/protocol';
@@ -33,7 +33,10 @@ export function useHome(): Home {
   return {
     timeOfDay: timeOfDay(now),
     invoices: useMemo(() => papers.value && newInvoices(papers.value, now), [papers.value, now]),
-    banks: banks.value && { count: banks.value.length, totals: totalBalances(banks.value) },
+    banks: banks.value && {
+      count: openAccounts(banks.value).length,
+      totals: totalBalances(banks.value),
+    },
     error: papers.error ?? banks.error,
     refresh: () =>
       Promise.allSettled(

@@ -22,7 +22,9 @@ export function createBankAccounts(account: Account): Resource<BankAccount[]> {
       const accounts = await allPages((cursor) =>
         account.api.call(banksApi.list, { query: { cursor } })
       );
-      return accounts.sort((a, b) => a.label.localeCompare(b.label));
+      return accounts.sort(
+        (a, b) => Number(a.closed) - Number(b.closed) || a.label.localeCompare(b.label)
+      );
     },
   });
 }
@@ -32,10 +34,13 @@ export interface Total {
   amountCents: number;
 }
 
+export const openAccounts = (accounts: BankAccount[]): BankAccount[] =>
+  accounts.filter(({ closed }) => !closed);
+
 /** One total for each currency, the largest first: nothing is converted. */
 export function totalBalances(accounts: BankAccount[]): Total[] {
   const totals = new Map<string, number>();
-  for (const { currency, balanceCents } of accounts)
+  for (const { currency, balanceCents } of openAccounts(accounts))
     totals.set(currency, (totals.get(currency) ?? 0) + balanceCents);
   return [...totals]
     .map(([currency, amountCents]) => ({ currency, amountCents }))

@@ -22,7 +22,10 @@ export interface Connectors extends Schedule {
    * across attempts, so that a lost reply connects nothing twice.
    */
   connect(target: Target, fields: FieldValues): Promise<void>;
+  /** Also connects a disconnected account again. */
   editCredentials(target: Target, fields: FieldValues): Promise<void>;
+  /** An empty label gives the account its service's name again. */
+  rename(id: string, label: string): Promise<void>;
   /** With `answers`, it continues after the account's challenge. It resolves once the run has started. */
   run(id: string, answers?: FieldValues): Promise<void>;
   disconnect(id: string, options: { deleteDocuments: boolean }): Promise<void>;
@@ -37,9 +40,11 @@ export function createConnectors(account: Account, vault: Vault): Connectors {
   const beingSaved = new Set<string>();
 
   async function revokeDisconnected(): Promise<void> {
-    const gone = accounts.state.getState().value?.filter(({ state }) => state === 'disconnected');
+    const times = (accounts.state.getState().value ?? [])
+      .filter(({ state, disconnectedAt }) => disconnectedAt ?? state === 'disconnected')
+      .map(({ id, disconnectedAt }) => [id, disconnectedAt ? Date.parse(disconnectedAt) : 0]);
     await vault.ready;
-    if (gone?.length) await vault.revokeCredentials(gone.map(({ id }) => id));
+    if (times.length > 0) await vault.revokeCredentials(Object.fromEntries(times));
   }
   // If this fails it is tried again, and awaited, before any credentials are opened.
   accounts.state.subscribe(() => revokeDisconnected().catch(() => undefined));
@@ -83,6 +88,7 @@ export function createConnectors(account: Account, vault: Vault): Connectors {
   ): Promise<void> {
     beingSaved.add(target.id);
     try {
+      await revokeDisconnected();
       const saved = await save(await vault.sealCredentials(target, fields));
       show(saved);
       // The account is saved, so the form is done. The schedule takes up one that is still idle.
@@ -121,9 +127,12 @@ export function createConnectors(account: Account, vault: Vault): Connectors {
       if (connected.state === 'loginFailed') throw new Failure('loginFailed');
       if (connected.state !== 'running') await start(connected, 'manual', answers);
     },
+    async rename(id, label) {
+      show(await api.call(connectorsApi.rename, { params: { id }, body: { label } }));
+    },
     async disconnect(id, body) {
       show(await api.call(connectorsApi.disconnect, { params: { id }, body }));
-      await vault.revokeCredentials([id]);
+      await revokeDisconnected();
       await accounts.refresh();
     },
     fieldsOf: async (connected) => (await open(connected)).fields,

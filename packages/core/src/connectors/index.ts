@@ -3,6 +3,7 @@ export {
   countServices,
   createCatalogue,
   createConnectorAccounts,
+  nameOf,
   needsAttention,
   searchCatalogue,
   worthListing,

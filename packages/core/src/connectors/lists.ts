@@ -44,6 +44,8 @@ export function createCatalogue(account: Account, language: 'en' | 'fr'): Resour
   });
 }
 
+export const nameOf = ({ label, name }: ConnectorAccount): string => label ?? name;
+
 export function needsAttention({ state }: ConnectorAccount): boolean {
   return state === 'loginFailed' || state === 'error';
 }

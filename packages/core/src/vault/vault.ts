@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { createAutoLock } from './actions/autoLock';
 import { changePassword } from './actions/changePassword';
-import { currentConnectorKey, openCredentials, revokeCredentials } from './actions/credentials';
+import { openCredentials, revokeCredentials, sealCredentials } from './actions/credentials';
 import { removeLogin, saveLogin } from './actions/edit';
 import { reset, restore, startAgain, switchVault } from './actions/recover';
 import { setUp } from './actions/setUp';
@@ -94,11 +94,8 @@ export function createVault(account: Account, platform: VaultPlatform): Vault {
     setBiometrics: (on) => kept.setBiometrics(on),
     setFetchAutomatically: (on) => kept.setFetchAutomatically(on),
 
-    async sealCredentials(place, fields) {
-      await ready;
-      return (await currentConnectorKey(parts)).sealNew(place, fields);
-    },
+    sealCredentials: (place, fields) => ready.then(() => sealCredentials(parts, place, fields)),
     openCredentials: (stored) => ready.then(() => openCredentials(parts, stored, syncer.quick)),
-    revokeCredentials: (accountIds) => revokeCredentials(parts, accountIds),
+    revokeCredentials: (timesById) => revokeCredentials(parts, timesById),
   };
 }

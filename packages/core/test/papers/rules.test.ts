@@ -86,12 +86,13 @@ test('new invoices go by arrival, and lists by the papers’ own dates', () => {
   expect(selectPapers([old, card], { slug: 'imap' })).toEqual([old]);
 });
 
-test('balances add up within each currency, and transactions group by day', () => {
+test('open accounts add up within each currency, and transactions group by day', () => {
   const accounts = [
     ['USD', 5],
     ['EUR', 100],
     ['EUR', -30],
-  ].map(([currency, balanceCents]) => ({ currency, balanceCents }));
+    ['EUR', 999, true],
+  ].map(([currency, balanceCents, closed]) => ({ currency, balanceCents, closed }));
   expect(totalBalances(accounts)).toEqual([
     { currency: 'EUR', amountCents: 70 },
     { currency: 'USD', amountCents: 5 },

@@ -71,7 +71,7 @@ test('turning "Fetch automatically" off deletes the key, and unlocking does not 
 test('credentials seen disconnected are never opened again, not even to be sealed anew', async () => {
   const { owner, a } = await twoPhones();
   const stored = await connect(a, owner);
-  await a.vault.revokeCredentials([stored.id]);
+  await a.vault.revokeCredentials({ [stored.id]: 1 });
   await a.relaunch();
   await expect(a.vault.openCredentials(stored)).rejects.toMatchObject({
     code: 'credentialsRevoked',

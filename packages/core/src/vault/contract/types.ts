@@ -96,6 +96,8 @@ export interface Credentials {
   fields: Record<string, string>;
   /** Sent with each run, so that the worker can seal what it keeps between runs. */
   stateKey: string;
+  /** The time of the account's last disconnection before they were typed. */
+  since?: number;
 }
 
 export interface Vault {
@@ -150,6 +152,6 @@ export interface Vault {
   ): Promise<SealedCredentials>;
   /** Rejects with `vaultLocked`, `credentialsDamaged` or `credentialsRevoked`. It uses no timer. */
   openCredentials(account: StoredCredentials): Promise<Credentials>;
-  /** Records accounts seen disconnected, whose credentials this device will never open again. */
-  revokeCredentials(accountIds: string[]): Promise<void>;
+  /** Records when accounts were disconnected: this device never opens what was typed before. */
+  revokeCredentials(timesById: Record<string, number>): Promise<void>;
 }

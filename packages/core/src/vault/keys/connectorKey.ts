@@ -24,9 +24,10 @@ export class ConnectorKey {
   }
 
   /** For new or edited fields: what the worker saved under the last `stateKey` no longer applies. */
-  sealNew(place: ConnectorPlace, fields: Credentials['fields']): SealedCredentials {
+  sealNew(place: ConnectorPlace, fields: Credentials['fields'], since?: number): SealedCredentials {
     return this.seal(place, {
       fields,
+      since,
       stateKey: this.cipher.encode(this.cipher.random(sealing.keyBytes)),
     });
   }

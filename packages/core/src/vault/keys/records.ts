@@ -31,6 +31,7 @@ export type IndexRecord = z.infer<typeof IndexRecord>;
 export const CredentialsRecord = z.looseObject({
   fields: z.record(z.string(), z.string()),
   stateKey: z.string(),
+  since: z.number().optional(),
 });
 
 /** Binds a record to its place, so that a server cannot present it as another. */

@@ -2,7 +2,7 @@ import { vaultApi, WellFormedKeyInfo, type ItemsWrite, type KeyWrite } from '@do
 
 import type { Remote } from './remote';
 import type { Parts } from '../device/parts';
-import { readPreferences } from '../device/preferences';
+import { isRevoked, readPreferences } from '../device/preferences';
 import type { VaultKeys } from '../keys/vaultKeys';
 import type { Replica } from '../rules/replica';
 import { isSameSealed, type Snapshot } from '../rules/snapshot';
@@ -37,13 +37,13 @@ async function resealCredentials(
   to: VaultKeys
 ): Promise<Pick<KeyWrite, 'connectors' | 'unreadable'>> {
   const { items } = await account.api.call(vaultApi.credentials, {});
-  const { revoked } = await readPreferences(account);
+  const preferences = await readPreferences(account);
   const [oldKey, newKey] = [from.connectorKey(), to.connectorKey()];
   const connectors: KeyWrite['connectors'] = [];
   const unreadable: string[] = [];
   for (const stored of items) {
-    const credentials = revoked.includes(stored.id) ? undefined : oldKey.open(stored);
-    if (credentials) {
+    const credentials = oldKey.open(stored);
+    if (credentials && !isRevoked(preferences, stored.id, credentials)) {
       const { encryptedCredentials, nonce } = newKey.seal(stored, credentials);
       connectors.push({ id: stored.id, baseNonce: stored.nonce, encryptedCredentials, nonce });
     } else unreadable.push(stored.id);
