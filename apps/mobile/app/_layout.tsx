@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 
 import { Providers } from '~/components/shell/Providers';
 import { RouteGuard } from '~/components/shell/RouteGuard';
+import { presentation, StackLayer } from '~/components/shell/StackLayer';
 import { useColors } from '~/hooks/common/useColors';
 import { useStartup } from '~/hooks/shell/useStartup';
 
@@ -15,8 +16,16 @@ export default function RootLayout(): ReactElement {
     <Providers>
       {ready && (
         <Stack
-          screenOptions={{ headerShown: false, contentStyle: { backgroundColor: page } }}
-          screenLayout={(screen) => <RouteGuard {...screen} />}
+          screenOptions={{
+            headerShown: false,
+            presentation,
+            contentStyle: { backgroundColor: page },
+          }}
+          screenLayout={(screen) => (
+            <StackLayer>
+              <RouteGuard {...screen} />
+            </StackLayer>
+          )}
         />
       )}
     </Providers>

@@ -1,7 +1,18 @@
 import { router } from 'expo-router';
+import { BackHandler, Platform } from 'react-native';
 
 /** A screen opened by a link or a reload has nothing behind it. */
 export function goBack(): void {
   if (router.canGoBack()) router.back();
   else router.replace('/');
+}
+
+/** Gives Android's Back button another job, until the function that this returns is called. */
+export function takeBackButton(onPress: () => unknown): (() => void) | undefined {
+  if (Platform.OS !== 'android') return undefined;
+  const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+    onPress();
+    return true;
+  });
+  return () => listener.remove();
 }

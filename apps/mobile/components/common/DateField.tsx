@@ -1,6 +1,10 @@
-import DateTimePicker, { type DateTimePickerEvent } from '@react-native-community/datetimepicker';
+import DateTimePicker, {
+  DateTimePickerAndroid,
+  type DateTimePickerEvent,
+} from '@react-native-community/datetimepicker';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
+import { startOfToday } from 'date-fns/startOfToday';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, Platform, Pressable, View } from 'react-native';
 
@@ -23,11 +27,20 @@ export function DateField({ value, onChange, ...field }: DateFieldProps): ReactE
   const [picking, setPicking] = useState(false);
   const { accentText } = useColors();
   const shown = value ? formatDate(value) : t('common.chooseDate');
+  const picker = {
+    // Not the time of day: a picker goes back to its value whenever that changes.
+    value: value ? parseISO(value) : startOfToday(),
+    onChange({ type }: DateTimePickerEvent, date?: Date): void {
+      if (type === 'set' && date) onChange(formatISO(date, { representation: 'date' }));
+    },
+  };
 
-  function onPicked({ type }: DateTimePickerEvent, date?: Date): void {
-    // Android's picker is a dialog. iOS's stays open, since turning its year wheel is a change too.
-    if (Platform.OS === 'android') setPicking(false);
-    if (type === 'set' && date) onChange(formatISO(date, { representation: 'date' }));
+  function pick(): void {
+    Keyboard.dismiss();
+    // As a component, Android's dialog would be opened anew at each render. iOS's calendar stays
+    // open after a change, since turning its year wheel is one too.
+    if (Platform.OS === 'android') DateTimePickerAndroid.open(picker);
+    else setPicking(!picking);
   }
 
   return (
@@ -37,10 +50,7 @@ export function DateField({ value, onChange, ...field }: DateFieldProps): ReactE
           role="button"
           aria-label={`${field.label}, ${shown}`}
           aria-expanded={picking}
-          onPress={() => {
-            Keyboard.dismiss();
-            setPicking(!picking);
-          }}
+          onPress={pick}
           className="min-h-[50px] flex-1 flex-row items-center gap-2.5 px-4 active:opacity-60">
           <Icon name="calendar" size={18} color="muted" />
           <Text tone={value ? 'ink' : 'muted'}>{shown}</Text>
@@ -51,11 +61,10 @@ export function DateField({ value, onChange, ...field }: DateFieldProps): ReactE
       </View>
       {picking && (
         <DateTimePicker
-          value={value ? parseISO(value) : new Date()}
-          display={Platform.OS === 'ios' ? 'inline' : 'default'}
+          {...picker}
+          display="inline"
           locale={currentLocale()}
           accentColor={accentText}
-          onChange={onPicked}
         />
       )}
     </Field>

@@ -1,6 +1,6 @@
 import { useFocusEffect, useNavigation } from 'expo-router';
 import { useCallback, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, Platform, View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Banner } from './Banner';
 import { Button, type ButtonProps } from './Button';
@@ -11,7 +11,7 @@ import { Title } from './Title';
 import { useBrowserEvent } from '~/hooks/common/useBrowserEvent';
 import { t } from '~/services/i18n';
 import { confirm } from '~/stores/overlays';
-import { goBack } from '~/utils/navigation';
+import { goBack, takeBackButton } from '~/utils/navigation';
 
 interface FormProps {
   title: string;
@@ -75,12 +75,7 @@ export function FormScreen({ dirty, actions, ...form }: FormScreenProps): ReactE
   useFocusEffect(
     useCallback(() => {
       navigation.setOptions({ gestureEnabled: !dirty });
-      if (!dirty || Platform.OS !== 'android') return undefined;
-      const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-        askToLeave();
-        return true;
-      });
-      return () => listener.remove();
+      return dirty ? takeBackButton(askToLeave) : undefined;
     }, [dirty, navigation])
   );
   return (

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Touchable } from './Card';
 import { Icon, IconTile, type IconName } from './Icon';
+import { Name } from './Name';
 import { Text } from './Text';
 import { Toggle, type ToggleProps } from './Toggle';
 
@@ -43,9 +44,7 @@ export function Row({
         className={`min-h-[68px] flex-1 flex-row items-center gap-3 py-3 pl-3 ${action ? '' : 'pr-4'}`}>
         {leading ?? (icon && <IconTile name={icon} tone={tone} />)}
         <View className="flex-1 gap-0.5">
-          <Text variant="strong" numberOfLines={2}>
-            {title}
-          </Text>
+          <Name variant="strong">{title}</Name>
           {subtitle ? (
             <Text variant="small" tone="muted" numberOfLines={2}>
               {subtitle}

@@ -3,7 +3,7 @@ import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RoundButton } from './Button';
-import { Text } from './Text';
+import { Name } from './Name';
 
 import { usePullToRefresh } from '~/hooks/common/usePullToRefresh';
 import { t } from '~/services/i18n';
@@ -32,13 +32,7 @@ export function Screen({
     <SafeFrame>
       <View className="min-h-14 flex-row items-center gap-1 px-3">
         <RoundButton icon="arrow-left" label={t('common.back')} onPress={onBack} />
-        <View className="flex-1">
-          {title ? (
-            <Text variant="heading" numberOfLines={1}>
-              {title}
-            </Text>
-          ) : null}
-        </View>
+        <View className="flex-1">{title ? <Name variant="heading">{title}</Name> : null}</View>
         {actions}
       </View>
       {scroll ? <Page>{children}</Page> : children}

@@ -1,13 +1,14 @@
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
 import { Portal } from 'react-native-paper';
 
-import { Text } from './Text';
+import { Name } from './Name';
 
 import { GUTTER } from '~/constants/theme';
 import { useColors } from '~/hooks/common/useColors';
 import { t } from '~/services/i18n';
+import { takeBackButton } from '~/utils/navigation';
 
 interface SheetProps {
   visible: boolean;
@@ -25,7 +26,11 @@ function OpenSheet({ onClose, title, children }: Omit<SheetProps, 'visible'>): R
   useEffect(() => {
     Keyboard.dismiss();
     sheet.current?.show();
+    return takeBackButton(() => sheet.current?.hide());
   }, []);
+  // The library adds a Back listener at each layout. Only hiding removes one, and only the last,
+  // so its listeners are also given nothing to do.
+  useLayoutEffect(() => () => sheet.current?.hide(), []);
   return (
     <ActionSheet
       ref={sheet}
@@ -33,7 +38,9 @@ function OpenSheet({ onClose, title, children }: Omit<SheetProps, 'visible'>): R
       isModal={false}
       gestureEnabled
       disableElevation
-      onClose={onClose}
+      closeOnPressBack={false}
+      // It comes after the animation, when this sheet may have given way to another.
+      onClose={() => sheet.current && onClose()}
       overlayColor={colors.scrim}
       defaultOverlayOpacity={1}
       backdropProps={{ role: 'button', 'aria-label': t('common.close') }}
@@ -50,9 +57,9 @@ function OpenSheet({ onClose, title, children }: Omit<SheetProps, 'visible'>): R
           aria-label={title}
           onAccessibilityEscape={onClose}
           className="gap-2 px-6 pb-6 pt-3">
-          <Text variant="heading" numberOfLines={2} className="mb-1">
-            {title}
-          </Text>
+          <View className="mb-1">
+            <Name variant="heading">{title}</Name>
+          </View>
           {children}
         </View>
       </ScrollView>

@@ -1,13 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { Name } from './Name';
 import { Text } from './Text';
 
 interface TitleProps {
   title: string;
   subtitle?: string;
   /** Cuts a title that the user wrote. */
-  lines?: number;
+  lines?: 2;
   /** Round buttons beside the title. */
   children?: ReactNode;
 }
@@ -16,9 +17,9 @@ export function Title({ title, subtitle, lines, children }: TitleProps): ReactEl
   return (
     <View className="gap-1">
       <View className="min-h-11 flex-row items-center gap-2">
-        <Text variant="title" numberOfLines={lines} className="flex-1">
-          {title}
-        </Text>
+        <View className="flex-1">
+          {lines ? <Name variant="title">{title}</Name> : <Text variant="title">{title}</Text>}
+        </View>
         {children}
       </View>
       {subtitle ? <Text tone="muted">{subtitle}</Text> : null}

@@ -7,6 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider, Portal } from 'react-native-paper';
 
 import { AppLock } from './AppLock';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { MenuSheet } from './MenuSheet';
 import { QuestionDialog } from './QuestionDialog';
 import { Toasts } from './Toasts';
@@ -44,19 +45,21 @@ export function Providers({ children }: { children: ReactNode }): ReactElement {
   const scheme = useScheme();
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: palettes[scheme].page }}>
-      <View className="flex-1 items-center" style={colorVariables[scheme]}>
-        <View className="w-full flex-1 overflow-hidden" style={{ maxWidth: COLUMN_WIDTH }}>
-          <PaperProvider theme={paperThemes[scheme]} settings={paperSettings}>
-            <AppLock>
-              <Portal.Host>
-                {children}
-                <Overlays />
-              </Portal.Host>
-              <Toasts />
-            </AppLock>
-          </PaperProvider>
+      <DoubleTapGuard>
+        <View className="flex-1 items-center" style={colorVariables[scheme]}>
+          <View className="w-full flex-1 overflow-hidden" style={{ maxWidth: COLUMN_WIDTH }}>
+            <PaperProvider theme={paperThemes[scheme]} settings={paperSettings}>
+              <AppLock>
+                <Portal.Host>
+                  {children}
+                  <Overlays />
+                </Portal.Host>
+                <Toasts />
+              </AppLock>
+            </PaperProvider>
+          </View>
         </View>
-      </View>
+      </DoubleTapGuard>
       <StatusBar style="auto" />
     </GestureHandlerRootView>
   );

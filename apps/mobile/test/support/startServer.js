@@ -6,7 +6,7 @@ const path = require('node:path');
 /** One real server for the whole run, at `process.env.TEST_SERVER_URL`. Each test signs up anew. */
 module.exports = async () => {
   const dataDir = mkdtempSync(path.join(tmpdir(), 'docvault-'));
-  const command = path.join(__dirname, '../../../server/src/docvault.ts');
+  const command = path.join(__dirname, '../../../server/src/commands/docvault.ts');
   const server = spawn(process.execPath, ['--import', 'tsx', command, 'serve'], {
     env: { PATH: process.env.PATH, DOCVAULT_DATA_DIR: dataDir, DOCVAULT_PORT: '0' },
     stdio: ['ignore', 'pipe', 'inherit'],
