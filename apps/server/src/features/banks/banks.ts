@@ -41,6 +41,7 @@ export async function listBankAccounts(
     ...row,
     label: key.openText('bankAccounts.label', row.id, row.label),
     ibanMasked: key.openText('bankAccounts.ibanMasked', row.id, row.ibanMasked),
+    closed: false,
     updatedAt: toTimestamp(row.updatedAt),
   }));
 }
