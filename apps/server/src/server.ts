@@ -26,6 +26,8 @@ import { createMailer } from './platform/mail';
 import { joinOtherNodes } from './platform/otherNodes';
 import { createRouter } from './platform/router';
 import { Realtime } from './platform/sockets/realtime';
+import { TrustedTime } from './platform/time/trustedTime';
+import { watchClock } from './platform/watchClock';
 import { Readers, type ReaderOptions } from './reading/readers';
 
 export interface Surroundings {
@@ -54,7 +56,7 @@ export async function startServer(
     await db.destroy();
     throw error;
   });
-  const app = await createApp(settings, (line) => print(line.trimEnd()));
+  const app = await createApp(settings, clock, (line) => print(line.trimEnd()));
   const callerOf: Authenticate = (token) => authenticate(context, token);
   const context: Context = {
     settings,
@@ -65,10 +67,12 @@ export async function startServer(
     chunks: openChunkStore(settings),
     keys,
     clock,
+    trustedTime: new TrustedTime(clock),
+    load: app.load,
     log: app.log,
     tokens: new SignedTokens(keys.master.derive('tokens'), clock),
     sendMail: createMailer(settings, print, app.log),
-    realtime: new Realtime(app.server, settings, callerOf),
+    realtime: new Realtime(app.server, settings, app.load, callerOf),
     readers: new Readers(readers),
     catalogue: new Catalogue(),
     runs: new ActiveRuns(),
@@ -89,6 +93,7 @@ export async function startServer(
   try {
     await migrate(db);
     await recordIdentity(db, settings, keys);
+    await watchClock(context, jobs);
     if (settings.databaseUrl) leaveOtherNodes = await joinOtherNodes(context, settings.databaseUrl);
 
     const route = createRouter(app, callerOf);

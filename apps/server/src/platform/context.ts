@@ -7,8 +7,10 @@ import type { Database } from './database/schema';
 import type { Hooks } from './hooks';
 import type { Keyring } from './keys/keyring';
 import type { SignedTokens } from './keys/signedTokens';
+import type { Load } from './limits/load';
 import type { SendMail } from './mail';
 import type { Realtime } from './sockets/realtime';
+import type { TrustedTime } from './time/trustedTime';
 
 type Effect = (realtime: Realtime) => void;
 
@@ -23,6 +25,9 @@ export interface Context {
   keys: Keyring;
   tokens: SignedTokens;
   clock: Clock;
+  /** What ages are measured against, before anything is destroyed for being old. */
+  trustedTime: TrustedTime;
+  load: Load;
   log: FastifyBaseLogger;
   sendMail: SendMail;
   hooks: Hooks;

@@ -1,10 +1,18 @@
 import { ApiError, ErrorReply, type Endpoint, type Parsed, type Reply } from '@docvault/protocol';
 import type { FastifyInstance, FastifyReply, FastifyRequest, RouteShorthandOptions } from 'fastify';
+import { z } from 'zod';
 
 import type { Authenticate, Caller } from './basics/caller';
+import { Holds, networkOf, SMALL_BYTES } from './http/holds';
 
-export type Call<E extends Endpoint> = Parsed<E> &
-  (E extends { open: true } ? unknown : Caller) & { request: FastifyRequest; reply: FastifyReply };
+export interface Exchange {
+    request: FastifyRequest;
+    reply: FastifyReply;
+    /** For costly work other than bodies, lists and replies, which the router counts by itself. */
+    holds: Pick<Holds, 'take'>;
+}
+
+export type Call<E extends Endpoint> = Parsed<E> & (E extends { open: true } ? unknown : Caller) & Exchange;
 
 /** Returns the endpoint's reply or, for a stream, `reply.send(…)`. */
 export type Handler<E extends Endpoint> = (call: Call<E>) => Promise<Reply<E> | FastifyReply>;
@@ -15,14 +23,22 @@ export type Route = <E extends Endpoint>(
   options?: RouteShorthandOptions
 ) => void;
 
-export function createRouter(app: FastifyInstance, authenticate: Authenticate): Route {
-  const callers = new WeakMap<FastifyRequest, Caller>();
+async function holdBody(endpoint: Endpoint, request: FastifyRequest, holds: Holds): Promise<void> {
+  const { 'content-length': length = 0, 'transfer-encoding': streamed } = request.headers;
+  const bytes = streamed ? Infinity : Number(length);
+  if (bytes <= SMALL_BYTES) return;
+  await (endpoint.method === 'PUT' && !endpoint.body
+    ? holds.take('uploads')
+    : holds.take('bytes', { amount: Math.min(bytes, request.routeOptions.bodyLimit) }));
+}
 
-  // Before the body is read, so that a stranger cannot make the server hold one.
-  async function requireCaller(request: FastifyRequest): Promise<void> {
+export function createRouter(app: FastifyInstance, authenticate: Authenticate): Route {
+  const admitted = new WeakMap<FastifyRequest, { caller: Caller | undefined; holds: Holds }>();
+
+  function requireCaller(request: FastifyRequest): Promise<Caller> {
     const token = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
     if (!token) throw new ApiError('unauthorized', 'Sign in first');
-    callers.set(request, await authenticate(token));
+    return authenticate(token);
   }
 
   return <E extends Endpoint>(
@@ -38,16 +54,29 @@ export function createRouter(app: FastifyInstance, authenticate: Authenticate): 
       params,
       query,
       body,
-      bodyLimit,
+      bodyLimit = open && SMALL_BYTES,
       reply: replySchema,
     } = endpoint;
     const status = endpoint.status ?? (replySchema || method === 'GET' ? 200 : 204);
+    const isList = query instanceof z.ZodObject && 'cursor' in query.shape;
     app.route({
       method,
       url: path,
       bodyLimit,
       ...options,
-      onRequest: open ? [] : [requireCaller],
+      // Before the body is read, so that neither a stranger nor a crowd can make the server hold one.
+      async onRequest(request, reply) {
+        const caller = open ? undefined : await requireCaller(request);
+        const holds = new Holds(reply, caller?.userId ?? networkOf(request));
+        admitted.set(request, { caller, holds });
+        await holdBody(endpoint, request, holds);
+        if (isList) await holds.take('lists');
+      },
+      async onSend(request, _reply, payload) {
+        const holds = admitted.get(request)?.holds;
+        holds?.endWork();
+        await holds?.cover(payload);
+      },
       schema: {
         summary,
         security: open ? [] : [{ accessToken: [] }],
@@ -59,16 +88,18 @@ export function createRouter(app: FastifyInstance, authenticate: Authenticate): 
       handler(request, reply) {
         reply.code(status);
         const { params, query, body } = request;
-        const caller = callers.get(request);
+        const { caller, holds } = admitted.get(request)!;
+        holds.startWork();
         return handler({
           params,
           query,
           body,
           request,
           reply,
+          holds,
           userId: caller?.userId,
           sessionId: caller?.sessionId,
-        } as unknown as Call<E>);
+        } as unknown as Call<E>).finally(() => holds.endWork());
       },
     });
   };

@@ -1,13 +1,21 @@
 /** A clock that moves only when told to. */
 export class TestClock {
   #now: number;
+  #error = 0;
   #timers = new Set<{ at: number; task: () => void }>();
 
   constructor(now = Date.parse('2027-01-06T09:00:00Z')) {
     this.#now = now;
   }
 
-  now = () => this.#now;
+  now = () => this.#now + this.#error;
+
+  uptime = () => this.#now;
+
+  /** Makes it show the wrong time, though none passes. */
+  setWrongBy(ms: number) {
+    this.#error = ms;
+  }
 
   after = (ms: number, task: () => void) => {
     const timer = { at: this.#now + ms, task };

@@ -1,16 +1,29 @@
-import { ApiError, KiB, SECOND } from '@docvault/protocol';
+import { ApiError, KiB, MINUTE, SECOND } from '@docvault/protocol';
 import cookie from '@fastify/cookie';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 import helmet from 'helmet';
+import type { z } from 'zod';
 
 import { sendError } from './errors';
 import { isForeign } from './origin';
-import { toTimestamp } from '../basics/clock';
+import { toTimestamp, type Clock } from '../basics/clock';
 import { notFound } from '../basics/refusals';
 import type { Settings } from '../basics/settings';
+import { hasMoreValues, mostValues } from '../limits/jsonValues';
+import { Load } from '../limits/load';
+
+declare module 'fastify' {
+  interface FastifyInstance {
+    clock: Clock;
+    load: Load;
+  }
+}
+
+/** However slow a request or a reply is, only silence ends it. */
+const LONGEST_SILENCE = 2 * MINUTE;
 
 function securityHeaders({ mode }: Settings): ReturnType<typeof helmet> {
   return helmet({
@@ -33,17 +46,35 @@ function securityHeaders({ mode }: Settings): ReturnType<typeof helmet> {
   });
 }
 
+function boundJsonBodies(app: FastifyInstance): void {
+  const parse = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, json, done) => {
+      const most = mostValues(request.routeOptions.schema?.body as z.ZodType | undefined);
+      if (hasMoreValues(json, most))
+        done(new ApiError('invalidRequest', 'body: a list in it is too long'));
+      else parse(request, json, done);
+    }
+  );
+}
+
 /** Fastify, with what every route shares. */
 export async function createApp(
   settings: Settings,
+  clock: Clock,
   writeLog: (line: string) => void
 ): Promise<FastifyInstance> {
   const app = Fastify({
     logger: { level: 'warn', stream: { write: writeLog } },
     trustProxy: settings.trustProxy,
     routerOptions: { maxParamLength: 1024 },
+    connectionTimeout: LONGEST_SILENCE,
     frameworkErrors: sendError,
   });
+  app.decorate('clock', clock).decorate('load', new Load(clock));
+  boundJsonBodies(app);
   app.setValidatorCompiler(validatorCompiler);
   // Replies are typed and built field by field; checking them again would double a long list's cost.
   app.setSerializerCompiler(() => (reply) => JSON.stringify(reply));
@@ -75,7 +106,7 @@ export async function createApp(
     global: false,
     allowList: () => settings.loopbackTrial,
     errorResponseBuilder: (_request, { ttl }) =>
-      new ApiError('tooManyRequests', 'Too many requests', toTimestamp(Date.now() + ttl)),
+      new ApiError('tooManyRequests', 'Too many requests', toTimestamp(clock.now() + ttl)),
   });
   await app.register(swagger, {
     openapi: {

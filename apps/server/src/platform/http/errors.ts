@@ -1,4 +1,4 @@
-import { ApiError, errorStatus, type ErrorReply } from '@docvault/protocol';
+import { ApiError, errorStatus, SECOND, type ErrorReply } from '@docvault/protocol';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
 import { internalError } from '../basics/refusals';
@@ -34,8 +34,15 @@ export function sendError(
   // The route's pattern, since the address itself may hold a ticket or a link.
   if (status >= 500)
     request.log.error({ err: error, route: request.routeOptions.url }, 'A request failed');
+  if (retryAt) {
+    const wait = Date.parse(retryAt) - request.server.clock.now();
+    reply.header('retry-after', Math.max(1, Math.ceil(wait / SECOND)));
+  }
+  // They describe the content that was about to be sent.
+  for (const name of ['content-disposition', 'etag']) reply.removeHeader(name);
   reply
     .code(status)
+    .header('cache-control', 'no-store')
     .type('application/json')
     .send({ error: { code, message, retryAt } } satisfies ErrorReply);
 }
