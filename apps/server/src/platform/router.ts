@@ -6,13 +6,15 @@ import type { Authenticate, Caller } from './basics/caller';
 import { Holds, networkOf, SMALL_BYTES } from './http/holds';
 
 export interface Exchange {
-    request: FastifyRequest;
-    reply: FastifyReply;
-    /** For costly work other than bodies, lists and replies, which the router counts by itself. */
-    holds: Pick<Holds, 'take'>;
+  request: FastifyRequest;
+  reply: FastifyReply;
+  /** For costly work other than bodies, lists and replies, which the router counts by itself. */
+  holds: Pick<Holds, 'take'>;
 }
 
-export type Call<E extends Endpoint> = Parsed<E> & (E extends { open: true } ? unknown : Caller) & Exchange;
+export type Call<E extends Endpoint> = Parsed<E> &
+  (E extends { open: true } ? unknown : Caller) &
+  Exchange;
 
 /** Returns the endpoint's reply or, for a stream, `reply.send(…)`. */
 export type Handler<E extends Endpoint> = (call: Call<E>) => Promise<Reply<E> | FastifyReply>;

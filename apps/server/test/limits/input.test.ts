@@ -12,7 +12,9 @@ const empties = (count: number) => Array(count).fill({});
 
 function unboundedLists(shape: unknown, at: string): string[] {
   if (!shape || typeof shape !== 'object') return [];
-  const inner = Object.entries(shape).flatMap(([key, part]) => unboundedLists(part, `${at}/${key}`));
+  const inner = Object.entries(shape).flatMap(([key, part]) =>
+    unboundedLists(part, `${at}/${key}`)
+  );
   return shape.type === 'array' && !shape.maxItems ? [at, ...inner] : inner;
 }
 

@@ -20,7 +20,7 @@ import { connectSocket } from '../support/socket';
 const SOON = { timeout: 20_000 };
 
 /** Leaves a user only `left` of their share. */
-const useUp = ({ context }: TestServer, work: Work, who: string, left = 0) =>
+const exhaust = ({ context }: TestServer, work: Work, who: string, left = 0) =>
   context.load.take(work, who, capacities[work].each - left);
 
 /** Lets the server's patience run out once the call waits for room. */
@@ -83,9 +83,13 @@ describe('over HTTP', () => {
       ['bytes', user.id, () => user.post('/notes', { title: '', content: 'a'.repeat(100 * KiB) })],
     ];
     for (const [work, who, call] of calls) {
-      const release = await useUp(server, work, who);
+      const release = await exhaust(server, work, who);
       const { status, code, headers } = await outwaited(server, call);
-      expect([status, code, headers.get('retry-after')], work).toEqual([429, 'tooManyRequests', '2']);
+      expect([status, code, headers.get('retry-after')], work).toEqual([
+        429,
+        'tooManyRequests',
+        '2',
+      ]);
       expect(headers.get('content-disposition')).toBeNull();
       for (const route of ['/me/export', '/changes'])
         expect((await other.get(route)).status).toBe(200);
@@ -103,7 +107,7 @@ describe('over HTTP', () => {
     const accepted = once(server.app.server, 'connection');
     sendRaw(server, user, Array(3).fill(`GET /files/${file.id}/content`));
     await once((await accepted)[0], 'close');
-    await useUp(server, 'downloads', user.id);
+    await exhaust(server, 'downloads', user.id);
   });
 
   test('a body that never ends gives its room back', async () => {
@@ -115,7 +119,7 @@ describe('over HTTP', () => {
     });
     await vi.waitFor(() => expect(takes).toHaveBeenCalledWith('uploads', user.id, 1), SOON);
     socket.destroy();
-    await useUp(server, 'uploads', user.id);
+    await exhaust(server, 'uploads', user.id);
   });
 
   test('a long reply is refused to a user who has left too many unread', async () => {
@@ -132,7 +136,7 @@ describe('over HTTP', () => {
 describe('over sockets', () => {
   test('a user has only so many', async () => {
     const { server, user } = await startWithUser();
-    await useUp(server, 'sockets', user.id, 1);
+    await exhaust(server, 'sockets', user.id, 1);
     const first = await connectSocket(server.url, user);
     await expect(outwaited(server, () => connectSocket(server.url, user))).rejects.toThrow(
       'tooManyRequests'
@@ -141,16 +145,19 @@ describe('over sockets', () => {
     await connectSocket(server.url, user);
   });
 
-  test.each(['websocket', 'polling'])('a stranger cannot send a long message by %s', async (way) => {
-    const { server } = await startWithUser();
-    const auth = { token: 'a'.repeat(MiB) };
-    const socket = io(server.url, { auth, transports: [way], reconnection: false });
-    onTestFinished(() => void socket.disconnect());
-    const answered = vi.fn();
-    socket.io.on('packet', answered);
-    await new Promise((resolve) => socket.io.on('close', resolve));
-    expect(answered).not.toHaveBeenCalled();
-  });
+  test.each(['websocket', 'polling'])(
+    'a stranger cannot send a long message by %s',
+    async (way) => {
+      const { server } = await startWithUser();
+      const auth = { token: 'a'.repeat(MiB) };
+      const socket = io(server.url, { auth, transports: [way], reconnection: false });
+      onTestFinished(() => void socket.disconnect());
+      const answered = vi.fn();
+      socket.io.on('packet', answered);
+      await new Promise((resolve) => socket.io.on('close', resolve));
+      expect(answered).not.toHaveBeenCalled();
+    }
+  );
 
   test.each([[['websocket']], [['polling']], [['polling', 'websocket']]])(
     'long messages by %s count until they are through, and end the connection past the share',

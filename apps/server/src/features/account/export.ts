@@ -2,25 +2,21 @@ import { MINUTE } from '@docvault/protocol';
 import type { FastifyReply } from 'fastify';
 
 import { exportEntries } from './exportEntries';
+import { sendArchive } from '../../platform/archive/sendArchive';
+import { toTimestamp } from '../../platform/basics/clock';
 import type { Context } from '../../platform/context';
+import type { Exchange } from '../../platform/router';
 import { callerOf } from '../auth/sessions';
 
 const TICKET_LIFETIME = 5 * MINUTE;
 
-/** Streams the archive, so it takes no room on the server and works at full quota. */
-export async function sendExport(
+export function sendExport(
   context: Context,
   userId: string,
-  reply: FastifyReply
+  exchange: Exchange
 ): Promise<FastifyReply> {
-  const { zipOf } = await import('./zip');
-  const archive = zipOf(exportEntries(context, userId));
-  archive.on('error', (error) => context.log.error({ err: error }, 'An export failed'));
-  const day = new Date(context.clock.now()).toISOString().slice(0, 10);
-  return reply
-    .type('application/zip')
-    .header('content-disposition', `attachment; filename="document-vault-${day}.zip"`)
-    .send(archive);
+  const name = `document-vault-${toTimestamp(context.clock.now()).slice(0, 10)}.zip`;
+  return sendArchive(exchange, userId, name, exportEntries(context, userId));
 }
 
 export async function exportPath({ tokens }: Context, sessionId: string): Promise<string> {
@@ -30,8 +26,8 @@ export async function exportPath({ tokens }: Context, sessionId: string): Promis
 export async function sendExportByTicket(
   context: Context,
   ticket: string,
-  reply: FastifyReply
+  exchange: Exchange
 ): Promise<FastifyReply> {
   const { userId } = await callerOf(context, await context.tokens.read('export', ticket));
-  return sendExport(context, userId, reply);
+  return sendExport(context, userId, exchange);
 }

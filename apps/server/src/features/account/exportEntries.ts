@@ -1,9 +1,9 @@
 import { allPages, type File, type Page, type PageQuery } from '@docvault/protocol';
 import { setImmediate as otherWork } from 'node:timers/promises';
 
-import { EntryPaths } from './entryPaths';
-import type { Entry } from './zip';
 import { readContent } from '../../content/read';
+import { EntryPaths } from '../../platform/archive/entryPaths';
+import type { Entry } from '../../platform/archive/zip';
 import type { Context } from '../../platform/context';
 import { BATCH_ROWS, batches } from '../../platform/database/batches';
 import { byCreation, inPage, toPage } from '../../platform/database/paging';
@@ -73,21 +73,23 @@ async function* driveEntries(
     if (!parent || Boolean(parent.trashedAt) !== trashed) return trashed ? 'Trash' : 'Files';
     let path = folderPaths.get(parent.id);
     if (!path) {
-      path = paths.inside(placeOf(parent.parentId, trashed), parent.name);
+      path = paths.folderIn(placeOf(parent.parentId, trashed), parent.name);
       folderPaths.set(parent.id, path);
     }
     return path;
   }
-  for (const { id, trashedAt } of folders.values()) yield { name: placeOf(id, trashedAt !== null) };
+  const places = [...folders.values()].map(({ id, trashedAt }) => placeOf(id, trashedAt !== null));
+  for (const name of new Set(places)) yield { name };
 
-  const listed: (File & { path: string })[] = [];
+  const listed: (File & { path: string | null })[] = [];
   for (const { file, wrappedKey } of files) {
-    const path = paths.inside(placeOf(file.folderId, file.trashedAt !== null), file.name);
+    const path = paths.fileIn(placeOf(file.folderId, file.trashedAt !== null), file.name);
     // Small files come from SQLite with no pause of their own.
     await otherWork();
     const bytes = readContent(context, { wrappedKey, ...file });
-    yield { name: path, bytes, date: file.updatedAt };
-    listed.push(Object.assign(file, { path }));
+    let isMissing = false;
+    yield { name: path, bytes, date: file.updatedAt, onMissing: () => (isMissing = true) };
+    listed.push(Object.assign(file, { path: isMissing ? null : path }));
   }
   yield { name: 'files.json', text: jsonList(listed) };
 }
@@ -110,7 +112,7 @@ export async function* exportEntries(context: Context, userId: string): AsyncGen
   yield { name: 'papers.json', text: jsonList(papers) };
   yield { name: 'banks.json', text: jsonList(await bankData(context, userId)) };
   for await (const { title, content, updatedAt } of ownNotes(context, userId)) {
-    const name = paths.inside('Notes', `${title || 'Untitled'}.txt`);
+    const name = paths.fileIn('Notes', `${title || 'Untitled'}.txt`);
     yield { name, text: [content], date: updatedAt };
   }
   yield* driveEntries(context, userId, paths);

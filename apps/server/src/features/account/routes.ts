@@ -13,13 +13,11 @@ export const account: Feature = ({ context, route, jobs }) => {
   route(accountApi.startTotp, ({ userId }) => startTwoFactor(context, userId));
   route(accountApi.confirmTotp, ({ userId, body }) => confirmTwoFactor(context, userId, body.code));
   route(accountApi.stopTotp, ({ userId, body }) => stopTwoFactor(context, userId, body.code));
-  route(accountApi.export, ({ userId, reply }) => sendExport(context, userId, reply));
+  route(accountApi.export, (call) => sendExport(context, call.userId, call));
   route(accountApi.exportTicket, async ({ sessionId, request }) => ({
     url: publicOrigin(context.settings, request) + (await exportPath(context, sessionId)),
   }));
-  route(accountApi.exportByTicket, ({ params, reply }) =>
-    sendExportByTicket(context, params.ticket, reply)
-  );
+  route(accountApi.exportByTicket, (call) => sendExportByTicket(context, call.params.ticket, call));
   route(accountApi.remove, ({ userId, body }) => requestDeletion(context, userId, body));
 
   jobs.add(10 * MINUTE, async () => {

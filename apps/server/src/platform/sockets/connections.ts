@@ -58,7 +58,9 @@ class Meter {
 
   watch(source: Readable): void {
     // Ahead of the transport, so that a message's last bytes are cleared with it.
-    this.#source = source.prependListener('data', ({ length }: Buffer) => this.#incoming.add(length));
+    this.#source = source.prependListener('data', ({ length }: Buffer) =>
+      this.#incoming.add(length)
+    );
   }
 
   cut(): void {
