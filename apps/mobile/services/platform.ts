@@ -32,9 +32,10 @@ function watchNetwork(): Network {
   // Left alone, NetInfo asks a third party whether the internet can be reached.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   const state = createStore<NetworkState>(() => ({ online: true, unmetered: false }));
-  NetInfo.addEventListener(({ isConnected, type }) => {
+  NetInfo.addEventListener(({ isConnected, type, details }) => {
     const online = isConnected !== false;
-    const unmetered = ['wifi', 'ethernet'].includes(type);
+    // Another phone's hotspot is Wi-Fi too.
+    const unmetered = ['wifi', 'ethernet'].includes(type) && !details?.isConnectionExpensive;
     const last = state.getState();
     if (online !== last.online || unmetered !== last.unmetered)
       state.setState({ online, unmetered });

@@ -12,6 +12,8 @@ export interface Confirmation {
 export interface Prompt extends Confirmation {
   label: string;
   initialValue?: string;
+  /** How much of it typing replaces, where that is not all. */
+  selectedLength?: number;
   /** If it rejects, the dialog stays open with the reason under the text. */
   onSubmit(text: string): unknown;
 }
@@ -57,6 +59,23 @@ export const prompt: (request: Prompt) => Promise<boolean> = ask;
 
 export function showMenu(menu: Menu): void {
   useOverlays.setState({ menu });
+}
+
+/** A menu as a question. It gives nothing if it is closed with no choice. */
+export function choose<Value>(
+  title: string,
+  options: (Omit<MenuAction, 'onPress'> & { value: Value })[]
+): Promise<Value | undefined> {
+  return new Promise((resolve) => {
+    const actions = options.map((option) => ({ ...option, onPress: () => resolve(option.value) }));
+    showMenu({ title, actions });
+    const stop = useOverlays.subscribe(({ menu }) => {
+      if (menu?.actions === actions) return;
+      stop();
+      // The sheet closes just before it runs the chosen action.
+      queueMicrotask(() => resolve(undefined));
+    });
+  });
 }
 
 export function closeOverlays(): void {

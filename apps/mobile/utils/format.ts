@@ -1,5 +1,6 @@
-import { KiB, MINUTE } from '@docvault/protocol';
+import { KiB, MINUTE, SECOND } from '@docvault/protocol';
 import { format } from 'date-fns/format';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { formatDistanceToNowStrict } from 'date-fns/formatDistanceToNowStrict';
 import type { Locale } from 'date-fns/locale';
 import { enGB } from 'date-fns/locale/en-GB';
@@ -30,6 +31,10 @@ export function formatAgo(timestamp: string): string {
   // The server's clock may be a little ahead of this one.
   if (Date.now() - date.getTime() < MINUTE) return t('common.justNow');
   return formatDistanceToNowStrict(date, { addSuffix: true, locale: dateLocale() });
+}
+
+export function formatDuration(milliseconds: number): string {
+  return formatDistanceStrict(0, Math.max(milliseconds, SECOND), { locale: dateLocale() });
 }
 
 export function formatCountdown(seconds: number): string {

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { limits } from './limits';
 
-const isBlank = (name: string): boolean =>
+export const isBlankName = (name: string): boolean =>
   /^[\s\p{Default_Ignorable_Code_Point}\u2800]*$/u.test(name);
 const isDots = (name: string): boolean => name === '.' || name === '..';
 
@@ -13,7 +13,7 @@ export const ItemName = z
   // Half of a surrogate pair, left by cutting a name short, cannot be written as UTF-8.
   .overwrite((name) => name.replace(/[\ud800-\udfff]/gu, '\ufffd'))
   .normalize('NFC')
-  .refine((name) => !isBlank(name), 'A name is needed')
+  .refine((name) => !isBlankName(name), 'A name is needed')
   .refine(
     (name) => [...name].length <= limits.nameCharacters,
     `At most ${limits.nameCharacters} characters`
@@ -50,5 +50,5 @@ export function tidyName(text: string): string {
     .normalize('NFC')
     .replace(/[/\p{Cc}\p{Cs}]/gu, '_')
     .trim();
-  return isBlank(name) || isDots(name) ? '_' : suffixedName(name, '');
+  return isBlankName(name) || isDots(name) ? '_' : suffixedName(name, '');
 }

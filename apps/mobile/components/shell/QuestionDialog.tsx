@@ -11,6 +11,8 @@ import type { Question } from '~/stores/overlays';
 function QuestionForm({ question }: { question: Question }): ReactElement {
   const field = 'onSubmit' in question ? question : undefined;
   const [text, setText] = useState(field?.initialValue ?? '');
+  // Held only until the field has taken it, or the caret could not be moved.
+  const [selectedLength, setSelectedLength] = useState(field?.selectedLength ?? text.length);
   const submit = useAction(
     async () => {
       await field?.onSubmit(text);
@@ -29,10 +31,17 @@ function QuestionForm({ question }: { question: Question }): ReactElement {
         {field && (
           <Input
             autoFocus
-            selectTextOnFocus
+            selection={selectedLength > 0 ? { start: 0, end: selectedLength } : undefined}
+            onSelectionChange={({ nativeEvent: { selection } }) =>
+              selection.start === 0 && selection.end === selectedLength && setSelectedLength(0)
+            }
+            onPressIn={() => setSelectedLength(0)}
             label={field.label}
             value={text}
-            onChangeText={setText}
+            onChangeText={(typed) => {
+              setSelectedLength(0);
+              setText(typed);
+            }}
             onSubmitEditing={() => blank || submit.run()}
             error={submit.message}
           />

@@ -40,7 +40,7 @@ export interface StampKeeper {
 interface Parts {
   params?: Record<string, string | number>;
   query?: object;
-  body?: unknown;
+  body?: { id?: unknown };
 }
 
 function pathOf(endpoint: Endpoint, params: Parts['params'] = {}): string {
@@ -72,6 +72,16 @@ function isBusy(error: AxiosError): boolean {
   return error.response?.status === 429 && wait > 0 && wait <= LONGEST_WAIT;
 }
 
+/** A create that carries its own id makes one thing, however often it is sent. */
+const isHarmlessTwice = (method: string, body: Parts['body']): boolean =>
+  method === 'POST' ? body?.id !== undefined : method !== 'PATCH';
+
+/** An earlier try, whose reply was lost, has done the work. */
+const wasDeletedBefore = (error: AxiosError): boolean =>
+  error.config?.method === 'delete' &&
+  Boolean(error.config['axios-retry']?.retryCount) &&
+  toFailure(error).code === 'notFound';
+
 /** The one HTTP client. It knows nothing of sign-in. */
 export function createTransport(platform: Platform, serverUrl: string, keeper?: StampKeeper): Call {
   const http = axios.create({
@@ -96,7 +106,7 @@ export function createTransport(platform: Platform, serverUrl: string, keeper?: 
 
   return async <E extends Endpoint>(endpoint: E, input: Input<E>, options: CallOptions = {}) => {
     const { params, query, body } = input as Parts;
-    const { method, reply, repeatable = ['GET', 'PUT', 'DELETE'].includes(method) } = endpoint;
+    const { method, reply, repeatable = isHarmlessTwice(method, body) } = endpoint;
     const presented = await keeper?.present();
     async function hear(response: AxiosResponse | undefined): Promise<void> {
       const answer: unknown = response?.headers[stamps.header];
@@ -114,7 +124,9 @@ export function createTransport(platform: Platform, serverUrl: string, keeper?: 
         headers: { ...options.headers, [stamps.header]: presented?.stamp },
       })
       .catch(async (error: unknown) => {
-        if (axios.isAxiosError(error)) await hear(error.response);
+        if (!axios.isAxiosError(error)) throw toFailure(error);
+        if (error.response && wasDeletedBefore(error)) return { ...error.response, status: 204 };
+        await hear(error.response);
         throw toFailure(error);
       });
     await hear(response);
