@@ -92,6 +92,10 @@ export const noteEvents = {
     version: Version,
     delta: TextDelta.max(OPERATIONS_PER_EDIT),
     editId: z.string().regex(/^[\w.:-]{1,128}$/),
+    /** Its insertions go before those that others made at the same place meanwhile. */
+    winsTies: z.boolean().optional(),
+    /** Refused as `stale` unless `version` is the note's latest. */
+    ifLatest: z.boolean().optional(),
   }),
   'note:cursor': OfNote.extend({ version: Version.optional(), ...Selection.shape }),
 };

@@ -1,4 +1,4 @@
-import { limits } from '@docvault/protocol';
+import { limits, MINUTE } from '@docvault/protocol';
 import { expect, test } from 'vitest';
 
 import { KEPT_EDITS } from '../../src/features/notes/edits';
@@ -122,4 +122,25 @@ test('an editor who is made a viewer still follows, and can no longer write', as
   await a.edit(noteId, 1, [{ insert: 'news' }]);
   expect((await b.edit(noteId, 2, [{ insert: 'x' }])).error.code).toBe('forbidden');
   expect(b.heard('note:update')).toHaveLength(1);
+});
+
+test('a socket whose sign-in ended on another node can do nothing and hears nothing', async () => {
+  const server = await startTestServer();
+  const [owner, ended] = [await server.signIn(), await server.signIn()];
+  const { id: noteId } = await createNote(owner);
+  const [here, there] = await Promise.all(
+    [owner, ended].map((by) => connectSocket(server.url, by))
+  );
+  await there.ask('note:join', { noteId });
+  const [sessionId] = ended.tokens.refreshToken.split('.');
+  await server.context.db.deleteFrom('sessions').where('id', '=', sessionId).execute();
+
+  await here.edit(noteId, 1, [{ insert: 'private' }]);
+  expect((await there.edit(noteId, 2, [{ insert: 'x' }])).error.code).toBe('unauthorized');
+  for (const event of ['note:join', 'note:history'])
+    expect((await there.ask(event, { noteId, since: 1 })).error.code).toBe('unauthorized');
+  expect(there.heard('note:update')).toEqual([]);
+  await server.advance(MINUTE);
+  await expect.poll(() => there.socket.connected).toBe(false);
+  expect(here.socket.connected).toBe(true);
 });

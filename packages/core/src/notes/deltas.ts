@@ -9,14 +9,18 @@ export interface Selection {
 export const compose = (first: TextDelta, second: TextDelta): TextDelta =>
   new Delta(first).compose(new Delta(second)).ops as TextDelta;
 
-/** Two edits of one text, each rewritten to follow the other. As on the server, `earlier` wins a tie. */
+/**
+ * Two edits of one text, each rewritten to follow the other. When `later` wins ties, each letter
+ * stays next to the one that it was typed after, so words typed at one spot do not interleave.
+ */
 export function transform(
   earlier: TextDelta,
-  later: TextDelta
+  later: TextDelta,
+  laterWinsTies = true
 ): { earlier: TextDelta; later: TextDelta } {
   return {
-    earlier: new Delta(later).transform(new Delta(earlier), false).ops as TextDelta,
-    later: new Delta(earlier).transform(new Delta(later), true).ops as TextDelta,
+    earlier: new Delta(later).transform(new Delta(earlier), laterWinsTies).ops as TextDelta,
+    later: new Delta(earlier).transform(new Delta(later), !laterWinsTies).ops as TextDelta,
   };
 }
 

@@ -1,14 +1,15 @@
 import {
   Failure,
   LONE_SURROGATE,
-  type NoteAnswers,
+  MINUTE,
   type Revision,
   type Role,
   type TextDelta,
 } from '@docvault/protocol';
 import { createStore } from 'zustand/vanilla';
 
-import { difference, endOf, invert, moveSelection, type Selection } from './deltas';
+import { compose, difference, endOf, invert, moveSelection, type Selection } from './deltas';
+import { outgrownBy, type ServerNote } from './lineage';
 import { Peers, type Cursor } from './peers';
 import { edited, editsOf, fitsInNote, revised, textOf } from './replica';
 import { hasUnsentWork, type LocalNote } from './shelf';
@@ -55,6 +56,7 @@ export class NoteDocument {
   private readonly typing: Typing;
   /** Revisions that arrived before their turn. */
   private readonly early = new Map<number, Revision>();
+  private revisedAt = -Infinity;
 
   constructor(
     private readonly account: Account,
@@ -69,7 +71,11 @@ export class NoteDocument {
   }
 
   update(change: Partial<LocalNote>, view: Partial<EditorState> = {}): void {
-    this.note = { ...this.note, ...change };
+    const next = { ...this.note, ...change };
+    const now = this.account.platform.clock.now();
+    const outgrown = outgrownBy(this.note, next, now - this.revisedAt < MINUTE);
+    if (next.replica.version !== this.note.replica.version) this.revisedAt = now;
+    this.note = { ...next, outgrown };
     const { title, role, isNew, replica } = this.note;
     this.state.setState({
       title,
@@ -132,9 +138,15 @@ export class NoteDocument {
     return moveSelection(this.state.getState().selection, invert(editsOf(replica), replica.base));
   }
 
-  /** Drops the local edits for the server's text. */
-  adopt({ version, content }: Pick<NoteAnswers['note:join'], 'version' | 'content'>): void {
-    const shown = difference(this.state.getState().text, content);
+  /** Drops the local edits for the server's text. The `revisions` that made it keep the caret in place. */
+  adopt({ version, content }: ServerNote, revisions: Revision[] | undefined): void {
+    const { replica } = this.note;
+    const shown =
+      revisions
+        ?.filter((revision) => revision.version <= version)
+        .map(({ delta }) => delta)
+        .reduce(compose, invert(editsOf(replica), replica.base)) ??
+      difference(textOf(replica), content);
     this.updateFromElsewhere({ replica: { version, base: content } }, shown);
   }
 

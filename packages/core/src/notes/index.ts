@@ -5,6 +5,7 @@ import type { Selection } from './deltas';
 import type { EditorState } from './document';
 import { createSummaries, mergeList, type ListedNote } from './list';
 import { NoteSync, type SyncHost } from './noteSync';
+import { differingCopies, ROLLBACK_AREA, watchForRestore } from './restores';
 import { blankNote, hasUnsentWork, Shelf, type LocalNote } from './shelf';
 import type { ResourceState } from '../api/resource';
 import type { Account } from '../session/account';
@@ -73,6 +74,7 @@ export function createNotes(account: Account): Notes {
   const host: SyncHost = {
     account,
     shelf,
+    hasServerGoneBack: watchForRestore(account),
     onCopy: (slot, copy) => resume(slot, copy).sync(),
     onRest(sync) {
       publish();
@@ -108,6 +110,15 @@ export function createNotes(account: Account): Notes {
     return track(platform.randomId(), { ...blank, isNew: false });
   }
 
+  account.rollback.subscribe(ROLLBACK_AREA, async () => {
+    await restored;
+    for (const copy of await differingCopies(account, shelf))
+      if (!active.has(copy.id)) resume(platform.randomId(), copy);
+    const doubted = [...active.values()];
+    for (const sync of doubted) sync.doubt();
+    // Each is a draft from here on, and goes on syncing by itself if this round fails.
+    for (const sync of doubted) await sync.sync();
+  });
   summaries.state.subscribe(publish);
   live.socket
     .on('connect', () => active.forEach((sync) => sync.rejoin()))

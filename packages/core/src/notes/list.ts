@@ -1,7 +1,9 @@
 import { allPages, notesApi, NoteSummary, previewOf } from '@docvault/protocol';
 import { z } from 'zod';
 
+import { outgrownBy } from './lineage';
 import { textOf } from './replica';
+import { ROLLBACK_AREA } from './restores';
 import { hasUnsentWork, type LocalNote, type Shelf } from './shelf';
 import { coalesce } from '../api/coalesce';
 import { createResource, type Resource } from '../api/resource';
@@ -45,7 +47,7 @@ export function createSummaries(
   shelf: Shelf,
   isInUse: (id: string) => boolean
 ): Resource<NoteSummary[]> {
-  const { api } = account;
+  const { api, rollback } = account;
   const summaries = createResource(account, {
     cacheKey: 'noteSummaries',
     schema: z.array(NoteSummary),
@@ -53,6 +55,12 @@ export function createSummaries(
     load: () => allPages((cursor) => api.call(notesApi.summaries, { query: { cursor } })),
   });
   const fetched = new Map<string, string>();
+
+  /** After a restore, the device's copy may be the only one. */
+  async function replaceCopy(id: string, note: LocalNote | null): Promise<void> {
+    if (await rollback.isPending(ROLLBACK_AREA)) return fetched.clear();
+    if (!note || !isInUse(id)) await shelf.cache(id, note);
+  }
 
   async function fetchText({ id, role, version, title }: NoteSummary): Promise<void> {
     const stamp = `${version}/${role}/${title}`;
@@ -62,7 +70,8 @@ export function createSummaries(
       const note = await api.call(notesApi.get, { params: { id } });
       const replica = { version: note.version, base: note.content };
       const known = { id, role, title: note.title, updatedAt: note.updatedAt, replica };
-      if (!isInUse(id)) await shelf.cache(id, { ...known, isNew: false, isRenamed: false });
+      const next = { ...known, isNew: false, isRenamed: false };
+      await replaceCopy(id, { ...next, outgrown: kept && outgrownBy(kept, next) });
     }
     fetched.set(id, stamp);
   }
@@ -78,7 +87,7 @@ export function createSummaries(
     for (const { id } of previous ?? [])
       if (!remaining.has(id)) {
         fetched.delete(id);
-        shelf.cache(id, null);
+        replaceCopy(id, null).catch(() => undefined);
       }
     // The next list tries again.
     fetchTexts().catch(() => undefined);

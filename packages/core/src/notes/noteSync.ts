@@ -1,17 +1,18 @@
 import {
+  Failure,
   hasCode,
   limits,
   notesApi,
   SECOND,
   startOf,
-  type NoteAnswers,
   type Revision,
 } from '@docvault/protocol';
 
 import { ask } from './channel';
 import { NoteDocument } from './document';
+import { join } from './joining';
 import { HEARTBEAT } from './peers';
-import { hasEdits, readiedToSend, textOf } from './replica';
+import { hasEdits, readiedToSend, textOf, withdrawn } from './replica';
 import { conflictCopyOf, hasUnsentWork, type LocalNote, type Shelf } from './shelf';
 import { coalesce } from '../api/coalesce';
 import type { Account } from '../session/account';
@@ -21,6 +22,7 @@ const RETRY_AFTER = 5 * SECOND;
 export interface SyncHost {
   account: Account;
   shelf: Shelf;
+  hasServerGoneBack(): Promise<boolean>;
   onCopy(slot: string, copy: LocalNote): void;
   /** A round of syncing has ended. */
   onRest(sync: NoteSync): void;
@@ -38,6 +40,8 @@ export class NoteSync {
   private mayBeBehind = false;
   /** The server will not take the pending edit, whatever happens. */
   private isRefused = false;
+  /** Why the server cannot take the text yet. It stays on the device meanwhile. */
+  private noRoom: unknown;
   private isStopped = false;
   private saved: LocalNote | undefined;
   private cancelTimer: (() => void) | undefined;
@@ -62,6 +66,13 @@ export class NoteSync {
   rejoin(): Promise<void> {
     this.isJoined = false;
     return this.sync();
+  }
+
+  /** Keeps this copy as unsent work until the server is seen to have it. */
+  doubt(): void {
+    const { isNew, role } = this.note;
+    if (this.phase === 'ready' && !isNew && role !== 'viewer')
+      this.document.update({ isInDoubt: true });
   }
 
   receive(revision: Revision): void {
@@ -99,10 +110,14 @@ export class NoteSync {
     if (this.phase === 'gone') return;
     const { shelf } = this.host;
     this.isJoined = false;
-    if (!this.isDeleting) this.copyUnless(this.note.replica.base);
+    const nothingLost = ['', this.note.isInDoubt ? '' : this.note.replica.base];
+    if (!this.isDeleting && !nothingLost.includes(textOf(this.note.replica))) this.keepCopy();
     const replica = { version: 0, base: '' };
     this.document.disconnected();
-    this.document.update({ replica, isNew: false, isRenamed: false }, { phase: 'gone' });
+    this.document.update(
+      { replica, isNew: false, isRenamed: false, isInDoubt: false },
+      { phase: 'gone' }
+    );
     await Promise.all([shelf.empty(this.slot), shelf.cache(this.note.id, null)]);
   }
 
@@ -114,7 +129,7 @@ export class NoteSync {
       (error: unknown) => error
     );
     if (!saveError) this.saved = note;
-    this.document.state.setState({ saveError });
+    this.document.state.setState({ saveError: saveError ?? this.noRoom });
   }
 
   private async round(): Promise<void> {
@@ -140,11 +155,9 @@ export class NoteSync {
     await this.save();
     if (this.note.isNew) {
       if (!hasUnsentWork(this.note)) return;
-      const body = { id: noteId, title: this.storedTitle(), content: '' };
-      await account.api.call(notesApi.create, { body });
-      this.document.update({ isNew: false });
+      await this.create();
     }
-    if (!this.isJoined) await this.join();
+    if (!this.isJoined || this.note.isInDoubt) await this.join();
     await this.catchUp();
 
     while (hasEdits(this.note.replica) && this.isJoined) {
@@ -158,12 +171,20 @@ export class NoteSync {
       await this.catchUp();
       if (hasEdits(this.note.replica)) this.sendCursor();
     }
+    this.noRoom = undefined;
     if (this.note.isRenamed) await this.sendTitle();
     this.sendCursor();
   }
 
   private storedTitle(): string {
     return startOf(this.note.title, limits.nameCharacters);
+  }
+
+  /** It changes nothing where the server has the note. */
+  private async create(): Promise<void> {
+    const body = { id: this.note.id, title: this.storedTitle(), content: this.note.replica.base };
+    await this.host.account.api.call(notesApi.create, { body });
+    this.document.update({ isNew: false });
   }
 
   private async sendTitle(): Promise<void> {
@@ -173,48 +194,27 @@ export class NoteSync {
     if (this.note.title === title) this.document.update({ isRenamed: false });
   }
 
-  private async history(): Promise<Revision[]> {
-    const query = { noteId: this.note.id, since: this.note.replica.version };
-    return (await ask(this.host.account, 'note:history', query)).revisions;
-  }
-
   private async catchUp(): Promise<void> {
     if (!this.isJoined || !(this.document.applyHeld() || this.mayBeBehind)) return;
     this.mayBeBehind = false;
-    this.document.hold(await this.history());
+    const query = { noteId: this.note.id, since: this.note.replica.version };
+    this.document.hold((await ask(this.host.account, 'note:history', query)).revisions);
     if (this.isJoined) this.document.applyHeld();
   }
 
-  /** The revisions to merge the local edits with, or undefined where they cannot be merged. */
-  private async mergeable(server: NoteAnswers['note:join']): Promise<Revision[] | undefined> {
-    const { version, base } = this.note.replica;
-    if (!hasEdits(this.note.replica) || this.isRefused || server.role === 'viewer') return;
-    if (server.version === version) return server.content === base ? [] : undefined;
-    const revisions = await this.history();
-    const { sent, unsent } = this.note.replica;
-    const othersEdited = revisions.some(({ editId }) => editId !== sent?.editId);
-    return othersEdited && unsent?.madeOffline ? undefined : revisions;
-  }
-
   private async join(): Promise<void> {
-    const server = await ask(this.host.account, 'note:join', { noteId: this.note.id });
-    const revisions = await this.mergeable(server);
-    if (revisions) this.document.hold(revisions);
-    else {
-      this.copyUnless(server.content);
-      this.document.adopt(server);
-    }
-    const isRenamed = this.note.isRenamed && server.role !== 'viewer';
-    const title = isRenamed ? this.note.title : server.title;
-    this.document.update({ role: server.role, title, isRenamed }, { phase: 'ready' });
+    const { account, hasServerGoneBack } = this.host;
+    this.isJoined = false;
+    if (!account.live.socket.connected) throw new Failure('offline');
+    if (await hasServerGoneBack()) this.doubt();
+    if (this.note.isInDoubt && this.note.role === 'owner') await this.create();
+    const { document, isRefused } = this;
+    await join({ account, document, isRefused, keepCopy: () => this.keepCopy() });
     this.isRefused = false;
     this.isJoined = true;
   }
 
-  /** Moves the local text to a note of its own, if it holds anything that would be lost. */
-  private copyUnless(keptText: string): void {
-    const { replica } = this.note;
-    if (['', keptText, replica.base].includes(textOf(replica))) return;
+  private keepCopy(): void {
     const { randomId } = this.host.account.platform;
     const copy = conflictCopyOf(this.note, randomId());
     this.host.onCopy(this.slot, copy);
@@ -233,7 +233,10 @@ export class NoteSync {
       this.isRefused = true;
       return 0;
     }
-    if (hasCode(error, 'tooManyNotes')) this.document.state.setState({ saveError: error });
+    if (hasCode(error, 'tooManyNotes', 'storageFull')) {
+      this.document.update({ replica: withdrawn(this.note.replica) });
+      this.noRoom = error;
+    }
     if (this.phase === 'loading') this.document.state.setState({ phase: 'unavailable' });
     return RETRY_AFTER;
   }

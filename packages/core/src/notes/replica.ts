@@ -9,7 +9,8 @@ const Edit = z.object({ editId: z.string(), delta: TextDelta });
 export const Replica = z.object({
   version: z.number(),
   base: z.string(),
-  sent: Edit.optional(),
+  // An edit that format 1 sent loses its ties, and the server may have applied it so.
+  sent: Edit.extend({ winsTies: z.boolean().default(false) }).optional(),
   unsent: Edit.extend({ madeOffline: z.boolean() }).optional(),
 });
 export type Replica = z.infer<typeof Replica>;
@@ -34,7 +35,15 @@ export function edited(replica: Replica, edit: NonNullable<Replica['unsent']>): 
 export function readiedToSend(replica: Replica): Replica {
   const { version, base, sent, unsent } = replica;
   if (sent || !unsent) return replica;
-  return { version, base, sent: { editId: unsent.editId, delta: unsent.delta } };
+  return { version, base, sent: { editId: unsent.editId, delta: unsent.delta, winsTies: true } };
+}
+
+/** Takes back an edit that the server refused, so that later ones can make up for it. */
+export function withdrawn(replica: Replica): Replica {
+  const { version, base, sent, unsent } = replica;
+  if (!sent) return replica;
+  const madeOffline = Boolean(unsent?.madeOffline);
+  return edited({ version, base }, { editId: sent.editId, delta: editsOf(replica), madeOffline });
 }
 
 /** Takes in the revision that follows the replica's version. `shown` is its effect on the screen. */
@@ -48,7 +57,7 @@ export function revised(
       confirmed: sent.delta,
       shown: [],
     };
-  const first = transform(delta, sent?.delta ?? []);
+  const first = transform(delta, sent?.delta ?? [], sent?.winsTies);
   const second = transform(first.earlier, unsent?.delta ?? []);
   return {
     replica: {

@@ -4,9 +4,10 @@ import { z } from 'zod';
 
 import { editsOf, fitsInNote, hasEdits, Replica, textOf } from './replica';
 import type { Account } from '../session/account';
-import { keysUnder } from '../storage/keys';
+import { CACHE, keysUnder } from '../storage/keys';
+import { createStoredMap, type StoredMap } from '../storage/storedMap';
 
-const DRAFTS = 'notes/drafts/';
+const COPIES = 'notes/';
 const CONFLICT_MARK = ' (conflict)';
 
 export const LocalNote = z.object({
@@ -17,13 +18,17 @@ export const LocalNote = z.object({
   isNew: z.boolean(),
   /** The server may not have this title yet. */
   isRenamed: z.boolean(),
+  /** The server was restored from a backup, and may have lost this version. */
+  isInDoubt: z.boolean().optional(),
+  /** Fingerprints of earlier texts and titles. */
+  outgrown: z.array(z.number()).optional(),
   replica: Replica,
   updatedAt: z.string(),
 });
 export type LocalNote = z.infer<typeof LocalNote>;
 
-export const hasUnsentWork = ({ isRenamed, replica }: LocalNote): boolean =>
-  isRenamed || hasEdits(replica);
+export const hasUnsentWork = ({ isRenamed, isInDoubt, replica }: LocalNote): boolean =>
+  isRenamed || isInDoubt || hasEdits(replica);
 
 export const blankNote = (id: string, updatedAt: string): LocalNote => ({
   id,
@@ -58,37 +63,43 @@ export function conflictCopyOf(note: LocalNote, id: string): LocalNote {
  */
 export class Shelf {
   private readonly writing = new Mutex();
+  private readonly slots: StoredMap<unknown>;
 
-  constructor(private readonly account: Account) {}
+  constructor(private readonly account: Account) {
+    this.slots = createStoredMap(account, 'noteDrafts', { prefix: 'notes/drafts/' });
+  }
 
   async drafts(): Promise<{ slot: string; note: LocalNote }[]> {
-    const { storage } = this.account;
-    const keys = await keysUnder(storage, DRAFTS);
-    const values = await storage.getMany(keys);
-    return keys.flatMap((key, index) => {
-      const note = LocalNote.safeParse(JSON.parse(values[index] ?? 'null')).data;
-      return note ? [{ slot: key.slice(DRAFTS.length), note }] : [];
+    return [...(await this.slots.read())].flatMap(([slot, stored]) => {
+      const note = LocalNote.safeParse(stored).data;
+      return note ? [{ slot, note }] : [];
     });
   }
 
+  async cachedIds(): Promise<string[]> {
+    const prefix = CACHE + COPIES;
+    const keys = await keysUnder(this.account.storage, prefix);
+    return keys.map((key) => key.slice(prefix.length)).filter((id) => !id.includes('/'));
+  }
+
   cached(id: string): Promise<LocalNote | undefined> {
-    return this.writing.runExclusive(() => this.account.cache.read(`notes/${id}`, LocalNote));
+    return this.writing.runExclusive(() => this.account.cache.read(COPIES + id, LocalNote));
   }
 
   cache(id: string, note: LocalNote | null): Promise<void> {
-    return this.writing.runExclusive(() => this.account.cache.write(`notes/${id}`, note));
+    return this.writing.runExclusive(() => this.account.cache.write(COPIES + id, note));
   }
 
   async keep(slot: string, note: LocalNote): Promise<void> {
-    if (hasUnsentWork(note)) {
-      const draft = JSON.stringify(note);
-      return this.writing.runExclusive(() => this.account.storage.set(DRAFTS + slot, draft));
-    }
+    if (hasUnsentWork(note))
+      return this.writing.runExclusive(() => this.slots.write([[slot, note]]));
     // Both are queued at once, so that no later draft can come between them.
     await Promise.all([note.isNew || this.cache(note.id, note), this.empty(slot)]);
   }
 
   empty(slot: string): Promise<void> {
-    return this.writing.runExclusive(() => this.account.storage.remove([DRAFTS + slot]));
+    return this.writing.runExclusive(async () => {
+      if (await this.slots.has(slot)) await this.slots.write([[slot, undefined]]);
+    });
   }
 }

@@ -2,17 +2,18 @@ import { applyDelta, limits, SECOND } from '@docvault/protocol';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { append, onlineDevice, openNote, storedNotes, textIn } from './support';
+import { append, goOnline, onlineDevice, openNote, storedNotes, textIn } from './support';
 import { startTestServer } from '../../../../apps/server/test/support/server';
 import { createNote } from '../../../../apps/server/test/support/sharing';
 import { difference } from '../../src/notes/deltas';
+import type { TestDevice } from '../support/device';
 
 async function twoDevices(content: string) {
   const server = await startTestServer();
   const owner = await server.signIn();
   const { id } = await createNote(owner, content);
   const [a, b] = [await onlineDevice(server.url), await onlineDevice(server.url)];
-  return { owner, a, onA: await openNote(a, id), onB: await openNote(b, id) };
+  return { owner, id, a, b, onA: await openNote(a, id), onB: await openNote(b, id) };
 }
 
 test('carets stay by their letters while others type, and go when their editor closes', async () => {
@@ -65,4 +66,50 @@ test('the difference of two texts rebuilds the second and splits no character', 
     }),
     { seed: 7, numRuns: 2000 }
   );
+});
+
+/** Keeps a device's edits from the server until the function that this gives is called. */
+function delayEdits({ account: { live } }: TestDevice) {
+  const emit = live.socket.emit.bind(live.socket);
+  let release: () => void;
+  const released = new Promise<void>((resolve) => (release = resolve));
+  live.socket.emit = (...message) =>
+    message[0] === 'note:update' ? released.then(() => emit(...message)) : emit(...message);
+  return release;
+}
+
+test('words typed at one spot stay whole when their letters arrive in turns', async () => {
+  const { a, b, onA, onB } = await twoDevices('');
+  const releaseA = delayEdits(a);
+  onA.type('I');
+  await append(onB, 'w');
+  const releaseB = delayEdits(b);
+  onB.type('we');
+  releaseA();
+  await onA.sync();
+  releaseB();
+  await expect.poll(() => [onA, onB].map(textIn)).toEqual(['Iwe', 'Iwe']);
+});
+
+test.each(['', ' or'])('the caret stays after a lost network, with "%s" typed', async (typed) => {
+  const { a, onA, onB } = await twoDevices('bread and jam');
+  onA.select({ start: 9, end: 9 });
+  a.setNetwork({ online: false });
+  onA.type(`bread and${typed} jam`);
+  onB.type('rye bread and jam');
+  await append(onB, ' today');
+  await goOnline(a);
+  await expect.poll(() => textIn(onA)).toBe('rye bread and jam today');
+  expect(onA.state.getState().selection).toEqual({ start: 13, end: 13 });
+});
+
+test("a long note's draft is cut into rows that Android can read", async () => {
+  const { a, onA, id } = await twoDevices('"'.repeat(limits.noteBytes));
+  a.setNetwork({ online: false });
+  const rewritten = '\n'.repeat(limits.noteBytes);
+  onA.type(rewritten);
+  await onA.sync();
+  for (const row of a.stored.values()) expect(Buffer.byteLength(row)).toBeLessThan(1_500_000);
+  await a.relaunch();
+  expect(textIn(await openNote(a, id)) === rewritten).toBe(true);
 });

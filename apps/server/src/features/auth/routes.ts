@@ -3,6 +3,7 @@ import type { FastifyReply } from 'fastify';
 
 import { forgetOldEmailCodes, sendEmailCode } from './emailCodes';
 import {
+  closeEndedSockets,
   endOtherSessions,
   endSessions,
   forgetIdleSessions,
@@ -11,10 +12,11 @@ import {
 } from './sessions';
 import { signIn } from './signIn';
 import type { Feature } from '../../platform/feature';
+import type { CallerSocket } from '../../platform/sockets/realtime';
 
 const COOKIE = 'docvault_refresh';
 
-export const auth: Feature = ({ context, route, jobs }) => {
+export const auth: Feature = ({ context, route, sockets, jobs }) => {
   const cookieOptions = {
     path: '/auth',
     httpOnly: true,
@@ -57,6 +59,12 @@ export const auth: Feature = ({ context, route, jobs }) => {
     return endSessions(context, [sessionId]);
   });
 
+  const connected = new Set<CallerSocket>();
+  sockets.onConnection((socket) =>
+    connected.add(socket.on('disconnect', () => connected.delete(socket)))
+  );
+
+  jobs.add(MINUTE, () => closeEndedSockets(context, connected));
   jobs.add(HOUR, () => forgetOldEmailCodes(context));
   jobs.add(HOUR, () => forgetIdleSessions(context));
 };

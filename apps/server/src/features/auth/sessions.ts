@@ -7,6 +7,7 @@ import { lockOwner } from '../../platform/database/lockOwner';
 import { prepared } from '../../platform/database/prepared';
 import { defineHook } from '../../platform/hooks';
 import type { Grant } from '../../platform/keys/signedTokens';
+import type { CallerSocket } from '../../platform/sockets/realtime';
 
 const ACCESS_TOKEN_LIFETIME = 15 * MINUTE;
 export const IDLE_SESSION_LIFETIME = 400 * DAY;
@@ -119,6 +120,18 @@ export async function endSessions(context: Context, sessionIds: string[]): Promi
   await context.db.deleteFrom('sessions').where('id', 'in', sessionIds).execute();
   afterCommit(context, (realtime) => realtime.endSessions(sessionIds));
   await sessionsEnded(context, { sessionIds });
+}
+
+/** Closes this node's sockets whose sign-in ended while it could not hear the other nodes. */
+export async function closeEndedSockets(
+  context: Context,
+  sockets: Set<CallerSocket>
+): Promise<void> {
+  for (const socket of sockets)
+    await callerOf(context, socket.data).catch((error: unknown) => {
+      if (!(error instanceof ApiError)) throw error;
+      socket.disconnect(true);
+    });
 }
 
 export async function endOtherSessions(

@@ -1,29 +1,35 @@
 import { announce } from '../../platform/announce';
+import type { Caller } from '../../platform/basics/caller';
 import { afterCommit, type Context } from '../../platform/context';
 import type { Realtime } from '../../platform/sockets/realtime';
 
 /**
- * A note has one room for each user, and every broadcast names the rooms of those whom the database
- * lists at that moment. So a revoked member hears nothing more, whichever node holds their socket.
+ * A note has one room for each sign-in, and every broadcast names the rooms of those that the
+ * database lists at that moment. So a revoked member or a signed-out device hears nothing more,
+ * whichever node holds the socket.
  */
-export const noteRoom = (noteId: string, userId: string): string => `note:${noteId}:${userId}`;
+export const noteRoom = (noteId: string, sessionId: string): string =>
+  `note:${noteId}:${sessionId}`;
 
-/** The ids of a note's owner and members. */
-export async function audienceOf({ db }: Context, noteId: string): Promise<string[]> {
-  const users = await db
-    .selectFrom('notes')
-    .select((note) => note.ref('ownerId').$castTo<string | null>().as('userId'))
-    .where('id', '=', noteId)
-    .unionAll(
-      db
-        .selectFrom('shares')
-        .select('inviteeUserId as userId')
-        .where('noteId', '=', noteId)
-        .where('revokedAt', 'is', null)
-    )
+/** The sign-ins of a note's owner and members. */
+export function audienceOf({ db }: Context, noteId: string): Promise<Caller[]> {
+  const users = db
+    .selectFrom('shares')
+    .select('inviteeUserId as userId')
+    .where('noteId', '=', noteId)
+    .where('revokedAt', 'is', null)
+    .unionAll(db.selectFrom('notes').select('ownerId as userId').where('id', '=', noteId));
+  return db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.ownerId')
+    .select(['ownerId as userId', 'sessions.id as sessionId'])
+    .where('ownerId', 'in', users)
+    .where('deletionRequestedAt', 'is', null)
     .execute();
-  return users.flatMap(({ userId }) => userId ?? []);
 }
+
+export const usersIn = (audience: Caller[]): Set<string> =>
+  new Set(audience.map(({ userId }) => userId));
 
 type Editors = ReturnType<Realtime['io']['to']>;
 
@@ -31,14 +37,15 @@ type Editors = ReturnType<Realtime['io']['to']>;
 export function tellEditors(
   context: Context,
   noteId: string,
-  audience: string[],
+  audience: Caller[],
   send: (editors: Editors) => void
 ): void {
   // With no room at all, Socket.IO would send to everyone.
-  const rooms = ['nobody', ...audience].map((userId) => noteRoom(noteId, userId));
+  if (audience.length === 0) return;
+  const rooms = audience.map(({ sessionId }) => noteRoom(noteId, sessionId));
   afterCommit(context, ({ io }) => send(io.to(rooms)));
 }
 
-export function announceNoteChange(context: Context, audience: string[]): void {
-  for (const userId of audience) announce(context, userId, 'notes');
+export function announceNoteChange(context: Context, audience: Caller[]): void {
+  for (const userId of usersIn(audience)) announce(context, userId, 'notes');
 }

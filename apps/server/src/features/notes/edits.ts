@@ -104,9 +104,9 @@ async function applyEdit(transaction: Context, key: SealingKey, update: Update):
 
   const note = await noteRow(transaction, noteId);
   const unseen = await revisionsSince(transaction, key, noteId, update.version, note.version);
-  // What was applied first wins a tie, here and in every client.
+  if (update.ifLatest && unseen.length > 0) throw new ApiError('stale', 'The note has changed');
   const delta = unseen.reduce(
-    (edit, earlier) => new Delta(earlier.delta).transform(edit, true),
+    (edit, earlier) => new Delta(earlier.delta).transform(edit, !update.winsTies),
     new Delta(update.delta.filter((operation) => Delta.Op.length(operation) > 0))
   ).ops as TextDelta;
   const content = applyDelta(key.openText('notes.content', noteId, note.content), delta);

@@ -15,6 +15,7 @@ import { internalError, notFound } from '../../platform/basics/refusals';
 import type { Context } from '../../platform/context';
 import type { CallerSocket } from '../../platform/sockets/realtime';
 import { requireAccess } from '../access/access';
+import { callerOf } from '../auth/sessions';
 import { getUser } from '../users/users';
 
 type Handlers = {
@@ -39,9 +40,9 @@ function parse<Event extends NoteEvent>(event: Event, payload: unknown): NotePay
   throw new ApiError('invalidRequest', `${problem?.path.join('.') || event}: ${problem?.message}`);
 }
 
-/** Serves one socket. Access is checked at every event: joining grants nothing. */
+/** Serves one socket. The sign-in and access are checked at every event: joining grants nothing. */
 export function serveNoteEvents(context: Context, socket: CallerSocket): void {
-  const { userId } = socket.data;
+  const { userId, sessionId } = socket.data;
   const joined = new Map<string, Presence>();
   const requireReader = (id: string): ReturnType<typeof requireAccess> =>
     requireAccess(context, userId, { type: 'note', id }, 'read');
@@ -50,7 +51,7 @@ export function serveNoteEvents(context: Context, socket: CallerSocket): void {
     const presence = joined.get(noteId);
     if (!presence) return;
     joined.delete(noteId);
-    await socket.leave(noteRoom(noteId, userId));
+    await socket.leave(noteRoom(noteId, sessionId));
     const audience = await audienceOf(context, noteId);
     tellEditors(context, noteId, audience, (editors) =>
       editors.emit('note:left', { noteId, peerId: socket.id })
@@ -64,7 +65,7 @@ export function serveNoteEvents(context: Context, socket: CallerSocket): void {
       const { email } = await getUser(context, userId);
       joined.set(noteId, joined.get(noteId) ?? { email, hasEdited: false });
       // Before reading, so that no edit falls between the text and the first broadcast.
-      await socket.join(noteRoom(noteId, userId));
+      await socket.join(noteRoom(noteId, sessionId));
       const { version, content, title } = await readNote(context, noteId);
       return { version, content, title, role };
     },
@@ -95,6 +96,8 @@ export function serveNoteEvents(context: Context, socket: CallerSocket): void {
 
   async function answer<Event extends NoteEvent>(event: Event, payload: unknown): Promise<object> {
     try {
+      // Word of a sign-out on another node can be late or lost.
+      if (event !== 'note:leave') await callerOf(context, { sessionId });
       return await handlers[event](parse(event, payload));
     } catch (error) {
       return refusalOf(context, error);

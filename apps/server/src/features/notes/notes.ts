@@ -9,7 +9,9 @@ import {
 } from '@docvault/protocol';
 import { randomUUID } from 'node:crypto';
 
-import { announceNoteChange, audienceOf, tellEditors } from './audience';
+import { announceNoteChange, audienceOf, tellEditors, usersIn } from './audience';
+import { announce } from '../../platform/announce';
+import type { Caller } from '../../platform/basics/caller';
 import { toTimestamp } from '../../platform/basics/clock';
 import { notFound } from '../../platform/basics/refusals';
 import { inTransaction, type Context } from '../../platform/context';
@@ -59,7 +61,7 @@ export async function changeNote<Result>(
   context: Context,
   { userId, id, right }: { userId: string; id: string; right: Right },
   change: (transaction: Context, key: SealingKey) => Promise<Result>
-): Promise<{ result: Result; audience: string[] }> {
+): Promise<{ result: Result; audience: Caller[] }> {
   const note = { type: 'note', id } as const;
   return inTransaction(context, async (transaction) => {
     const { ownerId, role } = await requireAccess(transaction, userId, note, right);
@@ -115,7 +117,7 @@ export async function createNote(
     return noteRow(transaction, id);
   });
   if (row.ownerId !== ownerId) throw new ApiError('conflict', 'This id is in use');
-  announceNoteChange(context, [ownerId]);
+  announce(context, ownerId, 'notes');
   return presentNote(key, row);
 }
 
@@ -150,6 +152,7 @@ export async function deleteNote(context: Context, userId: string, id: string): 
     db.deleteFrom('notes').where('id', '=', id).execute()
   );
   const item = { itemType: 'note', noteId: id, fileId: null, folderId: null } as const;
-  for (const inviteeUserId of audience) announceRevoked(context, { ...item, inviteeUserId });
+  for (const inviteeUserId of usersIn(audience))
+    announceRevoked(context, { ...item, inviteeUserId });
   announceNoteChange(context, audience);
 }
