@@ -55,6 +55,18 @@ const { id: folderId } = await call('POST', '/folders', { name: 'Impôts' });
 // Large enough to be an object in the chunk store, where the others stay in their rows.
 const large = await upload('large.txt', Buffer.alloc(300_000, 'é'), folderId);
 await call('DELETE', `/files/${await upload('trashed.txt', Buffer.from('old'))}`);
+const binned = await call('POST', '/folders', { name: 'Binned' });
+await upload('inside.txt', Buffer.alloc(40_000, 'i'), binned.id);
+await call('DELETE', `/folders/${binned.id}`);
+// Only the last of its two chunks has arrived.
+const unfinished = await call('POST', '/uploads', {
+  name: 'film.mp4',
+  mime: 'video/mp4',
+  sizeBytes: 2 ** 23 + 40_000,
+  folderId,
+  sourceRef: 'film',
+});
+await call('PUT', `/uploads/${unfinished.id}/chunks/1`, Buffer.alloc(40_000, 'f'));
 await call('POST', '/papers', {
   fileId: large,
   type: 'identity',
@@ -103,6 +115,7 @@ const routes = [
   '/folders',
   '/files/recent',
   '/trash',
+  `/uploads/${unfinished.id}`,
   '/papers',
   '/notes',
   '/vault/key',

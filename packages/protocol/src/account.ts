@@ -8,7 +8,11 @@ export const User = z.object({
   email: z.string(),
   mfaEnabled: z.boolean(),
   quotaBytes: z.number(),
+  /** The total of the files, trashed ones included. */
   usedBytes: z.number(),
+  versionsBytes: z.number().default(0),
+  /** Held for unfinished uploads. */
+  reservedBytes: z.number().default(0),
   createdAt: Timestamp,
   deletionRequestedAt: Timestamp.nullable(),
 });

@@ -4,18 +4,6 @@ import type { Endpoints } from './endpoint';
 import { ItemName } from './names';
 import { ById, Id, pageOf, PageQuery, Ticket, Timestamp } from './primitives';
 
-/** Pickers give odd types or none, which is no reason to refuse a file. */
-const Mime = z
-  .string()
-  .max(255)
-  .overwrite(
-    (mime) =>
-      /^[\w.+-]+\/[\w.+-]+(?=\s*(;|$))/.exec(mime.trim().toLowerCase())?.[0] ??
-      'application/octet-stream'
-  );
-
-const SourceRef = z.string().min(1).max(512);
-
 export const FileSource = z.enum(['manual', 'cameraBackup', 'connector']);
 export type FileSource = z.infer<typeof FileSource>;
 
@@ -28,7 +16,7 @@ export const File = z.object({
   name: z.string(),
   mime: z.string(),
   sizeBytes: z.number(),
-  /** Lower-case hexadecimal. */
+  /** Lower-case hexadecimal. It changes with the content, so cache the bytes by it. */
   sha256: z.string(),
   /** Always `synced` from the server; the other states exist in a device's queue. */
   syncState: SyncState,
@@ -36,10 +24,24 @@ export const File = z.object({
   connectorAccountId: Id.nullable(),
   createdAt: Timestamp,
   updatedAt: Timestamp,
+  /** The original's own date, or its arrival if none was given. */
+  modifiedAt: Timestamp,
+  /** From a photo's metadata. It is filled in after the upload. */
+  takenAt: Timestamp.nullable(),
   /** Also set on everything inside a trashed folder. */
   trashedAt: Timestamp.nullable(),
 });
 export type File = z.infer<typeof File>;
+
+/** An earlier content of a file. */
+export const FileVersion = File.pick({
+  id: true,
+  mime: true,
+  sizeBytes: true,
+  sha256: true,
+  modifiedAt: true,
+}).extend({ replacedAt: Timestamp });
+export type FileVersion = z.infer<typeof FileVersion>;
 
 export const Folder = z.object({
   id: Id,
@@ -73,79 +75,12 @@ export const Changes = z.object({
 });
 export type Changes = z.infer<typeof Changes>;
 
-export const NewUpload = z.object({
-  id: Id.optional(),
-  name: ItemName,
-  mime: Mime,
-  sizeBytes: z.number().int().min(0),
-  folderId: Id.nullish(),
-  source: FileSource.exclude(['connector']).default('manual'),
-  /** Names the original on the device. One that was ever uploaded is skipped. */
-  sourceRef: SourceRef.optional(),
-});
-export type NewUpload = z.infer<typeof NewUpload>;
-
-/** Holds a `WholeFile` as percent-encoded JSON. In the address, its name would reach proxies' logs. */
-export const WHOLE_FILE_HEADER = 'docvault-file';
-export const WholeFile = NewUpload.omit({ id: true });
-export type WholeFile = z.infer<typeof WholeFile>;
-
-const Skipped = z.object({ skipped: z.literal(true) });
-
-/** `id` is the future file's. A completed upload has received every chunk; an empty file has none. */
-export const Upload = z.object({ id: Id, chunkBytes: z.number(), received: z.array(z.number()) });
-export type Upload = z.infer<typeof Upload>;
-
-export const uploadsApi = {
-  start: {
-    method: 'POST',
-    path: '/uploads',
-    summary: 'Starts an upload and reserves its quota, or answers 200 for a known sourceRef',
-    body: NewUpload,
-    reply: z.union([Upload, Skipped]),
-    status: 201,
-  },
-  get: {
-    method: 'GET',
-    path: '/uploads/:id',
-    summary: 'The chunks received so far',
-    params: ById,
-    reply: Upload,
-  },
-  cancel: { method: 'DELETE', path: '/uploads/:id', summary: 'Cancels an upload', params: ById },
-  putChunk: {
-    method: 'PUT',
-    path: '/uploads/:id/chunks/:n',
-    summary: 'Stores chunk n, counted from 0, sent as application/octet-stream',
-    params: z.object({ id: Id, n: z.coerce.number<number>().int().min(0) }),
-  },
-  putWhole: {
-    method: 'PUT',
-    path: '/uploads/:id',
-    summary: `Stores a file of up to 1 MiB in one call. Its ${WHOLE_FILE_HEADER} header describes it.`,
-    params: ById,
-    reply: z.union([File, Skipped]),
-  },
-  complete: {
-    method: 'POST',
-    path: '/uploads/:id/complete',
-    summary: 'Turns the chunks into a file',
-    params: ById,
-    reply: File,
-    repeatable: true,
-  },
-  knownRefs: {
-    method: 'POST',
-    path: '/uploads/known',
-    summary: 'Says which of these sourceRefs were ever uploaded',
-    body: z.object({ sourceRefs: z.array(SourceRef).max(1000) }),
-    reply: z.object({ known: z.array(z.string()) }),
-    repeatable: true,
-  },
-} satisfies Endpoints;
-
 /** With `download`, a browser saves even a type that it could show. */
 const ContentQuery = z.object({ download: z.string().optional() });
+
+/** Its address stays on the bytes that have this SHA-256, even once the file has others. */
+const ContentTicket = Ticket.extend({ sha256: z.string() });
+export type ContentTicket = z.infer<typeof ContentTicket>;
 
 export const filesApi = {
   list: {
@@ -172,11 +107,20 @@ export const filesApi = {
     reply: File,
     repeatable: true,
   },
+  copy: {
+    method: 'POST',
+    path: '/files/:id/copy',
+    summary: 'Copies a file beside itself, or into a folder; a null folderId is the root',
+    params: ById,
+    body: z.object({ id: Id.optional(), folderId: Id.nullish() }).nullish(),
+    reply: File,
+    status: 201,
+  },
   trash: { method: 'DELETE', path: '/files/:id', summary: 'Trashes a file', params: ById },
   content: {
     method: 'GET',
     path: '/files/:id/content',
-    summary: 'The bytes of a file, with Range and ETag',
+    summary: 'The bytes of a file, with Range, ETag and If-Match',
     params: ById,
   },
   ticket: {
@@ -184,7 +128,7 @@ export const filesApi = {
     path: '/files/:id/ticket',
     summary: 'A short-lived absolute address for the bytes, for players and browsers',
     params: ById,
-    reply: Ticket,
+    reply: ContentTicket,
     repeatable: true,
   },
   contentByTicket: {
@@ -194,6 +138,53 @@ export const filesApi = {
     open: true,
     params: z.object({ ticket: z.string() }),
     query: ContentQuery,
+  },
+} satisfies Endpoints;
+
+const ByVersion = ById.extend({ versionId: Id });
+
+export const versionsApi = {
+  list: {
+    method: 'GET',
+    path: '/files/:id/versions',
+    summary: 'The earlier contents of a file, latest first',
+    params: ById,
+    query: PageQuery,
+    reply: pageOf(FileVersion),
+  },
+  content: {
+    method: 'GET',
+    path: '/files/:id/versions/:versionId/content',
+    summary: 'The bytes of a version, with Range and ETag',
+    params: ByVersion,
+  },
+  ticket: {
+    method: 'POST',
+    path: '/files/:id/versions/:versionId/ticket',
+    summary: 'A short-lived absolute address for the bytes of a version',
+    params: ByVersion,
+    reply: ContentTicket,
+    repeatable: true,
+  },
+  restore: {
+    method: 'POST',
+    path: '/files/:id/versions/:versionId/restore',
+    summary: 'Gives a file this content again, and keeps its present one as a version',
+    params: ByVersion,
+    reply: File,
+    repeatable: true,
+  },
+  remove: {
+    method: 'DELETE',
+    path: '/files/:id/versions/:versionId',
+    summary: 'Deletes a version for good',
+    params: ByVersion,
+  },
+  clear: {
+    method: 'DELETE',
+    path: '/files/:id/versions',
+    summary: 'Deletes all the versions of a file for good',
+    params: ById,
   },
 } satisfies Endpoints;
 

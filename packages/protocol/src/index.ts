@@ -13,4 +13,5 @@ export * from './papers';
 export * from './primitives';
 export * from './realtime';
 export * from './sharing';
+export * from './uploads';
 export * from './vault';

@@ -14,6 +14,10 @@ export const limits = {
   fileBytes: 2 * GiB - 1,
   nameCharacters: 255,
   folderDepth: 64,
+  /** For one account, with its trash and its versions. */
+  files: 500_000,
+  folders: 50_000,
+  uploads: 1000,
   fetchedDocumentBytes: 50 * MiB,
   noteBytes: MiB,
   notes: 5000,

@@ -25,6 +25,8 @@ export const Share = z.object({
   role: ShareRole,
   createdAt: Timestamp,
   revokedAt: Timestamp.nullable(),
+  /** In the list of an item's shares, the folder above it that this one was made for. */
+  inheritedFrom: z.object({ id: Id, name: z.string() }).nullable().default(null),
 });
 export type Share = z.infer<typeof Share>;
 
@@ -70,7 +72,7 @@ export const sharesApi = {
   list: {
     method: 'GET',
     path: '/shares',
-    summary: 'The members and links of an item, or of all that the user shares',
+    summary: 'The members and links of an item, inherited ones included, or all of the user’s',
     query: PageQuery.extend({ itemId: Id.optional() }),
     reply: pageOf(Share),
   },
@@ -81,7 +83,12 @@ export const sharesApi = {
     query: PageQuery,
     reply: pageOf(ReceivedShare),
   },
-  revoke: { method: 'DELETE', path: '/shares/:id', summary: 'Revokes a share', params: ById },
+  revoke: {
+    method: 'DELETE',
+    path: '/shares/:id',
+    summary: 'Revokes a share or, for its member, leaves it',
+    params: ById,
+  },
   linkPage: {
     ...publicLink,
     path: '/s/:token',

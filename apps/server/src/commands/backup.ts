@@ -37,7 +37,7 @@ async function snapshot(source: Settings, copy: Settings): Promise<string[]> {
   const chunks = await db
     .selectFrom('chunks')
     .select(['ownerId', 'id'])
-    .where('fileId', 'is not', null)
+    .where('contentId', 'is not', null)
     .where('content', 'is', null)
     .execute();
   await db.destroy();

@@ -17,7 +17,7 @@ export async function joined(pieces: Pieces): Promise<Buffer> {
 /** All that a chunk's key is bound to. */
 export interface ChunkIdentity {
   id: string;
-  fileId: string;
+  contentId: string;
   position: number;
 }
 
@@ -28,12 +28,12 @@ export class ChunkCipher {
   readonly #segments: number;
 
   constructor(
-    fileKey: Buffer,
-    { id, fileId, position }: ChunkIdentity,
+    contentKey: Buffer,
+    { id, contentId, position }: ChunkIdentity,
     private readonly length: number
   ) {
-    this.#key = createHmac('sha256', fileKey)
-      .update(`docvault:1:chunk:${fileId}:${position}:${id}`)
+    this.#key = createHmac('sha256', contentKey)
+      .update(`docvault:1:chunk:${contentId}:${position}:${id}`)
       .digest();
     this.#segments = Math.ceil(length / SEGMENT_BYTES);
     this.sealedLength = length + this.#segments * TAG_BYTES;

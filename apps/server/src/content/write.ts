@@ -1,73 +1,87 @@
-import { ApiError, DAY, KiB } from '@docvault/protocol';
-import { randomUUID } from 'node:crypto';
+import { limits } from '@docvault/protocol';
+import { createHash } from 'node:crypto';
 
-import { ChunkCipher, joined, type Pieces } from './chunkCipher';
-import { chunkLength, type Content } from './content';
+import type { Pieces } from './chunkCipher';
+import { drawKey, wrapKey, type ContentRow } from './content';
+import { abandonChunk, recordChunk, writeChunk } from './writeChunk';
 import type { Context } from '../platform/context';
 import { prepared } from '../platform/database/prepared';
 import type { Row } from '../platform/database/schema';
 
-/** Up to here, a row is cheaper than an object: it is synced by a commit that happens anyway. */
-const INLINE_BYTES = 32 * KiB;
-
-/** A chunk that took longer is refused, so that an older object with no row is surely an orphan. */
-export const LONGEST_WRITE = DAY / 2;
-
-/** When the writing of a chunk began, or NaN for a name that this server did not make. */
-export function writtenAt(chunkId: string): number {
-  return Number(/^(\d+)-[\da-f-]{36}$/.exec(chunkId)?.[1]);
+export interface NewContent {
+  id: string;
+  ownerId: string;
+  /** Their length need not be known. One chunk of them is held at a time. */
+  bytes: Uint8Array | Pieces;
+  /** Is told the size so far before each full chunk is stored, and throws to refuse the rest. */
+  admit?: (sizeBytes: number) => Promise<void>;
 }
 
-/** Encrypts and stores a chunk. It counts for nothing until `recordChunk` commits. */
-export async function writeChunk(
+export interface WrittenContent extends ContentRow {
+  sha256: string;
+  /** Those that have no row yet. */
+  chunks: Row<'chunks'>[];
+}
+
+async function* inChunks(bytes: NewContent['bytes']): AsyncGenerator<Buffer[]> {
+  const pieces =
+    bytes instanceof Uint8Array
+      ? [Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length)]
+      : bytes;
+  let parts: Buffer[] = [];
+  let room = limits.chunkBytes;
+  for await (let piece of pieces) {
+    while (piece.length >= room) {
+      yield [...parts, piece.subarray(0, room)];
+      [piece, parts, room] = [piece.subarray(room), [], limits.chunkBytes];
+    }
+    parts.push(piece);
+    room -= piece.length;
+  }
+  if (room < limits.chunkBytes) yield parts;
+}
+
+/**
+ * Encrypts and stores a content, then calls `keep`, which passes it to `recordContent` in the
+ * transaction that gives it a use. If anything fails, nothing stays.
+ */
+export async function writeContent<Result>(
   context: Context,
-  content: Content,
-  position: number,
-  plain: Pieces
-): Promise<Row<'chunks'>> {
-  const id = `${context.clock.now()}-${randomUUID()}`;
-  const chunk = { id, ownerId: content.ownerId, fileId: content.id, position, content: null };
-  const length = chunkLength(content, position);
-  const cipher = new ChunkCipher(content.key, chunk, length);
-  if (length <= INLINE_BYTES) return { ...chunk, content: await joined(cipher.seal(plain)) };
+  { id, ownerId, bytes, admit }: NewContent,
+  keep: (content: WrittenContent) => Promise<Result>
+): Promise<Result> {
+  const key = drawKey();
+  const hash = createHash('sha256');
+  const chunks: Row<'chunks'>[] = [];
+  let sizeBytes = 0;
   try {
-    await context.chunks.write(chunk, cipher.seal(plain), cipher.sealedLength);
+    for await (const parts of inChunks(bytes)) {
+      for (const part of parts) {
+        hash.update(part);
+        sizeBytes += part.length;
+      }
+      if (sizeBytes % limits.chunkBytes === 0) await admit?.(sizeBytes);
+      chunks.push(await writeChunk(context, { id, ownerId, key, sizeBytes }, chunks.length, parts));
+    }
+    const wrappedKey = wrapKey(await context.keys.of(context.db, ownerId), id, sizeBytes, key);
+    return await keep({ id, ownerId, sizeBytes, wrappedKey, sha256: hash.digest('hex'), chunks });
   } catch (error) {
-    await abandonChunk(context, chunk);
+    for (const chunk of chunks) await abandonChunk(context, chunk);
     throw error;
   }
-  return chunk;
 }
 
-const insertChunk = prepared((db, row: Row<'chunks'>) =>
-  db
-    .insertInto('chunks')
-    .values(row)
-    .onConflict((conflict) => conflict.doNothing())
+type Origin = Pick<Row<'contents'>, 'arrivedIn'>;
+
+const insertContent = prepared((db, row: ContentRow & Origin) =>
+  db.insertInto('contents').values(row)
 );
 
-/** False when another chunk already has that place: the first write wins. */
-export async function recordChunk({ db, clock }: Context, chunk: Row<'chunks'>): Promise<boolean> {
-  if (clock.now() - writtenAt(chunk.id) > LONGEST_WRITE)
-    throw new ApiError('conflict', 'The chunk took too long to arrive; send it again');
-  return (await insertChunk(db, chunk)).numAffectedRows === 1n;
-}
-
-/** Frees the room of a chunk that was written and not recorded. */
-export async function abandonChunk(
-  { db, chunks, log }: Context,
-  chunk: Row<'chunks'>
+export async function recordContent(
+  context: Context,
+  { id, ownerId, sizeBytes, wrappedKey, chunks }: WrittenContent,
+  { arrivedIn = null }: Partial<Origin>
 ): Promise<void> {
-  if (chunk.content) return;
-  try {
-    // A commit whose answer was lost may have gone through all the same.
-    const recorded = await db
-      .selectFrom('chunks')
-      .select('id')
-      .where('id', '=', chunk.id)
-      .executeTakeFirst();
-    if (!recorded) await chunks.remove(chunk);
-  } catch (error) {
-    log.warn({ err: error }, 'An unused chunk is left for the daily sweep');
-  }
+  await insertContent(context.db, { id, ownerId, sizeBytes, wrappedKey, arrivedIn });
+  for (const chunk of chunks) await recordChunk(context, chunk);
 }

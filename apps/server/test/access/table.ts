@@ -1,7 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
-import { SHARED, type Actor, type World } from './world';
-import { createFolder, describing, startUpload, uploadFile } from '../support/drive';
+import { PRIVATE, SHARED, type Actor, type World } from './world';
+import { createFolder, describing, replaceFile, startUpload, uploadFile } from '../support/drive';
 import { createNote, share } from '../support/sharing';
 
 /** One answer for each of `ACTORS`: owner, editor, viewer, link holder, revoked, stranger, deleted. */
@@ -34,6 +34,11 @@ const freshFile = (w: World) => uploadFile(w.owner, freshName(), '', { folderId:
 const freshFolder = (w: World) => createFolder(w.owner, freshName(), w.folder.id);
 const freshUpload = async (w: World, sizeBytes = 0) =>
   (await startUpload(w.owner, freshName(), sizeBytes, { folderId: w.folder.id })).body;
+
+async function freshVersion(w: World) {
+  const { id } = await replaceFile(w.owner, await freshFile(w), SHARED);
+  return { id, versionId: (await w.owner.get(`/files/${id}/versions`)).body.items[0].id };
+}
 
 async function trashed(w: World) {
   const { id } = await freshFolder(w);
@@ -76,6 +81,15 @@ export const routes: Case[] = [
   ['PATCH /files/{id}', writers(200), (w) => ({ id: w.file.id, body: { name: freshName() } })],
   ['PATCH /files/{id}', ownerOnly(200), async (w) => ({ ...(await freshFile(w)), body: { folderId: null } })],
   ['DELETE /files/{id}', writers(204), freshFile],
+  ['POST /files/{id}/copy', readers(201), (w) => w.file],
+  ['POST /files/{id}/copy', writers(201), (w) => ({ id: w.file.id, body: { folderId: w.folder.id } })],
+  ['POST /files/{id}/copy', unshared(201), (w) => w.privateFile],
+  ['GET /files/{id}/versions', writers(200), freshVersion],
+  ['GET /files/{id}/versions/{versionId}/content', writers(200), freshVersion],
+  ['POST /files/{id}/versions/{versionId}/ticket', writers(200), freshVersion],
+  ['POST /files/{id}/versions/{versionId}/restore', writers(200), freshVersion],
+  ['DELETE /files/{id}/versions/{versionId}', ownerOnly(204), freshVersion],
+  ['DELETE /files/{id}/versions', ownerOnly(204), (w) => w.file],
   ['GET /folders', personal(200)],
   ['GET /folders', readers(200), (w) => ({ query: { parentId: w.folder.id } })],
   ['GET /folders/{id}', readers(200), (w) => w.folder],
@@ -91,6 +105,10 @@ export const routes: Case[] = [
 
   ['POST /uploads', writers(201), (w) => ({ body: { name: freshName(), mime: 'text/plain', sizeBytes: 1, folderId: w.folder.id } })],
   ['PUT /uploads/{id}', writers(200), (w) => ({ id: randomUUID(), body: Buffer.of(1), headers: describing({ name: freshName(), sizeBytes: 1, folderId: w.folder.id }) })],
+  ['POST /uploads', writers(201), (w) => ({ body: { name: SHARED, mime: '', sizeBytes: 1, replaces: { fileId: w.file.id, sha256: w.file.sha256 } } })],
+  ['POST /uploads', unshared(201), (w) => ({ body: { name: PRIVATE, mime: '', sizeBytes: 1, folderId: w.folder.id, replaces: { fileId: w.privateFile.id, sha256: w.privateFile.sha256 } } })],
+  ['GET /uploads', personal(200)],
+  ['DELETE /uploads', personal(204)],
   ['GET /uploads/{id}', unshared(200), (w) => freshUpload(w)],
   ['PUT /uploads/{id}/chunks/{n}', unshared(204), async (w) => ({ ...(await freshUpload(w, 1)), n: 0, body: Buffer.of(1) })],
   ['POST /uploads/{id}/complete', unshared(200), (w) => freshUpload(w)],

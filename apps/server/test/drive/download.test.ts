@@ -126,7 +126,7 @@ describe('encryption at rest', () => {
         async (length, size, a, b) => {
           const cipher = new ChunkCipher(
             randomBytes(32),
-            { id: 'a', fileId: 'b', position: 0 },
+            { id: 'a', contentId: 'b', position: 0 },
             length
           );
           const sealed = await buffer(cipher.seal(split(source.subarray(0, length), size)));
@@ -205,11 +205,11 @@ describe('encryption at rest', () => {
     const { server, user, file, route } = await withFile('mine');
     const other = await uploadFile(user, 'other', 'else');
     const { db } = server.context;
-    await db.deleteFrom('chunks').where('fileId', '=', file.id).execute();
+    await db.deleteFrom('chunks').where('contentId', '=', file.id).execute();
     await db
       .updateTable('chunks')
-      .set({ fileId: file.id })
-      .where('fileId', '=', other.id)
+      .set({ contentId: file.id })
+      .where('contentId', '=', other.id)
       .execute();
     expect((await user.get(route)).code).toBe('internal');
   });

@@ -42,7 +42,7 @@ describe.skipIf(onSharedStores || !hasPrograms('weed'))('on an S3 store', () => 
 
     await user.delete(`/files/${id}`);
     await user.delete('/trash');
-    await server.advance(DAY);
+    await server.advance(3 * DAY);
     expect(await storedObjects(server, user.id)).toEqual([]);
   });
 

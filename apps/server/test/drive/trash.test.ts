@@ -1,4 +1,4 @@
-import { DAY, HOUR, MiB, MINUTE } from '@docvault/protocol';
+import { DAY, HOUR, MiB } from '@docvault/protocol';
 import { randomBytes, randomUUID } from 'node:crypto';
 import { Readable } from 'node:stream';
 import { describe, expect, test } from 'vitest';
@@ -7,12 +7,14 @@ import { hasContent, storeFile } from '../../src/features/drive/storeFile';
 import {
   createFolder,
   namesAt,
+  OBJECT_DELAY,
   sha256,
   startUpload,
   startWithUser,
   storedObjects,
   uploadFile,
 } from '../support/drive';
+import { onSharedStores } from '../support/sharedStores';
 
 async function withTree() {
   const { server, user } = await startWithUser();
@@ -56,7 +58,7 @@ describe('trash', () => {
     expect((await user.delete(`/trash/${early.id}`)).status).toBe(404);
   });
 
-  test('emptying frees the quota at once and the disk within a minute', async () => {
+  test('emptying frees the quota at once and the store once no backup can need it', async () => {
     const { server, user, outer, kept, usedBytes } = await withTree();
     await uploadFile(user, 'stays', 'abc');
     await user.delete(`/folders/${outer.id}`);
@@ -64,9 +66,20 @@ describe('trash', () => {
     expect([await usedBytes(), await namesAt(user, '/trash')]).toEqual([3, []]);
     expect((await user.post(`/trash/${kept.id}/restore`)).status).toBe(404);
     expect((await startUpload(user, 'again', MiB, { id: kept.id })).code).toBe('conflict');
-    await server.advance(MINUTE);
+    if (onSharedStores) await server.advance(2 * DAY);
+    expect(await storedObjects(server, user.id)).toHaveLength(1);
+    await server.advance(OBJECT_DELAY);
     expect(await storedObjects(server, user.id)).toEqual([]);
     expect(await server.context.db.selectFrom('chunks').select('id').execute()).toHaveLength(1);
+  });
+
+  test('a delete whose reply was lost succeeds when it is repeated', async () => {
+    const { user, outer, early } = await withTree();
+    const routes = [`/files/${early.id}`, `/folders/${outer.id}`, `/trash/${early.id}`];
+    for (const route of [...routes.flatMap((route) => [route, route]), ...routes])
+      expect((await user.delete(route)).status, route).toBe(204);
+    expect(await namesAt(user, '/trash')).toEqual(['Outer']);
+    expect((await user.delete(`/files/${randomUUID()}`)).status).toBe(404);
   });
 
   test('each item is purged 30 days after it was trashed', async () => {
@@ -85,18 +98,23 @@ describe('trash', () => {
 });
 
 describe('objects without a file', () => {
-  test('an orphan is swept after a day; a recent one, a used one and a foreign one stay', async () => {
+  test('an orphan is logged and set aside for 30 days; a used one and a foreign one stay', async () => {
     const { server, user } = await withTree();
     const used = await storedObjects(server, user.id);
     async function plant(id = `${server.clock.now()}-${randomUUID()}`) {
       await server.context.chunks.write({ ownerId: user.id, id }, Readable.from([Buffer.of(1)]), 1);
       return id;
     }
-    await plant();
+    const orphan = await plant();
     const foreign = await plant('notes.txt');
     server.clock.jump(DAY);
     const recent = await plant();
     await server.advance(HOUR);
+    expect(server.printed.join()).toContain(orphan);
+    expect(server.printed.join()).not.toContain(recent);
+    await server.advance(29 * DAY);
+    expect(await storedObjects(server, user.id)).toContain(orphan);
+    await server.advance(DAY);
     expect((await storedObjects(server, user.id)).sort()).toEqual(
       [...used, foreign, recent].sort()
     );

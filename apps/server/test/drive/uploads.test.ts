@@ -1,4 +1,4 @@
-import { DAY, GiB, KiB, limits, MiB, MINUTE } from '@docvault/protocol';
+import { DAY, GiB, KiB, limits, MiB } from '@docvault/protocol';
 import { randomBytes, randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 
@@ -6,6 +6,7 @@ import {
   chunkOf,
   createFolder,
   namesAt,
+  OBJECT_DELAY,
   sha256,
   startUpload,
   startWithUser,
@@ -163,7 +164,18 @@ describe('uploads', () => {
 
   test('a malformed start is refused with its cause', async () => {
     const { user } = await startWithUser();
-    for (const name of ['', '.', '..', 'a/b', 'a\0b', 'a\nb', 'é'.repeat(256)])
+    for (const name of [
+      '',
+      ' ',
+      '\u200b',
+      '\u3164\ufeff',
+      '.',
+      '..',
+      'a/b',
+      'a\0b',
+      'a\nb',
+      'é'.repeat(256),
+    ])
       expect((await startUpload(user, name, 1)).body.error.message).toMatch(/^name:/);
     for (const size of [-1, 1.5, '3', null])
       expect((await startUpload(user, 'a', size as number)).body.error.message).toMatch(
@@ -189,6 +201,10 @@ describe('uploads', () => {
     expect(await nameOf('notes')).toBe('notes (2)');
     expect([await nameOf('e\u0301te\u0301'), await nameOf('ÉTÉ')]).toEqual(['été', 'ÉTÉ (2)']);
     expect([await nameOf('.env'), await nameOf('.env')]).toEqual(['.env', '.env (2)']);
+    expect([await nameOf('a.tar.gz'), await nameOf('a.tar.gz')]).toEqual([
+      'a.tar.gz',
+      'a (2).tar.gz',
+    ]);
     const longest = `${'😀'.repeat(251)}.pdf`;
     expect([await nameOf(longest), await nameOf(longest)]).toEqual([
       longest,
@@ -242,7 +258,7 @@ describe('quota', () => {
     await server.advance(6 * DAY);
     expect((await user.get(`/uploads/${idle.id}`)).body.received).toEqual([0]);
     await server.advance(DAY);
-    await server.advance(MINUTE);
+    await server.advance(OBJECT_DELAY);
     expect((await user.get(`/uploads/${idle.id}`)).status).toBe(404);
     expect(await storedObjects(server, user.id)).toEqual([]);
     expect((await reserve()).status).toBe(201);

@@ -134,3 +134,43 @@ test('an invitation that cannot be mailed says so and lists no member', async ()
   expect((await owner.post('/shares', invitation)).code).toBe('mailFailed');
   expect((await owner.get('/shares')).body.items).toEqual([]);
 });
+
+test('an editor cannot delete the shared item itself, but can leave it', async () => {
+  const server = await startTestServer();
+  const [owner, editor] = [await server.signIn(), await server.signIn('editor@example.org')];
+  const top = await createFolder(owner, 'Top');
+  const folder = await createFolder(owner, 'Flat', top.id);
+  const inner = await createFolder(owner, 'Inner', folder.id);
+  const file = await uploadFile(owner, 'alone.txt');
+  const membership = await share(owner, 'folder', folder, editor.email, 'editor');
+  await share(owner, 'file', file, editor.email, 'editor');
+  const routes = [
+    `/folders/${folder.id}`,
+    `/files/${file.id}`,
+    `/folders/${inner.id}`,
+    `/shares/${membership.id}`,
+  ];
+  const statuses = [];
+  for (const route of routes)
+    statuses.push([(await editor.delete(route)).status, (await editor.delete(route)).status]);
+  expect(statuses).toEqual([403, 403, 204, 204].map((status) => [status, status]));
+  expect(await namesAt(editor, '/shares/with-me')).toEqual(['alone.txt']);
+  expect((await editor.get(`/folders/${folder.id}`)).status).toBe(404);
+  expect(await namesAt(owner, '/trash')).toEqual(['Inner']);
+});
+
+test('the shares of an item include those of the folders above it, with their source', async () => {
+  const owner = await (await startTestServer()).signIn();
+  const top = await createFolder(owner, 'Top');
+  const folder = await createFolder(owner, 'Flat', top.id);
+  const file = await uploadFile(owner, 'lease.pdf', '', { folderId: folder.id });
+  const link = await share(owner, 'folder', top);
+  const member = await share(owner, 'folder', folder, 'friend@example.org');
+  const direct = await share(owner, 'file', file);
+  const sharesOf = async ({ id }) => new Set((await owner.get(`/shares?itemId=${id}`)).body.items);
+  const inheritedLink = { ...link, inheritedFrom: { id: top.id, name: 'Top' } };
+  expect(await sharesOf(folder)).toEqual(new Set([inheritedLink, member]));
+  expect(await sharesOf(file)).toEqual(
+    new Set([inheritedLink, { ...member, inheritedFrom: { id: folder.id, name: 'Flat' } }, direct])
+  );
+});

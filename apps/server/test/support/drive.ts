@@ -1,10 +1,14 @@
-import { limits } from '@docvault/protocol';
+import { DAY, limits, MINUTE } from '@docvault/protocol';
 import { createHash, randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 
 import { startTestServer, type httpClient, type TestServer } from './server';
+import { onSharedStores } from './sharedStores';
 
 type Client = ReturnType<typeof httpClient>;
+
+/** How long an object stays in the store after its row has gone. */
+export const OBJECT_DELAY = (onSharedStores ? 3 * DAY : 0) + MINUTE;
 
 export const sha256 = (bytes: Uint8Array) => createHash('sha256').update(bytes).digest('hex');
 
@@ -37,6 +41,16 @@ export async function uploadFile(
   expect(completed.status, completed.code).toBe(200);
   return completed.body;
 }
+
+type Replaced = { id: string; name: string; sha256: string };
+export const replacing = ({ id, sha256 }: Replaced) => ({ replaces: { fileId: id, sha256 } });
+
+export function replaceFile(user: Client, file: Replaced, content: Buffer | string, fields = {}) {
+  return uploadFile(user, file.name, content, { ...replacing(file), ...fields });
+}
+
+export const textOf = async (user: Client, { id }: { id: string }) =>
+  (await user.get(`/files/${id}/content`)).bytes.toString();
 
 export async function createFolder(user: Client, name: string, parentId?: string) {
   const created = await user.post('/folders', { name, parentId });

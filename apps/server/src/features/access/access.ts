@@ -1,4 +1,4 @@
-import { ApiError, type ItemType, type Role } from '@docvault/protocol';
+import { ApiError, hasCode, type ItemType, type Role } from '@docvault/protocol';
 import type { SelectQueryBuilder } from 'kysely';
 
 import { notFound } from '../../platform/basics/refusals';
@@ -119,4 +119,15 @@ export async function requireAccess(
   if (!ROLES_WITH[right].includes(role))
     throw new ApiError('forbidden', `Not allowed to the item's ${role}s`);
   return { ownerId: place.ownerId, role };
+}
+
+/** Whether a check of access passes. */
+export async function isGranted(check: Promise<unknown>): Promise<boolean> {
+  try {
+    await check;
+    return true;
+  } catch (error) {
+    if (hasCode(error, 'notFound', 'forbidden')) return false;
+    throw error;
+  }
 }

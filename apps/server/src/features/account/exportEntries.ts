@@ -35,18 +35,18 @@ function readAll<Item>(readPage: (query: PageQuery) => Promise<Page<Item>>): Pro
 async function ownFiles(
   { db, keys }: Context,
   ownerId: string
-): Promise<{ file: File; wrappedKey: Buffer }[]> {
+): Promise<{ file: File; contentId: string }[]> {
   const key = await keys.of(db, ownerId);
   return readAll(async ({ cursor, limit }) => {
     const rows = await db
       .selectFrom('files')
-      .select([...FILE_COLUMNS, 'wrappedKey'])
+      .select([...FILE_COLUMNS, 'contentId'])
       .where('ownerId', '=', ownerId)
       .$call(inPage('createdAt', { cursor, limit }))
       .execute();
     return toPage(rows, limit, byCreation, (row) => ({
       file: presentFile(key, row),
-      wrappedKey: row.wrappedKey,
+      contentId: row.contentId,
     }));
   });
 }
@@ -82,13 +82,13 @@ async function* driveEntries(
   for (const name of new Set(places)) yield { name };
 
   const listed: (File & { path: string | null })[] = [];
-  for (const { file, wrappedKey } of files) {
+  for (const { file, contentId } of files) {
     const path = paths.fileIn(placeOf(file.folderId, file.trashedAt !== null), file.name);
     // Small files come from SQLite with no pause of their own.
     await otherWork();
-    const bytes = readContent(context, { wrappedKey, ...file });
+    const bytes = readContent(context, { contentId, ...file });
     let isMissing = false;
-    yield { name: path, bytes, date: file.updatedAt, onMissing: () => (isMissing = true) };
+    yield { name: path, bytes, date: file.modifiedAt, onMissing: () => (isMissing = true) };
     listed.push(Object.assign(file, { path: isMissing ? null : path }));
   }
   yield { name: 'files.json', text: jsonList(listed) };

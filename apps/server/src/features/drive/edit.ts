@@ -8,7 +8,7 @@ import { lockOwner } from '../../platform/database/lockOwner';
 import { prepared } from '../../platform/database/prepared';
 import type { Row } from '../../platform/database/schema';
 import type { SealingKey } from '../../platform/keys/sealingKey';
-import { requireAccess } from '../access/access';
+import { isGranted, requireAccess } from '../access/access';
 import { announceToMembers } from '../access/announce';
 
 /** A transaction in which one owner's drive is locked. */
@@ -38,7 +38,7 @@ export async function editDrive<Result>(
     return work(Object.assign({}, transaction, { owner, ownerKey, version }));
   });
   announce(context, ownerId, ...topics);
-  if (topics.length > 0) await announceToMembers(context, ownerId, ['file', 'folder']);
+  if (topics.includes('drive')) await announceToMembers(context, ownerId, ['file', 'folder']);
   return result;
 }
 
@@ -52,6 +52,15 @@ export async function requirePlace(
   if (!folderId) return { ownerId: userId, folderId: null };
   const { ownerId } = await requireAccess(context, userId, { type: 'folder', id: folderId }, right);
   return { ownerId, folderId };
+}
+
+export async function mayWriteIn(
+  context: Context,
+  userId: string,
+  { ownerId, folderId }: Place
+): Promise<boolean> {
+  if (ownerId === userId || folderId === null) return ownerId === userId;
+  return isGranted(requirePlace(context, userId, folderId, 'write'));
 }
 
 /** A move changes who can see an item, so like sharing it is for the owner, within their drive. */
@@ -86,7 +95,7 @@ export async function survivingPlace(
 }
 
 const selectUsesOfId = prepared((db, { id }: { id: string }) =>
-  (['files', 'folders', 'uploads', 'deletedItems'] as const)
+  (['files', 'folders', 'uploads', 'contents', 'deletedItems'] as const)
     .map((table) => db.selectFrom(table).select('id').where('id', '=', id))
     .reduce((all, more) => all.unionAll(more))
 );

@@ -1,36 +1,37 @@
-import {
-  HOUR,
-  type File,
-  type filesApi,
-  type Page,
-  type PageQuery,
-  type Parsed,
-} from '@docvault/protocol';
+import type { File, filesApi, Page, PageQuery, Parsed } from '@docvault/protocol';
 
 import { editDrive, requireMove, requirePlace } from './edit';
 import { fileChanged } from './hooks';
 import { requireFreeName } from './names';
-import { presentFile, sealFileDetails, VARYING_COLUMNS } from './present';
-import type { Caller } from '../../platform/basics/caller';
+import { editFileDetails, presentFile, VARYING_COLUMNS } from './present';
+import { notFound } from '../../platform/basics/refusals';
 import type { Context } from '../../platform/context';
 import { byCreation, inPage, toPage } from '../../platform/database/paging';
+import { prepared } from '../../platform/database/prepared';
 import type { Row } from '../../platform/database/schema';
-import { requireAccess } from '../access/access';
-import { callerOf } from '../auth/sessions';
+import { requireAccess, type Right } from '../access/access';
 
 type Call<Name extends keyof typeof filesApi> = Parsed<(typeof filesApi)[Name]>;
 
-// A player asks again at each seek, so a ticket has to outlast a long video.
-const TICKET_LIFETIME = HOUR;
+const selectFile = prepared((db, { id }: { id: string }) =>
+  db.selectFrom('files').selectAll().where('id', '=', id)
+);
+
+/** Trashed or not. The caller checks access. */
+export async function findFile({ db }: Context, id: string): Promise<Row<'files'> | undefined> {
+  return (await selectFile(db, { id })).rows[0];
+}
 
 export async function requireFile(
   context: Context,
   userId: string,
   id: string,
-  right: 'read' | 'write'
+  right: Right
 ): Promise<Row<'files'>> {
   await requireAccess(context, userId, { type: 'file', id }, right);
-  return context.db.selectFrom('files').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
+  const file = await findFile(context, id);
+  if (!file) throw notFound();
+  return file;
 }
 
 export async function getFile(context: Context, userId: string, id: string): Promise<File> {
@@ -89,7 +90,8 @@ export async function updateFile(
 ): Promise<File> {
   const { ownerId } = await requireFile(context, userId, id, 'write');
   const edited = await editDrive(context, ownerId, ['drive'], async (edit) => {
-    const file = presentFile(edit.ownerKey, await requireFile(edit, userId, id, 'write'));
+    const row = await requireFile(edit, userId, id, 'write');
+    const file = presentFile(edit.ownerKey, row);
     const { name = file.name, folderId = file.folderId } = change;
     if (folderId !== file.folderId) await requireMove(edit, userId, folderId);
     const nameHash = await requireFreeName(edit, { ownerId, folderId }, name, id);
@@ -98,7 +100,7 @@ export async function updateFile(
       .set({
         folderId,
         nameHash,
-        details: sealFileDetails(edit.ownerKey, id, { ...file, name }),
+        details: editFileDetails(edit.ownerKey, row, { name }),
         updatedAt: edit.clock.now(),
         version: edit.version,
       })
@@ -109,20 +111,4 @@ export async function updateFile(
   });
   await fileChanged(context, { fileId: id });
   return edited;
-}
-
-export async function issueTicket(
-  context: Context,
-  { userId, sessionId }: Caller,
-  id: string
-): Promise<string> {
-  await requireAccess(context, userId, { type: 'file', id }, 'read');
-  return context.tokens.sign('file', { sessionId, itemId: id }, TICKET_LIFETIME);
-}
-
-/** A ticket gives no more than its holder's sign-in and access still do. */
-export async function fileOfTicket(context: Context, ticket: string): Promise<Row<'files'>> {
-  const grant = await context.tokens.read('file', ticket);
-  const { userId } = await callerOf(context, grant);
-  return requireFile(context, userId, grant?.itemId ?? '', 'read');
 }

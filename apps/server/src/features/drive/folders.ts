@@ -12,7 +12,9 @@ import {
 } from './edit';
 import { findFreeName, requireFreeName, type PlacedName } from './names';
 import { presentFolder } from './present';
+import { requireFewer } from './quota';
 import { requireFit } from './tree';
+import { addUsage } from './usage';
 import type { Context } from '../../platform/context';
 import { byCreation, inPage, toPage } from '../../platform/database/paging';
 import type { Row } from '../../platform/database/schema';
@@ -63,6 +65,7 @@ async function insertFolder(
   parentId: string | null,
   { name, nameHash }: PlacedName
 ): Promise<Folder> {
+  requireFewer(edit.owner.folderCount, 'folders');
   await requireFit(edit, id, parentId);
   const row: Row<'folders'> = {
     id,
@@ -76,6 +79,7 @@ async function insertFolder(
     version: edit.version,
   };
   await edit.db.insertInto('folders').values(row).execute();
+  await addUsage(edit, { folderCount: 1 });
   return presentFolder(edit.ownerKey, row);
 }
 

@@ -4,7 +4,10 @@ import { toTimestamp } from '../../platform/basics/clock';
 import type { Row } from '../../platform/database/schema';
 import type { SealingKey } from '../../platform/keys/sealingKey';
 
-export type FileDetails = Pick<File, 'name' | 'mime' | 'sha256'>;
+export interface FileDetails extends Pick<File, 'name' | 'mime' | 'sha256'> {
+  /** What a fetched document was called at its source. It is only searched. */
+  originalName?: string;
+}
 
 /** What differs between the files of one folder. */
 export const VARYING_COLUMNS = [
@@ -15,6 +18,8 @@ export const VARYING_COLUMNS = [
   'files.connectorAccountId',
   'files.createdAt',
   'files.updatedAt',
+  'files.modifiedAt',
+  'files.takenAt',
 ] as const;
 /** All that `presentFile` needs of a row. */
 export const FILE_COLUMNS = [
@@ -25,15 +30,15 @@ export const FILE_COLUMNS = [
 ] as const;
 export type ListedFile = Omit<
   Row<'files'>,
-  'nameHash' | 'contentHash' | 'wrappedKey' | 'trashedWith' | 'version'
+  'nameHash' | 'contentHash' | 'contentId' | 'trashedWith' | 'version'
 >;
 
 export function sealFileDetails(
   key: SealingKey,
   id: string,
-  { name, mime, sha256 }: FileDetails
+  { name, mime, sha256, originalName }: FileDetails
 ): Buffer {
-  return key.seal('files.details', id, JSON.stringify({ name, mime, sha256 }));
+  return key.seal('files.details', id, JSON.stringify({ name, mime, sha256, originalName }));
 }
 
 export function openFileDetails(
@@ -41,6 +46,14 @@ export function openFileDetails(
   { id, details }: Pick<Row<'files'>, 'id' | 'details'>
 ): FileDetails {
   return JSON.parse(key.openText('files.details', id, details)) as FileDetails;
+}
+
+export function editFileDetails(
+  key: SealingKey,
+  file: Row<'files'>,
+  change: Partial<FileDetails>
+): Buffer {
+  return sealFileDetails(key, file.id, { ...openFileDetails(key, file), ...change });
 }
 
 /** `key` is that of the file's owner. */
@@ -64,6 +77,8 @@ export function describeFile(row: ListedFile, { name, mime, sha256 }: FileDetail
     createdAt,
     // Formatting dates is a tenth of a long list's time.
     updatedAt: row.updatedAt === row.createdAt ? createdAt : toTimestamp(row.updatedAt),
+    modifiedAt: row.modifiedAt === row.createdAt ? createdAt : toTimestamp(row.modifiedAt),
+    takenAt: toTimestamp(row.takenAt),
     trashedAt: toTimestamp(row.trashedAt),
   };
 }

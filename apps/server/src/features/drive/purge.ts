@@ -3,46 +3,47 @@ import { sql, type Expression, type SqlBool } from 'kysely';
 import { setImmediate } from 'node:timers/promises';
 
 import { editDrive, type DriveEdit } from './edit';
-import { addUsage } from './quota';
-import { requireOwnItem } from './trash';
-import { discardChunks } from '../../content/cleanUp';
+import { dropVersions, releaseContents } from './release';
+import { findRemoved } from './removed';
+import { addUsage } from './usage';
 import type { Context } from '../../platform/context';
 import { BATCH_ROWS, batches } from '../../platform/database/batches';
 
 const TRASH_LIFETIME = 30 * DAY;
 
-async function deleteRows(
-  edit: DriveEdit,
-  table: 'files' | 'folders',
-  wanted: string[]
-): Promise<void> {
-  const { db, version } = edit;
-  const ownerId = edit.owner.id;
-  const rows = await db
-    .selectFrom(table)
-    .select([
-      'id',
-      'ownerId',
-      sql<number>`${table === 'files' ? sql.ref('sizeBytes') : sql.lit(0)}`.as('bytes'),
-    ])
-    .where('id', 'in', wanted)
-    .execute();
-  const own = rows.filter((row) => row.ownerId === ownerId);
-  const ids = own.map(({ id }) => id);
+async function recordDeleted({ db, owner, version }: DriveEdit, ids: string[]): Promise<void> {
   if (ids.length === 0) return;
-  await db.deleteFrom(table).where('id', 'in', ids).execute();
   await db
     .insertInto('deletedItems')
-    .values(ids.map((id) => ({ id, ownerId, version })))
+    .values(ids.map((id) => ({ id, ownerId: owner.id, version })))
     .execute();
-  await discardChunks(edit, ids);
-  await addUsage(edit, ownerId, { used: -own.reduce((sum, { bytes }) => sum + bytes, 0) });
 }
+
+const deleteRows = {
+  async files(edit: DriveEdit, ids: string[]): Promise<void> {
+    await dropVersions(edit, 'fileId', ids);
+    const files = await edit.db
+      .deleteFrom('files')
+      .where('id', 'in', ids)
+      .returning(['id', 'contentId', 'sizeBytes'])
+      .execute();
+    await recordDeleted(
+      edit,
+      files.map(({ id }) => id)
+    );
+    await releaseContents(edit, 'usedBytes', files);
+  },
+  async folders(edit: DriveEdit, ids: string[]): Promise<void> {
+    await edit.db.deleteFrom('folders').where('id', 'in', ids).execute();
+    await recordDeleted(edit, ids);
+    await addUsage(edit, { folderCount: -ids.length });
+  },
+};
 
 /** Deletes files for good, without passing through the trash. It may run inside a transaction. */
 export function deleteFiles(context: Context, ownerId: string, ids: string[]): Promise<void> {
   return editDrive(context, ownerId, ['drive', 'account', 'papers', 'banks'], async (edit) => {
-    for (const batch of batches(ids)) await deleteRows(edit, 'files', batch);
+    for (const batch of batches(ids)) await deleteRows.files(edit, batch);
   });
 }
 
@@ -66,7 +67,7 @@ async function purgeTrash(
           .limit(BATCH_ROWS)
           .execute();
         const ids = rows.map(({ id }) => id);
-        if (ids.length > 0) await deleteRows(edit, table, ids);
+        if (ids.length > 0) await deleteRows[table](edit, ids);
         return ids.length;
       });
       await setImmediate();
@@ -83,13 +84,14 @@ export async function removeFromTrash(
   ownerId: string,
   id: string
 ): Promise<void> {
-  const item = await requireOwnItem(context, ownerId, id);
-  if (item.trashedWith !== id) throw new ApiError('notFound', 'Not in the trash');
+  const item = await findRemoved(context, id);
+  if (item?.ownerId !== ownerId || item.trashedWith !== id)
+    throw new ApiError('notFound', 'Not in the trash');
   await purgeTrash(context, ownerId, sql`"trashedWith" = ${id}`);
 }
 
 export async function purgeOldTrash(context: Context): Promise<void> {
-  const expired = sql<SqlBool>`"trashedAt" <= ${context.clock.now() - TRASH_LIFETIME}`;
+  const expired = sql<SqlBool>`"trashedAt" <= ${context.trustedTime.now() - TRASH_LIFETIME}`;
   const { rows } = await sql<{ id: string }>`
     select id from users where "deletionRequestedAt" is null and id in (
       select "ownerId" from files where "trashedWith" is not null and ${expired}

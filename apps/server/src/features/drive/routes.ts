@@ -1,20 +1,24 @@
-import { changesApi, DAY, filesApi, foldersApi, HOUR, MINUTE, trashApi } from '@docvault/protocol';
+import {
+  changesApi,
+  DAY,
+  filesApi,
+  foldersApi,
+  HOUR,
+  MINUTE,
+  trashApi,
+  versionsApi,
+} from '@docvault/protocol';
 
 import { listChanges } from './changes';
-import {
-  fileOfTicket,
-  getFile,
-  issueTicket,
-  listFiles,
-  listRecentFiles,
-  requireFile,
-  updateFile,
-} from './files';
+import { copyFile } from './copy';
+import { downloadOfTicket, issueTicket, requireDownload } from './downloads';
+import { getFile, listFiles, listRecentFiles, updateFile } from './files';
 import { createFolder, getFolder, listFolders, updateFolder } from './folders';
 import { emptyTrash, purgeOldTrash, removeFromTrash } from './purge';
 import { sendContent } from './sendFile';
 import { listTrash, restoreItem, trashItem } from './trash';
-import { removeDiscardedChunks, removeOrphanedChunks } from '../../content/cleanUp';
+import { deleteVersions, dropOldVersions, listVersions, restoreVersion } from './versions';
+import { removeDiscardedChunks, setOrphansAside } from '../../content/cleanUp';
 import type { Feature } from '../../platform/feature';
 import { publicOrigin } from '../../platform/http/origin';
 
@@ -26,17 +30,33 @@ export const drive: Feature = ({ context, route, jobs }) => {
     updateFile(context, userId, params.id, body)
   );
   route(filesApi.trash, ({ userId, params }) => trashItem(context, userId, 'file', params.id));
-  route(filesApi.content, async ({ userId, params, request, reply }) =>
-    sendContent(context, request, reply, await requireFile(context, userId, params.id, 'read'))
+  route(filesApi.copy, ({ userId, params, body }) =>
+    copyFile(context, userId, params.id, body ?? {})
   );
-  route(filesApi.ticket, async ({ params, request, ...caller }) => ({
-    url: `${publicOrigin(context.settings, request)}/content/${await issueTicket(context, caller, params.id)}`,
-  }));
+  for (const api of [filesApi, versionsApi]) {
+    route(api.content, async ({ userId, params, request, reply }) =>
+      sendContent(context, request, reply, await requireDownload(context, userId, params))
+    );
+    route(api.ticket, ({ params, request, ...caller }) =>
+      issueTicket(context, caller, publicOrigin(context.settings, request), params)
+    );
+  }
   route(filesApi.contentByTicket, async ({ params, query, request, reply }) =>
-    sendContent(context, request, reply, await fileOfTicket(context, params.ticket), {
+    sendContent(context, request, reply, await downloadOfTicket(context, params.ticket), {
       download: query.download !== undefined,
     })
   );
+
+  route(versionsApi.list, ({ userId, params, query }) =>
+    listVersions(context, userId, params.id, query)
+  );
+  route(versionsApi.restore, ({ userId, params }) =>
+    restoreVersion(context, userId, params.id, params.versionId)
+  );
+  route(versionsApi.remove, ({ userId, params }) =>
+    deleteVersions(context, userId, params.id, params.versionId)
+  );
+  route(versionsApi.clear, ({ userId, params }) => deleteVersions(context, userId, params.id));
 
   route(foldersApi.list, ({ userId, query }) => listFolders(context, userId, query));
   route(foldersApi.get, ({ userId, params }) => getFolder(context, userId, params.id));
@@ -54,6 +74,7 @@ export const drive: Feature = ({ context, route, jobs }) => {
   route(changesApi.list, ({ userId, query }) => listChanges(context, userId, query));
 
   jobs.add(HOUR, () => purgeOldTrash(context));
+  jobs.add(HOUR, () => dropOldVersions(context));
   jobs.add(MINUTE, () => removeDiscardedChunks(context));
-  jobs.add(DAY, () => removeOrphanedChunks(context));
+  jobs.add(DAY, () => setOrphansAside(context));
 };

@@ -4,10 +4,9 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import { Readable } from 'node:stream';
 import parseRange from 'range-parser';
 
-import { openFileDetails } from './present';
-import { readContent, type ByteRange } from '../../content/read';
+import type { FileDetails } from './present';
+import { readContent, type ByteRange, type ContentRef } from '../../content/read';
 import type { Context } from '../../platform/context';
-import type { Row } from '../../platform/database/schema';
 
 // Content shares an origin with the web app, so only types that cannot hold a page are shown.
 const SHOWN_INLINE =
@@ -15,9 +14,10 @@ const SHOWN_INLINE =
 const SANDBOX =
   "sandbox; default-src 'none'; img-src 'self'; media-src 'self'; style-src 'unsafe-inline'; frame-ancestors 'none'";
 
-function isCached({ headers }: FastifyRequest, etag: string): boolean {
-  const known = headers['if-none-match']?.split(',') ?? [];
-  return known.some((tag) => ['*', etag, `W/${etag}`].includes(tag.trim()));
+export type Download = ContentRef & FileDetails;
+
+function namesTag(header: string, etag: string): boolean {
+  return header.split(',').some((tag) => ['*', etag, `W/${etag}`].includes(tag.trim()));
 }
 
 /** Undefined means the whole file, which HTTP allows in answer to a malformed or multiple range. */
@@ -39,15 +39,15 @@ export async function sendContent(
   context: Context,
   request: FastifyRequest,
   reply: FastifyReply,
-  file: Row<'files'>,
+  file: Download,
   { download = false } = {}
 ): Promise<FastifyReply> {
-  const { sizeBytes } = file;
-  const ownerKey = await context.keys.of(context.db, file.ownerId);
-  const { name, mime, sha256 } = openFileDetails(ownerKey, file);
+  const { name, mime, sha256, sizeBytes } = file;
+  const { 'if-match': wanted = '*', 'if-none-match': cached = '' } = request.headers;
   const etag = `"${sha256}"`;
   reply.headers({ etag, 'accept-ranges': 'bytes', 'content-security-policy': SANDBOX });
-  if (isCached(request, etag)) return reply.code(304).send();
+  if (!namesTag(wanted, etag)) throw new ApiError('contentChanged', 'The file has other bytes now');
+  if (namesTag(cached, etag)) return reply.code(304).send();
 
   const range = askedRange(request, sizeBytes, etag);
   if (range === 'unsatisfiable') {

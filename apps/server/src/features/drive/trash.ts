@@ -1,24 +1,29 @@
-import type { DriveItem, Page, PageQuery, Topic } from '@docvault/protocol';
+import {
+  ApiError,
+  hasCode,
+  type DriveItem,
+  type Page,
+  type PageQuery,
+  type Topic,
+} from '@docvault/protocol';
 
-import { editDrive, survivingPlace, type DriveEdit } from './edit';
+import { editDrive, mayWriteIn, survivingPlace, type DriveEdit } from './edit';
 import { requireFile } from './files';
 import { requireFolder } from './folders';
 import { fileChanged } from './hooks';
 import { findFreeName } from './names';
-import { presentItem, sealFileDetails, type ItemRow } from './present';
+import { editFileDetails, presentItem, type ItemRow } from './present';
+import { findRemoved } from './removed';
 import { subtree } from './tree';
 import { notFound } from '../../platform/basics/refusals';
 import type { Context } from '../../platform/context';
+import { batches } from '../../platform/database/batches';
 import { inPage, toPage } from '../../platform/database/paging';
 
 const TABLES = ['files', 'folders'] as const;
 
 /** One of the owner's files or folders, trashed or not. */
-export async function requireOwnItem(
-  { db }: Context,
-  ownerId: string,
-  id: string
-): Promise<ItemRow> {
+async function requireOwnItem({ db }: Context, ownerId: string, id: string): Promise<ItemRow> {
   for (const table of TABLES) {
     const row = await db
       .selectFrom(table)
@@ -56,20 +61,54 @@ async function markTrashed(
   }
 }
 
+/** Trashing takes an item out of its folder, so an editor cannot trash the very item that is shared. */
+async function requireRemovable(
+  context: Context,
+  userId: string,
+  type: DriveItem['type'],
+  id: string
+): Promise<ItemRow> {
+  const item = await (type === 'file' ? requireFile : requireFolder)(context, userId, id, 'write');
+  if (!(await mayWriteIn(context, userId, { ownerId: item.ownerId, folderId: parentOf(item) })))
+    throw new ApiError(
+      'forbidden',
+      'Only its owner can delete a shared item; a member can leave it'
+    );
+  return item;
+}
+
 export async function trashItem(
   context: Context,
   userId: string,
   type: DriveItem['type'],
   id: string
 ): Promise<void> {
-  const requireItem = type === 'file' ? requireFile : requireFolder;
-  const { ownerId } = await requireItem(context, userId, id, 'write');
   const topics: Topic[] = type === 'file' ? ['drive', 'shares'] : ['drive', 'papers', 'shares'];
-  await editDrive(context, ownerId, topics, async (edit) => {
-    const item = await requireItem(edit, userId, id, 'write');
-    await markTrashed(edit, item, true);
-  });
+  try {
+    const { ownerId } = await requireRemovable(context, userId, type, id);
+    await editDrive(context, ownerId, topics, async (edit) =>
+      markTrashed(edit, await requireRemovable(edit, userId, type, id), true)
+    );
+  } catch (error) {
+    // An earlier try may have done it, and lost its reply.
+    const removed = hasCode(error, 'notFound') && (await findRemoved(context, id));
+    if (!removed || !(await mayWriteIn(context, userId, removed))) throw error;
+  }
   await fileChanged(context, { fileId: id });
+}
+
+/** Trashes those of the owner's files that are not yet. It may run inside a transaction. */
+export function trashFiles(context: Context, ownerId: string, ids: string[]): Promise<void> {
+  return editDrive(context, ownerId, ['drive', 'papers', 'shares'], async (edit) => {
+    const { db, clock, version } = edit;
+    for (const batch of batches(ids))
+      await db
+        .updateTable('files')
+        .set((file) => ({ trashedAt: clock.now(), trashedWith: file.ref('id'), version }))
+        .where('id', 'in', batch)
+        .where('trashedAt', 'is', null)
+        .execute();
+  });
 }
 
 export function restoreItem(context: Context, ownerId: string, id: string): Promise<DriveItem> {
@@ -83,21 +122,18 @@ export function restoreItem(context: Context, ownerId: string, id: string): Prom
     const { folderId } = place;
     const { name, nameHash } = await findFreeName(edit, place, item.name);
     await markTrashed(edit, row, false);
-    if (item.type === 'file') {
-      const details = sealFileDetails(ownerKey, id, { ...item, name });
-      await db
-        .updateTable('files')
-        .set({ folderId, nameHash, details })
-        .where('id', '=', id)
-        .execute();
-      return { ...item, name, folderId, trashedAt: null };
-    }
-    await db
-      .updateTable('folders')
-      .set({ parentId: folderId, nameHash, name: ownerKey.seal('folders.name', id, name) })
-      .where('id', '=', id)
-      .execute();
-    return { ...item, name, parentId: folderId, trashedAt: null };
+    const placed =
+      'details' in row
+        ? db
+            .updateTable('files')
+            .set({ folderId, nameHash, details: editFileDetails(ownerKey, row, { name }) })
+            .where('id', '=', id)
+        : db
+            .updateTable('folders')
+            .set({ parentId: folderId, nameHash, name: ownerKey.seal('folders.name', id, name) })
+            .where('id', '=', id);
+    await placed.execute();
+    return presentItem(ownerKey, await requireOwnItem(edit, ownerId, id));
   });
 }
 

@@ -7,6 +7,7 @@ import { itemPage, refusalPage } from './pages';
 import { wordsFor, type Words } from './words';
 import type { Feature } from '../../platform/feature';
 import { sendError } from '../../platform/http/errors';
+import { downloadOf } from '../drive/downloads';
 import { sendContent } from '../drive/sendFile';
 
 // Even text that got past escaping could run nothing and reach no other site.
@@ -55,7 +56,7 @@ export const publicLinks: Feature = ({ context, route }) => {
       if (item.type === 'folder')
         throw new ApiError('notFound', 'A folder has no bytes; name one of its files with ?id=');
       if (item.type === 'file')
-        return sendContent(context, request, reply, item.row, {
+        return sendContent(context, request, reply, await downloadOf(context, item.row), {
           download: query.download !== undefined,
         });
       const name = item.name.replace(/[/\\\p{Cc}]/gu, ' ') || wordsOf(request).untitled;

@@ -11,18 +11,21 @@ import { notFound } from '../../platform/basics/refusals';
 import type { Context } from '../../platform/context';
 import { byCreation, inPage, toPage } from '../../platform/database/paging';
 import type { Row } from '../../platform/database/schema';
-import { locate, requireAccess } from '../access/access';
+import { lineageOf, locate, requireAccess } from '../access/access';
 import { itemIdOf } from '../access/announce';
 import { openFileDetails } from '../drive/present';
 
-async function requireOwnItem(context: Context, userId: string, id: string): Promise<void> {
+/** The folders whose shares cover one of the user's own items. */
+async function foldersOver(context: Context, userId: string, id: string): Promise<string[]> {
   const places = await Promise.all(
     ItemType.options.map((type) => locate(context.db, { type, id }))
   );
-  if (places.some((place) => place?.ownerId === userId)) return;
+  const own = places.find((place) => place?.ownerId === userId);
+  if (own) return lineageOf(context.db, own.folderId);
   const type = ItemType.options[places.findIndex(Boolean)];
-  if (!type) throw notFound();
-  await requireAccess(context, userId, { type, id }, 'own');
+  // A member is told that it is not for them, and a stranger that it does not exist.
+  if (type) await requireAccess(context, userId, { type, id }, 'own');
+  throw notFound();
 }
 
 export async function listShares(
@@ -34,18 +37,30 @@ export async function listShares(
   const { db, keys } = context;
   let shares = db
     .selectFrom('shares')
-    .selectAll()
-    .where('ownerId', '=', userId)
+    .leftJoin('folders', 'folders.id', 'shares.folderId')
+    .selectAll('shares')
+    .select('folders.name as folderName')
+    .where('shares.ownerId', '=', userId)
     .where('revokedAt', 'is', null);
   if (itemId) {
-    await requireOwnItem(context, userId, itemId);
+    const folderIds = await foldersOver(context, userId, itemId);
     shares = shares.where((share) =>
-      share.or(ItemType.options.map((type) => share(`${type}Id`, '=', itemId)))
+      share.or([
+        share('fileId', '=', itemId),
+        share('noteId', '=', itemId),
+        share('folderId', 'in', [itemId, ...folderIds]),
+      ])
     );
   }
   const rows = await shares.$call(inPage('shares.createdAt', { cursor, limit })).execute();
   const key = await keys.of(db, userId);
-  return toPage(rows, limit, byCreation, (row) => presentShare(key, origin, row));
+  return toPage(rows, limit, byCreation, (row) => {
+    const share = presentShare(key, origin, row);
+    const { itemId: id } = share;
+    if (!itemId || id === itemId) return share;
+    const name = key.openText('folders.name', id, row.folderName!);
+    return { ...share, inheritedFrom: { id, name } };
+  });
 }
 
 export async function listReceivedShares(

@@ -19,5 +19,6 @@ export function presentShare(key: SealingKey, origin: string, row: Row<'shares'>
     role: row.role,
     createdAt: toTimestamp(row.createdAt),
     revokedAt: toTimestamp(row.revokedAt),
+    inheritedFrom: null,
   };
 }

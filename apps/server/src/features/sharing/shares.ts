@@ -11,7 +11,8 @@ import { inTransaction, type Context } from '../../platform/context';
 import { lockOwner } from '../../platform/database/lockOwner';
 import type { Row } from '../../platform/database/schema';
 import { requireAccess } from '../access/access';
-import { announceRevoked, itemIdOf } from '../access/announce';
+import { announceRevoked } from '../access/announce';
+import { discardForbiddenUploads } from '../uploads/reservations';
 
 const SHARES_PER_ITEM = 200;
 
@@ -51,6 +52,13 @@ async function insertShare(
   return row;
 }
 
+/** After a member has lost a right, in the same transaction. */
+async function withdraw(context: Context, share: Row<'shares'>): Promise<void> {
+  if (share.inviteeUserId)
+    await discardForbiddenUploads(context, share.ownerId, share.inviteeUserId);
+  announceRevoked(context, share);
+}
+
 async function grant(context: Context, ownerId: string, wanted: NewShare): Promise<Granted> {
   const { db } = context;
   const { itemType, itemId, inviteeEmail, role } = wanted;
@@ -67,6 +75,7 @@ async function grant(context: Context, ownerId: string, wanted: NewShare): Promi
   if (member?.role === role) return { row: member, outcome: 'repeated' };
   if (member) {
     await db.updateTable('shares').set({ role }).where('id', '=', member.id).execute();
+    if (role === 'viewer') await withdraw(context, member);
     return { row: { ...member, role }, outcome: 'roleChanged' };
   }
   if (shares.length >= SHARES_PER_ITEM)
@@ -106,30 +115,31 @@ export async function createShare(
       throw error;
     }
   }
-  if (outcome === 'roleChanged' && row.role === 'viewer') announceRevoked(context, row);
-  else if (row.inviteeUserId) announce(context, row.inviteeUserId, 'shares');
+  if (row.inviteeUserId) announce(context, row.inviteeUserId, 'shares');
   announce(context, userId, 'shares');
   return presentShare(await keys.of(db, userId), origin, row);
 }
 
+/** The owner revokes a share, or its member leaves it. */
 export async function revokeShare(context: Context, userId: string, id: string): Promise<void> {
-  const revoked = await inTransaction(context, async (transaction) => {
+  const share = await context.db
+    .selectFrom('shares')
+    .selectAll()
+    .where('id', '=', id)
+    .where((row) => row.or({ ownerId: userId, inviteeUserId: userId }))
+    .executeTakeFirstOrThrow(notFound);
+  await inTransaction(context, async (transaction) => {
     const { db, clock } = transaction;
     // Edits take the same lock, so none is accepted or passed on after this commit.
-    await lockOwner(db, userId);
-    const row = await db.selectFrom('shares').selectAll().where('id', '=', id).executeTakeFirst();
-    if (row?.inviteeUserId === userId && row.revokedAt === null)
-      await requireAccess(transaction, userId, { type: row.itemType, id: itemIdOf(row) }, 'own');
-    if (row?.ownerId !== userId) throw notFound();
-    if (row.revokedAt !== null) return undefined;
-    await db
+    await lockOwner(db, share.ownerId);
+    const { numUpdatedRows } = await db
       .updateTable('shares')
       .set({ revokedAt: clock.now(), linkToken: null })
       .where('id', '=', id)
-      .execute();
-    return row;
+      .where('revokedAt', 'is', null)
+      .executeTakeFirstOrThrow();
+    if (!numUpdatedRows) return;
+    await withdraw(transaction, share);
+    announce(transaction, share.ownerId, 'shares');
   });
-  if (!revoked) return;
-  announceRevoked(context, revoked);
-  announce(context, userId, 'shares');
 }

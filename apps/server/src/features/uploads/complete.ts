@@ -1,19 +1,20 @@
 import { ApiError, type File } from '@docvault/protocol';
 
+import { requireDestination } from './destination';
+import { noSuchUpload, openPlacement, requireUpload } from './rows';
 import type { RunningHashes } from './runningHash';
-import { noSuchUpload, requireUpload, settleOriginal, type UploadDetails } from './uploads';
+import { settleOriginal } from './sourceRefs';
 import type { Context } from '../../platform/context';
 import { prepared } from '../../platform/database/prepared';
-import { editDrive, requirePlace } from '../drive/edit';
-import { presentFile } from '../drive/present';
-import { addUsage } from '../drive/quota';
-import { insertFile } from '../drive/storeFile';
+import { editDrive } from '../drive/edit';
+import { placeContent } from '../drive/placeContent';
+import { addUsage } from '../drive/usage';
 
 const deleteUpload = prepared((db, { id, wrappedKey }: { id: string; wrappedKey: Buffer }) =>
   db.deleteFrom('uploads').where('id', '=', id).where('wrappedKey', '=', wrappedKey)
 );
 
-/** A file is its list of chunks, so this copies nothing. */
+/** A content is its list of chunks, so this copies nothing. */
 export async function completeUpload(
   context: Context,
   hashes: RunningHashes,
@@ -21,9 +22,8 @@ export async function completeUpload(
   id: string
 ): Promise<File> {
   const upload = await requireUpload(context, userId, id);
-  const { ownerId, sizeBytes } = upload;
-  if (!('uploaderId' in upload))
-    return presentFile(await context.keys.of(context.db, ownerId), upload);
+  if ('file' in upload) return upload.file;
+  const { ownerId, sizeBytes, wrappedKey } = upload;
 
   const running = hashes.of(upload);
   if (!(await running.catchUp(context, upload)))
@@ -31,19 +31,17 @@ export async function completeUpload(
   hashes.forget(upload);
 
   return editDrive(context, ownerId, ['drive', 'account'], async (edit) => {
-    const { db, ownerKey } = edit;
-    const { numAffectedRows } = await deleteUpload(db, { id, wrappedKey: upload.wrappedKey });
+    const { numAffectedRows } = await deleteUpload(edit.db, { id, wrappedKey });
     if (!numAffectedRows) {
       const meanwhile = await requireUpload(edit, userId, id);
-      if ('uploaderId' in meanwhile) throw noSuchUpload();
-      return presentFile(ownerKey, meanwhile);
+      if ('file' in meanwhile) return meanwhile.file;
+      throw noSuchUpload();
     }
-    if (ownerId !== userId) await requirePlace(edit, userId, upload.folderId, 'write');
+    const placement = openPlacement(edit.ownerKey, upload);
+    if (ownerId !== userId) await requireDestination(edit, userId, placement);
     if (upload.sourceRefHash) await settleOriginal(edit, userId, upload.sourceRefHash);
-    await addUsage(edit, ownerId, { used: sizeBytes, reserved: -sizeBytes });
-    const { name, mime } = JSON.parse(
-      ownerKey.openText('uploads.details', id, upload.details)
-    ) as UploadDetails;
-    return insertFile(edit, upload, upload, { name, mime, sha256: running.digest() });
+    await addUsage(edit, { reservedBytes: -sizeBytes });
+    const content = { id, ownerId, sizeBytes, wrappedKey, sha256: running.digest(), chunks: [] };
+    return placeContent(edit, content, placement);
   });
 }

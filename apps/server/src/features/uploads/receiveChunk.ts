@@ -2,12 +2,12 @@ import { ApiError, MINUTE } from '@docvault/protocol';
 import { createHash } from 'node:crypto';
 import type { IncomingMessage } from 'node:http';
 
+import { noSuchUpload, requireUpload } from './rows';
 import type { Arrival, RunningHashes } from './runningHash';
-import { noSuchUpload, requireUpload } from './uploads';
 import type { Pieces } from '../../content/chunkCipher';
 import { chunkCount, chunkLength, unlockContent, type Content } from '../../content/content';
 import { findChunk, readChunk } from '../../content/read';
-import { abandonChunk, recordChunk, writeChunk } from '../../content/write';
+import { abandonChunk, recordChunk, writeChunk } from '../../content/writeChunk';
 import { inTransaction, type Context } from '../../platform/context';
 import { prepared } from '../../platform/database/prepared';
 import type { Row } from '../../platform/database/schema';

@@ -3,11 +3,19 @@ import type { RouteShorthandOptions } from 'fastify';
 
 import { completeUpload } from './complete';
 import { receiveChunk } from './receiveChunk';
+import {
+  cancelAllUploads,
+  cancelUpload,
+  discardIdleUploads,
+  discardSignedOutUploads,
+  listUploads,
+} from './reservations';
 import { RunningHashes } from './runningHash';
 import { knownSourceRefs } from './sourceRefs';
-import { cancelUpload, discardIdleUploads, getUpload, startUpload } from './uploads';
+import { getUpload, startUpload } from './uploads';
 import { receiveWholeFile } from './wholeFile';
 import type { Feature } from '../../platform/feature';
+import { sessionsEnded } from '../auth/sessions';
 
 const BYTES = 'application/octet-stream';
 
@@ -23,12 +31,14 @@ export const uploads: Feature = ({ context, route, jobs, app }) => {
   const hashes = new RunningHashes();
   app.addContentTypeParser(BYTES, (_request, _body, done) => done(null));
 
-  route(uploadsApi.start, async ({ userId, body, reply }) => {
-    const started = await startUpload(context, userId, body);
-    if ('skipped' in started) reply.code(200);
+  route(uploadsApi.start, async (call) => {
+    const started = await startUpload(context, call, call.body);
+    if ('skipped' in started) call.reply.code(200);
     return started;
   });
   route(uploadsApi.get, ({ userId, params }) => getUpload(context, userId, params.id));
+  route(uploadsApi.list, ({ userId, query }) => listUploads(context, userId, query));
+  route(uploadsApi.cancelAll, ({ userId }) => cancelAllUploads(context, userId));
   route(uploadsApi.cancel, ({ userId, params }) => cancelUpload(context, userId, params.id));
   route(
     uploadsApi.putChunk,
@@ -50,5 +60,6 @@ export const uploads: Feature = ({ context, route, jobs, app }) => {
     known: await knownSourceRefs(context, userId, body.sourceRefs),
   }));
 
+  context.hooks.on(sessionsEnded, discardSignedOutUploads);
   jobs.add(HOUR, () => discardIdleUploads(context));
 };

@@ -1,4 +1,6 @@
+import { discardUploads } from './reservations';
 import type { Context } from '../../platform/context';
+import type { DriveEdit } from '../drive/edit';
 
 export async function hashSourceRef(
   { db, keys }: Context,
@@ -25,14 +27,16 @@ export async function knownSourceRefs(
   return sourceRefs.filter((_ref, index) => known.has(hashes[index]));
 }
 
-export async function rememberSourceRef(
-  { db }: Context,
+/** Records that an original has arrived. Another upload of it, as from before a reinstall, would double it. */
+export async function settleOriginal(
+  edit: DriveEdit,
   userId: string,
   sourceRefHash: string
 ): Promise<void> {
-  await db
+  await edit.db
     .insertInto('sourceRefs')
     .values({ id: sourceRefHash, ownerId: userId })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
+  await discardUploads(edit, 'sourceRefHash', '=', sourceRefHash);
 }

@@ -1,56 +1,32 @@
-import { ApiError, DAY, limits, type NewUpload, type Upload } from '@docvault/protocol';
+import { ApiError, limits, type NewUpload, type Upload } from '@docvault/protocol';
 import { randomUUID } from 'node:crypto';
 
-import { hashSourceRef, knownSourceRefs, rememberSourceRef } from './sourceRefs';
-import { discardChunks } from '../../content/cleanUp';
-import { drawFileKey } from '../../content/content';
+import { placementOf, requireDestination } from './destination';
+import { requireUpload, sealPlacement } from './rows';
+import { hashSourceRef, knownSourceRefs } from './sourceRefs';
+import { drawKey, wrapKey } from '../../content/content';
+import type { Caller } from '../../platform/basics/caller';
 import type { Context } from '../../platform/context';
 import { prepared } from '../../platform/database/prepared';
 import type { Row } from '../../platform/database/schema';
-import { requireAccess } from '../access/access';
-import { editDrive, idTaken, isIdUsed, requirePlace, type DriveEdit } from '../drive/edit';
-import { addUsage, requireRoom } from '../drive/quota';
+import { editDrive, idTaken, isIdUsed } from '../drive/edit';
+import { makeRoom, requireFewer } from '../drive/quota';
+import { addUsage } from '../drive/usage';
 
-const IDLE_LIFETIME = 7 * DAY;
-
-export type UploadDetails = Pick<NewUpload, 'name' | 'mime'>;
-
-export const noSuchUpload = (): ApiError => new ApiError('notFound', 'No such upload');
-
-const selectUpload = prepared((db, { id, userId }: { id: string; userId: string }) =>
-  db.selectFrom('uploads').selectAll().where('id', '=', id).where('uploaderId', '=', userId)
-);
 const insertUpload = prepared((db, row: Row<'uploads'>) => db.insertInto('uploads').values(row));
 
-/**
- * The user's upload or, since a client may repeat any step after a lost reply, the file that it
- * has become. An editor loses both with their access to the folder.
- */
-export async function requireUpload(
-  context: Context,
-  userId: string,
-  id: string
-): Promise<Row<'uploads'> | Row<'files'>> {
-  const [upload] = (await selectUpload(context.db, { id, userId })).rows;
-  if (upload) {
-    if (upload.ownerId !== userId) await requirePlace(context, userId, upload.folderId, 'write');
-    return upload;
-  }
-  const file = await context.db
-    .selectFrom('files')
-    .selectAll()
-    .where('id', '=', id)
-    .executeTakeFirst();
-  if (!file) throw noSuchUpload();
-  if (file.ownerId !== userId) await requireAccess(context, userId, { type: 'file', id }, 'write');
-  return file;
-}
+const countUploads = prepared((db, { ownerId }: { ownerId: string }) =>
+  db
+    .selectFrom('uploads')
+    .select(db.fn.countAll<number>().as('count'))
+    .where('ownerId', '=', ownerId)
+);
 
 async function receivedChunks({ db }: Context, id: string): Promise<number[]> {
   const chunks = await db
     .selectFrom('chunks')
     .select('position')
-    .where('fileId', '=', id)
+    .where('contentId', '=', id)
     .orderBy('position')
     .execute();
   return chunks.map(({ position }) => position);
@@ -69,7 +45,7 @@ export async function getUpload(context: Context, userId: string, id: string): P
 
 async function resumeUpload(
   context: Context,
-  userId: string,
+  { userId, sessionId }: Caller,
   id: string,
   sizeBytes: number
 ): Promise<Upload> {
@@ -77,90 +53,48 @@ async function resumeUpload(
     throw error instanceof ApiError ? idTaken() : error;
   });
   if (started.sizeBytes !== sizeBytes) throw idTaken();
+  if ('sessionId' in started && started.sessionId !== sessionId)
+    await context.db.updateTable('uploads').set({ sessionId }).where('id', '=', id).execute();
   return presentUpload(id, await receivedChunks(context, id));
 }
 
 export async function startUpload(
   context: Context,
-  userId: string,
+  caller: Caller,
   request: NewUpload
 ): Promise<Upload | { skipped: true }> {
-  const { id = randomUUID(), name, mime, sizeBytes, source, sourceRef } = request;
+  const { userId, sessionId } = caller;
+  const { id = randomUUID(), sizeBytes, source, sourceRef } = request;
   const isRepeat = async (within: Context): Promise<boolean> =>
     request.id !== undefined && isIdUsed(within, id);
   if (sourceRef && (await knownSourceRefs(context, userId, [sourceRef])).length > 0)
     return { skipped: true };
   // Before the folder is looked at: an upload that has begun outlives its folder.
-  if (await isRepeat(context)) return resumeUpload(context, userId, id, sizeBytes);
+  if (await isRepeat(context)) return resumeUpload(context, caller, id, sizeBytes);
 
-  const { ownerId, folderId } = await requirePlace(context, userId, request.folderId, 'write');
+  const placement = placementOf(userId, request);
+  const { ownerId, folderId } = await requireDestination(context, userId, placement);
   return editDrive(context, ownerId, [], async (edit) => {
-    if (await isRepeat(edit)) return resumeUpload(edit, userId, id, sizeBytes);
-    requireRoom(edit.owner, sizeBytes);
-    const details: UploadDetails = { name, mime };
-    await insertUpload(edit.db, {
+    const { db, ownerKey } = edit;
+    if (await isRepeat(edit)) return resumeUpload(edit, caller, id, sizeBytes);
+    // An editor who was revoked meanwhile must hold no room.
+    if (ownerId !== userId) await requireDestination(edit, userId, placement);
+    requireFewer((await countUploads(db, { ownerId })).rows[0]!.count, 'uploads');
+    await makeRoom(edit, sizeBytes);
+    await insertUpload(db, {
       id,
       ownerId,
       uploaderId: userId,
+      sessionId,
       folderId,
-      details: edit.ownerKey.seal('uploads.details', id, JSON.stringify(details)),
-      wrappedKey: drawFileKey(edit.ownerKey, id, sizeBytes).wrappedKey,
+      details: sealPlacement(ownerKey, id, placement),
+      wrappedKey: wrapKey(ownerKey, id, sizeBytes, drawKey()),
       sizeBytes,
       source,
       sourceRefHash: sourceRef ? await hashSourceRef(edit, userId, sourceRef) : null,
       touchedAt: edit.clock.now(),
     });
-    await addUsage(edit, ownerId, { reserved: sizeBytes });
+    await addUsage(edit, { reservedBytes: sizeBytes });
     return presentUpload(id, []);
   });
-}
-
-/** Drops the owner's uploads for which `column` compares so, and releases their quota. */
-export async function discardUploads(
-  edit: DriveEdit,
-  ...condition: ['id' | 'sourceRefHash', '=', string] | ['touchedAt', '<=', number]
-): Promise<void> {
-  const [column, operator, value] = condition;
-  const discarded = await edit.db
-    .deleteFrom('uploads')
-    .where('ownerId', '=', edit.owner.id)
-    .where(column, operator, value)
-    .returning(['id', 'sizeBytes'])
-    .execute();
-  for (const { id, sizeBytes } of discarded) {
-    await discardChunks(edit, [id]);
-    await addUsage(edit, edit.owner.id, { reserved: -sizeBytes });
-  }
-}
-
-/** Records that an original has arrived. Another upload of it, as from before a reinstall, would double it. */
-export async function settleOriginal(
-  edit: DriveEdit,
-  userId: string,
-  sourceRefHash: string
-): Promise<void> {
-  await rememberSourceRef(edit, userId, sourceRefHash);
-  await discardUploads(edit, 'sourceRefHash', '=', sourceRefHash);
-}
-
-export async function cancelUpload(context: Context, userId: string, id: string): Promise<void> {
-  const [upload] = (await selectUpload(context.db, { id, userId })).rows;
-  if (!upload) throw noSuchUpload();
-  await editDrive(context, upload.ownerId, [], (edit) => discardUploads(edit, 'id', '=', id));
-}
-
-export async function discardIdleUploads(context: Context): Promise<void> {
-  const idleSince = context.clock.now() - IDLE_LIFETIME;
-  const owners = await context.db
-    .selectFrom('uploads')
-    .innerJoin('users', 'users.id', 'uploads.ownerId')
-    .select('ownerId')
-    .distinct()
-    .where('touchedAt', '<=', idleSince)
-    .where('deletionRequestedAt', 'is', null)
-    .execute();
-  for (const { ownerId } of owners)
-    await editDrive(context, ownerId, [], (edit) =>
-      discardUploads(edit, 'touchedAt', '<=', idleSince)
-    );
 }

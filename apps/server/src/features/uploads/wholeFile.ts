@@ -7,16 +7,15 @@ import {
   WholeFile,
   type File,
 } from '@docvault/protocol';
-import { createHash } from 'node:crypto';
 import type { IncomingMessage } from 'node:http';
 
+import { placementOf, requireDestination } from './destination';
 import { bodyOf } from './receiveChunk';
-import { hashSourceRef, knownSourceRefs } from './sourceRefs';
-import { requireUpload, settleOriginal } from './uploads';
+import { requireUpload } from './rows';
+import { hashSourceRef, knownSourceRefs, settleOriginal } from './sourceRefs';
 import { joined } from '../../content/chunkCipher';
+import { readContent } from '../../content/read';
 import type { Context } from '../../platform/context';
-import { requirePlace } from '../drive/edit';
-import { presentFile } from '../drive/present';
 import { storeFile } from '../drive/storeFile';
 
 function describedIn({ headers }: IncomingMessage): WholeFile {
@@ -43,10 +42,10 @@ async function storedBefore(
   id: string,
   bytes: Buffer
 ): Promise<File | undefined> {
-  const row = await requireUpload(context, userId, id).catch(() => undefined);
-  if (!row || 'uploaderId' in row) return undefined;
-  const file = presentFile(await context.keys.of(context.db, row.ownerId), row);
-  return file.sha256 === createHash('sha256').update(bytes).digest('hex') ? file : undefined;
+  const earlier = await requireUpload(context, userId, id).catch(() => undefined);
+  if (earlier?.sizeBytes !== bytes.length || !('file' in earlier)) return undefined;
+  const stored = await joined(readContent(context, { contentId: id, sizeBytes: bytes.length }));
+  return stored.equals(bytes) ? earlier.file : undefined;
 }
 
 /** A small file in one call and one commit, where starting, sending and completing take three. */
@@ -56,17 +55,19 @@ export async function receiveWholeFile(
   id: string,
   request: IncomingMessage
 ): Promise<File | { skipped: true }> {
-  const { name, mime, sizeBytes, folderId, source, sourceRef } = describedIn(request);
+  const described = describedIn(request);
+  const { sizeBytes, sourceRef } = described;
   const bytes = await joined(bodyOf(request, sizeBytes));
   const isKnown = async (within: Context): Promise<boolean> =>
     sourceRef !== undefined && (await knownSourceRefs(within, userId, [sourceRef])).length > 0;
   if (await isKnown(context)) return { skipped: true };
 
   try {
-    const place = await requirePlace(context, userId, folderId, 'write');
-    return await storeFile(context, { id, name, mime, source, bytes, ...place }, async (edit) => {
+    const placement = placementOf(userId, described);
+    const place = await requireDestination(context, userId, placement);
+    return await storeFile(context, { id, bytes, ...placement, ...place }, async (edit) => {
       // An editor may have been revoked meanwhile.
-      if (place.ownerId !== userId) await requirePlace(edit, userId, place.folderId, 'write');
+      if (place.ownerId !== userId) await requireDestination(edit, userId, placement);
       if (await isKnown(edit)) throw new Failure('sentMeanwhile');
       if (sourceRef)
         await settleOriginal(edit, userId, await hashSourceRef(edit, userId, sourceRef));

@@ -15,6 +15,8 @@ export async function getUser({ db }: Context, userId: string): Promise<User> {
     mfaEnabled: user.totpSecret !== null,
     quotaBytes: user.quotaBytes,
     usedBytes: user.usedBytes,
+    versionsBytes: user.versionsBytes,
+    reservedBytes: user.reservedBytes,
     createdAt: toTimestamp(user.createdAt),
     deletionRequestedAt: toTimestamp(user.deletionRequestedAt),
   };

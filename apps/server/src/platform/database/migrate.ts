@@ -2,6 +2,7 @@ import { Migrator, type Migration } from 'kysely';
 
 import * as accounts from './migrations/accounts';
 import * as connectors from './migrations/connectors';
+import * as contents from './migrations/contents';
 import * as drive from './migrations/drive';
 import * as notes from './migrations/notes';
 import * as papers from './migrations/papers';
@@ -11,7 +12,7 @@ import * as vault from './migrations/vault';
 import type { Database } from './schema';
 
 // A released migration is never edited: add another.
-const migrations: Record<string, Migration> = {
+export const migrations: Record<string, Migration> = {
   '001-accounts': accounts,
   '002-vault': vault,
   '003-drive': drive,
@@ -19,6 +20,7 @@ const migrations: Record<string, Migration> = {
   '005-papers': papers,
   '006-notes': notes,
   '007-shares': shares,
+  '008-contents': contents,
   '009-run-progress': runProgress,
 };
 

@@ -8,6 +8,7 @@ import type { Clock } from '../basics/clock';
 export interface Grant {
   sessionId: string;
   itemId?: string;
+  contentHash?: string;
 }
 
 type Purpose = 'access' | 'export' | 'file';

@@ -1,4 +1,5 @@
 import type { FileSource } from '@docvault/protocol';
+import type { Generated } from 'kysely';
 
 interface DriveRow {
   id: string;
@@ -14,19 +15,43 @@ interface DriveRow {
   version: number;
 }
 
+/** A file or a version. What it repeats of its content spares lists a join. */
+interface HolderRow {
+  contentId: string;
+  /** The keyed hash of the SHA-256. */
+  contentHash: string;
+  sizeBytes: number;
+  modifiedAt: number;
+  takenAt: number | null;
+}
+
 export interface DriveTables {
+  users: {
+    versionsBytes: Generated<number>;
+    /** Versions count as files. */
+    fileCount: Generated<number>;
+    folderCount: Generated<number>;
+  };
   folders: DriveRow & { parentId: string | null; name: Buffer };
-  files: DriveRow & {
-    folderId: string | null;
-    /** Name, type and SHA-256, sealed as one value so that a list opens one per file. */
+  files: DriveRow &
+    HolderRow & {
+      folderId: string | null;
+      /** Name, type and SHA-256, sealed as one value so that a list opens one per file. */
+      details: Buffer;
+      source: FileSource;
+      connectorAccountId: string | null;
+      updatedAt: number;
+    };
+  fileVersions: HolderRow & {
+    id: string;
+    ownerId: string;
+    fileId: string;
+    /** Type and SHA-256, sealed. */
     details: Buffer;
-    /** The keyed hash of the SHA-256. */
-    contentHash: string;
-    wrappedKey: Buffer;
-    sizeBytes: number;
-    source: FileSource;
-    connectorAccountId: string | null;
-    updatedAt: number;
+    replacedAt: number;
+    replacedBy: string;
+    /** The owner's change counter at that moment, which orders versions whatever the clock does. */
+    sequence: number;
   };
   /** What the change feed reports of items deleted for good. */
   deletedItems: { id: string; ownerId: string; version: number };
@@ -37,6 +62,8 @@ export interface DriveTables {
     /** Who pays, and will own the file. */
     ownerId: string;
     uploaderId: string;
+    /** The sign-in that is sending it. */
+    sessionId: string | null;
     folderId: string | null;
     details: Buffer;
     wrappedKey: Buffer;
@@ -47,12 +74,23 @@ export interface DriveTables {
   };
   /** `id` is the keyed hash of a sourceRef that was uploaded. It outlives the file. */
   sourceRefs: { id: string; ownerId: string };
+  /** Encrypted bytes, which never change. One has the id of the upload that brought it. */
+  contents: {
+    id: string;
+    ownerId: string;
+    wrappedKey: Buffer;
+    sizeBytes: number;
+    /** The file that the upload made or replaced, for a client that repeats its last call. */
+    arrivedIn: string | null;
+  };
   chunks: {
     /** Random for each attempt to write: it names the stored object and salts its key. */
     id: string;
     ownerId: string;
-    /** An upload or a file. Null once discarded, until the object has been removed. */
-    fileId: string | null;
+    /** A content or an upload. Null once discarded, until the object has been removed. */
+    contentId: string | null;
+    /** A discarded chunk's object stays until then. */
+    keptUntil: number;
     position: number;
     /** The encrypted bytes of a small chunk, which has no object. */
     content: Buffer | null;
