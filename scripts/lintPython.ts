@@ -8,10 +8,14 @@ const BRIDGE = 'apps/server/src/features/connectors/woob/bridge';
 const settings = ['--config', `${BRIDGE}/pyproject.toml`];
 const everything = [BRIDGE, 'apps/server/test/woob/modules'];
 
-if (!existsSync(`${TOOLS}/bin/mypy`)) {
+const onWindows = process.platform === 'win32';
+const tool = (name: string): string =>
+  onWindows ? `${TOOLS}/Scripts/${name}.exe` : `${TOOLS}/bin/${name}`;
+
+if (!existsSync(tool('mypy'))) {
   installPrograms(['python3']);
-  run('python3', ['-m', 'venv', TOOLS]);
-  run(`${TOOLS}/bin/pip`, [
+  run(onWindows ? 'python' : 'python3', ['-m', 'venv', TOOLS]);
+  run(tool('pip'), [
     'install',
     '--quiet',
     '--disable-pip-version-check',
@@ -19,6 +23,6 @@ if (!existsSync(`${TOOLS}/bin/mypy`)) {
     'mypy==2.5.0',
   ]);
 }
-run(`${TOOLS}/bin/ruff`, ['check', '--no-cache', ...settings, ...everything]);
-run(`${TOOLS}/bin/ruff`, ['format', '--check', '--no-cache', ...settings, ...everything]);
-run(`${TOOLS}/bin/mypy`, ['--cache-dir', '.cache/mypy', ...settings, BRIDGE]);
+run(tool('ruff'), ['check', '--no-cache', ...settings, ...everything]);
+run(tool('ruff'), ['format', '--check', '--no-cache', ...settings, ...everything]);
+run(tool('mypy'), ['--cache-dir', '.cache/mypy', ...settings, BRIDGE]);
