@@ -63,9 +63,16 @@ export async function joinOtherNodes(
     };
   }
 
+  // Events were missed meanwhile. A device that reconnects signs in and reads everything again.
+  async function reconnect(): Promise<pg.Client> {
+    const client = await connect();
+    for (const socket of realtime.io.sockets.sockets.values()) socket.conn.close();
+    return client;
+  }
+
   const connections = {
     query,
-    connect: async () => ready.pop() ?? connect(),
+    connect: async () => ready.pop() ?? reconnect(),
   } as unknown as pg.Pool;
   const report = (error: Error): void =>
     log.error({ err: error }, 'An event did not reach the other nodes');

@@ -37,9 +37,10 @@ export function openPool(connectionString: string): pg.Pool {
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
   types.setTypeParser(pg.types.builtins.NUMERIC, Number);
-  const pool = new pg.Pool({ connectionString, types });
-  // The pool replaces an idle connection that breaks; unheard, the event would end the process.
+  const pool = new pg.Pool({ connectionString, types, keepAlive: true });
+  // The pool replaces a connection that breaks, idle or in use. Unheard, either would end the process.
   pool.on('error', () => undefined);
+  pool.on('connect', (client) => client.on('error', () => undefined));
   return pool;
 }
 
