@@ -16,12 +16,14 @@ import type { Context } from './platform/context';
 import { GroupCommit } from './platform/database/groupCommit';
 import { migrate } from './platform/database/migrate';
 import { openDatabase } from './platform/database/open';
+import { checkHealth } from './platform/health';
 import { Hooks } from './platform/hooks';
 import { closeGracefully, createApp } from './platform/http/app';
 import { serveWebApp } from './platform/http/webApp';
 import { Jobs } from './platform/jobs';
 import { recordIdentity, unlockData } from './platform/keys/identity';
 import { SignedTokens } from './platform/keys/signedTokens';
+import { lockDataFolder } from './platform/lockDataFolder';
 import { createMailer } from './platform/mail';
 import { joinOtherNodes } from './platform/otherNodes';
 import { createRouter } from './platform/router';
@@ -51,6 +53,7 @@ export async function startServer(
   { print, clock = systemClock, webRoot, readers }: Surroundings
 ): Promise<RunningServer> {
   await mkdir(settings.dataDir, { recursive: true, mode: 0o700 });
+  const chunks = await openChunkStore(settings);
   const db = openDatabase(settings);
   const keys = await unlockData(db, settings).catch(async (error: unknown) => {
     await db.destroy();
@@ -64,20 +67,21 @@ export async function startServer(
     groupCommit: settings.databaseUrl ? undefined : new GroupCommit(db),
     awaitingCommit: undefined,
     hooks: new Hooks(),
-    chunks: openChunkStore(settings),
+    chunks,
     keys,
     clock,
     trustedTime: new TrustedTime(clock),
     load: app.load,
     log: app.log,
     tokens: new SignedTokens(keys.master.derive('tokens'), clock),
-    sendMail: createMailer(settings, print, app.log),
+    sendMail: createMailer(settings, print, app.log, clock),
     realtime: new Realtime(app.server, settings, app.load, callerOf),
     readers: new Readers(readers),
     catalogue: new Catalogue(),
     runs: new ActiveRuns(),
   };
   const jobs = new Jobs(context);
+  let unlockFolder: (() => void) | undefined;
   let leaveOtherNodes: (() => Promise<void>) | undefined;
 
   async function stop(): Promise<void> {
@@ -88,16 +92,18 @@ export async function startServer(
     await jobs.stop();
     await leaveOtherNodes?.();
     await db.destroy();
+    unlockFolder?.();
   }
 
   try {
+    unlockFolder = lockDataFolder(settings);
     await migrate(db);
     await recordIdentity(db, settings, keys);
     await watchClock(context, jobs);
     if (settings.databaseUrl) leaveOtherNodes = await joinOtherNodes(context, settings.databaseUrl);
 
     const route = createRouter(app, callerOf);
-    route(serverApi.health, async () => ({ status: 'ok' as const }));
+    route(serverApi.health, ({ reply }) => checkHealth(context, chunks.fault, reply));
     route(serverApi.info, async () => ({
       product: 'docvault' as const,
       mode: settings.mode,

@@ -1,5 +1,4 @@
 import { Failure } from '@docvault/protocol';
-import Sqlite from 'better-sqlite3';
 import { existsSync } from 'node:fs';
 import { readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
@@ -8,24 +7,12 @@ import { requireData } from './requireData';
 import { disconnected } from '../features/connectors/states';
 import type { Settings } from '../platform/basics/settings';
 import { migrate } from '../platform/database/migrate';
-import { openDatabase, sqliteFile } from '../platform/database/open';
+import { openDatabase } from '../platform/database/open';
 import { unlockData } from '../platform/keys/identity';
 import { loadMasterKey, localKeyFile } from '../platform/keys/masterKey';
+import { lockDataFolder } from '../platform/lockDataFolder';
 
 const STAND_INS = ['demo-bank', 'demo-telecom'];
-
-/** SQLite grants this lock only while no other process has the database open. */
-function requireServerStopped(settings: Settings): void {
-  const probe = new Sqlite(sqliteFile(settings), { timeout: 0 });
-  try {
-    probe.pragma('locking_mode = exclusive');
-    probe.exec('begin exclusive');
-  } catch {
-    throw new Failure('inUse', 'Stop the server first.');
-  } finally {
-    probe.close();
-  }
-}
 
 async function saveKey(file: string, key: Buffer): Promise<void> {
   const line = `DOCVAULT_MASTER_KEY=${key.toString('base64')}\n`;
@@ -41,7 +28,7 @@ export async function promote(given: Settings, keyFile = `${given.dataDir}.env`)
   if (target.startsWith(settings.dataDir + path.sep))
     throw new Failure('usage', '--key-file must be outside the data folder.');
   requireData(settings);
-  if (!settings.databaseUrl) requireServerStopped(settings);
+  const unlock = lockDataFolder(settings);
   const db = openDatabase(settings);
   try {
     await unlockData(db, settings);
@@ -70,5 +57,6 @@ export async function promote(given: Settings, keyFile = `${given.dataDir}.env`)
     return target;
   } finally {
     await db.destroy();
+    unlock();
   }
 }

@@ -30,5 +30,9 @@ export async function serve({ lan }: { lan?: boolean }): Promise<void> {
   const webRoot = fileURLToPath(new URL('web', import.meta.url));
   const server = await startServer(settings, { print: console.log, webRoot });
   console.log(greeting(settings, server.port).join('\n'));
+  // Work that nobody awaited has failed for one user, which is no reason to stop serving the others.
+  process.on('unhandledRejection', (err) =>
+    server.app.log.error({ err }, 'Background work failed')
+  );
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, server.stop);
 }

@@ -6,6 +6,8 @@ export interface ChunkAddress {
 
 /** Keeps immutable objects of encrypted bytes. It knows nothing of files or keys. */
 export interface ChunkStore {
+  /** Set, until a restart, once this node's own disk has failed. */
+  readonly fault?: Error;
   /** Resolves only once all `length` bytes would survive a power cut. */
   write(address: ChunkAddress, pieces: AsyncIterable<Buffer>, length: number): Promise<void>;
   /** The bytes from `start` up to, and not including, `end`. */

@@ -10,29 +10,41 @@ import { streamDurably, syncFolder, writeDurably } from './durableFiles';
 import { batches } from '../platform/database/batches';
 
 // Whole segments, so that none has to be pieced together.
-const READ_BYTES = 16 * SEALED_SEGMENT_BYTES;
+const LONG_READ = 16 * SEALED_SEGMENT_BYTES;
+const SHORT_READ = 2 * SEALED_SEGMENT_BYTES;
+/** Long reads are faster, but a download that stalls keeps two in memory. */
+const LONG_READERS = 16;
 const HELD_BYTES = MiB / 2;
+const DISK_FAULTS: unknown[] = ['EIO', 'EROFS'];
 
 /** Chunks as files: `<root>/<ownerId>/<chunkId>`. */
 export class FolderStore implements ChunkStore {
   readonly #durableFolders = new LRUCache<string, true>({ max: 10_000 });
+  #readers = 0;
+  fault: Error | undefined;
 
   constructor(private readonly root: string) {}
 
   async write(address: ChunkAddress, pieces: AsyncIterable<Buffer>, length: number): Promise<void> {
-    await this.#makeFolder(address.ownerId);
     const file = this.#fileOf(address);
-    await (length > HELD_BYTES
-      ? streamDurably(file, pieces)
-      : writeDurably(file, await joined(pieces)));
+    try {
+      await this.#makeFolder(address.ownerId);
+      await (length > HELD_BYTES
+        ? streamDurably(file, pieces)
+        : writeDurably(file, await joined(pieces)));
+    } catch (error) {
+      if (error instanceof Error && 'code' in error && DISK_FAULTS.includes(error.code))
+        this.fault = error;
+      throw error;
+    }
   }
 
   read(address: ChunkAddress, start: number, end: number): AsyncIterable<Buffer> {
     return createReadStream(this.#fileOf(address), {
       start,
       end: end - 1,
-      highWaterMark: READ_BYTES,
-    });
+      highWaterMark: ++this.#readers <= LONG_READERS ? LONG_READ : SHORT_READ,
+    }).on('close', () => this.#readers--);
   }
 
   remove(address: ChunkAddress): Promise<void> {

@@ -9,8 +9,9 @@ export function chunkFolder({ dataDir }: Pick<Settings, 'dataDir'>): string {
   return path.join(dataDir, 'chunks');
 }
 
-export function openChunkStore(settings: Settings): ChunkStore {
-  return settings.s3
-    ? new S3Store(settings.s3, settings.dataDir)
-    : new FolderStore(chunkFolder(settings));
+export async function openChunkStore(settings: Settings): Promise<ChunkStore> {
+  if (!settings.s3) return new FolderStore(chunkFolder(settings));
+  const store = new S3Store(settings.s3, settings.dataDir);
+  await store.requireUsable();
+  return store;
 }

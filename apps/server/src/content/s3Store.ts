@@ -1,10 +1,10 @@
-import { KiB } from '@docvault/protocol';
+import { Failure, KiB } from '@docvault/protocol';
 import { AwsClient } from 'aws4fetch';
 import { XMLParser } from 'fast-xml-parser';
 import { randomUUID } from 'node:crypto';
 import { open, rm, writeFile, type FileHandle } from 'node:fs/promises';
 import path from 'node:path';
-import { setTimeout } from 'node:timers/promises';
+import pRetry from 'p-retry';
 
 import type { ChunkAddress, ChunkStore } from './chunkStore';
 import type { S3Settings } from '../platform/basics/settings';
@@ -13,11 +13,12 @@ interface BucketPage {
   ListBucketResult: { Contents?: { Key: string }[]; NextContinuationToken?: string };
 }
 
-const RETRIES = 3;
-const FIRST_PAUSE_MS = 50;
+const RETRIES = 4;
+const FIRST_PAUSE_MS = 100;
 const PIECE_BYTES = 256 * KiB;
 
-const isPassing = ({ status }: Response): boolean => status >= 500 || status === 429;
+const isPassing = (error: Error): boolean =>
+  !(error instanceof Refusal) || error.status >= 500 || error.status === 429;
 
 // A read stream that is abandoned halfway would close the file for the next try.
 async function* piecesOf(file: FileHandle, length: number): AsyncGenerator<Buffer> {
@@ -27,9 +28,25 @@ async function* piecesOf(file: FileHandle, length: number): AsyncGenerator<Buffe
   }
 }
 
-async function refusal(response: Response): Promise<Error> {
-  const code = /<Code>(\w+)<\/Code>/.exec(await response.text())?.[1] ?? '';
-  return new Error(`The S3 store answered ${response.status} ${code}`);
+class Refusal extends Error {
+  readonly status: number;
+
+  constructor({ status, headers }: Response, xml: string) {
+    const code = /<Code>(\w+)<\/Code>/.exec(xml)?.[1] ?? '';
+    const region = headers.get('x-amz-bucket-region') ?? /<Region>([\w-]+)</.exec(xml)?.[1];
+    super(`The S3 store answered ${status} ${code}${region ? ` (its region is ${region})` : ''}`);
+    this.status = status;
+  }
+}
+
+/** Sends a request again after a broken connection, a 5xx or a 429. */
+function accepted(send: () => Promise<Response>, ...harmless: number[]): Promise<Response> {
+  async function attempt(): Promise<Response> {
+    const response = await send();
+    if (response.ok || harmless.includes(response.status)) return response;
+    throw new Refusal(response, await response.text());
+  }
+  return pRetry(attempt, { retries: RETRIES, minTimeout: FIRST_PAUSE_MS, shouldRetry: isPassing });
 }
 
 /** Chunks as objects of an S3-compatible bucket: `<ownerId>/<chunkId>`. */
@@ -42,8 +59,24 @@ export class S3Store implements ChunkStore {
     { endpoint, bucket, ...credentials }: S3Settings,
     private readonly scratchFolder: string
   ) {
-    this.#client = new AwsClient({ ...credentials, service: 's3', retries: RETRIES });
+    // Its own retries do not cover a broken connection.
+    this.#client = new AwsClient({ ...credentials, service: 's3', retries: 0 });
     this.#bucketUrl = `${endpoint.replace(/\/+$/, '')}/${bucket}`;
+  }
+
+  /** Lists and deletes under an owner who does not exist, so it works on a full bucket too. */
+  async requireUsable(): Promise<void> {
+    const ownerId = randomUUID();
+    try {
+      await this.removeOwner(ownerId);
+      await this.remove({ ownerId, id: ownerId });
+    } catch (error) {
+      const { message, cause } = error as Error;
+      throw new Failure(
+        'badSettings',
+        `${this.#bucketUrl} cannot be used. Check the DOCVAULT_S3_* settings.\n${cause ?? message}`
+      );
+    }
   }
 
   /** By way of a scratch file, since any S3 store may ask for a write to be sent again. */
@@ -54,31 +87,32 @@ export class S3Store implements ChunkStore {
       // Without a name, it is gone even if the server is killed.
       await rm(name);
       await writeFile(scratch, pieces);
-      let response = await this.#put(address, scratch, length);
-      for (let retry = 0; retry < RETRIES && isPassing(response); retry++) {
-        await response.arrayBuffer();
-        await setTimeout(FIRST_PAUSE_MS * 2 ** retry);
-        response = await this.#put(address, scratch, length);
-      }
-      if (!response.ok) throw await refusal(response);
+      const response = await accepted(() => this.#put(address, scratch, length));
       await response.arrayBuffer();
     } finally {
       await scratch.close();
     }
   }
 
+  /** A store may drop a connection that is read slowly, so a read goes on from where it was cut. */
   async *read(address: ChunkAddress, start: number, end: number): AsyncIterable<Buffer> {
-    const response = await this.#client.fetch(this.#urlOf(address), {
-      headers: { range: `bytes=${start}-${end - 1}` },
-    });
-    if (!response.ok || !response.body) throw await refusal(response);
-    for await (const piece of response.body as AsyncIterable<Uint8Array>)
-      yield Buffer.from(piece.buffer, piece.byteOffset, piece.length);
+    const headers = { range: `bytes=${start}-${end - 1}` };
+    const { body } = await accepted(() => this.#client.fetch(this.#urlOf(address), { headers }));
+    let reached = start;
+    try {
+      for await (const piece of body as AsyncIterable<Uint8Array>) {
+        reached += piece.length;
+        yield Buffer.from(piece.buffer, piece.byteOffset, piece.length);
+      }
+    } catch (error) {
+      if (reached === start) throw error;
+      if (reached < end) yield* this.read(address, reached, end);
+    }
   }
 
   async remove(address: ChunkAddress): Promise<void> {
-    const response = await this.#client.fetch(this.#urlOf(address), { method: 'DELETE' });
-    if (!response.ok && response.status !== 404) throw await refusal(response);
+    const url = this.#urlOf(address);
+    const response = await accepted(() => this.#client.fetch(url, { method: 'DELETE' }), 404);
     await response.arrayBuffer();
   }
 
@@ -86,8 +120,7 @@ export class S3Store implements ChunkStore {
     const prefix = `${ownerId}/`;
     const query = new URLSearchParams({ 'list-type': '2', prefix });
     for (;;) {
-      const response = await this.#client.fetch(`${this.#bucketUrl}?${query}`);
-      if (!response.ok) throw await refusal(response);
+      const response = await accepted(() => this.#client.fetch(`${this.#bucketUrl}?${query}`));
       const { Contents = [], NextContinuationToken } = (
         this.#xml.parse(await response.text()) as BucketPage
       ).ListBucketResult;

@@ -8,13 +8,16 @@ import { setTimeout } from 'node:timers/promises';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 
 import { bundleServer } from '../../../../scripts/bundleServer';
+import { gate } from '../support/connectors';
+import { watchDisk } from '../support/disk';
 import { chunkOf, sha256, startUpload, uploadFile } from '../support/drive';
-import { httpClient, scratchFolder } from '../support/server';
+import { httpClient, scratchFolder, startTestServer } from '../support/server';
 import { startServerProcess } from '../support/serverProcess';
 import { onSharedStores } from '../support/sharedStores';
 
 type Client = ReturnType<typeof httpClient>;
 
+const MASTER_KEY = { DOCVAULT_MASTER_KEY: randomBytes(32).toString('hex') };
 const OWN_MOUNTS = ['--map-root-user', '--mount'];
 const canMount = spawnSync('unshare', [...OWN_MOUNTS, 'true']).status === 0;
 
@@ -36,6 +39,85 @@ async function expectIntact(user: Client, hashes: Map<string, string>) {
   expect((await user.get('/me')).body.usedBytes).toBe(total);
 }
 
+/** Uploads through `crashes` crashes at random moments. `crash` gives the next server's address. */
+async function expectNoLoss(url: string, crashes: number, crash: () => Promise<string>) {
+  const token = await signIn(url);
+  const source = randomBytes(limits.chunkBytes + MiB);
+  const finished = new Map<string, string>();
+  const next = (size: number) => ({
+    id: randomUUID(),
+    bytes: source.subarray(finished.size, finished.size + size),
+    acknowledged: [] as number[],
+  });
+  // Content in a row, in one object, in a streamed one, and in two. Each lane resumes where it was cut.
+  const lanes = [10 * KiB, 300 * KiB, 600 * KiB, limits.chunkBytes + 200 * KiB].map(next);
+
+  async function finishUpload(lane: number, heard: () => void) {
+    const user = httpClient(url, () => token);
+    const { id, bytes, acknowledged } = lanes[lane];
+    const started = await startUpload(user, 'same name', bytes.length, { id }).finally(heard);
+    expect(started.body.received).toEqual(expect.arrayContaining(acknowledged));
+    for (let n = 0; n * limits.chunkBytes < bytes.length; n++) {
+      if (started.body.received.includes(n)) continue;
+      const sent = await user.put(`/uploads/${id}/chunks/${n}`, chunkOf(bytes, n)).finally(heard);
+      expect(sent.status).toBe(204);
+      acknowledged.push(n);
+    }
+    expect((await user.post(`/uploads/${id}/complete`).finally(heard)).status).toBe(200);
+    finished.set(id, sha256(bytes));
+    lanes[lane] = next(bytes.length);
+  }
+
+  // So many replies, and then so many milliseconds: a busy machine gets as far as an idle one.
+  const moment = fc.noBias(fc.tuple(fc.nat(15), fc.nat(5), fc.constantFrom(3, 3, 3, 3, 4)));
+  for (const [replies, delay, busyLanes] of fc.sample(moment, { seed: 9, numRuns: crashes })) {
+    let replied = 0;
+    const crashed = new AbortController();
+    const underWay = gate();
+    // A reply that comes after the crash is one that a dead server would not have sent.
+    function heard() {
+      crashed.signal.throwIfAborted();
+      if (replied++ === replies) underWay.open();
+    }
+    const uploading = Promise.all(
+      // The last lane costs more than all the rest, so it joins one time in five.
+      lanes.slice(0, busyLanes).map(async (_upload, lane) => {
+        try {
+          for (;;) await finishUpload(lane, heard);
+        } catch (error) {
+          if (error !== crashed.signal.reason) throw error;
+        }
+      })
+    );
+    await Promise.race([underWay.opened.then(() => setTimeout(delay)), uploading]);
+    crashed.abort();
+    [url] = await Promise.all([crash(), uploading]);
+  }
+  for (const lane of lanes.keys()) await finishUpload(lane, () => undefined);
+  await expectIntact(
+    httpClient(url, () => token),
+    finished
+  );
+}
+
+test.skipIf(onSharedStores).each([
+  ['kill', 50],
+  ['powerCut', 25],
+] as const)(
+  'a %s at %i random moments loses no acknowledged chunk or file',
+  { timeout: 200_000 },
+  async (event, crashes) => {
+    const disk = await watchDisk();
+    const start = () => startTestServer({ DOCVAULT_DATA_DIR: disk.folder, ...MASTER_KEY });
+    let server = await start();
+    await expectNoLoss(server.url, crashes, async () => {
+      await disk[event](server.stop);
+      server = await start();
+      return server.url;
+    });
+  }
+);
+
 describe.skipIf(onSharedStores)('the bundled server', () => {
   let bundle: string;
   let node: string[];
@@ -47,68 +129,17 @@ describe.skipIf(onSharedStores)('the bundled server', () => {
   });
   afterAll(() => rm(bundle, { recursive: true }));
 
-  test(
-    'kill -9 at 50 random moments loses no acknowledged chunk or file',
-    { timeout: 300_000 },
-    async () => {
-      const env = { DOCVAULT_DATA_DIR: await scratchFolder() };
-      const source = randomBytes(limits.chunkBytes + MiB);
-      const finished = new Map<string, string>();
-      const next = (size: number) => {
-        const offset = finished.size;
-        return {
-          id: randomUUID(),
-          bytes: source.subarray(offset, offset + size),
-          acknowledged: [] as number[],
-        };
-      };
-      // Content in a row, in one object, and in two. Each lane resumes where the kill left it.
-      const lanes = [100 * KiB, 300 * KiB, limits.chunkBytes + 200 * KiB].map(next);
-      let onAcknowledged = () => {};
-
-      async function finishUpload(user: Client, lane: number) {
-        const { id, bytes, acknowledged } = lanes[lane];
-        const { received } = (await startUpload(user, 'same name', bytes.length, { id })).body;
-        expect(received).toEqual(expect.arrayContaining(acknowledged));
-        for (let n = 0; n * limits.chunkBytes < bytes.length; n++) {
-          if (received.includes(n)) continue;
-          expect((await user.put(`/uploads/${id}/chunks/${n}`, chunkOf(bytes, n))).status).toBe(
-            204
-          );
-          acknowledged.push(n);
-          onAcknowledged();
-        }
-        expect((await user.post(`/uploads/${id}/complete`)).status).toBe(200);
-        finished.set(id, sha256(bytes));
-        lanes[lane] = next(bytes.length);
-      }
-
-      let server = await startServerProcess(node, env);
-      onTestFinished(() => server.stop('SIGKILL'));
-      const token = await signIn(server.url);
-      const client = () => httpClient(server.url, () => token);
-      for (const delay of fc.sample(fc.noBias(fc.nat(100)), { seed: 9, numRuns: 50 })) {
-        const user = client();
-        const underWay = new Promise<void>((resolve) => (onAcknowledged = resolve));
-        const uploading = Promise.all(
-          lanes.map(async (_upload, lane) => {
-            try {
-              for (;;) await finishUpload(user, lane);
-            } catch (error) {
-              // What fetch throws when the connection dies.
-              if (!(error instanceof TypeError && error.cause)) throw error;
-            }
-          })
-        );
-        await Promise.race([underWay.then(() => setTimeout(delay)), uploading]);
-        await server.stop('SIGKILL');
-        await uploading;
-        server = await startServerProcess(node, env);
-      }
-      for (const lane of lanes.keys()) await finishUpload(client(), lane);
-      await expectIntact(client(), finished);
-    }
-  );
+  test('a real kill -9 loses nothing either, and frees the data folder', async () => {
+    const env = { DOCVAULT_DATA_DIR: await scratchFolder() };
+    let server = await startServerProcess(node, env);
+    onTestFinished(() => server.stop('SIGKILL'));
+    await expect(startServerProcess(node, env)).rejects.toThrow('is in use');
+    await expectNoLoss(server.url, 3, async () => {
+      await server.stop('SIGKILL');
+      server = await startServerProcess(node, env);
+      return server.url;
+    });
+  });
 
   // The server gets a 12 MiB disk that only it can see.
   test.skipIf(!canMount)('a full disk gives a clear error and damages nothing', async () => {

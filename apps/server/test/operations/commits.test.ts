@@ -62,6 +62,7 @@ test('after a sync that fails, nothing is served until a restart', async () => {
 
   expect((await reply).status).toBe(500);
   expect((await user.get('/folders')).status).toBe(500);
+  expect((await user.get('/health')).status).toBe(503);
   expect(server.printed.join()).toContain('restart the server');
   await server.restart();
   expect((await user.post('/folders', { name: 'Rent' })).status).toBe(201);

@@ -10,13 +10,14 @@ import { httpClient } from './server';
 /** A real SMTP server on loopback, with the settings of a hosted server that mails through it. */
 export async function startHostedSurroundings() {
   const mails: Email[] = [];
+  const relay = { refuses: false };
   const smtp = new SMTPServer({
     authOptional: true,
     disableReverseLookup: true,
     disabledCommands: ['STARTTLS'],
     async onData(stream, _session, done) {
       mails.push(await PostalMime.parse(await buffer(stream)));
-      done();
+      done(relay.refuses ? new Error('Try again later') : null);
     },
   });
   await once(smtp.listen(0, '127.0.0.1'), 'listening');
@@ -26,6 +27,7 @@ export async function startHostedSurroundings() {
 
   return {
     mails,
+    relay,
     lastCode,
     stopSmtp,
     env: {

@@ -12,7 +12,11 @@ export class SqliteConnection {
 
   constructor(file: string, pragmas: string[]) {
     this.#database = new Sqlite(file);
-    for (const pragma of pragmas) this.#database.pragma(pragma);
+    for (const pragma of pragmas) this.configure(pragma);
+  }
+
+  configure(pragma: string): void {
+    this.#database.pragma(pragma);
   }
 
   get inTransaction(): boolean {

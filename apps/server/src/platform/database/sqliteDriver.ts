@@ -10,6 +10,8 @@ const WRITER_PRAGMAS = [
   'journal_mode = WAL',
   // All that FULL adds is a sync of the log at each commit, which the driver does itself.
   'synchronous = NORMAL',
+  // On macOS a plain fsync stops at the drive's cache. Node's goes past it, and so must SQLite's.
+  'checkpoint_fullfsync = ON',
   'wal_autocheckpoint = 0',
   'foreign_keys = ON',
   // Erased credentials and destroyed keys must not linger in free pages.
@@ -101,7 +103,7 @@ export class SqliteDriver implements Driver {
       if (!this.#writer.inTransaction) throw new Error('SQLite has undone this transaction');
       return this.#writer.run(sql, parameters);
     }
-    if (sql === EMPTY_LOG) return this.#turn.runExclusive(() => this.#writer.run(sql));
+    if (sql === EMPTY_LOG) return this.#turn.runExclusive(() => this.#emptyLog());
     // Each commit empties the reader's cache, so the writer serves reads whenever it is free.
     if (this.#writer.onlyReads(sql))
       return (this.#writing ? this.#reader : this.#writer).run(sql, parameters);
@@ -113,6 +115,17 @@ export class SqliteDriver implements Driver {
     } catch (error) {
       await this.rollbackTransaction();
       throw error;
+    }
+  }
+
+  /** It gives way to a backup that is reading: SQLite would wait for it on the main thread. */
+  #emptyLog<Row>(): QueryResult<Row> {
+    const [before] = this.#writer.run<{ timeout: number }>('pragma busy_timeout').rows;
+    this.#writer.configure('busy_timeout = 0');
+    try {
+      return this.#writer.run(EMPTY_LOG);
+    } finally {
+      this.#writer.configure(`busy_timeout = ${before!.timeout}`);
     }
   }
 
