@@ -43,7 +43,7 @@ test.each([
 });
 
 test('each page of a PDF is drawn, also behind stray bytes', async () => {
-  const bytes = Buffer.concat([Buffer.from('Notice: deprecated\n'), await drawPdf('a --- b')]);
+  const bytes = Buffer.concat([Buffer.from('\0\x0bfacture.pdf\0\0'), await drawPdf('a --- b')]);
   expect(await shown(bytes, 'large', 2)).toMatchObject({ width: 1600, pages: 2 });
   await expect(shown(bytes, 'small', 3)).rejects.toMatchObject({ problem: 'noSuchPage' });
 });

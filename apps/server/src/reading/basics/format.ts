@@ -20,13 +20,12 @@ const INVOICE_ROOT =
 export async function formatOf(bytes: Uint8Array): Promise<Format | undefined> {
   const start = bytes.subarray(0, TELLING_BYTES);
   const { fileTypeFromBuffer } = await import('file-type');
-  // It throws on an archive that is cut short.
-  const found = await fileTypeFromBuffer(start).catch(() => undefined);
+  // It throws where an archive goes on past these bytes.
+  const found = await fileTypeFromBuffer(start).catch(() => ({ ext: 'zip', mime: '' }));
   if (found && PICTURES.includes(found.ext))
     return { kind: 'picture', mime: found.mime, extension: found.ext };
   if (found && found.ext !== 'xml') return found.ext === 'pdf' ? PDF : undefined;
-  const text = xmlText(start);
-  if (INVOICE_ROOT.test(text)) return XML;
-  // Billing sites leave blank lines, headers or warnings before the PDF. Archives have zero bytes.
-  return /^[^\0]*?%PDF-\d\.\d\s/.test(text) ? PDF : undefined;
+  if (INVOICE_ROOT.test(xmlText(start))) return XML;
+  // Mail programs and billing sites leave headers or warnings before a PDF, and viewers allow it.
+  return /%PDF-\d\.\d ?[\r\n]/.test(Buffer.from(start).toString('latin1')) ? PDF : undefined;
 }

@@ -12,8 +12,8 @@ export function sheetOf(pdf: mupdf.PDFDocument, index: number): Sheet {
     const ways = [0, 1, 2, 3].map((way): Run[][] =>
       strokes.filter(({ turns }) => turns === way).map(({ glyphs }) => glyphs)
     );
-    const counts = ways.map((lines) => lines.flat().length);
-    const upright = counts.indexOf(Math.max(...counts));
+    const areas = ways.map((lines) => lines.flat().reduce((sum, { size }) => sum + size ** 2, 0));
+    const upright = areas.indexOf(Math.max(...areas));
     const [left, top, right, bottom] = page.getBounds();
     const [across, down] = [right - left, bottom - top];
     const runs = ways.map(runsFrom);
