@@ -91,13 +91,13 @@ test('an editor link, a bad address and inviting oneself are refused', async () 
     expect((await owner.post('/shares', { ...item, inviteeEmail })).code).toBe('invalidRequest');
 });
 
-test('an address with no account gets one plain-text mail, and the item at its first sign-in', async () => {
+test('an address with no account gets a plain-text mail each time, and the item at its first sign-in', async () => {
   const { hosted, server, owner } = await hostedOwner();
   const note = await createNote(owner, 'text', '<a href="x">Hi</a>\r\nBcc: x@example.org');
   expect((await share(owner, 'note', note, 'new@example.org')).inviteeUserId).toBeNull();
   await share(owner, 'note', note, 'new@example.org');
 
-  expect(hosted.mails).toHaveLength(2);
+  expect(hosted.mails).toHaveLength(3);
   const mail = hosted.mails[1]!;
   expect(mail).toMatchObject({ to: [{ address: 'new@example.org' }] });
   expect([mail.html, mail.bcc]).toEqual([undefined, undefined]);
@@ -126,13 +126,22 @@ test('invitations are limited per day, and deleting the item does not reset the 
   expect((await (await hosted.signIn(server.url)).post('/shares', more)).status).toBe(201);
 });
 
-test('an invitation that cannot be mailed says so and lists no member', async () => {
+test('an invitation that cannot be mailed says so, lists no member and does not count', async () => {
   const { hosted, owner } = await hostedOwner();
   const { id: itemId } = await createNote(owner);
-  await hosted.stopSmtp();
+  hosted.relay.refuses = true;
   const invitation = { itemType: 'note', itemId, role: 'viewer', inviteeEmail: 'new@example.org' };
-  expect((await owner.post('/shares', invitation)).code).toBe('mailFailed');
+  const replies = await Promise.all(
+    Array.from({ length: INVITATIONS_PER_DAY }, () => owner.post('/shares', invitation))
+  );
+  expect(new Set(replies.map(({ code }) => code))).toEqual(new Set(['mailFailed']));
   expect((await owner.get('/shares')).body.items).toEqual([]);
+
+  hosted.relay.refuses = false;
+  expect((await owner.post('/shares', invitation)).status).toBe(201);
+  hosted.relay.refuses = true;
+  expect((await owner.post('/shares', invitation)).code).toBe('mailFailed');
+  expect((await owner.get('/shares')).body.items).toHaveLength(1);
 });
 
 test('an editor cannot delete the shared item itself, but can leave it', async () => {

@@ -2,7 +2,8 @@ import { ApiError, DAY, type ItemType } from '@docvault/protocol';
 import { randomUUID } from 'node:crypto';
 
 import { toTimestamp } from '../../platform/basics/clock';
-import type { Context } from '../../platform/context';
+import { inTransaction, type Context } from '../../platform/context';
+import { lockOwner } from '../../platform/database/lockOwner';
 
 export const INVITATIONS_PER_DAY = 30;
 
@@ -13,6 +14,7 @@ const KINDS: Record<ItemType, { en: string; fr: string }> = {
 };
 
 interface Invitation {
+  ownerId: string;
   to: string;
   from: string;
   itemType: ItemType;
@@ -20,10 +22,11 @@ interface Invitation {
   origin: string;
 }
 
-/** Keeps the server from being used to mail strangers in bulk. The owner must be locked. */
-export async function countInvitation(context: Context, ownerId: string): Promise<void> {
+/** Keeps the server from being used to mail strangers in bulk. */
+async function countInvitation(context: Context, ownerId: string, id: string): Promise<void> {
   const { db, clock, settings } = context;
   if (settings.loopbackTrial) return;
+  await lockOwner(db, ownerId);
   const recent = await db
     .selectFrom('invitationMails')
     .select('sentAt')
@@ -40,12 +43,12 @@ export async function countInvitation(context: Context, ownerId: string): Promis
     );
   await db
     .insertInto('invitationMails')
-    .values({ id: randomUUID(), ownerId, sentAt: clock.now() })
+    .values({ id, ownerId, sentAt: clock.now() })
     .execute();
 }
 
 export async function mailInvitation(context: Context, invitation: Invitation): Promise<void> {
-  const { to, from, itemType, origin } = invitation;
+  const { ownerId, to, from, itemType, origin } = invitation;
   // On one line, a title cannot pass for a paragraph of ours.
   const name = invitation.name.replace(/[\s\p{Cc}]+/gu, ' ');
   const text = [
@@ -53,7 +56,14 @@ export async function mailInvitation(context: Context, invitation: Invitation): 
     `${from} a partagé ${KINDS[itemType].fr} « ${name} » avec vous sur Document Vault. Pour y accéder, connectez-vous avec cette adresse e-mail et choisissez « Partagés avec moi ».`,
     `${origin}/app`,
   ].join('\n\n');
-  await context.sendMail({ to, subject: `Document Vault invitation from ${from}`, text });
+  const id = randomUUID();
+  await inTransaction(context, (transaction) => countInvitation(transaction, ownerId, id));
+  try {
+    await context.sendMail({ to, subject: `Document Vault invitation from ${from}`, text });
+  } catch (error) {
+    await context.db.deleteFrom('invitationMails').where('id', '=', id).execute();
+    throw error;
+  }
 }
 
 /** Gives a user what was shared with their address before they had an account. */

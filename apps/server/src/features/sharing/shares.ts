@@ -1,7 +1,7 @@
 import { ApiError, type NewShare, type Share } from '@docvault/protocol';
 import { randomUUID } from 'node:crypto';
 
-import { countInvitation, mailInvitation } from './invitations';
+import { mailInvitation } from './invitations';
 import { drawLinkToken, linkHashOf } from './linkTokens';
 import { presentShare } from './present';
 import { readItem } from './sharedItems';
@@ -18,7 +18,7 @@ const SHARES_PER_ITEM = 200;
 
 interface Granted {
   row: Row<'shares'>;
-  outcome: 'created' | 'roleChanged' | 'repeated';
+  outcome: 'created' | 'invitedAgain' | 'repeated';
 }
 
 async function insertShare(
@@ -48,7 +48,6 @@ async function insertShare(
     .returningAll()
     .executeTakeFirst();
   if (!row) throw new ApiError('conflict', 'This id is in use');
-  if (inviteeEmail && !row.inviteeUserId) await countInvitation(context, ownerId);
   return row;
 }
 
@@ -72,11 +71,11 @@ async function grant(context: Context, ownerId: string, wanted: NewShare): Promi
   if (repeated) return { row: repeated, outcome: 'repeated' };
 
   const member = shares.find((share) => inviteeEmail && share.inviteeEmail === inviteeEmail);
-  if (member?.role === role) return { row: member, outcome: 'repeated' };
+  if (member?.role === role) return { row: member, outcome: 'invitedAgain' };
   if (member) {
     await db.updateTable('shares').set({ role }).where('id', '=', member.id).execute();
     if (role === 'viewer') await withdraw(context, member);
-    return { row: { ...member, role }, outcome: 'roleChanged' };
+    return { row: { ...member, role }, outcome: 'invitedAgain' };
   }
   if (shares.length >= SHARES_PER_ITEM)
     throw new ApiError('tooLarge', `An item has at most ${SHARES_PER_ITEM} members and links`);
@@ -99,10 +98,11 @@ export async function createShare(
     return { ...(await grant(transaction, userId, wanted)), from: email };
   });
 
-  if (outcome === 'created' && row.inviteeEmail && !row.inviteeUserId) {
+  if (outcome !== 'repeated' && row.inviteeEmail && !row.inviteeUserId) {
     try {
       const { name } = await readItem(context, userId, item);
       await mailInvitation(context, {
+        ownerId: userId,
         to: row.inviteeEmail,
         from,
         itemType: item.type,
@@ -110,8 +110,8 @@ export async function createShare(
         origin,
       });
     } catch (error) {
-      // Otherwise trying again would find the member listed, and mail nothing.
-      await db.deleteFrom('shares').where('id', '=', row.id).execute();
+      // Nobody is listed who was never told.
+      if (outcome === 'created') await db.deleteFrom('shares').where('id', '=', row.id).execute();
       throw error;
     }
   }
