@@ -13,6 +13,7 @@ import {
   type Work,
 } from '../../src/platform/limits/load';
 import { TestClock } from '../support/clock';
+import { addScripted, connectService, gate, sealedFor } from '../support/connectors';
 import { describing, putWhole, startWithUser, uploadFile } from '../support/drive';
 import type { TestServer, TestUser } from '../support/server';
 import { connectSocket } from '../support/socket';
@@ -72,12 +73,14 @@ describe('over HTTP', () => {
     const file = await uploadFile(user, 'a.txt');
     const ticket = async (route: string) => new URL((await user.post(route)).body.url).pathname;
     const link = await user.post('/shares', { itemType: 'file', itemId: file.id, role: 'viewer' });
+    await sealedFor(user);
     const calls: [Work, string, () => ReturnType<TestUser['get']>][] = [
       ['downloads', user.id, () => user.get(`/files/${file.id}/content`)],
       ['downloads', '127.0.0.1', async () => user.get(await ticket(`/files/${file.id}/ticket`))],
       ['downloads', '127.0.0.1', () => user.get(`/s/${link.body.linkToken}/content`)],
       ['archives', user.id, () => user.get('/me/export')],
       ['archives', user.id, async () => user.get(await ticket('/me/export/ticket'))],
+      ['bytes', user.id, () => user.get('/vault/items')],
       ['lists', user.id, () => user.get('/changes')],
       ['uploads', user.id, () => putWhole(user, 'b.bin', Buffer.alloc(100 * KiB))],
       ['bytes', user.id, () => user.post('/notes', { title: '', content: 'a'.repeat(100 * KiB) })],
@@ -133,7 +136,44 @@ describe('over HTTP', () => {
   });
 });
 
+test('runs take turns, can be ended while they wait, and are refused past a number', async () => {
+  const { server, user } = await startWithUser();
+  const { opened, open } = gate();
+  const fetch = vi.fn(async function* () {
+    yield* await opened.then(() => []);
+  });
+  addScripted(server, fetch);
+  const accounts = [];
+  while (accounts.length < capacities.fetches.each + 3)
+    accounts.push(await connectService(server, user, 'scripted'));
+  const [refused, ...accepted] = accounts;
+  await exhaust(server, 'runs', user.id, accepted.length);
+  expect((await refused.start({ nonce: 'old' })).code).toBe('staleCredentials');
+  for (const account of accepted) expect((await account.start()).status).toBe(202);
+  expect((await outwaited(server, refused.start)).status).toBe(429);
+  expect(fetch).toHaveBeenCalledTimes(capacities.fetches.each);
+
+  await accepted.at(-1).disconnect();
+  open();
+  expect((await accepted.at(-2).settled()).state).toBe('ok');
+  expect((await accepted.at(-1).read()).state).toBe('disconnected');
+  expect((await refused.run()).state).toBe('ok');
+});
+
 describe('over sockets', () => {
+  test("a note's history waits for room, and typing does not", async () => {
+    const { server, user } = await startWithUser();
+    const { id: noteId } = (await user.post('/notes', { title: '', content: '' })).body;
+    const { ask, edit } = await connectSocket(server.url, user);
+    const history = () => ask('note:history', { noteId, since: 1 });
+    const release = await exhaust(server, 'bytes', user.id);
+    expect((await outwaited(server, history)).error.code).toBe('tooManyRequests');
+    expect(await edit(noteId, 1, [{ insert: 'a' }])).toEqual({ version: 2 });
+    release();
+    for (const { revisions } of await Promise.all(Array.from({ length: 20 }, history)))
+      expect(revisions).toHaveLength(1);
+  });
+
   test('a user has only so many', async () => {
     const { server, user } = await startWithUser();
     await exhaust(server, 'sockets', user.id, 1);

@@ -34,7 +34,7 @@ export async function signIn(
   context: Context,
   { email, code, totp }: Proof & { email: string }
 ): Promise<Required<Tokens> & { user: User }> {
-  const { db, clock } = context;
+  const { db, trustedTime } = context;
   await checkEmailCode(context, email, code);
   const known = await db
     .selectFrom('users')
@@ -45,7 +45,7 @@ export async function signIn(
     .selectFrom('blockedAddresses')
     .select('until')
     .where('emailHash', '=', emailHashOf(context, email))
-    .where('until', '>', clock.now())
+    .where('until', '>', trustedTime.now())
     .executeTakeFirst();
   if (blocked || known?.deletionRequestedAt) throw accountDeleted();
   if (known) await requireSecondFactor(context, known.id, totp);

@@ -33,6 +33,15 @@ function requireRunnable(account: AccountRow, { trigger, nonce }: RunRequest, no
     throw new ApiError('notDue', 'No automatic run is due', toTimestamp(due) ?? undefined);
 }
 
+/** A code soon expires, so an answer does not wait. Nor does a run that was ended meanwhile. */
+const performInTurn: typeof performRun = async (context, job) => {
+  const { claim, ending, request } = job;
+  const release = request.answers
+    ? undefined
+    : await context.load.waitFor('fetches', claim.ownerId, ending.signal).catch(() => undefined);
+  await performRun(context, job).finally(release);
+};
+
 /** Claims the account and answers at once. The credentials live on only in the run's closure. */
 export async function startRun(
   context: Context,
@@ -47,6 +56,7 @@ export async function startRun(
   const claim = { ...ref, runId: randomUUID() };
   let { credentials, answers } = request;
 
+  const release = await context.load.take('runs', ref.ownerId);
   const account = await changeAccount(context, ref, async (before, { db, keys, clock }) => {
     const now = clock.now();
     requireRunnable(before, request, now);
@@ -69,16 +79,19 @@ export async function startRun(
       challenge: null,
       progress: null,
     };
+  }).catch((error: unknown) => {
+    release();
+    throw error;
   });
   context.runs.start(claim, (ending, held) =>
-    performRun(context, {
+    performInTurn(context, {
       claim,
       connector,
       ending,
       held,
       request: { ...request, credentials, answers },
       savedState: account.savedState,
-    })
+    }).finally(release)
   );
   return presentAccount(context, account);
 }

@@ -1,19 +1,19 @@
 import {
   ApiError,
+  limits,
   noteEvents,
-  type ErrorReply,
   type NoteAnswers,
   type NoteEvent,
   type NotePayload,
 } from '@docvault/protocol';
-import type { Socket } from 'socket.io';
 
 import { announceNoteChange, audienceOf, tellEditors, noteRoom } from './audience';
 import { editNote, readHistory } from './edits';
 import { readNote } from './notes';
-import { internalError, notFound } from '../../platform/basics/refusals';
+import { notFound } from '../../platform/basics/refusals';
 import type { Context } from '../../platform/context';
 import type { CallerSocket } from '../../platform/sockets/realtime';
+import { serveEvent } from '../../platform/sockets/serveEvent';
 import { requireAccess } from '../access/access';
 import { callerOf } from '../auth/sessions';
 import { getUser } from '../users/users';
@@ -27,11 +27,10 @@ interface Presence {
   hasEdited: boolean;
 }
 
-function refusalOf({ log }: Context, error: unknown): ErrorReply {
-  if (!(error instanceof ApiError)) log.error({ err: error }, 'A socket event failed');
-  const { code, message } = error instanceof ApiError ? error : internalError();
-  return { error: { code, message } };
-}
+const ANSWER_BYTES: Partial<Record<NoteEvent, number>> = {
+  'note:join': limits.noteBytes,
+  'note:history': 8 * limits.noteBytes,
+};
 
 function parse<Event extends NoteEvent>(event: Event, payload: unknown): NotePayload<Event> {
   const parsed = noteEvents[event].safeParse(payload);
@@ -95,26 +94,20 @@ export function serveNoteEvents(context: Context, socket: CallerSocket): void {
   };
 
   async function answer<Event extends NoteEvent>(event: Event, payload: unknown): Promise<object> {
-    try {
-      // Word of a sign-out on another node can be late or lost.
-      if (event !== 'note:leave') await callerOf(context, { sessionId });
-      return await handlers[event](parse(event, payload));
-    } catch (error) {
-      return refusalOf(context, error);
-    }
+    // Word of a sign-out on another node can be late or lost.
+    if (event !== 'note:leave') await callerOf(context, { sessionId });
+    return handlers[event](parse(event, payload));
   }
 
   for (const event of Object.keys(handlers) as NoteEvent[])
-    // A client may send any arguments at all, so the socket's typed view would mislead here.
-    (socket as Socket).on(event, async (...given: unknown[]) => {
-      const acknowledge = given.at(-1);
-      const answered = await answer(event, given[0]);
-      if (typeof acknowledge === 'function') acknowledge(answered);
-    });
+    serveEvent(context, socket, { event, answerBytes: ANSWER_BYTES[event] }, (payload) =>
+      answer(event, payload)
+    );
 
   socket.on('disconnect', (reason) => {
     // The server is stopping, and its database with it.
     if (reason === 'forced close') return;
-    for (const noteId of joined.keys()) answer('note:leave', { noteId });
+    for (const noteId of joined.keys())
+      leave(noteId).catch((err: unknown) => context.log.error({ err }, 'A note was not left'));
   });
 }

@@ -41,10 +41,7 @@ async function countInvitation(context: Context, ownerId: string, id: string): P
       `At most ${INVITATIONS_PER_DAY} invitations are mailed a day`,
       toTimestamp(oldest.sentAt + DAY)
     );
-  await db
-    .insertInto('invitationMails')
-    .values({ id, ownerId, sentAt: clock.now() })
-    .execute();
+  await db.insertInto('invitationMails').values({ id, ownerId, sentAt: clock.now() }).execute();
 }
 
 export async function mailInvitation(context: Context, invitation: Invitation): Promise<void> {

@@ -1,6 +1,7 @@
 import type { StoredCredentials, VaultContents, VaultKeyInfo } from '@docvault/protocol';
 
 import { currentNonces, noVault } from './currentKey';
+import { measureItems } from './writeItems';
 import { toTimestamp } from '../../platform/basics/clock';
 import type { Context } from '../../platform/context';
 
@@ -12,6 +13,20 @@ export async function readKey({ db, keys }: Context, ownerId: string): Promise<V
     .executeTakeFirstOrThrow(noVault);
   const key = await keys.of(db, ownerId);
   return JSON.parse(key.openText('vaults.keyInfo', ownerId, keyInfo)) as VaultKeyInfo;
+}
+
+/** An item's ids, nonce and date, as JSON. */
+const ITEM_OVERHEAD = 200;
+
+/** About how long `readContents` is as JSON. */
+export async function contentsLength(context: Context, ownerId: string): Promise<number> {
+  const { items, bytes } = await measureItems(context, ownerId);
+  const { index } = await context.db
+    .selectFrom('vaults')
+    .select(({ fn }) => fn<number>('length', ['indexCipher']).as('index'))
+    .where('ownerId', '=', ownerId)
+    .executeTakeFirstOrThrow(noVault);
+  return index + items * ITEM_OVERHEAD + Math.ceil((bytes * 4) / 3);
 }
 
 export async function readContents(context: Context, ownerId: string): Promise<VaultContents> {

@@ -1,7 +1,7 @@
 import { vaultApi } from '@docvault/protocol';
 
 import { currentNonces } from './currentKey';
-import { readContents, readCredentials, readKey } from './read';
+import { contentsLength, readContents, readCredentials, readKey } from './read';
 import { resetVault } from './reset';
 import { writeItems } from './writeItems';
 import { writeKey } from './writeKey';
@@ -11,7 +11,10 @@ export const vault: Feature = ({ context, route }) => {
   route(vaultApi.key, ({ userId }) => readKey(context, userId));
   route(vaultApi.writeKey, ({ userId, body }) => writeKey(context, userId, body));
   route(vaultApi.reset, ({ userId, body }) => resetVault(context, userId, body));
-  route(vaultApi.items, ({ userId }) => readContents(context, userId));
+  route(vaultApi.items, async ({ userId, holds }) => {
+    await holds.take('bytes', { amount: await contentsLength(context, userId) });
+    return readContents(context, userId);
+  });
   route(vaultApi.writeItems, ({ userId, body }) => writeItems(context, userId, body));
   route(vaultApi.head, ({ userId }) => currentNonces(context, userId));
   route(vaultApi.credentials, async ({ userId }) => ({

@@ -8,7 +8,10 @@ import { lockOwner } from '../../platform/database/lockOwner';
 
 export const stale = (): ApiError => new ApiError('stale', 'The vault has changed: read it again');
 
-async function requireWithinLimits({ db }: Context, ownerId: string): Promise<void> {
+export async function measureItems(
+  { db }: Context,
+  ownerId: string
+): Promise<{ items: number; bytes: number }> {
   const { items, bytes } = await db
     .selectFrom('vaultItems')
     .select(({ fn }) => [
@@ -17,7 +20,12 @@ async function requireWithinLimits({ db }: Context, ownerId: string): Promise<vo
     ])
     .where('ownerId', '=', ownerId)
     .executeTakeFirstOrThrow();
-  if (items > limits.vaultItems || (bytes ?? 0) > limits.vaultBytes)
+  return { items, bytes: bytes ?? 0 };
+}
+
+async function requireWithinLimits(context: Context, ownerId: string): Promise<void> {
+  const { items, bytes } = await measureItems(context, ownerId);
+  if (items > limits.vaultItems || bytes > limits.vaultBytes)
     throw new ApiError('vaultFull', 'A vault holds at most 10,000 items and 64 MiB');
 }
 
