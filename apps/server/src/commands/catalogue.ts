@@ -1,13 +1,17 @@
 import { installCatalogue, type InstallRequest } from '../features/connectors/woob/install';
 import { labelOf } from '../features/connectors/woob/labels';
+import { RETIRED } from '../features/connectors/woob/retired';
 import { readSettings } from '../platform/basics/settings';
 
 export async function installCatalogueCommand(request: InstallRequest): Promise<void> {
-  const { services, leftOut, commit } = await installCatalogue(
-    readSettings(process.env).dataDir,
-    request,
-    console.log
-  );
+  const {
+    services: loaded,
+    leftOut,
+    commit,
+  } = await installCatalogue(readSettings(process.env).dataDir, request, console.log);
+  const services = loaded.filter(({ module }) => !RETIRED[module]);
+  for (const { module } of loaded)
+    if (RETIRED[module]) leftOut.push({ module, leftOut: RETIRED[module] });
   for (const { module, leftOut: reason } of leftOut) console.log(`  ${module} ${reason}`);
   const categories = services.map((service) => labelOf(service).category);
   const counts = [...new Set(categories)]

@@ -126,6 +126,7 @@ export const routes: Case[] = [
   ['GET /connectors/defs', personal(200)],
   ['GET /connectors/accounts', personal(200)],
   ['POST /connectors/accounts', unshared(201), (w) => ({ body: { id: randomUUID(), slug: 'demo-bank', ...w.connector.sealed } })],
+  ['PATCH /connectors/accounts/{id}', unshared(200), (w) => ({ id: w.connector.id, body: { label: 'Home' } })],
   ['PUT /connectors/accounts/{id}/credentials', unshared(200), (w) => ({ id: w.connector.id, body: w.connector.sealed })],
   ['POST /connectors/accounts/{id}/run', unshared(202), (w) => ({ id: w.connector.id, body: { ...w.connector.request, credentials: { login: 'a', password: 'wrong' } } })],
   ['POST /connectors/accounts/{id}/disconnect', unshared(200), (w) => ({ id: w.connector.id, body: {} })],

@@ -1,6 +1,8 @@
 import { expect, test } from 'vitest';
 
+import { RunFailure } from '../../src/features/connectors/kit/connector';
 import { connectBank, type Payment } from '../support/banks';
+import { addScripted, connectService } from '../support/connectors';
 import { uploadFile } from '../support/drive';
 import { everyByteUnder, startTestServer } from '../support/server';
 import { connectSocket } from '../support/socket';
@@ -79,6 +81,61 @@ test('links are one to one, nearest first, and follow edits and the trash', asyn
   expect(await links()).toEqual([null, null]);
   await user.post(`/trash/${far.fileId}/restore`);
   expect(await links()).toEqual([null, far.id]);
+});
+
+test('an invoice takes the debit and its credit note the refund, whatever their dates', async () => {
+  const { sync, invoice, links } = await setUp();
+  const bill = await invoice('2026-03-05');
+  const creditNote = await invoice('2026-03-07', { amountCents: -1999 });
+  await sync([['2026-03-09', 'VIR NUANCE', 1999], paid('2026-03-07')]);
+  expect(await links()).toEqual([creditNote.id, bill.id]);
+});
+
+test.each([
+  ['PRLV SEPA ORANGE', 'CB ORANGE BLEUE FITNESS'],
+  ['PRLV SEPA ORANGE SA ECH/080326 ID EMETTEUR/FR18ZZZ LIB/VOTRE ABONNEMENT', 'CB ORANGE BLEUE'],
+  ['PRELEVEMENT ORANGE FRANCE', 'CARTE 05/03 ORANGE BLEUE FITNESS'],
+  ['CARTE X4217 08/03 ORANGE', 'CB HOTEL ORANGE'],
+])('the better name wins over the nearer date: %s, not %s', async (better, nearer) => {
+  const { sync, invoice, links } = await setUp();
+  const { id } = await invoice('2026-03-05', { issuer: 'Orange' });
+  await sync([
+    ['2026-03-08', better, -1999],
+    ['2026-03-05', nearer, -1999],
+  ]);
+  expect(await links()).toEqual([id, null]);
+});
+
+test('an account that the bank stops listing is closed, and its new id takes the links', async () => {
+  const { server, user, accounts, invoice } = await setUp();
+  const { id: paperId } = await invoice('2026-03-05');
+  const [date, label, amountCents] = paid('2026-03-05');
+  const bank = { ids: ['old', 'savings'], breaksOff: false };
+  addScripted(server, async function* () {
+    for (const reference of bank.ids) {
+      const transactions = reference === 'savings' ? [] : [{ reference, date, label, amountCents }];
+      const figures = { balanceCents: 100, currency: 'EUR' };
+      yield { kind: 'bankAccount', reference, label: reference, transactions, ...figures };
+      if (bank.breaksOff) throw new RunFailure('unreachable');
+    }
+  });
+  const connection = await connectService(server, user, 'scripted');
+  async function closedAfterRun(change: Partial<typeof bank>) {
+    Object.assign(bank, change);
+    await connection.run();
+    return (await accounts()).flatMap((each) => (each.closed ? each.label : [])).sort();
+  }
+  async function historyOf(name: string) {
+    const { id } = (await accounts()).find((each) => each.label === name);
+    return (await user.get(`/banks/${id}/transactions`)).body.items;
+  }
+
+  expect(await closedAfterRun({})).toEqual([]);
+  expect(await closedAfterRun({ breaksOff: true })).toEqual([]);
+  expect(await closedAfterRun({ breaksOff: false, ids: ['new'] })).toEqual(['old', 'savings']);
+  expect(await historyOf('old')).toMatchObject([{ paperId: null }]);
+  expect(await historyOf('new')).toMatchObject([{ paperId }]);
+  expect(await closedAfterRun({ ids: ['new', 'savings'] })).toEqual(['old']);
 });
 
 test('fetching again, even after reconnecting, updates in place', async () => {

@@ -156,6 +156,21 @@ test('a server that revives a disconnected account is sent no credentials', asyn
   expect(connectorsOf(phone).unusable.getState().nonces).toEqual([before.nonce]);
 });
 
+test('a disconnected account is connected again as itself, on every device', async () => {
+  const { phone, newPhone, target, connect, settled, logins } = await setting();
+  await connect();
+  const otherPhone = await newPhone();
+  await unlockVault(otherPhone);
+  const other = connectorsOf(otherPhone);
+  await other.disconnect(target.id, { deleteDocuments: false });
+  await settled();
+  await connectorsOf(phone).editCredentials(target, { login: 'customer', password: 'demo' });
+  expect(await settled()).toMatchObject({ id: target.id, state: 'ok' });
+  await other.run(target.id);
+  await settled();
+  expect(logins).toHaveLength(3);
+});
+
 test('connecting again after a lost reply makes one account, with what was typed last', async () => {
   const { proxy, phone, logins, connect } = await setting();
   proxy.handle = (exchange) => exchange.forward().then(() => 'drop');

@@ -41,7 +41,7 @@ export async function listBankAccounts(
     ...row,
     label: key.openText('bankAccounts.label', row.id, row.label),
     ibanMasked: key.openText('bankAccounts.ibanMasked', row.id, row.ibanMasked),
-    closed: false,
+    closed: row.closed === 1,
     updatedAt: toTimestamp(row.updatedAt),
   }));
 }

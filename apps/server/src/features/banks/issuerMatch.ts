@@ -6,6 +6,14 @@ const IGNORED = new Set([...LEGAL_FORMS, 'et', 'and', 'com', 'fr', 'www']);
 const LINKING = new Set('l d le la les de du des au aux a en the of'.split(' '));
 /** What must be left of a cut name for it to tell one firm from another. */
 const SHORTEST_CUT = 10;
+/** What banks write around a payee's name. */
+const BANK_WORDS = new Set(
+  (
+    'cb carte card x prlv prelevement sepa vir virement inst recu emis paiement payment achat du de ' +
+    'le par direct debit avoir remboursement remb refund ref ech id mdt rum ics lib motif facture votre'
+  ).split(' ')
+);
+export const LOOSEST_NAMING = 2;
 
 /** The words of a name or a label. Digits glued to letters make a word of their own. */
 export function wordsOf(text: string): string[] {
@@ -24,26 +32,40 @@ function shortestCut(name: string[]): number {
   return Math.max(SHORTEST_CUT, name.slice(0, second).join('').length + 2);
 }
 
+/** How many words in a row, from `index` on or back, could belong to the payee's name. */
+function nameWordsFrom(label: string[], index: number, step: 1 | -1): number {
+  const word = label[index] ?? '';
+  return /^\p{L}/u.test(word) && !BANK_WORDS.has(word)
+    ? 1 + nameWordsFrom(label, index + step, step)
+    : 0;
+}
+
 /**
- * Tests whether a bank label names an issuer. The name must start and end at the edges of the label's
- * words, however it is split or glued in between; a name of several words may be cut short.
+ * Tells how far a bank label is from naming an issuer: 0 if the payee has that name and no more,
+ * up to `LOOSEST_NAMING` as it has other words too, and Infinity if it does not hold the name.
+ *
+ * The name must start and end at the edges of the label's words, however it is split or glued in
+ * between; a name of several words may be cut short.
  */
-export function namesIssuer(issuer: string): (label: string[]) => boolean {
+export function distanceToIssuer(issuer: string): (label: string[]) => number {
   const name = wordsOf(issuer);
   const letters = name.join('');
   const enough = Math.min(letters.length, shortestCut(name));
   const wordEnds = name.map((_, index) => name.slice(0, index + 1).join('').length);
+
+  function distanceAt(label: string[], start: number): number {
+    let length = 0;
+    let next = start;
+    for (let word; (word = label[next]) && letters.startsWith(word, length); next++)
+      length += word.length;
+    if (length === 0 || length < enough) return Infinity;
+    const following = nameWordsFrom(label, next, 1);
+    // "Crédit Agricole Nord" is not "Crédit Agricole Sud" cut short: a cut between two words
+    // counts only where no other word follows.
+    if (length < letters.length && wordEnds.includes(length) && following > 0) return Infinity;
+    return Math.min(nameWordsFrom(label, start - 1, -1) + following, LOOSEST_NAMING);
+  }
+
   return (label) =>
-    label.some((_, start) => {
-      let length = 0;
-      let next = start;
-      for (let word; (word = label[next]) && letters.startsWith(word, length); next++)
-        length += word.length;
-      if (length === 0 || length < enough) return false;
-      // "Crédit Agricole Nord" is not "Crédit Agricole Sud" cut short: a cut between two words
-      // counts only where no other word follows.
-      const goesOn =
-        /^\p{L}/u.test(label[next] ?? '') && !/^(?:cb|carte|ref|ech)$/.test(label[next] ?? '');
-      return length === letters.length || !wordEnds.includes(length) || !goesOn;
-    });
+    label.reduce((least, _, start) => Math.min(least, distanceAt(label, start)), Infinity);
 }

@@ -1,7 +1,7 @@
 import { DAY } from '@docvault/protocol';
 import { sql } from 'kysely';
 
-import { namesIssuer, wordsOf } from './issuerMatch';
+import { distanceToIssuer, LOOSEST_NAMING, wordsOf } from './issuerMatch';
 import { openWording } from './wording';
 import { announce } from '../../platform/announce';
 import { inTransaction, type Context } from '../../platform/context';
@@ -11,6 +11,21 @@ import type { SealingKey } from '../../platform/keys/sealingKey';
 
 const DAYS_APART = 5;
 
+interface Fit {
+  /** -1 where a debit pays an invoice, or a refund a credit note. */
+  sign: number;
+  naming: number;
+  /** Days from the invoice to the payment. */
+  offset: number;
+}
+
+const upTo = (last: number): number[] => [...Array(last + 1).keys()];
+const OFFSETS = [...new Set(upTo(DAYS_APART).flatMap((days) => [days, -days]))];
+/** Best first: the right sign, then the better name, then the nearer date. */
+const FITS: Fit[] = [-1, 1].flatMap((sign) =>
+  upTo(LOOSEST_NAMING).flatMap((naming) => OFFSETS.map((offset) => ({ sign, naming, offset })))
+);
+
 interface Invoice {
   id: string;
   issuer: Buffer;
@@ -19,13 +34,13 @@ interface Invoice {
   issuedOn: string;
   trashedAt: number | null;
   /** Made only for an invoice that has a payment of its amount near its date. */
-  isNamedIn?: ReturnType<typeof namesIssuer>;
+  distance?: ReturnType<typeof distanceToIssuer>;
 }
 type Payment = Row<'transactions'> & { currency: string };
 
 const dayOf = (date: string): number => Date.parse(date) / DAY;
-const slot = (side: Invoice | Payment, day: number): string =>
-  `${side.currency} ${Math.abs(side.amountCents)} ${day}`;
+const slot = (currency: string, cents: number, day: number): string =>
+  `${currency} ${cents} ${day}`;
 
 function invoicesOf(db: Database, ownerId: string, amounts?: number[]): Promise<Invoice[]> {
   return db
@@ -44,7 +59,10 @@ function invoicesOf(db: Database, ownerId: string, amounts?: number[]): Promise<
     .execute();
 }
 
-/** The transactions of these amounts or, with none, those that are linked or have some paper's. */
+/**
+ * The transactions of these amounts or, with none, those that are linked or have some paper's.
+ * Those of closed accounts come last, since an account with a new id repeats them.
+ */
 function paymentsOf(db: Database, ownerId: string, amounts?: number[]): Promise<Payment[]> {
   const paperAmounts = db
     .selectFrom('papers')
@@ -64,38 +82,41 @@ function paymentsOf(db: Database, ownerId: string, amounts?: number[]): Promise<
             row(sql<number>`abs(${sql.ref('transactions.amountCents')})`, 'in', paperAmounts),
           ])
     )
+    .orderBy('bankAccounts.closed')
     .orderBy('transactions.id')
     .execute();
 }
 
-/** Gives the invoice's id for each transaction's id: one to one, nearest date first. */
+/** Gives the invoice's id for each transaction's id: one to one, the best fits first. */
 function pair(key: SealingKey, invoices: Invoice[], payments: Payment[]): Map<string, string> {
   const slots = new Map<string, { payment: Payment; label?: string[] }[]>();
   for (const payment of payments) {
-    const name = slot(payment, dayOf(payment.date));
+    const name = slot(payment.currency, payment.amountCents, dayOf(payment.date));
     if (!slots.get(name)?.push({ payment })) slots.set(name, [{ payment }]);
   }
   const links = new Map<string, string>();
 
-  function link(invoice: Invoice, offset: number): boolean {
-    const candidates = slots.get(slot(invoice, dayOf(invoice.issuedOn) + offset));
+  function link(invoice: Invoice, { sign, naming, offset }: Fit): boolean {
+    const { id, issuer, currency, amountCents, issuedOn } = invoice;
+    const candidates = slots.get(slot(currency, sign * amountCents, dayOf(issuedOn) + offset));
     if (!candidates) return false;
-    invoice.isNamedIn ??= namesIssuer(key.openText('papers.issuer', invoice.id, invoice.issuer));
-    const { isNamedIn } = invoice;
-    const index = candidates.findIndex((candidate) =>
-      isNamedIn((candidate.label ??= wordsOf(openWording(key, candidate.payment).label)))
+    invoice.distance ??= distanceToIssuer(key.openText('papers.issuer', id, issuer));
+    const { distance } = invoice;
+    const index = candidates.findIndex(
+      (candidate) =>
+        distance((candidate.label ??= wordsOf(openWording(key, candidate.payment).label))) <= naming
     );
     const [found] = index < 0 ? [] : candidates.splice(index, 1);
-    if (found) links.set(found.payment.id, invoice.id);
+    if (found) links.set(found.payment.id, id);
     return found !== undefined;
   }
 
+  const paid = new Set(payments.map(({ amountCents }) => Math.abs(amountCents)));
+  const payable = invoices.filter(({ amountCents }) => paid.has(Math.abs(amountCents)));
   // Trashed invoices choose last: they take nobody's payment, and come back linked if restored.
   for (const trashed of [false, true]) {
-    let unlinked = invoices.filter(({ trashedAt }) => (trashedAt !== null) === trashed);
-    for (let days = 0; days <= DAYS_APART; days++)
-      for (const offset of new Set([days, -days]))
-        unlinked = unlinked.filter((invoice) => !link(invoice, offset));
+    let unlinked = payable.filter(({ trashedAt }) => (trashedAt !== null) === trashed);
+    for (const fit of FITS) unlinked = unlinked.filter((invoice) => !link(invoice, fit));
   }
   return links;
 }

@@ -6,7 +6,7 @@ import {
   type SealedCredentials,
 } from '@docvault/protocol';
 
-import { changeAccount, presentAccount, presenter, type AccountRef } from './rows';
+import { changeAccount, presentAccount, presenter, sealLabel, type AccountRef } from './rows';
 import { disconnected, freshStart } from './states';
 import { announce } from '../../platform/announce';
 import { afterCommit, inTransaction, type Context } from '../../platform/context';
@@ -33,13 +33,29 @@ export async function listAccounts(
   return toPage(rows, limit, byId, await presenter(context, ownerId));
 }
 
+/** Gives those that are connected already. */
+async function requireRoomForAccount(
+  { db }: Context,
+  ownerId: string
+): Promise<{ slug: string }[]> {
+  const connected = await db
+    .selectFrom('connectorAccounts')
+    .select('slug')
+    .where('ownerId', '=', ownerId)
+    .where('state', '!=', 'disconnected')
+    .execute();
+  if (connected.length >= MOST_ACCOUNTS)
+    throw new ApiError('tooLarge', `At most ${MOST_ACCOUNTS} accounts can be connected`);
+  return connected;
+}
+
 export async function connect(
   context: Context,
   ownerId: string,
   { id, slug, ...sealed }: SealedCredentials & { id: string; slug: string }
 ): Promise<ConnectorAccount> {
-  if (!(await context.catalogue.find(slug)))
-    throw new ApiError('invalidRequest', 'slug: not a service of this catalogue');
+  const service = await context.catalogue.find(slug);
+  if (!service) throw new ApiError('invalidRequest', 'slug: not a service of this catalogue');
   const account = await inTransaction(context, async (transaction) => {
     const { db, clock } = transaction;
     await lockOwner(db, ownerId);
@@ -48,19 +64,16 @@ export async function connect(
     if (existing?.ownerId === ownerId && existing.slug === slug) return existing;
     if (existing) throw new ApiError('conflict', 'This id is taken');
     await requireCurrentKey(transaction, ownerId, sealed.keyNonce);
-    const connected = await accounts
-      .select('id')
-      .where('ownerId', '=', ownerId)
-      .where('state', '!=', 'disconnected')
-      .execute();
-    if (connected.length >= MOST_ACCOUNTS)
-      throw new ApiError('tooLarge', `At most ${MOST_ACCOUNTS} accounts can be connected`);
+    const connected = await requireRoomForAccount(transaction, ownerId);
+    const namesakes = connected.filter((other) => other.slug === slug).length;
+    const label = namesakes > 0 ? `${service.definition.name} ${namesakes + 1}` : null;
     return db
       .insertInto('connectorAccounts')
       .values({
         id,
         ownerId,
         slug,
+        label: await sealLabel(transaction, { ownerId, accountId: id }, label),
         ...credentialColumns(sealed),
         state: 'idle',
         createdAt: clock.now(),
@@ -72,6 +85,17 @@ export async function connect(
   return presentAccount(context, account);
 }
 
+export async function rename(
+  context: Context,
+  ref: AccountRef,
+  label: string | null
+): Promise<ConnectorAccount> {
+  const account = await changeAccount(context, ref, async (_account, transaction) => ({
+    label: await sealLabel(transaction, ref, label),
+  }));
+  return presentAccount(context, account);
+}
+
 export async function editCredentials(
   context: Context,
   ref: AccountRef,
@@ -79,10 +103,10 @@ export async function editCredentials(
 ): Promise<ConnectorAccount> {
   const columns = credentialColumns(sealed);
   const account = await changeAccount(context, ref, async ({ nonce }, transaction) => {
-    if (!nonce) throw new ApiError('conflict', 'This account is disconnected: connect it anew');
     // A repeat of the same request must not clear a refusal that came in between.
-    if (nonce.equals(columns.nonce)) return undefined;
+    if (nonce?.equals(columns.nonce)) return undefined;
     await requireCurrentKey(transaction, ref.ownerId, sealed.keyNonce);
+    if (!nonce) await requireRoomForAccount(transaction, ref.ownerId);
     return { ...freshStart, ...columns, state: 'idle' };
   });
   context.runs.abort(({ accountId, runId }) => accountId === account.id && runId !== account.runId);
@@ -114,10 +138,12 @@ export async function disconnect(
   ref: AccountRef,
   deleteDocuments: boolean
 ): Promise<ConnectorAccount> {
-  const account = await changeAccount(context, ref, async (_account, transaction) => {
-    if (!deleteDocuments) return disconnected;
+  const account = await changeAccount(context, ref, async (before, transaction) => {
+    // Devices tell old credentials from new by this time, so it never stands still or goes back.
+    const disconnectedAt = Math.max(context.clock.now(), (before.disconnectedAt ?? 0) + 1);
+    if (!deleteDocuments) return { ...disconnected, disconnectedAt };
     await deleteFetched(transaction, ref);
-    return { ...disconnected, docCount: 0, lastSuccessAt: null };
+    return { ...disconnected, disconnectedAt, docCount: 0, lastSuccessAt: null };
   });
   context.runs.abort(({ accountId }) => accountId === account.id);
   if (deleteDocuments) announce(context, ref.ownerId, 'drive', 'papers', 'banks');

@@ -1,7 +1,14 @@
 import { connectorsApi, MINUTE } from '@docvault/protocol';
 import { z } from 'zod';
 
-import { connect, disconnect, disconnectAll, editCredentials, listAccounts } from './accounts';
+import {
+  connect,
+  disconnect,
+  disconnectAll,
+  editCredentials,
+  listAccounts,
+  rename,
+} from './accounts';
 import { dropUnanswered, endAbandonedRuns, HEARTBEAT, LEASE, renewClaims } from './claims';
 import { addProviders } from './providers';
 import { startRun } from './startRun';
@@ -28,6 +35,9 @@ export const connectors: Feature = async ({ context, route, jobs, app }) => {
   });
   route(connectorsApi.accounts, ({ userId, query }) => listAccounts(context, userId, query));
   route(connectorsApi.connect, ({ userId, body }) => connect(context, userId, body));
+  route(connectorsApi.rename, ({ userId, params, body }) =>
+    rename(context, { ownerId: userId, accountId: params.id }, body.label)
+  );
   route(connectorsApi.editCredentials, ({ userId, params, body }) =>
     editCredentials(context, { ownerId: userId, accountId: params.id }, body)
   );

@@ -9,6 +9,8 @@ import { inTransaction, type Context } from '../../platform/context';
 import { lockOwner } from '../../platform/database/lockOwner';
 import type { SealingKey } from '../../platform/keys/sealingKey';
 
+const LABEL = 'connectorAccounts.label';
+
 export interface AccountRef {
   ownerId: string;
   accountId: string;
@@ -45,6 +47,14 @@ export async function changeAccount(
   return account;
 }
 
+export async function sealLabel(
+  { db, keys }: Context,
+  { ownerId, accountId }: AccountRef,
+  label: string | null
+): Promise<Buffer | null> {
+  return label ? (await keys.of(db, ownerId)).seal(LABEL, accountId, label) : null;
+}
+
 export function sealChallenge(key: SealingKey, id: string, challenge: Challenge): Buffer {
   return key.seal('connectorAccounts.challenge', id, JSON.stringify(challenge));
 }
@@ -70,12 +80,12 @@ export async function presenter(
       slug: account.slug,
       name: definition?.name ?? account.slug,
       category: definition?.category ?? null,
-      label: null,
+      label: account.label && key.openText(LABEL, account.id, account.label),
       encryptedCredentials: account.encryptedCredentials?.toString('base64url') ?? null,
       nonce: account.nonce?.toString('base64url') ?? null,
       state: account.state,
       createdAt: toTimestamp(account.createdAt),
-      disconnectedAt: null,
+      disconnectedAt: toTimestamp(account.disconnectedAt),
       lastRunAt: toTimestamp(account.lastRunAt),
       lastSuccessAt: toTimestamp(account.lastSuccessAt),
       lastError: account.lastError,

@@ -8,7 +8,7 @@ import { announce } from '../../platform/announce';
 import type { Context } from '../../platform/context';
 import { SealingKey } from '../../platform/keys/sealingKey';
 import { matchInvoices } from '../banks/matching';
-import { saveBankData } from '../banks/saveBankData';
+import { closeUnlisted, saveBankData } from '../banks/saveBankData';
 
 const STALL_LIMIT = 5 * MINUTE;
 const STATE = 'connectorAccounts.savedState';
@@ -75,6 +75,7 @@ async function collect(context: Context, job: Job, run: Run, filing: Filing): Pr
   const { ownerId, accountId } = claim;
   const source = { ownerId, connectorAccountId: accountId, slug: connector.definition.slug };
   const finds = connector.fetch(run)[Symbol.asyncIterator]();
+  const bankAccountIds = new Set<string>();
   let setback: RunFailure | undefined;
   try {
     for (;;) {
@@ -85,15 +86,24 @@ async function collect(context: Context, job: Job, run: Run, filing: Filing): Pr
         const failure = await fetchDocument(run, filing, found);
         if (setback?.code !== 'incomplete') setback = failure ?? setback;
       } else {
-        await whileClaimed(context, claim, (claimed) => saveBankData(claimed, source, found));
+        await whileClaimed(context, claim, async (claimed) =>
+          bankAccountIds.add(await saveBankData(claimed, source, found))
+        );
         announce(context, ownerId, 'banks');
       }
     }
+  } catch (error) {
+    // The connector got to its end, with some part missing.
+    if (!(error instanceof RunFailure && error.code === 'incomplete')) throw error;
+    setback = error;
   } finally {
     // Lets the connector's own `finally` run, where it may still leave its state.
     const closing = Promise.resolve(finds.return?.()).catch(() => undefined);
     await unlessAborted(run.signal, () => closing).catch(() => undefined);
   }
+  await whileClaimed(context, claim, (claimed) =>
+    closeUnlisted(claimed, accountId, [...bankAccountIds])
+  );
   if (setback) throw setback;
 }
 

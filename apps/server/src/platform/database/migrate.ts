@@ -4,6 +4,7 @@ import * as accounts from './migrations/accounts';
 import * as connectors from './migrations/connectors';
 import * as contents from './migrations/contents';
 import * as drive from './migrations/drive';
+import * as holdings from './migrations/holdings';
 import * as notes from './migrations/notes';
 import * as papers from './migrations/papers';
 import * as runProgress from './migrations/runProgress';
@@ -22,6 +23,7 @@ export const migrations: Record<string, Migration> = {
   '007-shares': shares,
   '008-contents': contents,
   '009-run-progress': runProgress,
+  '010-holdings': holdings,
 };
 
 export async function migrate(db: Database): Promise<void> {

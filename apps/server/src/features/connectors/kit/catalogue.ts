@@ -66,7 +66,9 @@ export class Catalogue {
   }
 
   async #definitions(): Promise<Definition[]> {
-    return [...(await this.bySlug()).values()].map(({ definition }) => definition);
+    return [...(await this.bySlug()).values()].flatMap(({ definition, unlisted }) =>
+      unlisted ? [] : definition
+    );
   }
 }
 

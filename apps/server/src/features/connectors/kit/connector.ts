@@ -8,6 +8,8 @@ import {
   type RunProgress,
 } from '@docvault/protocol';
 
+import type { FetchedBankAccount } from '../../banks/saveBankData';
+
 /** A plain string is the same in every language. */
 export type Text = string | { en: string; fr: string };
 
@@ -81,38 +83,25 @@ export interface FoundDocument {
   /** A file name. The runner cleans it and adds `.pdf`. */
   name: string;
   facts?: DocumentFacts;
+  /** The domain that it is from, where the service's name says nothing of that. */
+  site?: string;
   /** It may be anything, as in a mailbox: what is not a PDF, or reads as terms, is left out. */
   unsorted?: boolean;
   /** Called at most once, before the connector is resumed, and only for an unseen reference. */
   download(): Promise<Uint8Array>;
 }
 
-export interface FoundTransaction {
-  reference: string;
-  /** YYYY-MM-DD */
-  date: string;
-  label: string;
-  /** Negative for a debit. */
-  amountCents: number;
-  category?: string;
-}
-
-/** Yield the same account again for each further page of transactions. */
-export interface FoundBankAccount {
+/** Yield the same account again for each further page of transactions. One left out is closed. */
+export interface FoundBankAccount extends FetchedBankAccount {
   kind: 'bankAccount';
-  reference: string;
-  label: string;
-  /** In full; only a masked form is stored. */
-  iban?: string;
-  balanceCents: number;
-  currency: string;
-  transactions: FoundTransaction[];
 }
 
 export type Found = FoundDocument | FoundBankAccount;
 
 export interface Connector {
   definition: Definition;
+  /** No longer offered, though the accounts that use it still run. */
+  unlisted?: boolean;
   /** Throws a `RunFailure`. Any other error ends the run as `failed`, and its text is dropped. */
   fetch(run: Run): AsyncIterable<Found>;
 }

@@ -1,9 +1,14 @@
-import { SECOND } from '@docvault/protocol';
+import { hasCode, SECOND } from '@docvault/protocol';
 import { createHash } from 'node:crypto';
 import { z } from 'zod';
 
-import { DayInParis, providerClient, type ProviderTools } from './providerHttp';
-import type { Connector } from '../kit/connector';
+import {
+  DayInParis,
+  providerClient,
+  type ProviderClient,
+  type ProviderTools,
+} from './providerHttp';
+import type { Connector, FoundDocument, Run } from '../kit/connector';
 
 const REFUSALS = [
   'INVALID_KEY',
@@ -13,7 +18,7 @@ const REFUSALS = [
   'FORBIDDEN',
 ];
 
-// A bill also carries a `password`, which this leaves behind.
+// A refund has the same fields. Both also carry a `password`, which this leaves behind.
 const Bill = z.object({
   date: DayInParis,
   pdfUrl: z.url(),
@@ -29,6 +34,38 @@ export function signGet(
   return `$1$${createHash('sha1').update([secret, consumerKey, 'GET', url, '', timestamp].join('+')).digest('hex')}`;
 }
 
+async function* documentsOf(
+  api: ProviderClient,
+  run: Run,
+  list: 'bill' | 'refund'
+): AsyncGenerator<FoundDocument> {
+  for (const id of await api.json(`/me/${list}`, z.array(z.string()))) {
+    const reference = list === 'bill' ? id : `refund/${id}`;
+    if (await run.seen(reference)) continue;
+    const { date, pdfUrl, priceWithTax } = await api.json(
+      `/me/${list}/${encodeURIComponent(id)}`,
+      Bill
+    );
+    const cents = Math.round(priceWithTax.value * 100);
+    const isMoney = /^[A-Z]{3}$/.test(priceWithTax.currencyCode);
+    yield {
+      kind: 'document',
+      reference,
+      name: `OVHcloud ${id}`,
+      facts: {
+        type: 'invoice',
+        issuer: 'OVH',
+        issuedOn: date,
+        ...(isMoney && {
+          amountCents: list === 'bill' ? cents : -Math.abs(cents),
+          currency: priceWithTax.currencyCode,
+        }),
+      },
+      download: () => api.download(pdfUrl),
+    };
+  }
+}
+
 export const ovh = (tools: ProviderTools): Connector => ({
   definition: {
     slug: 'ovh',
@@ -39,10 +76,11 @@ export const ovh = (tools: ProviderTools): Connector => ({
     otherWay: 'woob-ovh',
     confirmedLive: false,
     help: {
-      en: 'Fetches your OVHcloud invoices. Create the three keys on OVHcloud’s token page, with only the rights GET /me/bill and GET /me/bill/*, and no expiry.',
-      fr: 'Récupère vos factures OVHcloud. Créez les trois clés sur la page de jetons d’OVHcloud, avec les seuls droits GET /me/bill et GET /me/bill/*, sans expiration.',
+      en: 'Fetches your OVHcloud invoices and credit notes. Create the three keys on OVHcloud’s token page, with only the rights GET /me/bill, /me/bill/*, /me/refund and /me/refund/*, and no expiry.',
+      fr: 'Récupère vos factures et avoirs OVHcloud. Créez les trois clés sur la page de jetons d’OVHcloud, avec les seuls droits GET /me/bill, /me/bill/*, /me/refund et /me/refund/*, sans expiration.',
     },
-    helpUrl: 'https://eu.api.ovh.com/createToken/?GET=/me/bill&GET=/me/bill/*',
+    helpUrl:
+      'https://eu.api.ovh.com/createToken/?GET=/me/bill&GET=/me/bill/*&GET=/me/refund&GET=/me/refund/*',
     fields: [
       { name: 'applicationKey', label: 'Application key', type: 'text', required: true },
       { name: 'applicationSecret', label: 'Application secret', type: 'password', required: true },
@@ -74,29 +112,12 @@ export const ovh = (tools: ProviderTools): Connector => ({
     });
     drift = (await api.json('/auth/time', z.number())) - now();
 
-    for (const id of await api.json('/me/bill', z.array(z.string()))) {
-      if (await run.seen(id)) continue;
-      const {
-        date,
-        pdfUrl,
-        priceWithTax: price,
-      } = await api.json(`/me/bill/${encodeURIComponent(id)}`, Bill);
-      const isMoney = /^[A-Z]{3}$/.test(price.currencyCode);
-      yield {
-        kind: 'document',
-        reference: id,
-        name: `OVHcloud ${date} ${id}`,
-        facts: {
-          type: 'invoice',
-          issuer: 'OVH',
-          issuedOn: date,
-          ...(isMoney && {
-            amountCents: Math.round(price.value * 100),
-            currency: price.currencyCode,
-          }),
-        },
-        download: () => api.download(pdfUrl),
-      };
+    yield* documentsOf(api, run, 'bill');
+    try {
+      yield* documentsOf(api, run, 'refund');
+    } catch (error) {
+      // The keys have just worked, so they only lack the right to read refunds.
+      if (!hasCode(error, 'loginFailed')) throw error;
     }
   },
 });

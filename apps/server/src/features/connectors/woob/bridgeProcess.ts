@@ -30,7 +30,10 @@ export async function startBridge(
     env: {
       HOME: home,
       TMPDIR: home,
+      USERPROFILE: home,
       PATH: '/usr/bin:/bin',
+      // Windows has no sockets without it.
+      SYSTEMROOT: process.env.SYSTEMROOT,
       PYTHONUTF8: '1',
       PYTHONDONTWRITEBYTECODE: '1',
     },

@@ -23,8 +23,11 @@ const PYTHON_PACKAGES = [
   'chompjs',
   'deprecated',
   'pycryptodomex',
+  'pyjwt',
   'python-jose',
   'schwifty',
+  // Some modules post bytes as JSON, which requests can do only through this.
+  'simplejson',
   'typing-extensions',
   'xlrd',
 ];
@@ -131,7 +134,11 @@ export async function installCatalogue(
     report(`1/3 Getting the modules from ${source}`);
     const commit = await copyModules(layout, source, ref);
     report('2/3 Installing woob from PyPI');
-    await run('python3', ['-m', 'venv', layout.environment]);
+    await run(process.platform === 'win32' ? 'python' : 'python3', [
+      '-m',
+      'venv',
+      layout.environment,
+    ]);
     await run(layout.python, [
       '-m',
       'pip',

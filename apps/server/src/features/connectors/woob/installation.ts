@@ -33,13 +33,13 @@ export interface Layout {
   modules: string;
 }
 
-export function layoutOf(dataDir: string, folder: string): Layout {
+export function layoutOf(dataDir: string, folder: string, system = process.platform): Layout {
   const root = path.join(catalogueFolder(dataDir), folder);
   const environment = path.join(root, 'python');
   return {
     root,
     environment,
-    python: path.join(environment, 'bin/python'),
+    python: path.join(environment, system === 'win32' ? 'Scripts/python.exe' : 'bin/python'),
     modules: path.join(root, 'modules'),
   };
 }

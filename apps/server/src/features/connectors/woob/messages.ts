@@ -1,6 +1,8 @@
 import { CalendarDate, Challenge, runErrors } from '@docvault/protocol';
 import { z } from 'zod';
 
+import { FetchedTransaction } from '../../banks/saveTransactions';
+
 const Cents = z.int();
 
 /** What the bridge says during a run. */
@@ -12,9 +14,7 @@ export const BridgeMessage = z.discriminatedUnion('kind', [
     iban: z.string().optional(),
     balanceCents: Cents,
     currency: z.string(),
-    transactions: z.array(
-      z.object({ reference: z.string(), date: CalendarDate, label: z.string(), amountCents: Cents })
-    ),
+    transactions: z.array(FetchedTransaction),
   }),
   /** The bridge then waits for `{download}`. */
   z.object({
@@ -28,6 +28,7 @@ export const BridgeMessage = z.discriminatedUnion('kind', [
   }),
   z.object({ kind: z.literal('content'), base64: z.string() }),
   z.object({ kind: z.literal('partFailed') }),
+  z.object({ kind: z.literal('progress') }),
   z.object({
     kind: z.literal('end'),
     state: z.string(),

@@ -41,10 +41,12 @@ async function* converse(bridge: Bridge, service: Service, run: Run): AsyncItera
   let unread: BridgeMessage | undefined;
 
   async function next(): Promise<BridgeMessage> {
-    const message = await bridge.receive();
-    if (!message) throw new RunFailure('failed');
-    run.progress();
-    return BridgeMessage.parse(message);
+    for (let line; (line = await bridge.receive());) {
+      run.progress();
+      const message = BridgeMessage.parse(line);
+      if (message.kind !== 'progress') return message;
+    }
+    throw new RunFailure('failed');
   }
 
   for (;;) {
@@ -79,13 +81,22 @@ async function* converse(bridge: Bridge, service: Service, run: Run): AsyncItera
   }
 }
 
-export async function* runModule(
-  { clock, settings, layout, slots }: Engine,
-  service: Service,
-  run: Run
-): AsyncIterable<Found> {
-  if (service.sendsCodesUnasked && !run.userPresent) throw new RunFailure('needsUser');
+/** Gives the function that ends the turn. A run that waits for one has not stalled. */
+async function takeTurn({ clock, slots }: Engine, run: Run): Promise<() => void> {
+  let stopWaiting = (): void => undefined;
+  (function wait(): void {
+    run.progress();
+    stopWaiting = clock.after(MINUTE, wait);
+  })();
   const [, release] = await slots.acquire();
+  stopWaiting();
+  return release;
+}
+
+export async function* runModule(engine: Engine, service: Service, run: Run): AsyncIterable<Found> {
+  const { clock, settings, layout } = engine;
+  if (service.sendsCodesUnasked && !run.userPresent) throw new RunFailure('needsUser');
+  const release = await takeTurn(engine, run);
   const overdue = new AbortController();
   const cancelLimit = clock.after(TIME_LIMIT, () => overdue.abort());
   let bridge: Bridge | undefined;
@@ -101,6 +112,7 @@ export async function* runModule(
       documents: service.documents,
       values: valuesOf(run),
       userPresent: run.userPresent,
+      answering: run.answers !== undefined,
       state: run.state.value ?? null,
       publicHostsOnly: settings.mode === 'hosted',
       limitSeconds: (TIME_LIMIT + MINUTE) / SECOND,

@@ -5,6 +5,7 @@ import { readableField } from './fieldLabels';
 import { readInstallation } from './install';
 import { layoutOf, recordFile, type Service } from './installation';
 import { knownBanks, labelOf } from './labels';
+import { RETIRED } from './retired';
 import { runModule, type Engine } from './run';
 import type { Context } from '../../../platform/context';
 import type { ConnectorSource } from '../kit/catalogue';
@@ -33,6 +34,7 @@ function connectorOf(engine: Engine, service: Service): Connector {
             fr: 'Utilisez les identifiants de son site. Le service peut demander un code la première fois.',
           },
     },
+    unlisted: service.module in RETIRED,
     fetch: (run) => runModule(engine, service, run),
   };
 }
@@ -58,14 +60,16 @@ export function woobSource({
 /** The banks that woob would bring, so that whoever looks for one learns how to get it. */
 export async function banksAwaitingWoob({ dataDir }: Context['settings']): Promise<Definition[]> {
   if (await readInstallation(dataDir)) return [];
-  return knownBanks.map(([module, name]) => ({
-    slug: `woob-${module}`,
-    name,
-    category: 'bank',
-    kind: 'bank',
-    method: 'module',
-    needs: 'woob',
-    fields: [],
-    confirmedLive: false,
-  }));
+  return knownBanks
+    .filter(([module]) => !(module in RETIRED))
+    .map(([module, name]) => ({
+      slug: `woob-${module}`,
+      name,
+      category: 'bank',
+      kind: 'bank',
+      method: 'module',
+      needs: 'woob',
+      fields: [],
+      confirmedLive: false,
+    }));
 }

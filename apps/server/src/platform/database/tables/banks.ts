@@ -9,6 +9,8 @@ export interface BankTables {
     ibanMasked: Buffer;
     balanceCents: number;
     currency: string;
+    /** 1 once the bank no longer lists it. */
+    closed: number;
     updatedAt: number;
   };
   transactions: {

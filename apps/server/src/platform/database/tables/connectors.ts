@@ -6,6 +6,8 @@ export interface ConnectorTables {
     id: string;
     ownerId: string;
     slug: string;
+    /** Sealed. */
+    label: Buffer | null;
     /** Sealed by the device. Null, like `nonce`, once disconnected. */
     encryptedCredentials: Buffer | null;
     nonce: Buffer | null;
@@ -27,7 +29,12 @@ export interface ConnectorTables {
     savedState: Buffer | null;
     docCount: Generated<number>;
     createdAt: number;
+    disconnectedAt: number | null;
   };
   /** `id` is a keyed hash of the service and its reference for a document. */
   fetchedReferences: { id: string; connectorAccountId: string };
+  /** The accounts that have found a file's content, whichever of them stored it. */
+  fileHolders: { fileId: string; connectorAccountId: string };
+  /** Services whose mails say that a bill waits on their site. */
+  suggestedServices: { ownerId: string; slug: string; dismissed: Generated<number> };
 }

@@ -49,6 +49,8 @@ class LoopbackModule(Module, CapBank, CapDocument):
         step = self.get("/login", json={**settings, **process}).json()["step"]
         if step == "refused":
             raise exceptions.BrowserIncorrectPassword(settings["password"])
+        if step == "blocked":
+            raise exceptions.ScrapingBlocked
         if step == "exit":
             os._exit(3)
         if step == "bug":
@@ -67,9 +69,14 @@ class LoopbackModule(Module, CapBank, CapDocument):
         yield filled(Account("1"), label="Compte", balance=Decimal("1234.56"), currency="EUR")
 
     def iter_history(self, account):
-        for day, label, amount in self.get("/history").json():
-            when = date.fromisoformat(day)
-            yield filled(Transaction(), date=when, raw=label, amount=Decimal(amount))
+        for day, label, amount, *bought in self.get("/history").json():
+            entry = filled(Transaction(), raw=label, amount=Decimal(amount))
+            entry.date = date.fromisoformat(day)
+            if bought:
+                entry.rdate = date.fromisoformat(bought[0])
+            if label == "RELEVE CARTE":
+                entry.deleted = True
+            yield entry
 
     def iter_subscription(self):
         yield Subscription("line")

@@ -1,8 +1,7 @@
 """One run of one module. The request, credentials included, arrives on standard input."""
 
+import faulthandler
 import ipaddress
-import resource
-import signal
 import sys
 from contextlib import suppress
 from datetime import date, datetime
@@ -26,6 +25,7 @@ class Request(TypedDict):
     documents: bool
     values: dict[str, str]
     userPresent: bool
+    answering: bool
     state: str | None
     publicHostsOnly: bool
     limitSeconds: int
@@ -63,10 +63,16 @@ def refuse_private_addresses(event: str, arguments: tuple[object, ...]) -> None:
             raise ForbiddenHost
 
 
+def report_requests(event: str, _arguments: tuple[object, ...]) -> None:
+    """A long history, or the wait for an approval, is many requests with nothing to show yet."""
+    if event == "http.client.send":
+        send(kind="progress")
+
+
 # The first match wins: some of these are kinds of those below them.
 FAILURES: list[tuple[tuple[type[BaseException], ...], str]] = [
-    ((exceptions.BrowserIncorrectPassword, exceptions.BrowserPasswordExpired), "loginFailed"),
-    ((Module.ConfigError,), "loginFailed"),
+    ((exceptions.BrowserUserBanned, exceptions.BrowserPasswordExpired), "loginFailed"),
+    ((exceptions.BrowserIncorrectPassword, Module.ConfigError), "refused"),
     (ABOUT_SIGN_IN, "needsUser"),
     ((ForbiddenHost,), "forbiddenHost"),
     ((exceptions.BrowserSSLError, network.SSLError), "badCertificate"),
@@ -74,9 +80,12 @@ FAILURES: list[tuple[tuple[type[BaseException], ...], str]] = [
 ]
 
 
-def describe_failure(error: BaseException) -> Message:
+def describe_failure(error: BaseException, answering: bool) -> Message:
     """A code only: an exception's text may quote the credentials."""
     code = next((code for kinds, code in FAILURES if isinstance(error, kinds)), "failed")
+    if code == "refused":
+        # Modules report a wrong or late code as they do a wrong password.
+        return {"code": "needsUser" if answering else "loginFailed"}
     if isinstance(error, exceptions.BrowserQuestion):
         fields = [describe_field(field) for field in error.fields]
         return {"code": code, "challenge": {"kind": "code", "fields": fields}}
@@ -107,9 +116,13 @@ def fetch(request: Request, storage: MemoryStorage) -> None:
 
 
 def main(request: Request) -> None:
-    resource.setrlimit(resource.RLIMIT_CORE, (0, 0))
+    if sys.platform != "win32":
+        import resource
+
+        resource.setrlimit(resource.RLIMIT_CORE, (0, 0))
     # Ends a hung run even when the server that would stop it has died.
-    signal.alarm(request["limitSeconds"])
+    faulthandler.dump_traceback_later(request["limitSeconds"], exit=True)
+    sys.addaudithook(report_requests)
     if request["publicHostsOnly"]:
         sys.addaudithook(refuse_private_addresses)
     storage = MemoryStorage(request["state"])
@@ -117,7 +130,7 @@ def main(request: Request) -> None:
     try:
         fetch(request, storage)
     except (Exception, ForbiddenHost) as error:
-        failure = describe_failure(error)
+        failure = describe_failure(error, request["answering"])
     send(kind="end", state=storage.dump(), failure=failure)
 
 

@@ -14,7 +14,7 @@ from woob.capabilities.base import Currency, empty
 from woob.capabilities.bill import Bill, CapDocument, Document, Subscription
 from woob.tools.backend import Module
 
-# Going on after one of these would try the password again, or have another code sent.
+# Going on after one of these would try the password again, send another code or prolong a block.
 ABOUT_SIGN_IN = (
     exceptions.BrowserIncorrectPassword,
     exceptions.BrowserInteraction,
@@ -22,6 +22,7 @@ ABOUT_SIGN_IN = (
     exceptions.ActionNeeded,
     exceptions.AppValidationError,
     exceptions.CaptchaQuestion,
+    exceptions.ScrapingBlocked,
 )
 
 
@@ -65,7 +66,9 @@ def transactions_of(backend: Module, account: Account) -> Iterator[Message]:
         repeats[identity] += 1
         yield {
             "reference": f"{identity}/{repeats[identity]}",
-            "date": day(entry.date),
+            "unnumbered": not entry.id,
+            "redundant": bool(getattr(entry, "deleted", False)),
+            "date": day(entry.rdate) or day(entry.date),
             "label": label,
             "amountCents": cents(entry.amount),
         }

@@ -3,6 +3,7 @@
 import json
 import os
 import sys
+import threading
 from typing import cast
 
 from woob.tools.value import Value, ValueBool
@@ -12,10 +13,13 @@ Message = dict[str, object]
 # Modules print freely, so messages get a descriptor of their own.
 _outgoing = os.fdopen(os.dup(1), "w")
 os.dup2(2, 1)
+# Some load pages on several threads.
+_turn = threading.Lock()
 
 
 def send(**message: object) -> None:
-    print(json.dumps(message), file=_outgoing, flush=True)
+    with _turn:
+        print(json.dumps(message), file=_outgoing, flush=True)
 
 
 def receive() -> Message:
