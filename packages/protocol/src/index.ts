@@ -11,6 +11,7 @@ export * from './names';
 export * from './notes';
 export * from './papers';
 export * from './primitives';
+export * from './reading';
 export * from './realtime';
 export * from './sharing';
 export * from './uploads';

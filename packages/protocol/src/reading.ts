@@ -1,0 +1,69 @@
+import { z } from 'zod';
+
+import { File } from './drive';
+import type { Endpoints } from './endpoint';
+import { ById, pageOf, PageQuery, Ticket } from './primitives';
+
+export const PreviewQuery = z.object({
+  /** At most 256 or 1,600 pixels on its longer side. */
+  size: z.enum(['small', 'large']).default('small'),
+  page: z.coerce.number<number>().int().min(1).default(1),
+});
+export type PreviewQuery = z.infer<typeof PreviewQuery>;
+
+export const previewsApi = {
+  get: {
+    method: 'GET',
+    path: '/files/:id/preview',
+    summary: 'An upright JPEG of a picture, or of a page of a PDF or an e-invoice',
+    params: ById,
+    query: PreviewQuery,
+  },
+  pages: {
+    method: 'GET',
+    path: '/files/:id/pages',
+    summary: 'How many pages of a file have a preview',
+    params: ById,
+    reply: z.object({ pages: z.number() }),
+  },
+  ticket: {
+    method: 'POST',
+    path: '/previews/ticket',
+    summary:
+      "A short-lived absolute address that, followed by /<file id>, gives that file's preview",
+    reply: Ticket,
+    repeatable: true,
+  },
+  byTicket: {
+    method: 'GET',
+    path: '/previews/:ticket/:id',
+    summary: "A file's preview, for the holder of a ticket",
+    open: true,
+    params: ById.extend({ ticket: z.string() }),
+    query: PreviewQuery,
+  },
+} satisfies Endpoints;
+
+export const SearchQuery = PageQuery.extend({
+  q: z.string().max(300),
+  limit: PageQuery.shape.limit.unwrap().default(50),
+});
+export type SearchQuery = z.infer<typeof SearchQuery>;
+
+export const SearchResult = z.object({
+  file: File,
+  /** Plain text: a line of the document, or its paper's fields. Empty if only the name matches. */
+  snippet: z.string(),
+});
+export type SearchResult = z.infer<typeof SearchResult>;
+
+export const searchApi = {
+  list: {
+    method: 'GET',
+    path: '/search',
+    summary:
+      "Files where every word of q starts a word of the name, the text or the paper's fields",
+    query: SearchQuery,
+    reply: pageOf(SearchResult),
+  },
+} satisfies Endpoints;
