@@ -103,10 +103,12 @@ describe.skipIf(!hasBrowser)('the account', () => {
     await phone.see('Lease.pdf');
     await phone.press('Settings');
     await phone.press('Delete account');
-    await phone.fill('E-mail address', 'other@example.org');
+    await phone.press('Send me a code');
+    await phone.fill('6-digit code', '654321');
     await phone.press('Delete my account');
-    await phone.see('This is not the address of this account.');
-    await phone.fill('E-mail address', owner.email);
+    await phone.press('Delete for good');
+    await phone.see('This code is wrong or has expired.');
+    await phone.fill('6-digit code', '123456');
     await phone.press('Delete my account');
     await phone.press('Delete for good');
 

@@ -4,15 +4,13 @@ import * as SecureStore from 'expo-secure-store';
 import { AppState, Platform as System } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 
-import { deviceStorage } from './deviceStorage';
+import { afterFirstUnlock, deviceStorage } from './deviceStorage';
 import { t } from './i18n';
 import { backoffMs, clock, createLocks, uuidFrom } from './platformParts';
 import { sodium } from './sodium';
 
 function guardOf(slot: KeystoreSlot): SecureStore.SecureStoreOptions {
-  // Background work needs the other two while the phone is locked.
-  if (slot !== 'vaultKey')
-    return { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+  if (slot !== 'vaultKey') return afterFirstUnlock;
   return {
     // An entry that asks for biometrics cannot share a service with those that do not.
     keychainService: 'docvault.biometric',

@@ -1,4 +1,4 @@
-import type { Keystore, KeystoreSlot, Network, Platform } from '@docvault/core';
+import type { Keystore, KeystoreSlot, Network, Platform, Tabs } from '@docvault/core';
 
 import { deviceStorage } from './deviceStorage';
 import { backoffMs, clock, createLocks, uuidFrom } from './platformParts';
@@ -25,11 +25,22 @@ const network: Network = {
   },
 };
 
+const channel = new BroadcastChannel('docvault-sign-in');
+const tabs: Tabs = {
+  tell: () => channel.postMessage(null),
+  onTold(listener) {
+    channel.addEventListener('message', listener);
+    // A page that the browser had put aside has heard nothing meanwhile.
+    window.addEventListener('pageshow', listener);
+  },
+};
+
 export const platform: Platform = {
   storage: deviceStorage,
   keystore,
   clock,
   network,
+  tabs,
   // A page from `serve --lan` is not a secure context: it has no `randomUUID` and no Web Locks.
   randomId: () => uuidFrom(crypto.getRandomValues(new Uint8Array(16))),
   exclusive: window.isSecureContext

@@ -1,4 +1,4 @@
 export type { Resource, ResourceState } from './api/resource';
 export type * from './basics/platform';
-export type { Account } from './session/account';
+export type { Account, Identity } from './session/account';
 export { createSession } from './session/session';

@@ -10,6 +10,8 @@ export const User = z.object({
   quotaBytes: z.number(),
   /** The total of the files, trashed ones included. */
   usedBytes: z.number(),
+  /** Notes, with their history. */
+  notesBytes: z.number().default(0),
   versionsBytes: z.number().default(0),
   /** Held for unfinished uploads. */
   reservedBytes: z.number().default(0),
@@ -17,6 +19,13 @@ export const User = z.object({
   deletionRequestedAt: Timestamp.nullable(),
 });
 export type User = z.infer<typeof User>;
+
+/** All that holds room in a quota. */
+export const quotaParts = ['usedBytes', 'notesBytes', 'versionsBytes', 'reservedBytes'] as const;
+export type QuotaPart = (typeof quotaParts)[number];
+
+export const heldBytes = (user: Record<QuotaPart, number>): number =>
+  quotaParts.reduce((total, part) => total + user[part], 0);
 
 export const ServerInfo = z.object({
   product: z.literal('docvault'),
@@ -34,6 +43,10 @@ const TypedCode = z
 export const EmailCode = TypedCode.regex(/^\d{6}$/, 'Expected 6 digits');
 /** A code from an authenticator app, or a recovery code. */
 export const SecondFactor = TypedCode.min(1);
+
+/** The cookie then works only together with it, so a page can sign out offline by forgetting it. */
+const CookieSecret = z.string().min(16).max(128);
+const RecoveryCodes = z.object({ recoveryCodes: z.array(z.string()) });
 
 /** `refreshToken` is absent where it travels in a cookie. */
 const Tokens = z.object({ accessToken: z.string(), refreshToken: z.string().optional() });
@@ -86,6 +99,7 @@ export const authApi = {
       code: EmailCode,
       totp: SecondFactor.optional(),
       cookie: z.boolean().optional(),
+      cookieSecret: CookieSecret.optional(),
     }),
     reply: Tokens.extend({ user: User }),
   },
@@ -94,7 +108,14 @@ export const authApi = {
     path: '/auth/refresh',
     summary: 'Exchanges a refresh token for new tokens',
     open: true,
-    body: z.object({ refreshToken: z.string().max(512).optional() }).nullish(),
+    body: z
+      .object({
+        refreshToken: z.string().max(512).optional(),
+        cookieSecret: CookieSecret.optional(),
+        /** Whom the caller expects to be. Anyone else's sign-in is refused. */
+        userId: Id.optional(),
+      })
+      .nullish(),
     reply: Tokens,
   },
   logout: {
@@ -118,7 +139,14 @@ export const accountApi = {
     path: '/me/totp/confirm',
     summary: 'Turns two-factor on',
     body: z.object({ code: SecondFactor }),
-    reply: z.object({ recoveryCodes: z.array(z.string()) }),
+    reply: RecoveryCodes,
+  },
+  renewRecoveryCodes: {
+    method: 'POST',
+    path: '/me/totp/recovery-codes',
+    summary: 'Replaces the recovery codes',
+    body: z.object({ code: SecondFactor }),
+    reply: RecoveryCodes,
   },
   stopTotp: {
     method: 'DELETE',
@@ -144,8 +172,8 @@ export const accountApi = {
   remove: {
     method: 'DELETE',
     path: '/me',
-    summary: 'Deletes the account',
-    body: z.object({ email: Email, totp: SecondFactor.optional() }),
+    summary: 'Deletes the account, given a fresh code from POST /auth/code',
+    body: z.object({ email: Email, code: EmailCode, totp: SecondFactor.optional() }),
     repeatable: false,
   },
 } satisfies Endpoints;

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 
+import { LeftBehind } from './LeftBehind';
+
 import { Banner, Form, Input, SafeFrame, verbatim } from '~/components/common';
 import { Wordmark } from '~/components/shell/Wordmark';
 import type { SignIn } from '~/hooks/account/useSignIn';
@@ -18,6 +20,7 @@ export function EmailStep({ signIn }: { signIn: SignIn }): ReactElement {
         title={t('auth.email.title')}
         subtitle={t('auth.email.subtitle')}
         error={signIn.error}
+        footer={<LeftBehind />}
         submit={{
           label: t('auth.email.submit'),
           onPress: signIn.submit,

@@ -1,5 +1,6 @@
 import { Email, EmailCode, Failure, hasCode, type ServerInfo } from '@docvault/protocol';
 import { useState } from 'react';
+import { useStore } from 'zustand';
 
 import { useAction } from '../common/useAction';
 import { useCountdown } from '../common/useCountdown';
@@ -43,10 +44,9 @@ export interface SignIn {
 }
 
 export function useSignIn(): SignIn {
-  const [last] = useState(() => {
-    const state = session.state.getState();
-    return state.phase === 'signedOut' ? state : undefined;
-  });
+  const last = useStore(session.state, (state) =>
+    state.phase === 'signedOut' ? state : undefined
+  );
   const [values, setValues] = useState({
     server: last?.serverUrl ?? defaultServerUrl,
     email: last?.email ?? '',

@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 
 import { events, routes } from './table';
 import { ACTORS, createWorld, PRIVATE, SHARED, type Actor, type World } from './world';
+import { deleteAccount } from '../support/account';
 import { startTestServer } from '../support/server';
 import { connectSocket, type TestSocket } from '../support/socket';
 
@@ -87,7 +88,7 @@ test('what a deleted account had shared is closed at once', async () => {
   const { server, owner, users, file, folder, note, linkToken, tickets } = await createWorld();
   const socket = await connectSocket(server.url, users.editor);
   await socket.ask('note:join', { noteId: note.id });
-  await owner.delete('/me', { email: owner.email });
+  await deleteAccount(owner);
 
   const items = [`/files/${file.id}`, `/folders/${folder.id}`, `/notes/${note.id}`];
   for (const route of [...items, `/content/${tickets.editor.file}`])

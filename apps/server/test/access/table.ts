@@ -64,6 +64,7 @@ export const routes: Case[] = [
   ['GET /me', personal(200)],
   ['POST /me/totp', personal(200)],
   ['POST /me/totp/confirm', personal(401), () => ({ body: { code: 'wrong' } })],
+  ['POST /me/totp/recovery-codes', personal(409), () => ({ body: { code: 'wrong' } })],
   ['DELETE /me/totp', personal(204), () => ({ body: { code: 'wrong' } })],
   ['GET /me/export', personal(200)],
   ['POST /me/export/ticket', personal(200)],
@@ -164,7 +165,7 @@ export const routes: Case[] = [
   ['GET /s/{token}/content', open(200), (w) => ({ token: w.linkToken, query: { id: w.file.id } })],
   ['GET /s/{token}/content', open(404), (w) => ({ token: w.linkToken, query: { id: w.privateFile.id } })],
 
-  ['DELETE /me', personal(204, 400), (w) => ({ body: { email: w.owner.email } })],
+  ['DELETE /me', personal(204, 400), ({ owner: { post, email } }) => post('/auth/code', { email }).then(() => ({ body: { email, code: '123456' } }))],
 ];
 
 const listeners = ['ok', 'ok', 'ok', 'unauthorized', 'notFound', 'notFound', 'accountDeleted'];

@@ -1,3 +1,4 @@
+import { deleteAccount } from '../support/account';
 import { connectService } from '../support/connectors';
 import { createFolder, uploadFile } from '../support/drive';
 import { httpClient, startTestServer } from '../support/server';
@@ -73,7 +74,7 @@ export async function createWorld() {
     };
   }
   for (const { id } of toRevoke) await owner.delete(`/shares/${id}`);
-  await deleted.delete('/me', { email: deleted.email });
+  await deleteAccount(deleted);
 
   return {
     server,

@@ -4,12 +4,19 @@ import { randomBytes } from 'node:crypto';
 import { TOTP } from 'otpauth';
 import { describe, expect, test } from 'vitest';
 
+import { deleteAccount } from '../support/account';
 import { addScripted, connectService } from '../support/connectors';
 import { createFolder, sha256, storedObjects, uploadFile } from '../support/drive';
-import { httpClient, startTestServer, type TestUser } from '../support/server';
+import { httpClient, startTestServer } from '../support/server';
 
 describe('deleting the account', () => {
-  const leave = (user: TestUser, totp?: string) => user.delete('/me', { email: user.email, totp });
+  test('takes a fresh e-mail code, and not the one that signed in', async () => {
+    const user = await (await startTestServer()).signIn();
+    const { email } = user;
+    expect((await user.delete('/me', { email })).body.error.message).toMatch(/^code: /);
+    expect((await user.delete('/me', { email, code: '123456' })).code).toBe('invalidCode');
+    expect((await deleteAccount(user)).status).toBe(204);
+  });
 
   test('takes the address and the second factor', async () => {
     const server = await startTestServer();
@@ -17,11 +24,12 @@ describe('deleting the account', () => {
     const { secret } = (await user.post('/me/totp')).body;
     const code = new TOTP({ secret }).generate({ timestamp: server.clock.now() });
     const [recovery] = (await user.post('/me/totp/confirm', { code })).body.recoveryCodes;
-    expect((await user.delete('/me', { email: 'other@example.org', totp: recovery })).status).toBe(
-      400
-    );
-    expect((await leave(user)).code).toBe('totpRequired');
-    expect((await leave(user, recovery)).status).toBe(204);
+    expect(
+      (await user.delete('/me', { email: 'other@example.org', code: '123456', totp: recovery }))
+        .status
+    ).toBe(400);
+    expect((await deleteAccount(user)).code).toBe('totpRequired');
+    expect((await deleteAccount(user, recovery)).status).toBe(204);
   });
 
   test('ends sign-ins, links and runs at once, and blocks the address for 30 days', async () => {
@@ -39,7 +47,7 @@ describe('deleting the account', () => {
     await (await connectService(server, user, 'scripted')).start();
     await expect.poll(() => signal).toBeDefined();
 
-    await leave(user);
+    await deleteAccount(user);
     expect(signal.aborted).toBe(true);
     expect((await user.get('/me')).code).toBe('accountDeleted');
     expect((await server.anonymous.post('/auth/refresh', user.tokens)).code).toBe('accountDeleted');
@@ -101,7 +109,7 @@ describe('deleting the account', () => {
       await (await connectService(server, user, slug)).run();
     expect(await storedObjects(server, user.id)).not.toEqual([]);
 
-    await leave(user);
+    await deleteAccount(user);
     await server.advance(10 * MINUTE);
     expect(await storedObjects(server, user.id)).toEqual([]);
     expect(await rowCounts()).toEqual({ ...before, blockedAddresses: 1 });

@@ -98,6 +98,14 @@ describe('tokens', () => {
     expect((await httpClient(server.url, () => third.accessToken).get('/me')).status).toBe(401);
   });
 
+  test("a caller that expects one user is never given another's token", async () => {
+    const { server, user } = await signedIn();
+    const { id: userId } = await server.signIn('other@example.org');
+    const reply = await server.anonymous.post('/auth/refresh', { ...user.tokens, userId });
+    expect(reply.code).toBe('signedOut');
+    expect((await user.get('/me')).status).toBe(200);
+  });
+
   test('an invented refresh token ends nothing', async () => {
     const { user, refresh } = await signedIn();
     const [sessionId] = user.tokens.refreshToken.split('.');

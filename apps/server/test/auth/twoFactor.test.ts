@@ -85,3 +85,12 @@ test('turning two-factor off, or drawing a new secret, takes a code', async () =
   expect((await user.delete('/me/totp', { code: current() })).status).toBe(204);
   expect((await verify()).status).toBe(200);
 });
+
+test('new recovery codes take a second factor, and end the old ones', async () => {
+  const { user, current, recoveryCodes, verify } = await withTwoFactor();
+  const renew = (code: string) => user.post('/me/totp/recovery-codes', { code });
+  expect((await renew('000000')).code).toBe('invalidTotp');
+  const renewed = (await renew(current())).body.recoveryCodes;
+  expect((await verify(recoveryCodes[0])).code).toBe('invalidTotp');
+  expect((await verify(renewed[9])).status).toBe(200);
+});

@@ -4,6 +4,7 @@ import { cp } from 'node:fs/promises';
 import { expect, test } from 'vitest';
 
 import { RunFailure, type Connector } from '../../src/features/connectors/kit/connector';
+import { deleteAccount } from '../support/account';
 import {
   addScripted,
   addScriptedWithSms,
@@ -171,7 +172,7 @@ test('a run whose claim another node has taken writes nothing more, and is stopp
 
 test('deleting the user ends the run at once', async () => {
   const { server, user, signal, answerLate } = await hanging();
-  expect((await user.delete('/me', { email: user.email })).status).toBe(204);
+  expect((await deleteAccount(user)).status).toBe(204);
   expect(signal.aborted).toBe(true);
   await answerLate();
   await server.context.runs.idle();

@@ -4,6 +4,7 @@ import { randomBytes } from 'node:crypto';
 import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { bundleServer } from '../../../../scripts/bundleServer';
+import { deleteAccount } from '../support/account';
 import { TestClock } from '../support/clock';
 import { addScripted, connectService, gate, listed } from '../support/connectors';
 import { chunkOf, sha256, startUpload, storedObjects, uploadFile } from '../support/drive';
@@ -140,7 +141,7 @@ test('the purge runs once', async () => {
   const { first, second, owner } = await startTwoNodes();
   await uploadFile(owner, 'large.bin', randomBytes(2_000_000));
   const purges = [first, second].map(({ context }) => vi.spyOn(context.chunks, 'removeOwner'));
-  await owner.delete('/me', { email: owner.email });
+  await deleteAccount(owner);
   await first.advance(10 * MINUTE);
   await second.advance(0);
   expect(purges.flatMap(({ mock }) => mock.calls)).toEqual([[owner.id]]);

@@ -7,6 +7,7 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 import { readSettings } from '../../src/platform/basics/settings';
 import { migrate } from '../../src/platform/database/migrate';
 import { openDatabase, sqliteFile } from '../../src/platform/database/open';
+import { deleteAccount } from '../support/account';
 import { everyByteUnder, scratchFolder, startTestServer } from '../support/server';
 
 /** Holds the next sync of SQLite's log until the test lets it go, or fails it. */
@@ -89,7 +90,7 @@ test('no file keeps the key of a deleted account, nor its address after the purg
     (await everyByteUnder(server.dataDir)).includes(trace);
   expect(await isOnDisk(wrappedKey)).toBe(true);
 
-  await user.delete('/me', { email: user.email });
+  await deleteAccount(user);
   expect(await isOnDisk(wrappedKey)).toBe(false);
   await server.advance(10 * MINUTE);
   expect(await isOnDisk(user.email)).toBe(false);

@@ -10,10 +10,17 @@ export interface Api {
   accessToken(refused?: string): Promise<string>;
 }
 
+export interface SignIn {
+  userId: string;
+  /** In a browser, the cookie works only together with it. */
+  secret?: string;
+  accessToken?: string;
+}
+
 interface ApiParts {
   platform: Platform;
   send: Call;
-  firstToken: string | undefined;
+  signIn: SignIn;
   /** Aborted once this sign-in is over. */
   ended: AbortSignal;
   onRefreshed(): Promise<void>;
@@ -21,8 +28,8 @@ interface ApiParts {
 }
 
 export function createApi(parts: ApiParts): Api {
-  const { platform, send, firstToken, ended, onRefreshed, onRefused } = parts;
-  let token = firstToken;
+  const { platform, send, signIn, ended, onRefreshed, onRefused } = parts;
+  let token = signIn.accessToken;
   let refreshing: Promise<string> | undefined;
 
   function requireSignedIn(): void {
@@ -38,10 +45,10 @@ export function createApi(parts: ApiParts): Api {
 
   async function refresh(): Promise<string> {
     requireSignedIn();
-    const refreshToken = platform.refreshTokenInCookie
-      ? null
-      : await platform.keystore.get('refreshToken');
-    const issued = await send(authApi.refresh, { body: refreshToken ? { refreshToken } : {} });
+    const proof = platform.refreshTokenInCookie
+      ? { cookieSecret: signIn.secret }
+      : { refreshToken: (await platform.keystore.get('refreshToken')) ?? undefined };
+    const issued = await send(authApi.refresh, { body: { ...proof, userId: signIn.userId } });
     requireSignedIn();
     if (issued.refreshToken) await platform.keystore.set('refreshToken', issued.refreshToken);
     await onRefreshed();

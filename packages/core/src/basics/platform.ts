@@ -37,12 +37,20 @@ export interface Network {
   subscribe(listener: (state: NetworkState) => void): () => void;
 }
 
+/** The other tabs of a browser, which share this one's storage. */
+export interface Tabs {
+  /** Tells them that someone signed in or out. */
+  tell(): void;
+  onTold(listener: () => void): void;
+}
+
 /** What every part of the core needs from a device. A feature declares its further needs itself. */
 export interface Platform {
   storage: KeyValueStore;
   keystore: Keystore;
   clock: Clock;
   network: Network;
+  tabs?: Tabs;
   /** A random UUID. */
   randomId(): string;
   /** Runs tasks of one name in turn; in a browser, across tabs. */

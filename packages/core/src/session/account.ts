@@ -1,6 +1,6 @@
 import { accountApi, User } from '@docvault/protocol';
 
-import { createApi, type Api } from '../api/api';
+import { createApi, type Api, type SignIn } from '../api/api';
 import { createLive, type Live } from '../api/live';
 import { createResource, type Resource } from '../api/resource';
 import { createRollback, type Rollback } from '../api/rollback';
@@ -54,10 +54,11 @@ export const storagePrefix = ({ serverUrl, userId }: Identity): string => `${ser
 
 export function openAccount(
   platform: Platform,
-  identity: Identity,
-  firstToken: string | undefined,
+  signIn: Identity & SignIn,
   onRefused: (reason: Ending) => Promise<void>
 ): OpenAccount {
+  const { serverUrl, userId, email } = signIn;
+  const identity = { serverUrl, userId, email };
   const ending = new AbortController();
   const ended = ending.signal;
   const storage = accountStorage(platform.storage, storagePrefix(identity), ended);
@@ -65,7 +66,7 @@ export function openAccount(
   const api = createApi({
     platform,
     send: createTransport(platform, identity.serverUrl, rollback),
-    firstToken,
+    signIn,
     ended,
     onRefreshed: () => rollback.settle('signIn').catch(() => undefined),
     async onRefused(reason) {

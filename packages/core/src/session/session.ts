@@ -17,15 +17,10 @@ import {
   type OpenAccount,
 } from './account';
 import { parseServerAddress } from './serverAddress';
+import { isSameAccount, SignIns, type SignInRecord } from './signIns';
 import { createTransport } from '../api/transport';
 import { keystoreSlots, type KeystoreSlot, type Platform } from '../basics/platform';
 import { removeUnder } from '../storage/keys';
-
-const LAST_SIGN_IN = 'lastSignIn';
-
-interface LastSignIn extends Identity {
-  signedIn: boolean;
-}
 
 export type SessionState =
   | { phase: 'starting' }
@@ -49,73 +44,116 @@ export interface Session {
   /** Wipes keys, caches and unsent work: warn first if `account.unsent()` is not zero. */
   signOut(): Promise<void>;
   deleteAccount(proof: Input<typeof accountApi.remove>['body']): Promise<void>;
+  /** The accounts whose data is still on this device, though a server ended their sign-in. */
+  leftBehind(): Promise<Identity[]>;
+  /** Wipes one of those. `attach` makes the features that keep files, so that they can remove them. */
+  erase(identity: Identity, attach: (account: Account) => unknown): Promise<void>;
 }
 
 export function createSession(platform: Platform): Session {
   const { storage, keystore } = platform;
   const state = createStore<SessionState>(() => ({ phase: 'starting' }));
-  let current: OpenAccount | undefined;
-  let restoring: Promise<void> | undefined;
-
-  const readLast = async (): Promise<LastSignIn | null> =>
-    JSON.parse((await storage.get(LAST_SIGN_IN)) ?? 'null') as LastSignIn | null;
-  const saveLast = (last: LastSignIn): Promise<void> =>
-    storage.set(LAST_SIGN_IN, JSON.stringify(last));
+  const signIns = new SignIns(storage);
+  // Changes of who is signed in take turns, whether they come from the user, the server or a tab.
+  const inTurn = (work: () => Promise<void>): Promise<void> => platform.exclusive('signIn', work);
+  let current: (OpenAccount & { record: SignInRecord }) | undefined;
 
   async function forget(slots: readonly KeystoreSlot[]): Promise<void> {
     await Promise.all(slots.map((slot) => keystore.remove(slot)));
   }
 
-  function open(identity: Identity, accessToken?: string): void {
-    // A server's word never wipes the device: it may be lying, and this may be the only copy.
-    const opened = openAccount(platform, identity, accessToken, async (endedBy) => {
-      if (current !== opened) return;
-      await close({ ...identity, endedBy }, async () => {
-        await saveLast({ ...identity, signedIn: false });
-        await forget(['refreshToken', 'connectorKey']);
-      });
-    });
-    current = opened;
+  function open(record: SignInRecord, accessToken?: string): void {
+    const opened = openAccount(platform, { ...record, accessToken }, (endedBy) =>
+      change(async () => {
+        if (current?.record !== record) return;
+        // A server's word never wipes the device: it may be lying, and this may be the only copy.
+        await close({ ...record, endedBy }, async () => {
+          await signIns.save({ ...record, signedIn: false, secret: undefined, endedBy });
+          await forget(['refreshToken', 'connectorKey']);
+        });
+      })
+    );
+    current = { ...opened, record };
     state.setState({ phase: 'signedIn', account: opened.account }, true);
   }
 
   async function close(
     { serverUrl, email, endedBy }: Omit<Extract<SessionState, { phase: 'signedOut' }>, 'phase'>,
-    cleanUp: () => Promise<void>
+    cleanUp?: () => Promise<void>
   ): Promise<void> {
     current?.end();
     current = undefined;
     try {
-      await cleanUp();
+      await cleanUp?.();
     } finally {
       state.setState({ phase: 'signedOut', serverUrl, email, endedBy }, true);
     }
   }
 
-  function leave({ account, wipeFeatures }: OpenAccount): Promise<void> {
-    return close({ serverUrl: account.serverUrl }, async () => {
-      await storage.remove([LAST_SIGN_IN]);
-      await Promise.all([
-        forget(keystoreSlots),
-        wipeFeatures(),
-        removeUnder(storage, storagePrefix(account)),
-      ]);
+  /** Takes up the sign-in that storage holds, which another tab may have changed. */
+  async function follow(): Promise<void> {
+    const last = await signIns.last();
+    if (current) {
+      if (last?.secret === current.record.secret) return;
+      await close(last ?? {}, () => forget(keystoreSlots));
+      return follow();
+    }
+    // iOS keeps keystore entries after the app is removed.
+    if (!last) return close({}, () => forget(keystoreSlots));
+    if (!last.signedIn) return close(last);
+    if (last.secret) return open(last);
+    // A sign-in of format 1 has none yet.
+    await signIns.save({ ...last, secret: platform.randomId() });
+    return follow();
+  }
+
+  /** Runs `work` once this tab has caught up with the others, and then tells them. */
+  function change(work: () => Promise<void>): Promise<void> {
+    return inTurn(async () => {
+      if (current) await follow();
+      await work().finally(() => platform.tabs?.tell());
     });
   }
 
-  async function restore(): Promise<void> {
-    const last = await readLast();
-    if (last?.signedIn)
-      return open({ serverUrl: last.serverUrl, userId: last.userId, email: last.email });
-    await close(last ?? {}, async () => {
-      // iOS keeps keystore entries after the app is removed.
-      if (!last) await forget(keystoreSlots);
-    });
+  async function wipe({ account, wipeFeatures }: OpenAccount): Promise<void> {
+    const last = await signIns.last();
+    await signIns.forget(account);
+    // The other tabs must stop writing.
+    platform.tabs?.tell();
+    await Promise.all([
+      last && isSameAccount(last, account) && forget(keystoreSlots),
+      wipeFeatures(),
+      removeUnder(storage, storagePrefix(account)),
+    ]);
   }
+
+  function leave(leaving: OpenAccount): Promise<void> {
+    const { serverUrl } = leaving.account;
+    return change(() =>
+      // Another tab may have signed someone else in meanwhile.
+      current && !isSameAccount(current.account, leaving.account)
+        ? wipe(leaving)
+        : close({ serverUrl }, () => wipe(leaving))
+    );
+  }
+
+  const restore = (): Promise<void> => inTurn(follow);
+  platform.tabs?.onTold(restore);
 
   return {
     state,
-    restore: () => (restoring ??= restore()),
+    restore,
+    leftBehind: () => signIns.leftBehind(),
+    erase: (identity, attach) =>
+      change(async () => {
+        const leftBehind = await signIns.leftBehind();
+        if (!leftBehind.some((left) => isSameAccount(left, identity))) return;
+        const opened = openAccount(platform, identity, async () => undefined);
+        attach(opened.account);
+        opened.end();
+        await wipe(opened);
+        if (!current) await close({ serverUrl: identity.serverUrl });
+      }),
     async findServer(typed) {
       const serverUrl = parseServerAddress(typed, platform.allowsPrivateHttp);
       return {
@@ -130,18 +168,22 @@ export function createSession(platform: Platform): Session {
     sendCode: (serverUrl, email) =>
       createTransport(platform, serverUrl)(authApi.sendCode, { body: { email } }),
     async signIn(serverUrl, proof) {
-      const body = { ...proof, cookie: platform.refreshTokenInCookie };
-      const { accessToken, refreshToken, user } = await createTransport(platform, serverUrl)(
-        authApi.verify,
-        { body }
+      const secret = platform.randomId();
+      const cookie = platform.refreshTokenInCookie;
+      const body = { ...proof, cookie, cookieSecret: cookie ? secret : undefined };
+      // The late reply to another tab's refresh would put the old cookie back.
+      const { accessToken, refreshToken, user } = await platform.exclusive('refresh', () =>
+        createTransport(platform, serverUrl)(authApi.verify, { body })
       );
-      const identity = { serverUrl, userId: user.id, email: user.email };
-      const last = await readLast();
-      if (!last || storagePrefix(last) !== storagePrefix(identity)) await forget(keystoreSlots);
-      if (refreshToken) await keystore.set('refreshToken', refreshToken);
-      await saveLast({ ...identity, signedIn: true });
-      current?.end();
-      open(identity, accessToken);
+      const record = { serverUrl, userId: user.id, email: user.email, signedIn: true, secret };
+      await change(async () => {
+        const last = await signIns.last();
+        current?.end();
+        if (!last || !isSameAccount(last, record)) await forget(keystoreSlots);
+        if (refreshToken) await keystore.set('refreshToken', refreshToken);
+        await signIns.save(record);
+        open(record, accessToken);
+      });
     },
     async signOut() {
       const leaving = current;

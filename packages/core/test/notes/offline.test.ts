@@ -176,3 +176,21 @@ test('deleting a note with unsent edits leaves no copy, and offline it fails and
   expect(await storedNotes(ben)).toEqual([]);
   expect(listOn(b)).toEqual([]);
 });
+
+test('text that the server has no room for stays on the device, and is sent once it has', async () => {
+  const server = await startTestServer();
+  const owner = await server.signIn();
+  const note = await createNote(owner, 'bread');
+  const device = await onlineDevice(server.url);
+  const editor = await openNote(device, note.id);
+  const hold = (notesBytes: number) =>
+    server.context.db.updateTable('users').set({ notesBytes }).execute();
+  await hold(2 ** 40);
+  await append(editor, ', jam');
+  expect(editor.state.getState().saveError).toMatchObject({ code: 'storageFull' });
+
+  await device.relaunch();
+  await hold(0);
+  await goOnline(device);
+  await expect.poll(() => storedNotes(owner)).toEqual([['Plans', 'bread, jam']]);
+});

@@ -1,6 +1,7 @@
 import { accountApi, MINUTE } from '@docvault/protocol';
 import { expect, test, vi } from 'vitest';
 
+import { deleteAccount } from '../../../../apps/server/test/support/account';
 import { startTestServer } from '../../../../apps/server/test/support/server';
 import { createDevice } from '../support/device';
 import { jsonAnswer, startProxy } from '../support/proxy';
@@ -96,4 +97,24 @@ test('a fresh install clears what the keystore kept', async () => {
   phone.secrets.set('refreshToken', 'old').set('vaultKey', 'old');
   await phone.session.restore();
   expect(phone.secrets.size).toBe(0);
+});
+
+test("a device that missed the account's deletion says so, and erases its data when asked", async () => {
+  const { server, proxy, phone, me } = await signedInBehindProxy();
+  await deleteAccount(await server.signIn());
+  await server.advance(20 * MINUTE);
+  await expect(me()).rejects.toMatchObject({ code: 'accountDeleted' });
+  await phone.relaunch();
+  expect(phone.session.state.getState()).toMatchObject({ endedBy: 'accountDeleted' });
+
+  await phone.signIn(proxy.url, 'next@example.org');
+  const [left] = await phone.session.leftBehind();
+  const holdsItsData = () => JSON.stringify([...phone.stored]).includes(left.userId);
+  expect([left.email, holdsItsData()]).toEqual(['owner@example.org', true]);
+  const wipe = vi.fn();
+  await phone.session.erase(left, (account) => account.onLeaving({ wipe }));
+  expect(holdsItsData()).toBe(false);
+  expect(wipe).toHaveBeenCalledOnce();
+  await phone.relaunch();
+  expect(await me()).toMatchObject({ email: 'next@example.org' });
 });

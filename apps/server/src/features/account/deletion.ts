@@ -5,7 +5,7 @@ import { wipeErased } from '../../platform/wipeErased';
 import { announceToMembers } from '../access/announce';
 import { emailHashOf } from '../auth/emailCodes';
 import { sessionIdsOf, sessionsEnded } from '../auth/sessions';
-import { requireSecondFactor } from '../auth/twoFactor';
+import { requireFreshProof } from '../auth/signIn';
 import { getUser } from '../users/users';
 
 const BLOCKED_FOR = 30 * DAY;
@@ -21,7 +21,7 @@ export async function requestDeletion(
   const { email } = await getUser(context, userId);
   if (proof.email !== email)
     throw new ApiError('invalidRequest', 'email: not the address of this account');
-  await requireSecondFactor(context, userId, proof.totp);
+  await requireFreshProof(context, userId, proof);
 
   const now = context.clock.now();
   const until = now + BLOCKED_FOR;
@@ -33,8 +33,8 @@ export async function requestDeletion(
       .execute();
     await db
       .insertInto('blockedAddresses')
-      .values({ emailHash: emailHashOf(context, email), until })
-      .onConflict((conflict) => conflict.column('emailHash').doUpdateSet({ until }))
+      .values({ emailHash: emailHashOf(context, email), userId, until })
+      .onConflict((conflict) => conflict.column('emailHash').doUpdateSet({ userId, until }))
       .execute();
   });
   context.keys.forget(userId);

@@ -5,13 +5,21 @@ import { exportPath, sendExport, sendExportByTicket } from './export';
 import type { Feature } from '../../platform/feature';
 import { publicOrigin } from '../../platform/http/origin';
 import { wipeErased } from '../../platform/wipeErased';
-import { confirmTwoFactor, startTwoFactor, stopTwoFactor } from '../auth/twoFactor';
+import {
+  confirmTwoFactor,
+  renewRecoveryCodes,
+  startTwoFactor,
+  stopTwoFactor,
+} from '../auth/twoFactor';
 import { getUser } from '../users/users';
 
 export const account: Feature = ({ context, route, jobs }) => {
   route(accountApi.me, ({ userId }) => getUser(context, userId));
   route(accountApi.startTotp, ({ userId }) => startTwoFactor(context, userId));
   route(accountApi.confirmTotp, ({ userId, body }) => confirmTwoFactor(context, userId, body.code));
+  route(accountApi.renewRecoveryCodes, ({ userId, body }) =>
+    renewRecoveryCodes(context, userId, body.code)
+  );
   route(accountApi.stopTotp, ({ userId, body }) => stopTwoFactor(context, userId, body.code));
   route(accountApi.export, (call) => sendExport(context, call.userId, call));
   route(accountApi.exportTicket, async ({ sessionId, request }) => ({

@@ -76,16 +76,29 @@ export async function startSession(context: Context, ownerId: string): Promise<R
   return tokensFor(context, id, token);
 }
 
+/** The purge takes an account's sign-ins with it, and leaves only this trace. */
+async function wasDeleted({ db }: Context, userId: string): Promise<boolean> {
+  const block = db.selectFrom('blockedAddresses').select('until').where('userId', '=', userId);
+  return (await block.executeTakeFirst()) !== undefined;
+}
+
 /** A token stays good until its successor is first used, so a lost reply signs nobody out. */
-export async function refreshSession(context: Context, token: string): Promise<Required<Tokens>> {
+export async function refreshSession(
+  context: Context,
+  token: string,
+  userId?: string
+): Promise<Required<Tokens>> {
   const { db, keys, clock } = context;
   const [sessionId = '', secret = ''] = token.split('.');
   const genuine = timingSafeEqual(
     Buffer.from(hashOf(context, token)),
     Buffer.from(hashOf(context, refreshTokenOf(context, sessionId, secret)))
   );
-  const session = genuine ? await liveSession(context, sessionId) : undefined;
-  if (!session) throw signedOut();
+  if (!genuine) throw signedOut();
+  const session = await liveSession(context, sessionId);
+  if (!session)
+    throw userId && (await wasDeleted(context, userId)) ? accountDeleted() : signedOut();
+  if (userId && userId !== session.ownerId) throw signedOut();
 
   // A successor's secret is the keyed hash of its parent's stored hash: no token is kept.
   const successorOf = (tokenHash: string): string =>

@@ -13,6 +13,8 @@ const WRONG_CODES_BEFORE_LOCK = 5;
 const LOCK_DURATION = 15 * MINUTE;
 const RECOVERY_CODES = 10;
 
+type RecoveryCodes = Reply<typeof accountApi.confirmTotp>;
+
 const invalidTotp = (): ApiError =>
   new ApiError('invalidTotp', 'The two-factor code is wrong or was already used');
 const locked = (until: number): ApiError =>
@@ -101,13 +103,25 @@ export async function startTwoFactor(
   };
 }
 
+/** They replace any earlier ones. */
+async function drawRecoveryCodes(transaction: Context, ownerId: string): Promise<RecoveryCodes> {
+  const { db } = transaction;
+  const codes = Array.from({ length: RECOVERY_CODES }, () => randomBytes(8).toString('hex'));
+  await db.deleteFrom('recoveryCodes').where('ownerId', '=', ownerId).execute();
+  await db
+    .insertInto('recoveryCodes')
+    .values(codes.map((code) => ({ id: recoveryHashOf(transaction, ownerId, code), ownerId })))
+    .execute();
+  return { recoveryCodes: codes.map((code) => code.replace(/(.{4})(?!$)/g, '$1-')) };
+}
+
 export async function confirmTwoFactor(
   context: Context,
   userId: string,
   code: string
-): Promise<Reply<typeof accountApi.confirmTotp>> {
-  const codes = Array.from({ length: RECOVERY_CODES }, () => randomBytes(8).toString('hex'));
-  await inTransaction(context, async ({ db, keys }) => {
+): Promise<RecoveryCodes> {
+  return inTransaction(context, async (transaction) => {
+    const { db, keys } = transaction;
     const { totpPendingSecret } = await lockOwner(db, userId);
     if (!totpPendingSecret) throw new ApiError('conflict', 'No two-factor setup is under way');
     const key = await keys.of(db, userId);
@@ -123,18 +137,22 @@ export async function confirmTwoFactor(
       })
       .where('id', '=', userId)
       .execute();
-    await db
-      .insertInto('recoveryCodes')
-      .values(
-        codes.map((recovery) => ({
-          id: recoveryHashOf(context, userId, recovery),
-          ownerId: userId,
-        }))
-      )
-      .execute();
+    announce(transaction, userId, 'account');
+    return drawRecoveryCodes(transaction, userId);
   });
-  announce(context, userId, 'account');
-  return { recoveryCodes: codes.map((recovery) => recovery.replace(/(.{4})(?!$)/g, '$1-')) };
+}
+
+export async function renewRecoveryCodes(
+  context: Context,
+  userId: string,
+  code: string
+): Promise<RecoveryCodes> {
+  await requireSecondFactor(context, userId, code);
+  return inTransaction(context, async (transaction) => {
+    const { totpSecret } = await lockOwner(transaction.db, userId);
+    if (!totpSecret) throw new ApiError('conflict', 'Two-factor is off');
+    return drawRecoveryCodes(transaction, userId);
+  });
 }
 
 export async function stopTwoFactor(context: Context, userId: string, code: string): Promise<void> {

@@ -1,4 +1,4 @@
-import { ApiError, DAY, limits } from '@docvault/protocol';
+import { ApiError, DAY, heldBytes, limits } from '@docvault/protocol';
 
 import type { DriveEdit } from './edit';
 import { dropVersions } from './release';
@@ -14,9 +14,6 @@ export function requireFewer(count: number, kind: keyof typeof COUNTED): void {
   if (count >= limits[kind])
     throw new ApiError('tooManyItems', `An account holds at most ${limits[kind]} ${COUNTED[kind]}`);
 }
-
-const heldBytes = (owner: Row<'users'>): number =>
-  owner.usedBytes + owner.versionsBytes + owner.reservedBytes;
 
 export const freeBytes = (owner: Row<'users'>): number => owner.quotaBytes - heldBytes(owner);
 

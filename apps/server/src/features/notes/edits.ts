@@ -11,7 +11,9 @@ import Delta from 'quill-delta';
 
 import { announceNoteChange, tellEditors } from './audience';
 import { changeNote, noteRow, sealContent } from './notes';
+import { addNotesBytes, hasRoom, removeEdits, storageFull } from './room';
 import type { Context } from '../../platform/context';
+import type { Row } from '../../platform/database/schema';
 import type { SealingKey } from '../../platform/keys/sealingKey';
 import type { CallerSocket } from '../../platform/sockets/realtime';
 import { requireAccess } from '../access/access';
@@ -73,25 +75,29 @@ export async function readHistory(
 // A repeat of an edit that was cut from the history names a version that was cut too, so it is
 // refused as stale and never applied twice.
 async function cutHistory(
-  { db }: Context,
+  transaction: Context,
   noteId: string,
-  { version, editBytes }: { version: number; editBytes: number }
-): Promise<void> {
-  const edits = db.selectFrom('noteEdits').where('noteId', '=', noteId);
-  const oldestKept = edits
+  { version, editBytes }: { version: number; editBytes: number },
+  keptEdits: number
+): Promise<number> {
+  const oldestKept = await transaction.db
+    .selectFrom('noteEdits')
     .select('version')
-    .where('version', '>', version - KEPT_EDITS)
+    .where('noteId', '=', noteId)
+    .where('version', '>', version - keptEdits)
     .where('editBytes', '>', editBytes - KEPT_EDIT_BYTES)
     .orderBy('version')
-    .limit(1);
-  await db
-    .deleteFrom('noteEdits')
-    .where('noteId', '=', noteId)
-    .where('version', '<', oldestKept)
-    .execute();
+    .limit(1)
+    .executeTakeFirstOrThrow();
+  return removeEdits(transaction, noteId, oldestKept.version);
 }
 
-async function applyEdit(transaction: Context, key: SealingKey, update: Update): Promise<Applied> {
+async function applyEdit(
+  transaction: Context,
+  key: SealingKey,
+  owner: Row<'users'>,
+  update: Update
+): Promise<Applied> {
   const { db, clock } = transaction;
   const { noteId, editId } = update;
   const repeated = await db
@@ -110,20 +116,24 @@ async function applyEdit(transaction: Context, key: SealingKey, update: Update):
     new Delta(update.delta.filter((operation) => Delta.Op.length(operation) > 0))
   ).ops as TextDelta;
   const content = applyDelta(key.openText('notes.content', noteId, note.content), delta);
+  const text = sealContent(key, noteId, content);
+  const growth = text.sizeBytes - note.sizeBytes;
+  if (growth > 0 && !hasRoom(owner)) throw storageFull();
 
   const version = note.version + 1;
   const sealed = key.seal('noteEdits.delta', `${noteId}:${version}`, JSON.stringify(delta));
   const head = { version, editBytes: note.editBytes + sealed.length };
   await db
     .updateTable('notes')
-    .set({ ...head, ...sealContent(key, noteId, content), updatedAt: clock.now() })
+    .set({ ...head, ...text, updatedAt: clock.now() })
     .where('id', '=', noteId)
     .execute();
   await db
     .insertInto('noteEdits')
     .values({ ...head, noteId, editId, delta: sealed })
     .execute();
-  await cutHistory(transaction, noteId, head);
+  const freed = await cutHistory(transaction, noteId, head, hasRoom(owner) ? KEPT_EDITS : 1);
+  await addNotesBytes(transaction, owner.id, growth + sealed.length - freed);
   return { version, delta, endsPause: clock.now() - note.updatedAt > PAUSE };
 }
 
@@ -137,7 +147,7 @@ export async function editNote(
   const { result, audience } = await changeNote(
     context,
     { userId: sender.data.userId, id: noteId, right: 'write' },
-    (transaction, key) => applyEdit(transaction, key, update)
+    (transaction, key, owner) => applyEdit(transaction, key, owner, update)
   );
   const { version, delta, endsPause } = result;
   if (delta)

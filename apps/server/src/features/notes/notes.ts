@@ -10,6 +10,7 @@ import {
 import { randomUUID } from 'node:crypto';
 
 import { announceNoteChange, audienceOf, tellEditors, usersIn } from './audience';
+import { addNotesBytes, removeEdits, requireRoomForNote } from './room';
 import { announce } from '../../platform/announce';
 import type { Caller } from '../../platform/basics/caller';
 import { toTimestamp } from '../../platform/basics/clock';
@@ -60,17 +61,17 @@ export async function readNote(context: Context, id: string): Promise<Note> {
 export async function changeNote<Result>(
   context: Context,
   { userId, id, right }: { userId: string; id: string; right: Right },
-  change: (transaction: Context, key: SealingKey) => Promise<Result>
+  change: (transaction: Context, key: SealingKey, owner: Row<'users'>) => Promise<Result>
 ): Promise<{ result: Result; audience: Caller[] }> {
   const note = { type: 'note', id } as const;
   return inTransaction(context, async (transaction) => {
     const { ownerId, role } = await requireAccess(transaction, userId, note, right);
-    await lockOwner(transaction.db, ownerId);
+    const owner = await lockOwner(transaction.db, ownerId);
     // A revocation may have held the lock.
     if (role !== 'owner') await requireAccess(transaction, userId, note, right);
     const audience = await audienceOf(transaction, id);
     const key = await transaction.keys.of(transaction.db, ownerId);
-    return { audience, result: await change(transaction, key) };
+    return { audience, result: await change(transaction, key, owner) };
   });
 }
 
@@ -79,17 +80,7 @@ export async function getNote(context: Context, userId: string, id: string): Pro
   return readNote(context, id);
 }
 
-/** Notes are outside the quota, so their number bounds what one account can store. */
-async function requireRoomFor({ db }: Context, ownerId: string, id: string): Promise<void> {
-  const { others } = await db
-    .selectFrom('notes')
-    .select((note) => note.fn.countAll<number>().as('others'))
-    .where('ownerId', '=', ownerId)
-    .where('id', '!=', id)
-    .executeTakeFirstOrThrow();
-  if (others >= limits.notes)
-    throw new ApiError('tooManyNotes', `An account holds at most ${limits.notes} notes`);
-}
+const idInUse = (): ApiError => new ApiError('conflict', 'This id is in use');
 
 export async function createNote(
   context: Context,
@@ -99,9 +90,15 @@ export async function createNote(
   const key = await context.keys.of(context.db, ownerId);
   const row = await inTransaction(context, async (transaction) => {
     const { db, clock } = transaction;
-    await lockOwner(db, ownerId);
-    await requireRoomFor(transaction, ownerId, id);
-    await db
+    const owner = await lockOwner(db, ownerId);
+    const existing = await db
+      .selectFrom('notes')
+      .selectAll()
+      .where('id', '=', id)
+      .executeTakeFirst();
+    if (existing) return existing;
+    await requireRoomForNote(transaction, owner);
+    const created = await db
       .insertInto('notes')
       .values({
         id,
@@ -113,10 +110,12 @@ export async function createNote(
         updatedAt: clock.now(),
       })
       .onConflict((conflict) => conflict.doNothing())
-      .execute();
-    return noteRow(transaction, id);
+      .returningAll()
+      .executeTakeFirstOrThrow(idInUse);
+    await addNotesBytes(transaction, ownerId, created.sizeBytes);
+    return created;
   });
-  if (row.ownerId !== ownerId) throw new ApiError('conflict', 'This id is in use');
+  if (row.ownerId !== ownerId) throw idInUse();
   announce(context, ownerId, 'notes');
   return presentNote(key, row);
 }
@@ -148,8 +147,19 @@ export async function renameNote(
 }
 
 export async function deleteNote(context: Context, userId: string, id: string): Promise<void> {
-  const { audience } = await changeNote(context, { userId, id, right: 'own' }, ({ db }) =>
-    db.deleteFrom('notes').where('id', '=', id).execute()
+  const { audience } = await changeNote(
+    context,
+    { userId, id, right: 'own' },
+    async (transaction) => {
+      const history = await removeEdits(transaction, id, Number.MAX_SAFE_INTEGER);
+      const { sizeBytes } = await transaction.db
+        .deleteFrom('notes')
+        .where('id', '=', id)
+        .returning('sizeBytes')
+        .executeTakeFirstOrThrow(notFound);
+      await addNotesBytes(transaction, userId, -(sizeBytes + history));
+      announce(transaction, userId, 'account');
+    }
   );
   const item = { itemType: 'note', noteId: id, fileId: null, folderId: null } as const;
   for (const inviteeUserId of usersIn(audience))

@@ -15,6 +15,7 @@ export async function getUser({ db }: Context, userId: string): Promise<User> {
     mfaEnabled: user.totpSecret !== null,
     quotaBytes: user.quotaBytes,
     usedBytes: user.usedBytes,
+    notesBytes: user.notesBytes,
     versionsBytes: user.versionsBytes,
     reservedBytes: user.reservedBytes,
     createdAt: toTimestamp(user.createdAt),

@@ -9,6 +9,7 @@ import * as notes from './migrations/notes';
 import * as papers from './migrations/papers';
 import * as runProgress from './migrations/runProgress';
 import * as shares from './migrations/shares';
+import * as stampsAndNotesBytes from './migrations/stampsAndNotesBytes';
 import * as vault from './migrations/vault';
 import type { Database } from './schema';
 
@@ -24,6 +25,7 @@ export const migrations: Record<string, Migration> = {
   '008-contents': contents,
   '009-run-progress': runProgress,
   '010-holdings': holdings,
+  '011-stamps-and-notes-bytes': stampsAndNotesBytes,
 };
 
 export async function migrate(db: Database): Promise<void> {

@@ -11,6 +11,7 @@ export interface AccountTables {
     usedBytes: Generated<number>;
     /** Held for uploads that have started. */
     reservedBytes: Generated<number>;
+    notesBytes: Generated<number>;
     changeCounter: Generated<number>;
     totpSecret: Buffer | null;
     totpPendingSecret: Buffer | null;
@@ -30,8 +31,10 @@ export interface AccountTables {
     sends: number;
     sendsResetAt: number;
   };
-  blockedAddresses: { emailHash: string; until: number };
+  blockedAddresses: { emailHash: string; userId: string | null; until: number };
   sessions: { id: string; ownerId: string; tokenHash: string; refreshedAt: number };
+  /** The owner's `changeCounter` when the sign-in `id` was last answered. It outlives the sign-in. */
+  stamps: { id: string; ownerId: string; count: number };
   /** `id` is the code's keyed hash. */
   recoveryCodes: { id: string; ownerId: string };
 }
