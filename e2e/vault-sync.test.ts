@@ -69,6 +69,21 @@ describe.skipIf(!hasBrowser)('Pass in two browsers', () => {
     await second.press('Done');
     for (const phone of both)
       for (const words of ['from-first', 'from-second', 'Saved meanwhile']) await phone.see(words);
+
+    await second.press('Compare them');
+    await second.see('This is where they differ');
+    await second.expectAccessible();
+    await second.screenshot('vault-compare');
+    const [kept, dropped] = (
+      await second.page
+        .getByText(/^from-/)
+        .filter({ visible: true })
+        .allTextContents()
+    ).reverse();
+    await second.press('Keep the second');
+    await second.press('Delete');
+    for (const words of [dropped, 'Bank (conflict)']) await first.gone(words);
+    await first.see(kept);
   });
 
   test('an older copy and damaged logins on the server are mended, and a reset elsewhere loses nothing', async () => {
@@ -112,6 +127,8 @@ describe.skipIf(!hasBrowser)('Pass in two browsers', () => {
     await second.press('Continue');
     await second.see('Your vault was reset elsewhere');
     await second.press('Switch and copy my logins');
+    await second.see('whoever chose its password can read them');
+    await second.press('Yes, copy my logins');
     await first.see('After the backup');
   });
 });

@@ -1,19 +1,20 @@
 import type { VaultPlatform } from '@docvault/core/vault';
-import { sealing } from '@docvault/protocol';
-import argon2 from 'react-native-argon2';
+import { KiB, sealing } from '@docvault/protocol';
 
-import { sodium } from './sodium';
+import { sodium, sodiumReady } from './sodium';
 
+/**
+ * For browsers and iOS, where react-native-argon2 is not linked: it defines the same symbols as
+ * libsodium. libsodium always uses one lane, which is what the format asks for.
+ */
 export const argon2id: VaultPlatform['argon2id'] = async (password, salt, params) => {
-  // Every option is given, because the library's defaults are weaker and read the salt as text.
-  const { rawHash } = await argon2(password, sodium.to_hex(salt), {
-    mode: 'argon2id',
-    memory: params.memoryKiB,
-    iterations: params.iterations,
-    parallelism: params.parallelism,
-    hashLength: sealing.keyBytes,
-    saltEncoding: 'hex',
-  });
-  // Phones have no `from_hex`.
-  return Uint8Array.from(rawHash.match(/../g) ?? [], (pair) => parseInt(pair, 16));
+  await sodiumReady;
+  return sodium.crypto_pwhash(
+    sealing.keyBytes,
+    password,
+    salt,
+    params.iterations,
+    params.memoryKiB * KiB,
+    sodium.crypto_pwhash_ALG_ARGON2ID13
+  );
 };

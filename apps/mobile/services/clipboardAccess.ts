@@ -1,8 +1,11 @@
+import * as Clipboard from 'expo-clipboard';
 import { AppState } from 'react-native';
 
-export const isClipboardWritable = (): boolean => AppState.currentState === 'active';
+/** Resolves to whether the system allowed it. */
+export const clearClipboard = async (): Promise<boolean> =>
+  AppState.currentState === 'active' && Clipboard.setStringAsync('');
 
-export function whenClipboardIsWritable(listener: () => void): () => void {
-  const watching = AppState.addEventListener('change', () => isClipboardWritable() && listener());
+export function whenClipboardMayBeWritable(listener: () => void): () => void {
+  const watching = AppState.addEventListener('change', listener);
   return () => watching.remove();
 }

@@ -11,6 +11,7 @@ function show(type: 'success' | 'error', text: string): void {
 
 export const toast = {
   success: (text: string): void => show('success', text),
+  hide: (): void => Toast.hide(),
   /** Says why something failed, unless the user stopped it. */
   failure(error: unknown): void {
     if (!hasCode(error, 'cancelled')) show('error', describeError(error));

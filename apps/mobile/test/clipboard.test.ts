@@ -2,7 +2,7 @@ import { SECOND } from '@docvault/protocol';
 
 import { setAppState } from './support/appState';
 
-import { copySecret, copyText } from '~/services/clipboard';
+import { copySecret, copyText, resumeClearing } from '~/services/clipboard';
 
 let mockClipboard = '';
 let mockModule: { copy: jest.Mock } | null = null;
@@ -53,6 +53,22 @@ describe('without the native module', () => {
       await wait(0);
       expect(mockClipboard).toBe(expected);
     }
+  });
+
+  test('a restart keeps the deadline, and clears only once', async () => {
+    await copySecret('hunter2');
+    jest.clearAllTimers();
+    await wait(20);
+    await resumeClearing();
+    await wait(39);
+    expect(mockClipboard).toBe('hunter2');
+    await wait(1);
+    expect(mockClipboard).toBe('');
+
+    mockClipboard = 'copied elsewhere';
+    await resumeClearing();
+    await wait(120);
+    expect(mockClipboard).toBe('copied elsewhere');
   });
 
   test('a username copied afterwards stays', async () => {

@@ -1,5 +1,7 @@
 import { checkDevice } from '@docvault/core/vault';
 import { KDF_PARAMS } from '@docvault/protocol';
+import { execFileSync } from 'node:child_process';
+import { Platform } from 'react-native';
 
 import { Cipher } from '../../../packages/core/src/vault/keys/cipher';
 import vectors from '../../../packages/core/test/fixtures/crypto-vectors.json';
@@ -23,6 +25,14 @@ test('these tests go through the native entry, which is smaller and stricter tha
 
 test.each(vectors.argon2id.vectors)('Argon2id: $name', async ({ password, saltHex, keyHex }) => {
   expect(await argon2id(password, fromHex(saltHex), KDF_PARAMS)).toEqual(fromHex(keyHex));
+});
+
+test('only Android links react-native-argon2, whose symbols clash with libsodium’s on iOS', () => {
+  const autolinking = require.resolve('expo/bin/autolinking');
+  const command = [autolinking, 'react-native-config', '--json', '--platform', Platform.OS];
+  const { dependencies } = JSON.parse(String(execFileSync(process.execPath, command)));
+  expect(dependencies).toHaveProperty('react-native-libsodium');
+  expect('react-native-argon2' in dependencies).toBe(Platform.OS === 'android');
 });
 
 describe('XChaCha20-Poly1305', () => {

@@ -6,6 +6,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import * as ScreenCapture from 'expo-screen-capture';
 import { Platform } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
+import Toast from 'react-native-toast-message';
 
 import { signUp } from './support/account';
 import { setAppState } from './support/appState';
@@ -17,6 +18,7 @@ import { en } from '~/locales/en';
 import { watchForAutoLock } from '~/services/autoLock';
 import { session } from '~/services/session';
 import { vaultOf } from '~/services/vault';
+import { showMenu, useOverlays } from '~/stores/overlays';
 import { useVaultView } from '~/stores/vaultView';
 
 jest.mock('expo-router', () => ({
@@ -152,6 +154,18 @@ test('V5: open after four minutes; after six, or with the clock set back, locked
     expect(whenUncovered).toEqual([status]);
     expect(isMounted()).toBe(status === 'unlocked');
   }
+});
+
+test('a lock takes the vault’s dialog, menu and toast with it', async () => {
+  const hideToast = jest.spyOn(Toast, 'hide');
+  await showLogin();
+  fireEvent.press(screen.getByRole('button', { name: en.common.delete }));
+  showMenu({ title: login.name, actions: [] });
+  expect(useOverlays.getState().question).toBeDefined();
+  await act(async () => vault.lock());
+  expect(useOverlays.getState()).toEqual({});
+  expect(hideToast).toHaveBeenCalled();
+  await unlockWithPassword();
 });
 
 test('the system hides the vault from the app switcher for as long as it is on the screen', async () => {

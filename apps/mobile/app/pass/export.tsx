@@ -1,27 +1,44 @@
 import { toBitwardenJson } from '@docvault/core/passwords';
+import { exportable, type Exportable } from '@docvault/core/vault';
 import type { ReactElement } from 'react';
 
 import { Banner, FormScreen } from '~/components/common';
 import { SecretInput } from '~/components/vault/PasswordInputs';
 import { VaultGate } from '~/components/vault/VaultGate';
 import { usePasswordForm } from '~/hooks/vault/usePasswordForm';
-import { useVault, useVaultState } from '~/hooks/vault/useVault';
+import { useVault } from '~/hooks/vault/useVault';
 import { t } from '~/services/i18n';
 import { saveJson } from '~/services/saveJson';
 import { toast } from '~/services/toast';
+import { confirm } from '~/stores/overlays';
 import { formatDate } from '~/utils/format';
 import { goBack } from '~/utils/navigation';
 
+async function acceptsGaps({ unreadable, outdated, behind }: Exportable): Promise<boolean> {
+  const gaps = [
+    behind && t('vault.export.gaps.behind'),
+    unreadable > 0 && t('vault.export.gaps.unreadable', { count: unreadable }),
+    outdated.length > 0 && t('vault.export.gaps.outdated', { names: outdated.join(', ') }),
+  ].filter(Boolean);
+  if (gaps.length === 0) return true;
+  return confirm({
+    title: t('vault.export.gaps.title'),
+    message: gaps.join('\n\n'),
+    confirmLabel: t('vault.export.gaps.confirm'),
+  });
+}
+
 function ExportForm(): ReactElement {
   const vault = useVault();
-  const readable = useVaultState(({ entries }) => entries).filter(
-    ({ damage }) => damage !== 'noCopy'
-  );
   const form = usePasswordForm(['current'], async ({ current }) => {
     await vault.verifyPassword(current);
+    await vault.sync();
+    const state = vault.state.getState();
+    const contents = exportable(state);
+    if (state.status !== 'unlocked' || !(await acceptsGaps(contents))) return;
     const name = `docvault-logins-${formatDate(new Date().toISOString(), 'yyyy-MM-dd-HHmmss')}.json`;
-    if (!(await saveJson(name, toBitwardenJson(readable)))) return;
-    toast.success(t('vault.export.done', { count: readable.length }));
+    if (!(await saveJson(name, toBitwardenJson(contents.entries)))) return;
+    toast.success(t('vault.export.done', { count: contents.entries.length }));
     goBack();
   });
   return (

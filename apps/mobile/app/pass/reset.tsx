@@ -5,17 +5,19 @@ import { SecondFactorInput } from '~/components/auth/SecondFactorInput';
 import { Banner, Button, FormScreen, Text } from '~/components/common';
 import { useAccount } from '~/hooks/account/useAccount';
 import { useReset } from '~/hooks/vault/useReset';
+import { useVaultState } from '~/hooks/vault/useVault';
 import { t } from '~/services/i18n';
 
 export default function ResetScreen(): ReactElement {
   const { email } = useAccount();
   const { codeSent, needsTotp, busy, error, field, sendCode, erase } = useReset();
+  const hasOpenLogins = useVaultState(({ entries }) => entries.length > 0);
   const loss = (
     <Banner
       tone="error"
       icon="trash"
       title={t('vault.reset.lostTitle')}
-      message={t('vault.reset.lost')}
+      message={t(hasOpenLogins ? 'vault.reset.lostIfOpen' : 'vault.reset.lost')}
     />
   );
   if (!codeSent)
@@ -27,9 +29,11 @@ export default function ResetScreen(): ReactElement {
         submit={{ label: t('auth.email.submit'), onPress: sendCode, busy }}>
         {loss}
         <Banner tone="success" title={t('vault.reset.keptTitle')} message={t('vault.reset.kept')} />
-        <Text variant="small" tone="muted">
-          {t('vault.reset.tip')}
-        </Text>
+        {!hasOpenLogins && (
+          <Text variant="small" tone="muted">
+            {t('vault.reset.tip')}
+          </Text>
+        )}
       </FormScreen>
     );
   return (

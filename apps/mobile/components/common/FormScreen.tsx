@@ -52,14 +52,16 @@ export function Form({
   );
 }
 
-async function askToLeave(): Promise<void> {
+async function askToLeave(onDiscard?: () => unknown): Promise<void> {
   const leave = await confirm({
     title: t('common.discard.title'),
     message: t('common.discard.message'),
     confirmLabel: t('common.discard.confirm'),
     destructive: true,
   });
-  if (leave) goBack();
+  if (!leave) return;
+  await onDiscard?.();
+  goBack();
 }
 
 const askBeforeUnload = (event: Event): void => event.preventDefault();
@@ -67,19 +69,21 @@ const askBeforeUnload = (event: Event): void => event.preventDefault();
 interface FormScreenProps extends FormProps, Pick<ScreenProps, 'actions'> {
   /** Whether going back would lose what was typed. The user is then asked first. */
   dirty?: boolean;
+  /** When the user has chosen to lose it. */
+  onDiscard?(): unknown;
 }
 
-export function FormScreen({ dirty, actions, ...form }: FormScreenProps): ReactElement {
+export function FormScreen({ dirty, onDiscard, actions, ...form }: FormScreenProps): ReactElement {
   const navigation = useNavigation();
   useBrowserEvent('beforeunload', dirty ? askBeforeUnload : undefined);
   useFocusEffect(
     useCallback(() => {
       navigation.setOptions({ gestureEnabled: !dirty });
-      return dirty ? takeBackButton(askToLeave) : undefined;
+      return dirty ? takeBackButton(() => askToLeave(onDiscard)) : undefined;
     }, [dirty, navigation])
   );
   return (
-    <Screen actions={actions} onBack={dirty ? askToLeave : goBack}>
+    <Screen actions={actions} onBack={dirty ? () => askToLeave(onDiscard) : goBack}>
       <Form {...form} />
     </Screen>
   );

@@ -1,8 +1,12 @@
+import type { VaultState } from '@docvault/core/vault';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useId, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useVault } from '~/hooks/vault/useVault';
 import { hideFromAppSwitcher } from '~/services/appSwitcher';
+import { toast } from '~/services/toast';
+import { closeOverlays } from '~/stores/overlays';
 import { useVaultView } from '~/stores/vaultView';
 
 /**
@@ -22,9 +26,18 @@ export function Covered({ fill, children }: { fill?: boolean; children: ReactNod
   );
 }
 
+// They are drawn above every screen, so the lock screen would not replace them.
+function closeOverlaysAtLock(now: VaultState, before: VaultState): void {
+  if (before.status !== 'unlocked' || now.status === 'unlocked') return;
+  closeOverlays();
+  toast.hide();
+}
+
 /** A whole screen, which the system also keeps out of the app switcher. */
 export function CoveredScreen({ children }: { children: ReactNode }): ReactElement {
+  const { state } = useVault();
   const holder = useId();
+  useFocusEffect(useCallback(() => state.subscribe(closeOverlaysAtLock), [state]));
   useFocusEffect(useCallback(() => hideFromAppSwitcher(holder), [holder]));
   return <Covered fill>{children}</Covered>;
 }

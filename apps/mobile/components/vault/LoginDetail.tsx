@@ -1,104 +1,29 @@
-import { parseWebsite } from '@docvault/core/passwords';
-import type { Login, VaultEntry } from '@docvault/core/vault';
-import { router, useFocusEffect } from 'expo-router';
-import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { loginFields } from '@docvault/core/passwords';
+import type { VaultEntry } from '@docvault/core/vault';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { ConflictBanner } from './ConflictBanner';
+import { LoginLines } from './LoginLines';
 import { Monogram, nameOf } from './Monogram';
-import { PasswordText } from './PasswordText';
 
 import { Banner, EmptyState, RoundButton, Screen, Text } from '~/components/common';
 import { useAction } from '~/hooks/common/useAction';
-import { useCopy } from '~/hooks/vault/useCopy';
-import { useEntry, useVault } from '~/hooks/vault/useVault';
+import { useConflicts, useEntry, useVault } from '~/hooks/vault/useVault';
 import { t } from '~/services/i18n';
-import { openWebsite } from '~/services/openWebsite';
 import { confirm } from '~/stores/overlays';
-import { unspoken } from '~/utils/accessibility';
 import { goBack } from '~/utils/navigation';
 
-// Always the same, so that it does not give the length away.
-const MASK = '•'.repeat(12);
-
-interface LineProps {
-  field: keyof Login;
-  value: ReactNode;
-  /** Round buttons. */
-  children?: ReactNode;
-}
-
-function Line({ field, value, children }: LineProps): ReactElement {
-  return (
-    <View className="min-h-[68px] flex-row items-center rounded-card bg-card py-3 pl-4 pr-1">
-      <View className="flex-1 gap-0.5 pr-3">
-        <Text variant="label" tone="muted">
-          {t(`vault.fields.${field}`)}
-        </Text>
-        {typeof value === 'string' ? <Text selectable>{value}</Text> : value}
-      </View>
-      {children}
-    </View>
-  );
-}
-
-function Lines({ login: { username, password, url, notes } }: { login: Login }): ReactElement {
-  const copy = useCopy();
-  const open = useAction(openWebsite);
-  const [revealed, setRevealed] = useState(false);
-  useFocusEffect(useCallback(() => () => setRevealed(false), []));
-  const website = parseWebsite(url);
-  return (
-    <View className="gap-2">
-      {username !== '' && (
-        <Line field="username" value={username}>
-          <RoundButton
-            icon="copy"
-            label={t('vault.detail.copyUsername')}
-            onPress={() => copy.username(username)}
-          />
-        </Line>
-      )}
-      {password !== '' && (
-        <Line
-          field="password"
-          value={
-            revealed ? <PasswordText password={password} /> : <Text {...unspoken}>{MASK}</Text>
-          }>
-          <RoundButton
-            icon={revealed ? 'eye-closed' : 'eye'}
-            label={t(revealed ? 'common.hide' : 'common.reveal')}
-            onPress={() => setRevealed(!revealed)}
-          />
-          <RoundButton
-            icon="copy"
-            label={t('vault.detail.copyPassword')}
-            onPress={() => copy.password(password)}
-          />
-        </Line>
-      )}
-      {url !== '' && (
-        <Line field="url" value={url}>
-          {website && (
-            <RoundButton
-              icon="link-external"
-              label={t('vault.detail.open')}
-              onPress={() => open.run(website.url)}
-            />
-          )}
-        </Line>
-      )}
-      {notes !== '' && <Line field="notes" value={notes} />}
-    </View>
-  );
-}
-
-function Notices({ entry: { damage, conflict, unsent } }: { entry: VaultEntry }): ReactElement {
+function Notices({ entry: { id, damage, conflict, unsent } }: { entry: VaultEntry }): ReactElement {
+  const conflicts = useConflicts(id);
   return (
     <>
       {damage && (
         <Banner tone="error" title={t('vault.damage.one')} message={t(`vault.damage.${damage}`)} />
       )}
-      {conflict && (
+      <ConflictBanner conflicts={conflicts} />
+      {conflict && conflicts.length === 0 && (
         <Banner
           icon="duplicate"
           title={t('vault.conflict.copy')}
@@ -135,7 +60,6 @@ export function LoginDetail({ id }: { id: string }): ReactElement {
   );
 
   async function askToDelete(): Promise<void> {
-    // The dialog is drawn outside the gate, so it must not name the login.
     const sure = await confirm({
       title: t('vault.detail.deleteTitle'),
       message: t('vault.detail.deleteMessage'),
@@ -166,7 +90,10 @@ export function LoginDetail({ id }: { id: string }): ReactElement {
         </Text>
       </View>
       <Notices entry={entry} />
-      <Lines login={entry.login} />
+      <LoginLines
+        login={entry.login}
+        fields={loginFields.filter((field) => field !== 'name' && entry.login[field] !== '')}
+      />
     </Screen>
   );
 }

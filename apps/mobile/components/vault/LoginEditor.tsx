@@ -1,4 +1,5 @@
 import { parseWebsite } from '@docvault/core/passwords';
+import type { Draft } from '@docvault/core/vault';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -6,15 +7,15 @@ import { Covered } from './Covered';
 import { Generator } from './Generator';
 import { SecretInput } from './PasswordInputs';
 
-import { Button, FormScreen, Input, Sheet, verbatim } from '~/components/common';
+import { Button, FormScreen, Input, Screen, Sheet, verbatim } from '~/components/common';
+import { useDrafts } from '~/hooks/vault/useDrafts';
 import { useLoginForm } from '~/hooks/vault/useLoginForm';
-import { useEntry } from '~/hooks/vault/useVault';
 import { t } from '~/services/i18n';
 
 const unassisted = { ...verbatim, autoComplete: 'off' } as const;
 
-export function LoginEditor({ id }: { id?: string }): ReactElement {
-  const { field, ...form } = useLoginForm(useEntry(id));
+function LoginFields({ id, draft }: { id?: string; draft?: Draft }): ReactElement {
+  const { field, ...form } = useLoginForm(id, draft);
   const [generating, setGenerating] = useState(false);
   const { value: url } = field('url');
   const unopenable = /:/.test(url) && !/^\s*https?:\/{0,2}$/i.test(url) && !parseWebsite(url);
@@ -28,6 +29,7 @@ export function LoginEditor({ id }: { id?: string }): ReactElement {
     <FormScreen
       title={t(id ? 'vault.form.edit' : 'vault.form.new')}
       dirty={form.dirty}
+      onDiscard={form.discard}
       error={form.error}
       submit={{ label: t('common.save'), onPress: form.save, busy: form.busy }}>
       <Input
@@ -78,4 +80,10 @@ export function LoginEditor({ id }: { id?: string }): ReactElement {
       </Sheet>
     </FormScreen>
   );
+}
+
+export function LoginEditor({ id }: { id?: string }): ReactElement {
+  const drafts = useDrafts();
+  if (!drafts) return <Screen>{null}</Screen>;
+  return <LoginFields id={id} draft={drafts.find((draft) => draft.id === id)} />;
 }

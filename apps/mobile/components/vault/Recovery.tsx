@@ -32,10 +32,13 @@ export function Recovery({
   problem: Exclude<VaultProblem, 'keyChanged'>;
 }): ReactElement {
   const locked = useVaultState(({ status }) => status !== 'unlocked');
-  const [safest, other] = useRemedies(problem);
+  const [safest, ...others] = useRemedies(problem);
   const [unlocking, setUnlocking] = useState(false);
   const action = useAction(
-    (remedy: Remedy) => (remedy.readsCopy && locked ? setUnlocking(true) : remedy.run()),
+    async ({ readsCopy, ask, run }: Remedy) => {
+      if (readsCopy && locked) setUnlocking(true);
+      else if (!ask || (await ask())) await run();
+    },
     { inline: true }
   );
   if (unlocking && locked)
@@ -50,27 +53,23 @@ export function Recovery({
         busy: action.busy,
         onPress: () => action.run(safest),
       }}
-      footer={
-        other && (
-          <Button
-            variant="secondary"
-            label={t(`vault.remedies.${other.name}.label`)}
-            disabled={action.busy}
-            onPress={() => action.run(other)}
-          />
-        )
-      }>
-      {[safest, other].map(
-        (remedy) =>
-          remedy && (
-            <Card key={remedy.name}>
-              <Text variant="strong">{t(`vault.remedies.${remedy.name}.when`)}</Text>
-              <Text variant="small" className="-mt-2">
-                {t(`vault.remedies.${remedy.name}.effect`)}
-              </Text>
-            </Card>
-          )
-      )}
+      footer={others.map((other) => (
+        <Button
+          key={other.name}
+          variant="secondary"
+          label={t(`vault.remedies.${other.name}.label`)}
+          disabled={action.busy}
+          onPress={() => action.run(other)}
+        />
+      ))}>
+      {[safest, ...others].map((remedy) => (
+        <Card key={remedy.name}>
+          <Text variant="strong">{t(`vault.remedies.${remedy.name}.when`)}</Text>
+          <Text variant="small" className="-mt-2">
+            {t(`vault.remedies.${remedy.name}.effect`)}
+          </Text>
+        </Card>
+      ))}
     </Form>
   );
 }

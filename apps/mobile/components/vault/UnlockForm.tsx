@@ -2,6 +2,7 @@ import { Failure } from '@docvault/protocol';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { PasswordChangeBanner } from './PasswordChangeBanner';
 import { SecretInput } from './PasswordInputs';
 import { ProblemBanner } from './ProblemBanner';
 
@@ -27,9 +28,24 @@ interface UnlockProps {
   problemKnown?: boolean;
 }
 
+function Notice({ problemKnown }: UnlockProps): ReactElement {
+  const keyChanged = useVaultState(({ problem }) => problem === 'keyChanged');
+  return keyChanged ? (
+    <Banner
+      tone="warning"
+      title={t('vault.problems.keyChanged.title')}
+      message={t('vault.unlock.eitherPassword')}
+    />
+  ) : (
+    <>
+      {!problemKnown && <ProblemBanner />}
+      <PasswordChangeBanner />
+    </>
+  );
+}
+
 export function UnlockForm({ reason, problemKnown }: UnlockProps): ReactElement {
   const vault = useVault();
-  const keyChanged = useVaultState(({ problem }) => problem === 'keyChanged');
   const form = usePasswordForm(['current'], async ({ current }) => {
     await vault.unlock(current);
     // The password of a vault that was reset elsewhere is accepted, but does not open this copy.
@@ -62,15 +78,7 @@ export function UnlockForm({ reason, problemKnown }: UnlockProps): ReactElement 
           <ForgotPasswordButton />
         </>
       }>
-      {keyChanged ? (
-        <Banner
-          tone="warning"
-          title={t('vault.problems.keyChanged.title')}
-          message={t('vault.unlock.eitherPassword')}
-        />
-      ) : (
-        !problemKnown && <ProblemBanner />
-      )}
+      <Notice problemKnown={problemKnown} />
       {biometrics.error ? (
         <Banner tone="neutral" message={describeError(biometrics.error)} />
       ) : null}

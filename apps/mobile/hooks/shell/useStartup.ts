@@ -8,6 +8,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
+import { resumeClearing } from '~/services/clipboard';
 import { currentAccount, session } from '~/services/session';
 import { startAccount } from '~/services/startup';
 import { loadPreferences } from '~/stores/preferences';
@@ -28,7 +29,9 @@ export function useStartup(): boolean {
   const ready = restored && (fontsLoaded || fontError !== null);
 
   useEffect(() => {
-    Promise.allSettled([loadPreferences(), session.restore()]).then(() => setRestored(true));
+    Promise.allSettled([loadPreferences(), resumeClearing(), session.restore()]).then(() =>
+      setRestored(true)
+    );
   }, []);
   useEffect(() => {
     // Once per sign-in: Android can mount the screens anew while the rest keeps running.

@@ -1,4 +1,4 @@
-import { isLongEnough } from '@docvault/core/vault';
+import { checkNewPassword } from '@docvault/core/vault';
 import { Failure } from '@docvault/protocol';
 import { useState } from 'react';
 
@@ -13,6 +13,7 @@ export interface Passwords {
 const fieldOfCode: Record<string, keyof Passwords> = {
   passwordRequired: 'current',
   wrongPassword: 'current',
+  passwordBlank: 'next',
   passwordTooShort: 'next',
   passwordsDiffer: 'repeated',
 };
@@ -41,7 +42,7 @@ export function usePasswordForm(
   const { run, busy, error, message, clearError } = useAction(
     async () => {
       if (asks.includes('current') && typed.current === '') throw new Failure('passwordRequired');
-      if (asks.includes('next') && !isLongEnough(typed.next)) throw new Failure('passwordTooShort');
+      if (asks.includes('next')) checkNewPassword(typed.next);
       if (typed.next !== typed.repeated) throw new Failure('passwordsDiffer');
       await work(typed);
       setTyped(BLANK);

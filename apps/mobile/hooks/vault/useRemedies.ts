@@ -1,4 +1,5 @@
 import type { VaultProblem } from '@docvault/core/vault';
+import { router } from 'expo-router';
 
 import { useVault } from './useVault';
 
@@ -6,46 +7,54 @@ import { t } from '~/services/i18n';
 import { confirm } from '~/stores/overlays';
 
 export interface Remedy {
-  name: 'restore' | 'startAgain' | 'switchAndCopy' | 'switchOnly' | 'checkAgain';
+  name: 'restore' | 'carryOver' | 'startAgain' | 'switchAndCopy' | 'switchOnly' | 'checkAgain';
   /** It reads this device's copy, which must then be unlocked. */
   readsCopy?: boolean;
-  run(): Promise<void>;
+  /** A question that comes first. */
+  ask?(): Promise<boolean>;
+  run(): unknown;
 }
 
-/** What the user can do about a problem, the safest first. */
-export function useRemedies(problem: Exclude<VaultProblem, 'keyChanged'>): [Remedy, Remedy?] {
-  const vault = useVault();
-  const erasing = (name: Remedy['name'], erase: () => Promise<void>): Remedy => ({
-    name,
-    async run() {
-      const sure = await confirm({
-        title: t('vault.erase.title'),
-        message: t('vault.erase.message'),
-        confirmLabel: t('vault.erase.confirm'),
-        destructive: true,
-      });
-      if (sure) await erase();
-    },
+const question = (topic: 'erase' | 'copyAcross') => (): Promise<boolean> =>
+  confirm({
+    title: t(`vault.${topic}.title`),
+    message: t(`vault.${topic}.message`),
+    confirmLabel: t(`vault.${topic}.confirm`),
+    destructive: true,
   });
+
+export const confirmErasing = question('erase');
+
+/** What the user can do about a problem, the safest first. */
+export function useRemedies(problem: Exclude<VaultProblem, 'keyChanged'>): [Remedy, ...Remedy[]] {
+  const vault = useVault();
   const restore: Remedy = { name: 'restore', readsCopy: true, run: vault.restore };
-  const checkAgain: Remedy = { name: 'checkAgain', run: vault.sync };
 
   switch (problem) {
     case 'rolledBack':
     case 'tampered':
       return [restore];
     case 'noVault':
-      return [restore, erasing('startAgain', vault.startAgain)];
+      return [
+        restore,
+        { name: 'carryOver', readsCopy: true, run: () => router.push('/pass/carry-over') },
+        { name: 'startAgain', ask: confirmErasing, run: vault.startAgain },
+      ];
     case 'foreignKey':
       return [
         {
           name: 'switchAndCopy',
           readsCopy: true,
+          ask: question('copyAcross'),
           run: () => vault.switchVault({ copyItems: true }),
         },
-        erasing('switchOnly', () => vault.switchVault({ copyItems: false })),
+        {
+          name: 'switchOnly',
+          ask: confirmErasing,
+          run: () => vault.switchVault({ copyItems: false }),
+        },
       ];
     case 'unsafeKey':
-      return [checkAgain];
+      return [{ name: 'checkAgain', run: vault.sync }];
   }
 }

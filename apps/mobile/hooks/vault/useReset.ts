@@ -46,6 +46,7 @@ export function useReset(): Reset {
   async function erase(): Promise<void> {
     if (!EmailCode.safeParse(typed.code).success) throw new Failure('invalidCode');
     await vault.reset({ code: typed.code, totp: typed.totp.trim() || undefined });
+    if (vault.state.getState().hasCopy) return router.replace('/pass/carry-over');
     toast.success(t('vault.reset.done'));
     router.dismissTo('/pass');
   }

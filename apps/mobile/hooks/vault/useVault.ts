@@ -1,4 +1,11 @@
-import type { Vault, VaultEntry, VaultState } from '@docvault/core/vault';
+import {
+  conflictsAmong,
+  type Conflict,
+  type Vault,
+  type VaultEntry,
+  type VaultState,
+} from '@docvault/core/vault';
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { useAccount } from '~/hooks/account/useAccount';
@@ -16,6 +23,13 @@ export function useVaultState<Slice>(select: (state: VaultState) => Slice): Slic
 
 export function useEntry(id: string | undefined): VaultEntry | undefined {
   return useVaultState(({ entries }) => entries.find((entry) => entry.id === id));
+}
+
+/** All of them, or those in which this login is one of the versions. */
+export function useConflicts(id?: string): Conflict[] {
+  const entries = useVaultState((state) => state.entries);
+  const conflicts = useMemo(() => conflictsAmong(entries), [entries]);
+  return conflicts.filter(({ first, second }) => !id || first.id === id || second.id === id);
 }
 
 export function useLockNow(): () => void {

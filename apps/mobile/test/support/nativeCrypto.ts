@@ -18,6 +18,10 @@ function bytes(input: unknown) {
 const buffer = (output: Uint8Array) => Uint8Array.from(output).buffer;
 
 const jsiFunctions = {
+  jsi_crypto_pwhash_SALTBYTES: 16,
+  jsi_crypto_pwhash_ALG_ARGON2ID13: 2,
+  jsi_crypto_pwhash: (length, password, salt, passes, memory, algorithm) =>
+    buffer(wasm.crypto_pwhash(length, bytes(password), bytes(salt), passes, memory, algorithm)),
   jsi_randombytes_buf: (length) => buffer(wasm.randombytes_buf(length)),
   jsi_to_hex: (input) => wasm.to_hex(bytes(input)),
   jsi_to_base64: (input, variant) => wasm.to_base64(bytes(input), variant),

@@ -1,4 +1,4 @@
-export { toBitwardenJson } from './bitwarden';
+export { CONTINUATION, toBitwardenJson } from './bitwarden';
 export {
   characterClasses,
   defaultRecipe,
@@ -7,6 +7,6 @@ export {
   type CharacterClass,
   type Recipe,
 } from './generator';
-export { emptyLogin, tidyLogin } from './login';
+export { emptyLogin, loginFields, tidyLogin } from './login';
 export { createStrengthMeter, strengths, type Strength } from './strength';
 export { parseWebsite } from './website';

@@ -1,7 +1,10 @@
 import { Failure } from '@docvault/protocol';
 
 import { parseWebsite } from './website';
-import type { Login } from '../vault';
+import type { Login, LoginField } from '../vault';
+
+/** In the order in which they are shown. */
+export const loginFields: LoginField[] = ['name', 'username', 'password', 'url', 'notes'];
 
 export const emptyLogin: Login = Object.freeze({
   name: '',

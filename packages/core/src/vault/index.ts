@@ -1,6 +1,8 @@
 export { checkDevice } from './keys/deviceCheck';
-export { isLongEnough, MIN_PASSWORD_CHARACTERS } from './keys/password';
+export { checkNewPassword, MIN_PASSWORD_CHARACTERS } from './keys/password';
 export type * from './contract/platform';
+export { asSettled, conflictsAmong } from './rules/conflicts';
+export { exportable, type Exportable } from './rules/exportable';
 export { searchEntries } from './rules/search';
 export type * from './contract/types';
 export { createVault } from './vault';

@@ -1,3 +1,4 @@
+import { passwordChangeOf } from './actions/changePassword';
 import { canFetch } from './actions/credentials';
 import type { VaultEntry, VaultState, VaultStatus } from './contract/types';
 import type { Parts } from './device/parts';
@@ -9,6 +10,12 @@ function statusOf({ copy, findings }: Parts): VaultStatus {
   return findings.syncError ? 'unreachable' : 'loading';
 }
 
+function unsentOf({ copy: { saved } }: Parts): number {
+  if (!saved) return 0;
+  const { queue, doubts } = saved.device;
+  return new Set([...queue.map(({ id }) => id), ...doubts.lacking]).size;
+}
+
 export function stateOf(parts: Parts, entries: VaultEntry[]): VaultState {
   const { copy, kept, findings } = parts;
   return {
@@ -16,7 +23,8 @@ export function stateOf(parts: Parts, entries: VaultEntry[]): VaultState {
     entries,
     // Locking drops the other vault's key, so its password is needed again.
     problem: findings.problem === 'foreignKey' && !copy.offered ? 'keyChanged' : findings.problem,
-    unsent: copy.saved?.device.queue.length ?? 0,
+    unsent: unsentOf(parts),
+    passwordChange: passwordChangeOf(parts),
     syncing: !!findings.syncing,
     syncError: findings.syncError,
     hasCopy: !!copy.saved,

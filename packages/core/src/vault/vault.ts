@@ -1,10 +1,10 @@
 import { createStore } from 'zustand/vanilla';
 
 import { createAutoLock } from './actions/autoLock';
-import { changePassword } from './actions/changePassword';
+import { changePassword, forgetPasswordChange } from './actions/changePassword';
 import { openCredentials, revokeCredentials, sealCredentials } from './actions/credentials';
-import { removeLogin, saveLogin } from './actions/edit';
-import { reset, restore, startAgain, switchVault } from './actions/recover';
+import { addLogins, removeLogin, saveLogin, settleConflict } from './actions/edit';
+import { carryOver, reset, restore, startAgain, switchVault } from './actions/recover';
 import { setUp } from './actions/setUp';
 import {
   enterServerPassword,
@@ -15,6 +15,7 @@ import {
 import type { VaultPlatform } from './contract/platform';
 import type { Vault, VaultEntry } from './contract/types';
 import { DeviceCopy, type Opened } from './device/deviceCopy';
+import { Drafts } from './device/drafts';
 import { entriesOf } from './device/entries';
 import { KeptKeys } from './device/keptKeys';
 import type { Findings, Parts } from './device/parts';
@@ -26,7 +27,8 @@ export function createVault(account: Account, platform: VaultPlatform): Vault {
   const findings: Findings = {};
   const copy = new DeviceCopy(account, platform, publish);
   const kept = new KeptKeys(account, copy, publish);
-  const parts: Parts = { account, platform, copy, kept, findings, report };
+  const drafts = new Drafts(account, copy);
+  const parts: Parts = { account, platform, copy, kept, drafts, findings, report };
   const state = createStore(() => stateOf(parts, []));
   const syncer = createSyncer(parts);
   let shown: { from: Opened | undefined; entries: VaultEntry[] } = { from: undefined, entries: [] };
@@ -81,14 +83,19 @@ export function createVault(account: Account, platform: VaultPlatform): Vault {
     verifyPassword: (password) => verifyPassword(parts, password),
 
     save: (login, opened) => change(() => saveLogin(parts, login, opened)),
+    addAll: (logins) => change(() => addLogins(parts, logins)),
+    settle: (conflict, version) => change(() => settleConflict(parts, conflict, version)),
     remove: (id) => change(() => removeLogin(parts, id)),
+    drafts,
     sync: () => ready.then(syncer.thorough),
 
     restore: () => change(() => restore(parts)),
     enterNewPassword: (password) => change(() => enterServerPassword(parts, password)),
     switchVault: ({ copyItems }) => change(() => switchVault(parts, copyItems)),
+    carryOver: (password) => change(() => carryOver(parts, password)),
     startAgain: () => change(() => startAgain(parts)),
     changePassword: (current, next) => change(() => changePassword(parts, current, next)),
+    dismissPasswordChange: () => forgetPasswordChange(parts),
     reset: (proof) => change(() => reset(parts, proof)),
 
     setBiometrics: (on) => kept.setBiometrics(on),

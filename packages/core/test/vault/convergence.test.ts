@@ -125,7 +125,7 @@ async function play(server: TestServer, story, allowedProblems: (string | undefi
     const { entries } = phone.state;
     befall(phone, fate);
     await actions[action](phone, entries[pick % entries.length], pick).catch((error) => {
-      if (!hasCode(error, 'offline', 'vaultNeedsAttention')) throw error;
+      if (!hasCode(error, 'offline', 'passwordChangeUnknown', 'vaultNeedsAttention')) throw error;
     });
     await phone.vault.sync();
     phone.proxy.behave();

@@ -111,7 +111,7 @@ test('a change whose reply is lost is recognised, or else asks for the new passw
 
   await a.loseNextReply();
   await expect(a.vault.changePassword('a password in between', NEW_PASSWORD)).rejects.toMatchObject(
-    { code: 'offline' }
+    { code: 'passwordChangeUnknown' }
   );
   await a.device.relaunch();
   a.proxy.behave();

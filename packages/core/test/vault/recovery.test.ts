@@ -2,6 +2,7 @@ import { describe, expect, test } from 'vitest';
 
 import { backUp, flipped, NEW_PASSWORD, signedInPhone, twoPhones } from './world';
 import type { TestServer } from '../../../../apps/server/test/support/server';
+import { exportable } from '../../src/vault';
 import { login, MASTER_PASSWORD, setUpVault, unlockVault } from '../support/vault';
 
 async function spoil({ context: { db } }: TestServer, id: string) {
@@ -45,6 +46,7 @@ describe('damaged items', () => {
         .sort();
     expect(fresh.state.entries.filter(({ login }) => login.password)).toHaveLength(17);
     expect(flagged()).toEqual(ids);
+    expect(exportable(fresh.state)).toMatchObject({ unreadable: 3, outdated: [], behind: false });
 
     await fresh.put('New');
     await fresh.vault.restore();
@@ -86,6 +88,9 @@ describe('damaged items', () => {
       damage: 'copyOutdated',
       login: { password: 'Bank-secret' },
     });
+    await b.setOnline(false);
+    expect(exportable(b.state)).toMatchObject({ unreadable: 0, outdated: ['Bank'], behind: true });
+    await b.setOnline(true);
 
     await a.vault.restore();
     await b.vault.sync();
@@ -199,12 +204,13 @@ describe('a reset elsewhere', () => {
     const world = await twoPhones('Bank', 'Mail');
     const { a } = world;
     await a.vault.setBiometrics(true);
+    a.vault.lock();
     await a.device.session.sendCode(a.proxy.url, 'owner@example.org');
     await a.vault.reset({ code: '123456' });
     return world;
   }
 
-  test('erases the device that asked, and lets another start again', async () => {
+  test('erases the locked device that asked, and lets another start again', async () => {
     const { a, b } = await afterReset();
     await b.vault.sync();
     expect(b.state).toMatchObject({ problem: 'noVault', status: 'unlocked', canFetch: false });

@@ -50,7 +50,7 @@ test('a crash at any write of a password change leaves a vault that opens', asyn
     const next = `${NEW_PASSWORD} ${writes}`;
     crashed = await crashDuring(a, writes, () => a.vault.changePassword(password, next));
     await a.vault.sync();
-    if (!crashed || a.state.problem === 'keyChanged') password = next;
+    if (!crashed || a.state.passwordChange === 'newHolds') password = next;
     await unlockVault(a.device, password);
     expect(a.state).toMatchObject({
       problem: undefined,

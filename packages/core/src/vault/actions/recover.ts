@@ -1,11 +1,13 @@
 import { vaultApi } from '@docvault/protocol';
 
-import { requireWithinLimits, withChanges } from './edit';
+import { withLogins } from './edit';
+import { createOnServer, emptyVault } from './setUp';
 import { VaultFailure } from '../contract/failure';
-import type { Vault } from '../contract/types';
+import type { Login, Vault } from '../contract/types';
 import type { Opened } from '../device/deviceCopy';
-import { contentOf, entriesOf } from '../device/entries';
+import { entriesOf } from '../device/entries';
 import type { Parts } from '../device/parts';
+import { sealedVaultOf } from '../device/saved';
 import { isSameKey } from '../keys/keyring';
 import { nextAttempt, writerAfter } from '../rules/clocks';
 import { applyEdits, notLanded } from '../rules/edits';
@@ -13,6 +15,7 @@ import { merge } from '../rules/merge';
 import { emptyReplica } from '../rules/replica';
 import { openSnapshot, sealSnapshot, type Snapshot } from '../rules/snapshot';
 import { inspect } from '../sync/inspect';
+import { lackedBy, recordProblem } from '../sync/lacking';
 import { alone, fetchRemote, untilNotStale, type Remote } from '../sync/remote';
 import { sendItems, sendKey } from '../sync/writes';
 
@@ -36,7 +39,15 @@ async function commitMerged(
   const merged = merge(opened.snapshot.replica, stored, stamp, randomId);
   const edits = notLanded(opened.edits, writer.id, merged.clocks);
   const next = sealSnapshot(newest, applyEdits(merged, edits, stamp));
-  await copy.commit({ ...opened, snapshot: next, writer });
+  // The queue goes into `next`, but is no more on the server for that.
+  const queued = opened.edits.map(({ id }) => id);
+  const lacking = new Set([
+    ...opened.doubts.lacking,
+    ...queued,
+    ...lackedBy(remote, sealedVaultOf(next)),
+  ]);
+  const doubts = { ...opened.doubts, lacking: [...lacking] };
+  await copy.commit({ ...opened, snapshot: next, writer, doubts });
   return { next, theirs };
 }
 
@@ -49,20 +60,14 @@ export function restore(parts: Parts): Promise<void> {
       const keyStands =
         remote && theirs?.keys === next.keys && isSameKey(next.keys.info, remote.key);
       await (keyStands ? sendItems(parts, next, theirs) : sendKey(parts, next, remote, theirs));
-      parts.report({ problem: undefined, serverHasVault: true });
+      parts.report({ serverHasVault: true });
+      await copy.transact(() => recordProblem(parts, undefined));
     })
   );
 }
 
-function withItemsOf(parts: Parts, target: Opened, source: Opened): Opened {
-  const present = new Set(entriesOf(target).map(({ login }) => contentOf(login)));
-  const changes = entriesOf(source)
-    .filter(({ login, damage }) => damage !== 'noCopy' && !present.has(contentOf(login)))
-    .map(({ login }) => ({ id: parts.account.platform.randomId(), login }));
-  const next = withChanges(parts, target, changes);
-  requireWithinLimits(next);
-  return next;
-}
+const loginsOf = (opened: Opened): Login[] =>
+  entriesOf(opened).flatMap(({ login, damage }) => (damage === 'noCopy' ? [] : [login]));
 
 export function switchVault(parts: Parts, copyItems: boolean): Promise<void> {
   const { copy, findings } = parts;
@@ -71,10 +76,24 @@ export function switchVault(parts: Parts, copyItems: boolean): Promise<void> {
     const theirs = remote && copy.offered && openSnapshot(copy.offered, remote);
     if (!theirs || findings.problem !== 'foreignKey') throw new VaultFailure('vaultNeedsAttention');
     await copy.transact(() => {
-      const target = copy.fresh(theirs);
-      return copy.commit(copyItems ? withItemsOf(parts, target, copy.requireOpened()) : target);
+      const logins = copyItems ? loginsOf(copy.requireOpened()) : [];
+      return copy.commit(withLogins(parts, copy.fresh(theirs), logins));
     });
     parts.report({ problem: undefined });
+  });
+}
+
+/** The old copy stays until the new one, with its logins in the queue, takes its place. */
+export async function carryOver(parts: Parts, password: string): Promise<void> {
+  const { copy } = parts;
+  const snapshot = await emptyVault(parts, password);
+  await alone(parts, async () => {
+    copy.requireOpened();
+    await createOnServer(parts, snapshot);
+    await copy.transact(() =>
+      copy.commit(withLogins(parts, copy.fresh(snapshot), loginsOf(copy.requireOpened())))
+    );
+    parts.report({ serverHasVault: true, problem: undefined });
   });
 }
 
@@ -83,6 +102,7 @@ async function erase(parts: Parts): Promise<void> {
   await parts.copy.erase();
   parts.report({ problem: undefined });
   await parts.kept.forget();
+  await parts.drafts.clear();
 }
 
 export function startAgain(parts: Parts): Promise<void> {
@@ -93,8 +113,12 @@ export function startAgain(parts: Parts): Promise<void> {
 }
 
 export function reset(parts: Parts, proof: Parameters<Vault['reset']>[0]): Promise<void> {
+  const { account, copy } = parts;
   return alone(parts, async () => {
-    await parts.account.api.call(vaultApi.reset, { body: proof });
-    await erase(parts);
+    const hasLogins = !!copy.opened && loginsOf(copy.opened).length > 0;
+    await account.api.call(vaultApi.reset, { body: proof });
+    if (!hasLogins) return erase(parts);
+    parts.report({ serverHasVault: false });
+    await copy.transact(() => recordProblem(parts, 'noVault'));
   });
 }

@@ -7,6 +7,19 @@ export interface Login {
   username: string;
   password: string;
   notes: string;
+  /** In a second version: the id of the first. */
+  conflictOf?: string;
+}
+
+export type LoginField = Exclude<keyof Login, 'conflictOf'>;
+
+/** A form as the user left it. */
+export interface Draft {
+  /** Absent for a new login. */
+  id?: string;
+  typed: Login;
+  /** What the form started from. */
+  original: Login;
 }
 
 /** The server's record of an item is missing or does not open. What does this device have? */
@@ -30,6 +43,15 @@ export interface VaultEntry {
   searchText: string;
 }
 
+/** Two versions of one login, of which the server had `first` first. */
+export interface Conflict {
+  first: VaultEntry;
+  second: VaultEntry;
+}
+
+/** How a change of the master password ended, when its answer never came. */
+export type PasswordChange = 'unknown' | 'newHolds' | 'oldHolds';
+
 export type VaultStatus =
   | 'loading'
   /** This device has no copy and could not ask the server: see `syncError`, and `sync` again. */
@@ -45,7 +67,7 @@ export type VaultProblem =
   | 'rolledBack'
   /** The server's index or wrapped key is not one that a device wrote: `restore`. */
   | 'tampered'
-  /** The server says that there is no vault: `restore`, or `startAgain`. */
+  /** The server says that there is no vault: `restore`, `carryOver` or `startAgain`. */
   | 'noVault'
   /** The master password was changed, or the vault reset, elsewhere: `enterNewPassword`. */
   | 'keyChanged'
@@ -61,6 +83,8 @@ export interface VaultState {
   problem: VaultProblem | undefined;
   /** How many edits and removals exist on this device only. Known while locked too. */
   unsent: number;
+  /** It stays, across restarts too, until `dismissPasswordChange`. */
+  passwordChange: PasswordChange | undefined;
   syncing: boolean;
   /** Why the last sync failed: a `Failure`, most often `offline`. */
   syncError: unknown;
@@ -83,6 +107,9 @@ export type VaultFailureCode =
   | 'deviceCheckFailed'
   | 'itemTooLarge'
   | 'keystoreFailed'
+  | 'loginChanged'
+  | 'passwordBlank'
+  | 'passwordChangeUnknown'
   | 'passwordTooShort'
   | 'unsafeKey'
   | 'vaultExists'
@@ -124,7 +151,17 @@ export interface Vault {
    * when the form opened: if the item has changed since, both versions are kept.
    */
   save(login: Login, opened?: VaultEntry): Promise<string>;
+  /** Adds those that are not there yet: all of them, or none. */
+  addAll(logins: Login[]): Promise<void>;
+  /** Keeps one version, under the first one's id. Rejects with `loginChanged` if either has. */
+  settle(conflict: Conflict, kept: keyof Conflict): Promise<void>;
   remove(id: string): Promise<void>;
+  /** They outlast a lock and a restart. All but `drop` need the vault unlocked. */
+  drafts: {
+    keep(draft: Draft): Promise<void>;
+    drop(id?: string): Promise<void>;
+    read(): Promise<Draft[]>;
+  };
   /** Runs by itself after edits and changes elsewhere. Never rejects: see `syncError` and `problem`. */
   sync(): Promise<void>;
 
@@ -134,11 +171,17 @@ export interface Vault {
   enterNewPassword(password: string): Promise<void>;
   /** Answers `foreignKey`. Copying needs this device's copy unlocked; without it, that copy is lost. */
   switchVault(options: { copyItems: boolean }): Promise<void>;
+  /** Answers `noVault` with a new vault that holds this device's logins. Needs them unlocked. */
+  carryOver(password: string): Promise<void>;
   /** Answers `noVault` by erasing this device's copy. */
   startAgain(): Promise<void>;
-  /** Online only. */
+  /** Online only. After `passwordChangeUnknown`, see `passwordChange`. */
   changePassword(current: string, next: string): Promise<void>;
-  /** Erases all items and credentials. `code` is a fresh one from `session.sendCode`. */
+  dismissPasswordChange(): Promise<void>;
+  /**
+   * Erases all items and credentials. `code` is a fresh one from `session.sendCode`. Logins that
+   * are open on this device stay on it, with the problem `noVault`.
+   */
   reset(proof: { code: string; totp?: string }): Promise<void>;
 
   /** Turning either on needs the vault unlocked to take effect. */

@@ -1,4 +1,11 @@
-import { parseSaved, sealedVaultOf, toSaved, type DeviceRecord, type Saved } from './saved';
+import {
+  parseSaved,
+  sealedVaultOf,
+  toSaved,
+  type DeviceRecord,
+  type Doubts,
+  type Saved,
+} from './saved';
 import type { Account } from '../../session/account';
 import { ShardedStore } from '../../storage/shardedStore';
 import { VaultFailure } from '../contract/failure';
@@ -9,12 +16,15 @@ import { newWriter, type Writer } from '../rules/clocks';
 import { notLanded, type Edit } from '../rules/edits';
 import { openSnapshot, withRow, type Snapshot } from '../rules/snapshot';
 
+const FORMER_INDEXES = 200;
+
 /** The device's copy while it is unlocked. */
 export interface Opened {
   /** The last state that was accepted or acknowledged. */
   snapshot: Snapshot;
   edits: Edit[];
   writer: Writer;
+  doubts: Doubts;
 }
 
 function open(keys: VaultKeys, { vault, device }: Saved, known?: Opened): Opened | undefined {
@@ -26,7 +36,7 @@ function open(keys: VaultKeys, { vault, device }: Saved, known?: Opened): Opened
     // An edit that storage has spoilt must not be taken for a removal.
     return login ? [{ ...header, login, row: { sealed, keys } }] : [];
   });
-  return { snapshot, edits, writer: device.writer };
+  return { snapshot, edits, writer: device.writer, doubts: device.doubts };
 }
 
 /** The vault as this device holds it: sealed in storage, and opened in memory while unlocked. */
@@ -79,7 +89,7 @@ export class DeviceCopy {
   }
 
   /** Within `transact`. Storage changes first, so nothing is shown or sent that a crash could undo. */
-  async commit({ snapshot, edits: all, writer }: Opened): Promise<void> {
+  async commit({ snapshot, edits: all, writer, doubts }: Opened): Promise<void> {
     const { keys, replica } = snapshot;
     if (keys.wiped) throw new VaultFailure('vaultLocked');
     const edits = notLanded(all, writer.id, replica.clocks).map((edit) =>
@@ -90,20 +100,31 @@ export class DeviceCopy {
       queue: edits.map(({ login: _login, row, ...header }) => ({ ...header, sealed: row?.sealed })),
       key: keys.info,
       formerKeyNonces: this.#formerKeyNonces(writer.id, keys),
+      formerIndexNonces: this.#formerIndexNonces(snapshot),
+      doubts,
     };
     const unchanged = snapshot === this.opened?.snapshot ? this.saved?.vault : undefined;
-    const saved = toSaved(device, unchanged ?? sealedVaultOf(snapshot), this.saved);
-    await this.#store.write(saved.sections);
-    this.saved = saved;
+    await this.#save(device, unchanged ?? sealedVaultOf(snapshot));
     // A lock may have come during the write.
-    if (!keys.wiped) this.opened = { snapshot, edits, writer };
+    if (!keys.wiped) this.opened = { snapshot, edits, writer, doubts };
     if (this.offered === keys) this.offered = undefined;
+    this.onChange();
+  }
+
+  /** Within `transact`, locked or not. */
+  async amend(change: Partial<Doubts>): Promise<void> {
+    if (!this.saved) return;
+    const { device, vault } = this.saved;
+    const doubts = { ...device.doubts, ...change };
+    await this.#save({ ...device, doubts }, vault);
+    this.opened &&= { ...this.opened, doubts };
     this.onChange();
   }
 
   /** A first copy of a vault, under a new device id. */
   fresh(snapshot: Snapshot): Opened {
-    return { snapshot, edits: [], writer: newWriter(this.account.platform.randomId()) };
+    const writer = newWriter(this.account.platform.randomId());
+    return { snapshot, edits: [], writer, doubts: { lacking: [] } };
   }
 
   lock(): void {
@@ -126,6 +147,20 @@ export class DeviceCopy {
     if (this.saved?.device.writer.id !== deviceId) return [];
     const { key, formerKeyNonces } = this.saved.device;
     return key.nonce === info.nonce ? formerKeyNonces : [...formerKeyNonces, key.nonce];
+  }
+
+  #formerIndexNonces({ index }: Snapshot): string[] {
+    if (!this.saved) return [];
+    const { device, vault } = this.saved;
+    return vault.index.nonce === index.nonce
+      ? device.formerIndexNonces
+      : [...device.formerIndexNonces, vault.index.nonce].slice(-FORMER_INDEXES);
+  }
+
+  async #save(device: DeviceRecord, vault: Saved['vault']): Promise<void> {
+    const saved = toSaved(device, vault, this.saved);
+    await this.#store.write(saved.sections);
+    this.saved = saved;
   }
 
   async #reload(): Promise<void> {

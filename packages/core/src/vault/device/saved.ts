@@ -12,6 +12,14 @@ export interface QueuedEdit extends EditHeader {
   sealed?: Sealed;
 }
 
+/** What is not settled with the server, and must not be forgotten at a restart. */
+export interface Doubts {
+  /** Items whose change is out of the queue, though the server lost it or has yet to confirm it. */
+  lacking: string[];
+  /** The key of a password change that was sent, until the user knows how it ended. */
+  triedKeyNonce?: string;
+}
+
 /** The id, the clock and the queue only make sense together, so they are one record. */
 export interface DeviceRecord {
   writer: Writer;
@@ -19,6 +27,9 @@ export interface DeviceRecord {
   key: VaultKeyInfo;
   /** Lets a locked device tell a server that went back from a password changed elsewhere. */
   formerKeyNonces: string[];
+  /** And from an item changed elsewhere. Only the latest are kept. */
+  formerIndexNonces: string[];
+  doubts: Doubts;
 }
 
 /** All that a device stores of its vault. None of it is secret. */
@@ -63,8 +74,14 @@ export function parseSaved(sections: Sections): Saved | undefined {
   const rows = Object.entries(sections)
     .filter(([name]) => name.startsWith(ROWS))
     .flatMap(([, group]) => JSON.parse(group) as [string, Sealed][]);
+  // The first release stored neither.
+  const {
+    formerIndexNonces = [],
+    doubts = { lacking: [] },
+    ...device
+  } = JSON.parse(sections.device) as DeviceRecord;
   return {
-    device: JSON.parse(sections.device) as DeviceRecord,
+    device: { ...device, formerIndexNonces, doubts },
     vault: { ...(JSON.parse(sections.index) as Omit<SealedVault, 'rows'>), rows: new Map(rows) },
     sections,
   };

@@ -2,7 +2,7 @@ import { KDF_PARAMS, sealing, WellFormedKeyInfo, type VaultKeyInfo } from '@docv
 
 import { Cipher } from './cipher';
 import { ConnectorKey } from './connectorKey';
-import { isLongEnough, normalisePassword } from './password';
+import { checkNewPassword, normalisePassword } from './password';
 import { associatedData } from './records';
 import { VaultKeys } from './vaultKeys';
 import { VaultFailure } from '../contract/failure';
@@ -30,7 +30,7 @@ export class Keyring {
 
   /** A new vault key under a new salt. */
   async generate(password: string): Promise<VaultKeys> {
-    if (!isLongEnough(password)) throw new VaultFailure('passwordTooShort');
+    checkNewPassword(password);
     const cipher = await this.#cipher();
     const salt = cipher.random(sealing.saltBytes);
     const vaultKey = cipher.random(sealing.keyBytes);

@@ -1,5 +1,6 @@
 import { covers, isSameStamp } from './clocks';
-import { asConflict, written, type Item, type Replica, type Row } from './replica';
+import { asConflict } from './conflicts';
+import { written, type Item, type Replica, type Row } from './replica';
 import type { Login } from '../contract/types';
 import type { Clocks, Stamp } from '../keys/records';
 
@@ -40,7 +41,7 @@ export function applyEdits(replica: Replica, edits: Edit[], attempt: Stamp): Rep
   for (const edit of edits) {
     const current = items.get(edit.id);
     if (!mayReplace(edit, current, deviceId)) {
-      if (edit.login) items.set(edit.copyId, written(asConflict(edit.login), attempt));
+      if (edit.login) items.set(edit.copyId, written(asConflict(edit.login, edit.id), attempt));
     } else if (edit.login) items.set(edit.id, written(edit.login, attempt, current));
     else items.delete(edit.id);
   }

@@ -1,6 +1,7 @@
 import { withCopy } from './accept';
 import { covers, highestOf, isSameStamp } from './clocks';
-import { asConflict, listedLogin, written, type Item, type Replica } from './replica';
+import { asConflict } from './conflicts';
+import { listedLogin, written, type Item, type Replica } from './replica';
 import type { Stamp } from '../keys/records';
 
 /** The versions of one item that survive. A side that has seen a version and lacks it replaced it. */
@@ -35,7 +36,7 @@ export function merge(
     if (staying) items.set(id, staying);
     for (const version of versions) {
       const login = version !== staying && listedLogin(version);
-      if (login) items.set(newId(), written(asConflict(login), attempt));
+      if (login) items.set(newId(), written(asConflict(login, id), attempt));
     }
   }
   return {

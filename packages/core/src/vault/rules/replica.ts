@@ -4,8 +4,6 @@ import type { Damage, Login } from '../contract/types';
 import type { Clocks, IndexEntry, Stamp } from '../keys/records';
 import type { VaultKeys } from '../keys/vaultKeys';
 
-export const CONFLICT_SUFFIX = ' (conflict)';
-
 /** A login's sealed form. It is made again wherever it is missing or under another key. */
 export interface Row {
   sealed: Sealed;
@@ -45,6 +43,3 @@ export const written = (login: Login, stamp: Stamp, replaced?: Item): Item => ({
   listing: { ...replaced?.listing, nonce: '', stamp },
   login,
 });
-
-export const asConflict = (login: Login): Login =>
-  login.name.endsWith(CONFLICT_SUFFIX) ? login : { ...login, name: login.name + CONFLICT_SUFFIX };

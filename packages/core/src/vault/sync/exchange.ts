@@ -1,7 +1,7 @@
-import { vaultApi } from '@docvault/protocol';
-
-import { inspect, inspectLocked } from './inspect';
-import { fetchKey, fetchRemote, orNoVault, untilNotStale, type Remote } from './remote';
+import { inspect } from './inspect';
+import { recordProblem } from './lacking';
+import { checkWhileLocked } from './locked';
+import { fetchHead, fetchRemote, untilNotStale, type Remote } from './remote';
 import { sendItems } from './writes';
 import type { Parts } from '../device/parts';
 import type { VaultKeys } from '../keys/vaultKeys';
@@ -34,7 +34,8 @@ export async function pull(parts: Parts): Promise<Remote | undefined> {
     const snapshot = !problem && theirs ? accepted(opened.snapshot, theirs) : opened.snapshot;
     const writer = writerAfter(snapshot.replica.clocks, opened.writer, account.platform.randomId);
     if (snapshot !== opened.snapshot) await copy.commit({ ...opened, snapshot, writer });
-    parts.report({ problem, serverHasVault: !!remote });
+    parts.report({ serverHasVault: !!remote });
+    await recordProblem(parts, problem, remote);
   });
   return remote;
 }
@@ -65,22 +66,17 @@ export function acknowledge({ copy }: Parts, snapshot: Snapshot): Promise<void> 
   return copy.transact(() => copy.commit({ ...copy.requireOpened(), snapshot }));
 }
 
-async function isUpToDate({ account, copy, findings }: Parts): Promise<boolean> {
-  if (findings.problem) return false;
-  const head = await orNoVault(account.api.call(vaultApi.head, {}));
+async function isUpToDate(parts: Parts): Promise<boolean> {
+  const { copy, findings } = parts;
+  if (findings.problem || copy.requireOpened().doubts.lacking.length > 0) return false;
+  const head = await fetchHead(parts);
   return head?.indexNonce === copy.requireOpened().snapshot.index.nonce;
 }
 
 /** One sync. Unless it is `thorough`, it reads the rows only when the index has changed. */
 export async function exchange(parts: Parts, thorough: boolean): Promise<void> {
   const { copy, findings } = parts;
-  if (!(await copy.transact(() => copy.opened))) {
-    const key = await fetchKey(parts);
-    // An unlock during the wait has asked for a sync of its own.
-    if (!copy.opened)
-      parts.report({ serverHasVault: !!key, problem: inspectLocked(copy, key, findings.problem) });
-    return;
-  }
+  if (!(await copy.transact(() => copy.opened))) return checkWhileLocked(parts);
   await untilNotStale(async (isFirst) => {
     if (thorough || !isFirst || !(await isUpToDate(parts))) await pull(parts);
     if (findings.problem || copy.requireOpened().edits.length === 0) return;

@@ -16,7 +16,7 @@ export interface Verdict {
   newest?: VaultKeys;
 }
 
-const unknownKeyProblem = (key: VaultKeyInfo): VaultProblem =>
+export const unknownKeyProblem = (key: VaultKeyInfo): VaultProblem =>
   isWellFormed(key) ? 'keyChanged' : 'unsafeKey';
 
 function compare(ours: Snapshot, theirs: Snapshot, key: VaultKeyInfo): Verdict {
@@ -52,20 +52,4 @@ export async function inspect(copy: DeviceCopy, remote: Remote | undefined): Pro
   }
   if (remote.key.nonce === ours.keys.info.nonce) return { problem: 'tampered', newest: ours.keys };
   return { problem: unknownKeyProblem(remote.key) };
-}
-
-/** The little that can be told without a key. `last` is what was found before. */
-export function inspectLocked(
-  { saved, offered }: DeviceCopy,
-  key: VaultKeyInfo | undefined,
-  last: VaultProblem | undefined
-): VaultProblem | undefined {
-  if (!saved) return key && !isWellFormed(key) ? 'unsafeKey' : undefined;
-  if (!key) return 'noVault';
-  const { device } = saved;
-  if (isSameKey(device.key, key))
-    return last === 'rolledBack' || last === 'tampered' ? last : undefined;
-  if (key.nonce === device.key.nonce) return 'tampered';
-  if (device.formerKeyNonces.includes(key.nonce)) return 'rolledBack';
-  return offered && isSameKey(offered.info, key) ? 'foreignKey' : unknownKeyProblem(key);
 }

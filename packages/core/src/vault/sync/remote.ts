@@ -1,4 +1,11 @@
-import { Failure, hasCode, vaultApi, type Sealed, type VaultKeyInfo } from '@docvault/protocol';
+import {
+  Failure,
+  hasCode,
+  vaultApi,
+  type Reply,
+  type Sealed,
+  type VaultKeyInfo,
+} from '@docvault/protocol';
 
 import type { Parts } from '../device/parts';
 import type { SealedVault } from '../rules/snapshot';
@@ -11,14 +18,23 @@ export interface Remote extends SealedVault {
   key: VaultKeyInfo;
 }
 
-export function orNoVault<Reply>(request: Promise<Reply>): Promise<Reply | undefined> {
+function orNoVault<Answer>(request: Promise<Answer>): Promise<Answer | undefined> {
   return request.catch((error: unknown) =>
     hasCode(error, 'noVault') ? undefined : Promise.reject(error)
   );
 }
 
-export const fetchKey = ({ account }: Parts): Promise<VaultKeyInfo | undefined> =>
-  orNoVault(account.api.call(vaultApi.key, {}));
+export async function fetchKey(parts: Parts): Promise<VaultKeyInfo | undefined> {
+  const key = await orNoVault(parts.account.api.call(vaultApi.key, {}));
+  parts.report({ serverKeyNonce: key?.nonce ?? null });
+  return key;
+}
+
+export async function fetchHead(parts: Parts): Promise<Reply<typeof vaultApi.head> | undefined> {
+  const head = await orNoVault(parts.account.api.call(vaultApi.head, {}));
+  parts.report({ serverKeyNonce: head?.keyNonce ?? null });
+  return head;
+}
 
 export async function fetchRemote(parts: Parts, readsLeft = READS): Promise<Remote | undefined> {
   const contents = await orNoVault(parts.account.api.call(vaultApi.items, {}));

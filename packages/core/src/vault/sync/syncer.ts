@@ -33,7 +33,8 @@ export function createSyncer(parts: Parts): Syncer {
     } catch (error) {
       wantsThorough ||= thorough;
       if (!hasCode(error, 'vaultLocked')) syncError = error;
-      if (copy.opened?.edits.length) cancelRetry = clock.after(RETRY_AFTER, quick);
+      if (copy.opened?.edits.length || copy.saved?.device.doubts.triedKeyNonce)
+        cancelRetry = clock.after(RETRY_AFTER, quick);
     }
     await kept.follow();
     parts.report({ syncing: false, syncError });
@@ -45,6 +46,7 @@ export function createSyncer(parts: Parts): Syncer {
     () => cancelRetry?.(),
   ];
   account.ended.addEventListener('abort', () => stops.forEach((stop) => stop()));
+  account.rollback.subscribe('vault', () => alone(parts, () => exchange(parts, true)));
 
   return {
     quick,
