@@ -5,7 +5,10 @@ import { connectors } from './features/connectors/routes';
 import { drive } from './features/drive/routes';
 import { notes } from './features/notes/routes';
 import { papers } from './features/papers/routes';
+import { previews } from './features/previews/routes';
 import { publicLinks } from './features/publicLinks/routes';
+import { readings } from './features/readings/routes';
+import { search } from './features/search/routes';
 import { sharing } from './features/sharing/routes';
 import { uploads } from './features/uploads/routes';
 import { vault } from './features/vault/routes';
@@ -17,10 +20,13 @@ export const features: Feature[] = [
   vault,
   drive,
   uploads,
+  readings,
+  previews,
   connectors,
   notes,
   sharing,
   publicLinks,
   papers,
+  search,
   banks,
 ];

@@ -186,6 +186,11 @@ export const versionsApi = {
     summary: 'Deletes all the versions of a file for good',
     params: ById,
   },
+  clearAll: {
+    method: 'DELETE',
+    path: '/versions',
+    summary: "Deletes the versions of all the caller's files for good",
+  },
 } satisfies Endpoints;
 
 export const foldersApi = {

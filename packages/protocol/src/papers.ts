@@ -21,6 +21,9 @@ export const Issuer = z
   .string()
   .overwrite((text) => text.normalize('NFC').replace(/\s+/g, ' ').trim())
   .max(limits.nameCharacters);
+export const PaperTitle = Issuer;
+
+export const ReadingProblem = z.enum(['needsPassword', 'damaged', 'tooLarge']);
 
 export const Paper = z.object({
   id: Id,
@@ -29,6 +32,8 @@ export const Paper = z.object({
   fileName: z.string(),
   mime: z.string(),
   type: PaperType,
+  /** The user's own name for it. */
+  title: z.string().nullable().default(null),
   issuer: z.string().nullable(),
   /** The total with tax. Negative for a credit note. */
   amountCents: z.number().nullable(),
@@ -37,6 +42,10 @@ export const Paper = z.object({
   expiresOn: CalendarDate.nullable(),
   /** The service that it was fetched from. */
   slug: z.string().nullable(),
+  /** True while its fields are still being read. */
+  reading: z.boolean().default(false),
+  /** Why nothing could be read in its file. */
+  problem: ReadingProblem.nullable().default(null),
   createdAt: Timestamp,
 });
 export type Paper = z.infer<typeof Paper>;
@@ -45,6 +54,7 @@ export type Paper = z.infer<typeof Paper>;
 export const PaperFields = z
   .object({
     type: PaperType,
+    title: PaperTitle.nullable(),
     issuer: Issuer.nullable(),
     amountCents: Cents.nullable(),
     currency: Currency,
@@ -54,7 +64,7 @@ export const PaperFields = z
   .partial();
 export type PaperFields = z.infer<typeof PaperFields>;
 
-export const NewPaper = PaperFields.extend({ id: Id.optional(), fileId: Id, type: PaperType });
+export const NewPaper = PaperFields.extend({ id: Id.optional(), fileId: Id });
 export type NewPaper = z.infer<typeof NewPaper>;
 
 export const PaperQuery = PageQuery.extend({
@@ -78,7 +88,7 @@ export const papersApi = {
   create: {
     method: 'POST',
     path: '/papers',
-    summary: 'Files a file as a paper, and reads what an invoice’s fields leave out',
+    summary: 'Files a file as a paper, and reads the fields that are left out',
     body: NewPaper,
     reply: Paper,
     status: 201,

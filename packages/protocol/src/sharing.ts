@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { Endpoints } from './endpoint';
 import { ById, Email, Id, pageOf, PageQuery, Timestamp } from './primitives';
+import { PreviewQuery } from './reading';
 
 export const ItemType = z.enum(['file', 'folder', 'note']);
 export type ItemType = z.infer<typeof ItemType>;
@@ -96,6 +97,12 @@ export const sharesApi = {
     summary: 'The page of a public link',
   },
   linkContent: { ...publicLink, path: '/s/:token/content', summary: 'The bytes of a public link' },
+  linkPreview: {
+    ...publicLink,
+    path: '/s/:token/preview',
+    query: PreviewQuery.extend({ id: Id.optional() }),
+    summary: "The preview of a public link's file",
+  },
 } satisfies Endpoints;
 
 export interface ShareServerEvents {

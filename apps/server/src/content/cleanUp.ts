@@ -3,7 +3,7 @@ import { DAY } from '@docvault/protocol';
 import { LONGEST_WRITE, writtenAt } from './writeChunk';
 import { toTimestamp } from '../platform/basics/clock';
 import type { Context } from '../platform/context';
-import { BATCH_ROWS } from '../platform/database/batches';
+import { BATCH_ROWS, batches } from '../platform/database/batches';
 
 /**
  * PostgreSQL and S3 are backed up in turn, the rows first, so objects must outlive their rows by as
@@ -33,10 +33,17 @@ export async function discardChunks(
     .execute();
 }
 
+/** Deletes these contents, and those that were made from them. */
 export async function deleteContents(context: Context, ids: string[]): Promise<void> {
   if (ids.length === 0) return;
-  await context.db.deleteFrom('contents').where('id', 'in', ids).execute();
-  await discardChunks(context, ids);
+  for (const column of ['madeFrom', 'id'] as const) {
+    const deleted = await context.db
+      .deleteFrom('contents')
+      .where(column, 'in', ids)
+      .returning('id')
+      .execute();
+    for (const batch of batches(deleted.map(({ id }) => id))) await discardChunks(context, batch);
+  }
 }
 
 export async function removeDiscardedChunks({ db, chunks, trustedTime }: Context): Promise<void> {

@@ -71,17 +71,25 @@ export async function writeContent<Result>(
   }
 }
 
-type Origin = Pick<Row<'contents'>, 'arrivedIn'>;
+type NewRow = Omit<Row<'contents'>, 'readAfter'>;
 
-const insertContent = prepared((db, row: ContentRow & Origin) =>
-  db.insertInto('contents').values(row)
-);
+const insertContent = prepared((db, row: NewRow) => db.insertInto('contents').values(row));
 
+/** A content that was not made from another also joins the queue of those to be read. */
 export async function recordContent(
   context: Context,
   { id, ownerId, sizeBytes, wrappedKey, chunks }: WrittenContent,
-  { arrivedIn = null }: Partial<Origin>
+  { arrivedIn = null, madeFrom = null }: Partial<Pick<NewRow, 'arrivedIn' | 'madeFrom'>>
 ): Promise<void> {
-  await insertContent(context.db, { id, ownerId, sizeBytes, wrappedKey, arrivedIn });
+  const queuedAs = madeFrom ? null : 'backlog';
+  await insertContent(context.db, {
+    id,
+    ownerId,
+    sizeBytes,
+    wrappedKey,
+    arrivedIn,
+    madeFrom,
+    queuedAs,
+  });
   for (const chunk of chunks) await recordChunk(context, chunk);
 }

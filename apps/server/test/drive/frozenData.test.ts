@@ -38,10 +38,11 @@ async function moveToSharedStores(settings: Settings) {
     rmSync(moved, { recursive: true });
 }
 
-async function thaw(name: string) {
+async function thaw(name: string, statement = '') {
   const dataDir = await scratchFolder();
   cpSync(path.join(import.meta.dirname, '../fixtures', name), dataDir, { recursive: true });
   const env = { DOCVAULT_DATA_DIR: dataDir, ...(await storesFor(dataDir)) };
+  new Sqlite(sqliteFile(readSettings(env))).exec(statement).close();
   if (onSharedStores) await moveToSharedStores(readSettings(env));
   return env;
 }
@@ -100,4 +101,29 @@ test('after an upgrade that was killed halfway, uploads resume and the trash com
   expect(await server.context.db.selectFrom('users').selectAll().execute()).toMatchObject([
     { usedBytes: 0, versionsBytes: 0, reservedBytes: 0, fileCount: 0, folderCount: 0 },
   ]);
+});
+
+test('older files are read: only empty fields are filled, and only a fetched `other` is retyped', async () => {
+  const env = await thaw(
+    'data-format-1-unfinished',
+    `update papers set type = 'other', "amountCents" = null, "issuedOn" = '2001-01-01' where slug is not null;
+     update papers set slug = null where rowid = 2;
+     update papers set type = 'tax' where rowid = 3`
+  );
+  const server = await startTestServer(env);
+  const user = await server.signIn();
+  await server.advance(0);
+  const papers = (await user.get('/papers')).body.items.filter(({ type }) => type !== 'identity');
+  expect(papers.map(({ type }) => type).sort()).toEqual([
+    ...Array(4).fill('invoice'),
+    'other',
+    'tax',
+  ]);
+  for (const paper of papers)
+    expect(paper).toMatchObject({
+      amountCents: expect.any(Number),
+      issuedOn: '2001-01-01',
+      reading: false,
+    });
+  expect((await user.get('/search?q=total')).body.items).toHaveLength(6);
 });

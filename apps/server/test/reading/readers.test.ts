@@ -1,6 +1,6 @@
 import { MiB, SECOND } from '@docvault/protocol';
 import { deflateSync } from 'node:zlib';
-import { PDFDocument, PDFHexString, PDFName } from 'pdf-lib';
+import { PDFDocument, PDFName } from 'pdf-lib';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { UNREAD } from '../../src/reading/basics/reading';
@@ -8,6 +8,7 @@ import { readDocument } from '../../src/reading/readDocument';
 import { Readers } from '../../src/reading/readers';
 import { TestClock } from '../support/clock';
 import { plainInvoice } from '../support/pages';
+import { lockedPdf } from '../support/pdfs';
 
 const invoice = await plainInvoice('Nuance', '05/03/2026', '19,99');
 
@@ -36,18 +37,10 @@ const swelling = (filler: string, bytes: number) =>
 
 test('content that cannot be read has empty fields, and says why', async () => {
   const context = startReaders();
-  const secret = PDFHexString.of('ab'.repeat(32));
-  const locked = await altered(({ context }) => {
-    const lock = context.obj({ Filter: 'Standard', V: 1, R: 2, P: -4, O: secret, U: secret });
-    Object.assign(context.trailerInfo, {
-      Encrypt: context.register(lock),
-      ID: context.obj([secret, secret]),
-    });
-  });
   for (const [problem, bytes] of Object.entries({
     damaged: invoice.slice(0, 200),
     unsupported: new Uint8Array(),
-    needsPassword: locked,
+    needsPassword: await lockedPdf(),
     tooLarge: new Uint8Array(51 * MiB),
   }))
     expect(await readDocument(context, bytes)).toEqual({ ...UNREAD, problem });

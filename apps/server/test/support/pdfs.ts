@@ -1,4 +1,4 @@
-import { PDFDocument, StandardFonts } from 'pdf-lib';
+import { PDFDocument, PDFHexString, StandardFonts } from 'pdf-lib';
 
 /** Lines of text from the top of the page; a pair is a label with its value on the right. */
 export async function textPdf(lines: (string | [string, string])[], { pages = 1 } = {}) {
@@ -35,4 +35,16 @@ export async function numberedInvoice(number: number) {
     ['Total TTC', `${(expected.amountCents / 100).toFixed(2).replace('.', ',')} €`],
   ]);
   return { pdf, expected };
+}
+
+export async function lockedPdf() {
+  const pdf = await PDFDocument.load(await textPdf(['Facture']));
+  const { context } = pdf;
+  const secret = PDFHexString.of('ab'.repeat(32));
+  const lock = context.obj({ Filter: 'Standard', V: 1, R: 2, P: -4, O: secret, U: secret });
+  Object.assign(context.trailerInfo, {
+    Encrypt: context.register(lock),
+    ID: context.obj([secret, secret]),
+  });
+  return Buffer.from(await pdf.save({ useObjectStreams: false }));
 }

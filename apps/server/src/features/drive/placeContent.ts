@@ -61,6 +61,7 @@ export async function insertFile(
     trashedAt: null,
     trashedWith: null,
     version: edit.version,
+    describedVersion: null,
   });
   await insertRow(db, row);
   await addUsage(edit, { usedBytes: held.sizeBytes, fileCount: 1 });
@@ -107,7 +108,7 @@ export async function replaceContent(
   await addUsage(edit, { usedBytes: held.sizeBytes });
   const versionId = await keepAsVersion(edit, userId, file.id, former);
   if (former.sha256 === held.sha256) await dropVersions(edit, 'id', [versionId]);
-  await fileChanged(edit, { fileId: file.id });
+  await fileChanged(edit, { fileId: file.id, newContentId: held.contentId });
   return presentFile(ownerKey, { ...file, ...change });
 }
 

@@ -30,7 +30,7 @@ export const FILE_COLUMNS = [
 ] as const;
 export type ListedFile = Omit<
   Row<'files'>,
-  'nameHash' | 'contentHash' | 'contentId' | 'trashedWith' | 'version'
+  'nameHash' | 'contentHash' | 'contentId' | 'trashedWith' | 'version' | 'describedVersion'
 >;
 
 export function sealFileDetails(

@@ -17,7 +17,13 @@ import { createFolder, getFolder, listFolders, updateFolder } from './folders';
 import { emptyTrash, purgeOldTrash, removeFromTrash } from './purge';
 import { sendContent } from './sendFile';
 import { listTrash, restoreItem, trashItem } from './trash';
-import { deleteVersions, dropOldVersions, listVersions, restoreVersion } from './versions';
+import {
+  deleteVersions,
+  purgeOldVersions,
+  purgeVersions,
+  listVersions,
+  restoreVersion,
+} from './versions';
 import { removeDiscardedChunks, setOrphansAside } from '../../content/cleanUp';
 import type { Feature } from '../../platform/feature';
 import { publicOrigin } from '../../platform/http/origin';
@@ -57,6 +63,7 @@ export const drive: Feature = ({ context, route, jobs }) => {
     deleteVersions(context, userId, params.id, params.versionId)
   );
   route(versionsApi.clear, ({ userId, params }) => deleteVersions(context, userId, params.id));
+  route(versionsApi.clearAll, ({ userId }) => purgeVersions(context, userId));
 
   route(foldersApi.list, ({ userId, query }) => listFolders(context, userId, query));
   route(foldersApi.get, ({ userId, params }) => getFolder(context, userId, params.id));
@@ -74,7 +81,7 @@ export const drive: Feature = ({ context, route, jobs }) => {
   route(changesApi.list, ({ userId, query }) => listChanges(context, userId, query));
 
   jobs.add(HOUR, () => purgeOldTrash(context));
-  jobs.add(HOUR, () => dropOldVersions(context));
+  jobs.add(HOUR, () => purgeOldVersions(context));
   jobs.add(MINUTE, () => removeDiscardedChunks(context));
   jobs.add(DAY, () => setOrphansAside(context));
 };

@@ -87,20 +87,37 @@ export async function deleteVersions(
   });
 }
 
-export async function dropOldVersions(context: Context): Promise<void> {
-  const expired = context.db
+/** All of an owner's versions, or those replaced up to a time. In short transactions, as for the trash. */
+export async function purgeVersions(
+  context: Context,
+  ownerId: string,
+  replacedUpTo = Number.MAX_SAFE_INTEGER
+): Promise<void> {
+  for (;;) {
+    const batch = await context.db
+      .selectFrom('fileVersions')
+      .select('id')
+      .where('ownerId', '=', ownerId)
+      .where('replacedAt', '<=', replacedUpTo)
+      .limit(BATCH_ROWS)
+      .execute();
+    if (batch.length === 0) return;
+    const ids = batch.map(({ id }) => id);
+    await editDrive(context, ownerId, ['drive', 'account'], (edit) =>
+      dropVersions(edit, 'id', ids)
+    );
+  }
+}
+
+export async function purgeOldVersions(context: Context): Promise<void> {
+  const expiredUpTo = context.trustedTime.now() - VERSION_LIFETIME;
+  const owners = await context.db
     .selectFrom('fileVersions')
     .innerJoin('users', 'users.id', 'ownerId')
-    .where('replacedAt', '<=', context.trustedTime.now() - VERSION_LIFETIME)
-    .where('deletionRequestedAt', 'is', null);
-  for (const { ownerId } of await expired.select('ownerId').distinct().execute()) {
-    const batch = expired
-      .select('fileVersions.id')
-      .where('ownerId', '=', ownerId)
-      .limit(BATCH_ROWS);
-    for (let rows; (rows = await batch.execute()).length > 0;) {
-      const ids = rows.map(({ id }) => id);
-      await editDrive(context, ownerId, ['account'], (edit) => dropVersions(edit, 'id', ids));
-    }
-  }
+    .select('ownerId')
+    .distinct()
+    .where('replacedAt', '<=', expiredUpTo)
+    .where('deletionRequestedAt', 'is', null)
+    .execute();
+  for (const { ownerId } of owners) await purgeVersions(context, ownerId, expiredUpTo);
 }

@@ -1,44 +1,43 @@
-import { DEFAULT_CURRENCY, type PaperType } from '@docvault/protocol';
+import { DEFAULT_CURRENCY } from '@docvault/protocol';
 import { randomUUID } from 'node:crypto';
 
+import { knownFields, sealFields, settle } from './fields';
 import type { Context } from '../../platform/context';
-import type { SealingKey } from '../../platform/keys/sealingKey';
-import type { InvoiceFields } from '../../reading/basics/reading';
+import type { Fields } from '../../reading/basics/reading';
+import { markDescribed } from '../readings/store';
 
-export interface PaperToInsert extends Partial<InvoiceFields> {
+export interface PaperToInsert extends Partial<Fields> {
   id?: string;
   ownerId: string;
   fileId: string;
-  type: PaperType;
-  expiresOn?: string | null;
   /** The service that it was fetched from. */
   slug?: string;
 }
 
-export function sealIssuer(key: SealingKey, id: string, issuer?: string | null): Buffer | null {
-  return issuer ? key.seal('papers.issuer', id, issuer) : null;
-}
-
-/** Only writes the row: after the commit, call `matchInvoices` and tell the owner's devices. */
+/**
+ * No later reading changes a field that is given a value here. It only writes the row: after the
+ * commit, call `matchInvoices` and tell the owner's devices.
+ */
 export async function insertPaper(
-  { db, keys, clock }: Context,
-  { id = randomUUID(), ownerId, fileId, type, ...fields }: PaperToInsert
+  context: Context,
+  { id = randomUUID(), ownerId, fileId, slug, ...offered }: PaperToInsert
 ): Promise<string> {
+  const { db, keys, clock } = context;
+  const given = knownFields(offered);
   await db
     .insertInto('papers')
     .values({
       id,
       ownerId,
       fileId,
-      type,
-      issuer: sealIssuer(await keys.of(db, ownerId), id, fields.issuer),
-      amountCents: fields.amountCents ?? null,
-      currency: fields.currency ?? DEFAULT_CURRENCY,
-      issuedOn: fields.issuedOn ?? null,
-      expiresOn: fields.expiresOn ?? null,
-      slug: fields.slug ?? null,
+      slug,
+      type: 'other',
+      currency: DEFAULT_CURRENCY,
+      ...sealFields(await keys.of(db, ownerId), id, given),
+      settled: settle('', given),
       createdAt: clock.now(),
     })
     .execute();
+  await markDescribed(context, ownerId, 'id', fileId);
   return id;
 }

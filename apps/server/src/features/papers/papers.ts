@@ -1,6 +1,6 @@
 import {
   ApiError,
-  limits,
+  ReadingProblem,
   type NewPaper,
   type Page,
   type Paper,
@@ -8,11 +8,10 @@ import {
   type PaperQuery,
 } from '@docvault/protocol';
 import type { SelectQueryBuilder } from 'kysely';
-import { buffer } from 'node:stream/consumers';
 
+import { openFields, sealFields, settle } from './fields';
 import { paperChanged } from './hooks';
-import { insertPaper, sealIssuer } from './insertPaper';
-import { readContent } from '../../content/read';
+import { insertPaper } from './insertPaper';
 import { announce } from '../../platform/announce';
 import { toTimestamp } from '../../platform/basics/clock';
 import { notFound } from '../../platform/basics/refusals';
@@ -21,33 +20,48 @@ import { lockOwner } from '../../platform/database/lockOwner';
 import { byCreation, inPage, toPage } from '../../platform/database/paging';
 import type { Database, Row, Tables } from '../../platform/database/schema';
 import type { SealingKey } from '../../platform/keys/sealingKey';
-import { NO_FIELDS, type InvoiceFields } from '../../reading/basics/reading';
-import { readDocument } from '../../reading/readDocument';
 import { openFileDetails } from '../drive/present';
+import { examine } from '../readings/examine';
+import { markDescribed, readSoon, saveReading } from '../readings/store';
 
-type PaperRow = Row<'papers'> & Pick<Row<'files'>, 'details'>;
+type PaperRow = Row<'papers'> &
+  Pick<Row<'files'>, 'details'> &
+  Pick<Row<'contents'>, 'queuedAs'> &
+  Pick<Row<'readings'>, 'problem'>;
 
 /** A paper whose file is in the trash is hidden with it. */
 function visiblePapers(
   db: Database,
   ownerId: string
-): SelectQueryBuilder<Tables, 'papers' | 'files', PaperRow> {
+): SelectQueryBuilder<Tables, 'papers' | 'files' | 'contents', PaperRow> {
   return db
     .selectFrom('papers')
     .innerJoin('files', 'files.id', 'papers.fileId')
+    .innerJoin('contents', 'contents.id', 'files.contentId')
     .selectAll('papers')
-    .select('files.details')
+    .select(['files.details', 'queuedAs'])
+    .select(({ selectFrom }) =>
+      selectFrom('readings')
+        .select('problem')
+        .whereRef('readings.contentId', '=', 'contents.id')
+        .as('problem')
+    )
     .where('papers.ownerId', '=', ownerId)
     .where('files.trashedAt', 'is', null);
 }
 
-function presentPaper(key: SealingKey, { details, ...row }: PaperRow): Paper {
+function presentPaper(
+  key: SealingKey,
+  { details, queuedAs, problem, settled: _, ...row }: PaperRow
+): Paper {
   const { name, mime } = openFileDetails(key, { id: row.fileId, details });
   return {
     ...row,
     fileName: name,
     mime,
-    issuer: row.issuer && key.openText('papers.issuer', row.id, row.issuer),
+    ...openFields(key, row),
+    reading: queuedAs !== null,
+    problem: ReadingProblem.options.find((shown) => shown === problem) ?? null,
     createdAt: toTimestamp(row.createdAt),
   };
 }
@@ -81,26 +95,22 @@ function ownFile(db: Database, ownerId: string, id: string): Promise<Row<'files'
     .executeTakeFirstOrThrow(notFound);
 }
 
-async function readInvoice(context: Context, file: Row<'files'>): Promise<InvoiceFields> {
-  const { name, mime } = openFileDetails(await context.keys.of(context.db, file.ownerId), file);
-  const isPdf = mime === 'application/pdf' || /\.pdf$/i.test(name);
-  if (!isPdf || file.sizeBytes > limits.fetchedDocumentBytes) return NO_FIELDS;
-  return (await readDocument(context, await buffer(readContent(context, file)))).fields;
-}
-
+/** Writes what a person gave, which no reading will then change. */
 async function writeFields(
-  { db, keys }: Context,
+  context: Context,
   ownerId: string,
   id: string,
-  { issuer, ...plain }: PaperFields
+  given: PaperFields
 ): Promise<void> {
-  const sealed =
-    issuer === undefined ? {} : { issuer: sealIssuer(await keys.of(db, ownerId), id, issuer) };
+  const { db, keys } = context;
+  const paper = db.selectFrom('papers').select(['fileId', 'settled']).where('id', '=', id);
+  const { fileId, settled } = await paper.executeTakeFirstOrThrow();
   await db
     .updateTable('papers')
-    .set({ id, ...plain, ...sealed })
+    .set({ ...sealFields(await keys.of(db, ownerId), id, given), settled: settle(settled, given) })
     .where('id', '=', id)
     .execute();
+  await markDescribed(context, ownerId, 'id', fileId);
 }
 
 /** Runs `write` with the owner locked, then links anew the amounts that the paper had and has. */
@@ -126,17 +136,21 @@ export async function createPaper(
   { id, fileId, ...given }: NewPaper
 ): Promise<Paper> {
   const file = await ownFile(context.db, ownerId, fileId);
-  const read = given.type === 'invoice' ? await readInvoice(context, file) : NO_FIELDS;
+  const details = openFileDetails(await context.keys.of(context.db, ownerId), file);
+  const reading = await examine(context, { ...file, ...details });
   return changePaper(context, ownerId, async (context) => {
-    await ownFile(context.db, ownerId, fileId);
+    const { contentId } = await ownFile(context.db, ownerId, fileId);
     const papers = context.db.selectFrom('papers').select(['id', 'amountCents as formerCents']);
     const filed = await papers.where('fileId', '=', fileId).executeTakeFirst();
     if (filed && filed.id !== id) await writeFields(context, ownerId, filed.id, given);
     if (filed) return filed;
     if (id && (await papers.where('id', '=', id).executeTakeFirst()))
       throw new ApiError('conflict', 'id: already names another paper');
-    const paper = { ...read, ...given, id, ownerId, fileId };
-    return { id: await insertPaper(context, paper), formerCents: null };
+    const paperId = await insertPaper(context, { id, ownerId, fileId });
+    await writeFields(context, ownerId, paperId, given);
+    if (reading.needsOcr || contentId !== file.contentId) await readSoon(context, contentId);
+    else await saveReading(context, file, reading);
+    return { id: paperId, formerCents: null };
   });
 }
 

@@ -1,17 +1,22 @@
 import { papersApi } from '@docvault/protocol';
 
-import { announceIfPaper } from './announce';
+import { fillPapers, followFile } from './followFiles';
 import { createPaper, getPaper, listPapers, updatePaper } from './papers';
 import type { Feature } from '../../platform/feature';
 import { fileChanged } from '../drive/hooks';
+import { contentRead } from '../readings/store';
 
 export const papers: Feature = ({ context, route }) => {
   route(papersApi.list, ({ userId, query }) => listPapers(context, userId, query));
   route(papersApi.get, ({ userId, params }) => getPaper(context, userId, params.id));
-  route(papersApi.create, ({ userId, body }) => createPaper(context, userId, body));
+  route(papersApi.create, async ({ userId, body, holds }) => {
+    await holds.take('readings');
+    return createPaper(context, userId, body);
+  });
   route(papersApi.update, ({ userId, params, body }) =>
     updatePaper(context, userId, params.id, body)
   );
 
-  context.hooks.on(fileChanged, announceIfPaper);
+  context.hooks.on(fileChanged, followFile);
+  context.hooks.on(contentRead, fillPapers);
 };

@@ -9,6 +9,7 @@ import type { Feature } from '../../platform/feature';
 import { sendError } from '../../platform/http/errors';
 import { downloadOf } from '../drive/downloads';
 import { sendContent } from '../drive/sendFile';
+import { sendPreview } from '../previews/previews';
 
 // Even text that got past escaping could run nothing and reach no other site.
 const PAGE_POLICY =
@@ -66,5 +67,15 @@ export const publicLinks: Feature = ({ context, route }) => {
         .send(item.note.content);
     },
     linkOptions(({ headers }) => headers.accept?.includes('text/html') ?? false)
+  );
+
+  route(
+    sharesApi.linkPreview,
+    async (call) => {
+      const item = await openLink(context, call.params.token, call.query.id);
+      if (item.type !== 'file') throw new ApiError('noPreview', 'Only a file has a preview');
+      return sendPreview(context, call, item.row);
+    },
+    linkOptions(() => false)
   );
 };

@@ -11,7 +11,7 @@ export interface Grant {
   contentHash?: string;
 }
 
-type Purpose = 'access' | 'export' | 'file';
+type Purpose = 'access' | 'export' | 'file' | 'previews';
 
 /** Short-lived tokens that the server checks without storing them. */
 export class SignedTokens {

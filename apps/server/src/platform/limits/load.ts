@@ -12,6 +12,8 @@ export const capacities = {
   archives: { each: 2, all: 6 },
   /** Requests that wait for a document to be read. */
   readings: { each: 2, all: 4 },
+  /** Search indexes that are being built. */
+  indexes: { each: 1, all: 2 },
   sockets: { each: 64, all: 4096 },
   /** Connector runs that were accepted, and those among them that are at work. */
   runs: { each: 50, all: 500 },

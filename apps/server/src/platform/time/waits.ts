@@ -7,6 +7,7 @@ import type { Database, Tables } from '../database/schema';
 const WAITS: { [Table in keyof Tables]?: { [Column in keyof Tables[Table]]?: number } } = {
   blockedAddresses: { until: 30 * DAY },
   connectorAccounts: { createdAt: 0, lastRunAt: 0, aliveAt: 0, nextRetryAt: DAY },
+  contents: { readAfter: HOUR },
   emailCodes: { expiresAt: 10 * MINUTE, sendsResetAt: HOUR },
   invitationMails: { sentAt: 0 },
   users: { lockedUntil: 15 * MINUTE, purgeClaimedUntil: HOUR },

@@ -1,4 +1,4 @@
-import type { FileSource } from '@docvault/protocol';
+import type { FileSource, PreviewQuery } from '@docvault/protocol';
 import type { Generated } from 'kysely';
 
 interface DriveRow {
@@ -41,6 +41,8 @@ export interface DriveTables {
       source: FileSource;
       connectorAccountId: string | null;
       updatedAt: number;
+      /** The owner's change counter when its text or its paper last changed. */
+      describedVersion: number | null;
     };
   fileVersions: HolderRow & {
     id: string;
@@ -82,6 +84,22 @@ export interface DriveTables {
     sizeBytes: number;
     /** The file that the upload made or replaced, for a client that repeats its last call. */
     arrivedIn: string | null;
+    /** For a preview, the content that it shows and goes with. */
+    madeFrom: string | null;
+    /** Null once it has been read. */
+    queuedAs: 'awaited' | 'backlog' | null;
+    /** Until then a node is reading it, or has failed to. */
+    readAfter: Generated<number>;
+  };
+  /** What a content says, sealed, or why that is not known. */
+  readings: { contentId: string; problem: string | null; text: Buffer };
+  previews: PreviewQuery & {
+    sourceId: string;
+    /** How many its source has. */
+    pages: number;
+    contentId: string;
+    sizeBytes: number;
+    mime: string;
   };
   chunks: {
     /** Random for each attempt to write: it names the stored object and salts its key. */

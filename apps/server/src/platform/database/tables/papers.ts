@@ -6,12 +6,15 @@ export interface PaperTables {
     ownerId: string;
     fileId: string;
     type: PaperType;
-    /** Sealed. */
+    /** Sealed, as is the issuer. */
+    title: Buffer | null;
     issuer: Buffer | null;
     amountCents: number | null;
     currency: string;
     issuedOn: string | null;
     expiresOn: string | null;
+    /** The names of the fields that a person or a service gave, with spaces between. */
+    settled: string;
     slug: string | null;
     createdAt: number;
   };
