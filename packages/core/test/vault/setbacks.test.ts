@@ -4,6 +4,7 @@ import { backUp, NEW_PASSWORD, signedInPhone, twoPhones, type Phone } from './wo
 import { emptyLogin } from '../../src/passwords';
 import { conflictsAmong } from '../../src/vault';
 import * as passwordRules from '../../src/vault/keys/password';
+import { backUpServer } from '../support/backup';
 import { login, MASTER_PASSWORD, unlockVault } from '../support/vault';
 
 const unsentNames = ({ state }: Phone) =>
@@ -54,6 +55,19 @@ describe('logins that the server has lost', () => {
     await a.setOnline(true);
     await unlockVault(a.device);
     expect(a.state).toMatchObject({ problem: undefined, unsent: 0 });
+  });
+
+  test('count when the backup holds a state that this device never saw', async () => {
+    const { server, a, b } = await twoPhones('Old');
+    a.vault.lock();
+    await b.put('Unseen');
+    const restore = await backUpServer(server);
+    await b.put('Newer');
+    await unlockVault(a.device);
+    a.vault.lock();
+    await restore();
+    await restartLocked(a);
+    await expect.poll(() => a.device.account.unsent()).toBe(1);
   });
 
   test('are not confused, while locked, with what another device changed', async () => {

@@ -40,7 +40,7 @@ function withChanges({ account }: Parts, opened: Opened, changes: Change[]): Ope
   return { ...opened, edits: [...queue.values()], writer: { ...opened.writer, clock } };
 }
 
-function requireWithinLimits({ snapshot, edits }: Opened): void {
+export function requireWithinLimits({ snapshot, edits }: Opened): void {
   const rows = new Map<string, { row?: Row }>(snapshot.replica.items);
   for (const edit of edits) {
     if (edit.login) rows.set(edit.id, edit);
