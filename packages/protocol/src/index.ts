@@ -15,4 +15,5 @@ export * from './reading';
 export * from './realtime';
 export * from './sharing';
 export * from './uploads';
+export * from './takeOver';
 export * from './vault';

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { describeProgress } from './RunSteps';
 import { iconOf, stateLook } from './looks';
 
 import { Badge, RoundButton, Row, Spinner, Text } from '~/components/common';
@@ -43,12 +44,15 @@ interface Props {
 }
 
 export function AccountRow({ account, services }: Props): ReactElement {
-  const { id, category, state, docCount, lastRunAt } = account;
+  const { id, category, state, docCount, lastRunAt, progress } = account;
   const login = useLogin(account, services);
   const look = stateLook(account);
   const disconnected = state === 'disconnected';
   const count = (category !== 'bank' || docCount > 0) && t('connectors.count', { count: docCount });
   const ago = lastRunAt && formatAgo(lastRunAt);
+  const summary = count
+    ? [count, ago].filter(Boolean).join(' · ')
+    : ago && t('connectors.lastRun', { ago });
   const calmTone = disconnected ? 'neutral' : 'accent';
   return (
     <Row
@@ -59,7 +63,7 @@ export function AccountRow({ account, services }: Props): ReactElement {
       onPress={() => router.push(`/connectors/${id}`)}
       action={!disconnected && <Shortcut key={id} account={account} />}>
       <Text variant="small" tone="muted">
-        {count ? [count, ago].filter(Boolean).join(' · ') : ago && t('connectors.lastRun', { ago })}
+        {state === 'running' && progress ? describeProgress(progress) : summary}
       </Text>
       <View className="mt-1 flex-row">
         <Badge {...look} />

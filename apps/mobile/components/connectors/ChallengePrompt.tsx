@@ -1,4 +1,5 @@
-import type { Challenge, FieldValues } from '@docvault/protocol';
+import type { Sequel } from '@docvault/core/connectors';
+import type { Challenge } from '@docvault/protocol';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -11,7 +12,7 @@ import { t } from '~/services/i18n';
 
 interface Props {
   challenge: Challenge;
-  fetchNow: Action<[answers?: FieldValues]>;
+  fetchNow: Action<[sequel?: Sequel]>;
 }
 
 export function ChallengePrompt({ challenge, fetchNow }: Props): ReactElement {
@@ -20,7 +21,7 @@ export function ChallengePrompt({ challenge, fetchNow }: Props): ReactElement {
 
   function answer(): void {
     const answers = form.check();
-    if (answers) fetchNow.run(answers);
+    if (answers) fetchNow.run({ answers });
   }
 
   return (

@@ -49,6 +49,7 @@ function FieldInput({
       {...verbatim}
       {...looks[type]}
       {...(name === 'host' && { icon: 'server', inputMode: 'url' })}
+      {...(field.format === 'url' && { icon: 'globe', inputMode: 'url' })}
       {...(oneTime && { icon: 'shield-lock', autoComplete: 'one-time-code' })}
       value={value}
       onChangeText={change}

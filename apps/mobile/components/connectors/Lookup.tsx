@@ -19,15 +19,14 @@ function Missing({ list, title }: { list: ResourceView<unknown>; title: string }
   );
 }
 
-interface LookupProps<Found> {
-  children(found: Found): ReactElement;
-}
-
 /** The screen of one account, or of why it cannot be shown. */
 export function WithAccount({
   id,
   children,
-}: LookupProps<ConnectorAccount> & { id: string }): ReactElement {
+}: {
+  id: string;
+  children(account: ConnectorAccount): ReactElement;
+}): ReactElement {
   const list = useConnectorAccounts();
   const account = list.value?.find((each) => each.id === id);
   return account ? children(account) : <Missing list={list} title={t('connectors.noAccount')} />;
@@ -36,8 +35,22 @@ export function WithAccount({
 export function WithService({
   slug,
   children,
-}: LookupProps<ConnectorDef> & { slug: string }): ReactElement {
+}: {
+  slug: string;
+  children(service: ConnectorDef, all: ConnectorDef[]): ReactElement;
+}): ReactElement {
   const list = useCatalogue();
   const service = list.value?.find((each) => each.slug === slug);
-  return service ? children(service) : <Missing list={list} title={t('connectors.noService')} />;
+  if (!service) return <Missing list={list} title={t('connectors.noService')} />;
+  if (!service.needs) return children(service, list.value ?? []);
+  return (
+    <Screen scroll>
+      <EmptyState
+        icon="tools"
+        tone="neutral"
+        title={t(`connectors.needs.${service.needs}.title`, { name: service.name })}
+        message={t(`connectors.needs.${service.needs}.message`)}
+      />
+    </Screen>
+  );
 }

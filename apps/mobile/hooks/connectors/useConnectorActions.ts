@@ -1,5 +1,5 @@
-import { nameOf } from '@docvault/core/connectors';
-import type { ConnectorAccount, FieldValues } from '@docvault/protocol';
+import { nameOf, type Sequel } from '@docvault/core/connectors';
+import type { ConnectorAccount } from '@docvault/protocol';
 import { router } from 'expo-router';
 
 import { useConnectors } from './useConnectors';
@@ -12,7 +12,7 @@ import { confirm, prompt, showMenu } from '~/stores/overlays';
 import { goBack } from '~/utils/navigation';
 
 interface ConnectorActions {
-  fetchNow: Action<[answers?: FieldValues]>;
+  fetchNow: Action<[sequel?: Sequel]>;
   edit(): void;
   askName(): void;
   askToDisconnect(): void;
@@ -26,11 +26,13 @@ export function useConnectorActions(account: ConnectorAccount): ConnectorActions
   const vault = useVault();
   const fetched = category === 'bank' ? 'bank' : 'documents';
 
-  const fetchNow = useAction(async (answers?: FieldValues) => {
+  const fetchNow = useAction(async (sequel?: Sequel) => {
     await vault.ready;
-    if (vault.state.getState().canFetch) return connectors.run(id, answers);
-    // A typed code stays on its own screen, and never enters a route.
-    router.push(answers ? '/connectors/unlock' : `/connectors/unlock?run=${id}`);
+    if (!vault.state.getState().canFetch)
+      // A typed code stays on its own screen, and never enters a route.
+      return router.push(sequel ? '/connectors/unlock' : `/connectors/unlock?run=${id}`);
+    await connectors.run(id, sequel);
+    if (sequel?.takeOver) router.push(`/connectors/${id}/take-over`);
   });
 
   const disconnect = useAction(async (deleteDocuments: boolean) => {

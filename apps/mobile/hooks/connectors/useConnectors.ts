@@ -65,5 +65,7 @@ export function useLogin(
     account,
     services?.find(({ slug }) => slug === account.slug)
   );
-  return fields?.login ?? fields?.username ?? fields?.email;
+  const login = fields?.login ?? fields?.username ?? fields?.email;
+  const site = account.slug === 'website' && fields?.url && new URL(fields.url).host;
+  return site ? `${site} · ${login}` : login;
 }

@@ -1,14 +1,20 @@
+import { findBrowser, installBrowser } from '../features/connectors/website/browser/program';
 import { installCatalogue, type InstallRequest } from '../features/connectors/woob/install';
 import { labelOf } from '../features/connectors/woob/labels';
 import { RETIRED } from '../features/connectors/woob/retired';
 import { readSettings } from '../platform/basics/settings';
 
 export async function installCatalogueCommand(request: InstallRequest): Promise<void> {
+  const settings = readSettings(process.env);
+  if (!settings.browser && !findBrowser(settings) && !installBrowser(settings.dataDir)) {
+    console.error("Chromium could not be downloaded. Install your system's package of it.");
+    process.exitCode = 1;
+  }
   const {
     services: loaded,
     leftOut,
     commit,
-  } = await installCatalogue(readSettings(process.env).dataDir, request, console.log);
+  } = await installCatalogue(settings.dataDir, request, console.log);
   const services = loaded.filter(({ module }) => !RETIRED[module]);
   for (const { module } of loaded)
     if (RETIRED[module]) leftOut.push({ module, leftOut: RETIRED[module] });

@@ -13,7 +13,7 @@ Usage:
   docvault serve [--lan]
       Starts the server and its web app. --lan opens a trial to the home network.
   docvault catalogue install [--modules FOLDER_OR_GIT_URL] [--ref REF]
-      Adds household billers and banks, through woob. Needs Python 3.10 and git.
+      Gets a browser if there is none, and adds banks through woob, which needs Python 3.10 and git.
   docvault backup FOLDER
       Copies the data into a new folder, while the server runs.
   docvault promote [--key-file FILE]

@@ -4,6 +4,7 @@ import {
   hasCode,
   type ConnectorAccount,
   type FieldValues,
+  type RunRequest,
   type SealedCredentials,
 } from '@docvault/protocol';
 
@@ -14,6 +15,9 @@ import type { Account } from '../session/account';
 import type { Credentials, Vault } from '../vault/contract/types';
 
 type Target = Pick<ConnectorAccount, 'id' | 'slug'>;
+
+/** How the user replies to whatever stopped the last run. */
+export type Sequel = Pick<RunRequest, 'answers' | 'trustDomain' | 'takeOver'>;
 
 export interface Connectors extends Schedule {
   accounts: Resource<ConnectorAccount[]>;
@@ -26,8 +30,8 @@ export interface Connectors extends Schedule {
   editCredentials(target: Target, fields: FieldValues): Promise<void>;
   /** An empty label gives the account its service's name again. */
   rename(id: string, label: string): Promise<void>;
-  /** With `answers`, it continues after the account's challenge. It resolves once the run has started. */
-  run(id: string, answers?: FieldValues): Promise<void>;
+  /** It resolves once the run has started. */
+  run(id: string, sequel?: Sequel): Promise<void>;
   disconnect(id: string, options: { deleteDocuments: boolean }): Promise<void>;
   /** What was typed for an account. Rejects with `vaultLocked` unless the vault can fetch. */
   fieldsOf(connected: ConnectorAccount): Promise<FieldValues>;
@@ -67,10 +71,10 @@ export function createConnectors(account: Account, vault: Vault): Connectors {
   async function start(
     connected: ConnectorAccount,
     trigger: 'manual' | 'auto',
-    answers?: FieldValues
+    sequel?: Sequel
   ): Promise<void> {
     const { fields, stateKey, nonce } = await open(connected);
-    const body = { trigger, nonce, credentials: fields, stateKey, answers };
+    const body = { trigger, nonce, credentials: fields, stateKey, ...sequel };
     try {
       show(await api.call(connectorsApi.run, { params: { id: connected.id }, body }));
     } catch (error) {
@@ -118,14 +122,14 @@ export function createConnectors(account: Account, vault: Vault): Connectors {
       }),
     editCredentials: (target, fields) =>
       saveAndRun(target, fields, (sealed) => replace(target.id, sealed)),
-    async run(id, answers) {
+    async run(id, sequel) {
       await accounts.refresh();
       const { value, error } = accounts.state.getState();
       const connected = value?.find((each) => each.id === id);
       if (error || !connected) throw error ?? new Failure('notFound');
       // The server would refuse too, but only after it had been sent the credentials.
       if (connected.state === 'loginFailed') throw new Failure('loginFailed');
-      if (connected.state !== 'running') await start(connected, 'manual', answers);
+      if (connected.state !== 'running') await start(connected, 'manual', sequel);
     },
     async rename(id, label) {
       show(await api.call(connectorsApi.rename, { params: { id }, body: { label } }));

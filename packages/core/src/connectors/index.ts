@@ -1,11 +1,10 @@
-export { createConnectors, type Connectors } from './connectors';
 export {
   countServices,
   createCatalogue,
-  createConnectorAccounts,
-  nameOf,
-  needsAttention,
+  otherWayOf,
   searchCatalogue,
-  worthListing,
   type CatalogueSection,
-} from './lists';
+} from './catalogue';
+export { createConnectors, type Connectors, type Sequel } from './connectors';
+export { createConnectorAccounts, nameOf, needsAttention, worthListing } from './lists';
+export { createSiteRemote, typingBetween } from './takeOver';

@@ -210,7 +210,7 @@ test('a code is answered once, and later runs are silent, also after a new maste
   expect(await connect()).toMatchObject({ lastError: 'needsUser', challenge: { kind: 'code' } });
   await server.advance(2 * DAY);
   expect((await inBackground()).challenge).not.toBeNull();
-  await connectorsOf(phone).run(target.id, { otp: SMS_CODE });
+  await connectorsOf(phone).run(target.id, { answers: { otp: SMS_CODE } });
   const first = await settled();
   expect(first.state).toBe('ok');
 

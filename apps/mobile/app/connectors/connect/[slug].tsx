@@ -1,3 +1,4 @@
+import { otherWayOf } from '@docvault/core/connectors';
 import type { FieldValues } from '@docvault/protocol';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
@@ -22,10 +23,11 @@ export default function ConnectScreen(): ReactElement {
 
   return (
     <WithService slug={slug}>
-      {(service) => (
+      {(service, all) => (
         <VaultGate reason={t('connectors.form.vaultReason', { name: service.name })}>
           <CredentialForm
             service={service}
+            otherWay={otherWayOf(service, all)}
             submitLabel={t('connectors.form.connect')}
             onSubmit={connect}
           />

@@ -16,6 +16,7 @@ const Variables = z.object({
     .positive()
     .default(5 * GiB),
   DOCVAULT_PUBLIC_URL: z.url({ protocol: /^https$/, error: 'must be an https address' }).optional(),
+  DOCVAULT_BROWSER: z.string().optional(),
   DOCVAULT_MASTER_KEY: z.string().optional(),
   DOCVAULT_SMTP_URL: z
     .url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// address' })
@@ -76,6 +77,8 @@ export interface Settings {
   databaseUrl: string | undefined;
   /** File content goes to the data folder when absent. */
   s3: S3Settings | undefined;
+  /** The command or file of the browser that visits websites. One is looked for when absent. */
+  browser: string | undefined;
   /** Base addresses that replace a provider's own, by connector slug. */
   providerUrls: Record<string, string>;
 }
@@ -129,6 +132,7 @@ export function readSettings(environment: NodeJS.ProcessEnv, { lan = false } = {
       .map((entry) => entry.replace(/^@/, '')),
     databaseUrl: variables.DOCVAULT_DATABASE_URL,
     s3: readS3Settings(variables),
+    browser: variables.DOCVAULT_BROWSER,
     providerUrls: Object.fromEntries(
       given
         .filter(([name]) => name.startsWith(PROVIDER_URL_PREFIX))

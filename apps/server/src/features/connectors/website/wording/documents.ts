@@ -1,0 +1,147 @@
+import { among, exactly } from './phrases';
+import type { DocumentFacts } from '../../kit/connector';
+
+interface Kind {
+  /** Part of each document's lasting reference: never rename one. */
+  name: string;
+  type?: DocumentFacts['type'];
+  /** Names one such document. */
+  one: RegExp;
+}
+
+/** The first that matches wins. */
+export const KINDS: Kind[] = [
+  {
+    name: 'itemised',
+    one: among('facture detaillee, detail des (appels|communications|consommations?), itemi[sz]ed'),
+  },
+  { name: 'credit', type: 'invoice', one: among('avoir, note de credit, credit (note|slip|memo)') },
+  {
+    name: 'payslip',
+    type: 'payslip',
+    one: among('(bulletin|fiche) de (paie|paye|salaire|pension), pay ?(slip|stub)'),
+  },
+  {
+    name: 'tax',
+    type: 'tax',
+    one: among(
+      'avis (d impot|d imposition|de taxe|de situation), (recu|attestation) fiscale?, tax (notice|return|statement|form|certificate), p60'
+    ),
+  },
+  {
+    name: 'certificate',
+    one: among(
+      'attestation, certificate?, carte (verte|de tiers payant|de mutuelle), justificatif de domicile, proof of (address|insurance)'
+    ),
+  },
+  { name: 'schedule', one: among('echeancier, calendrier de paiement, payment schedule') },
+  {
+    name: 'invoice',
+    type: 'invoice',
+    one: among(
+      'facture, duplicata, avis d echeance, appel de (fonds|cotisations?|charges), note d honoraires, invoice, bill'
+    ),
+  },
+  {
+    name: 'receipt',
+    type: 'invoice',
+    one: among('recu, quittance, ticket de caisse, justificatif, receipt'),
+  },
+  { name: 'statement', one: among('releve, decompte, bulletin, statement') },
+];
+
+export const ANY_DOCUMENT = among(
+  'document, courrier, lettre, contrat, avenant, avis, letter, contract, policy'
+);
+export const ORDER = among(
+  'commande, achat, reservation, trajet, voyage, order, purchase, booking, trip'
+);
+
+/** Pages that list documents, and those on the way to them, with the likeliest first. */
+export const SECTIONS = {
+  invoices: among(
+    'factures, facturation, invoices, invoicing, bills, billing, (invoice|bill) (history|archive|list)'
+  ),
+  documents: among(`
+    documents, attestations, certificate?s, justificatifs, recus, quittances, avoirs, releves, decomptes, courriers,
+    bulletins, fiches de pa[iy]e, avis d (impots?|imposition|echeances?), appels de (fonds|cotisations?), coffre fort, ma paie,
+    receipts, statements, pay ?(slips|stubs), credit (notes|slips), letters, tax forms, paperwork, correspond[ae]nces?
+  `),
+  orders: among(
+    'commandes, achats, reservations, (mes|vos) (voyages|trajets), orders, purchases, bookings, trips, (order|purchase) history'
+  ),
+  payments: among(
+    'paiements, reglements, remboursements, cotisations, echeances, loyers, historique, archives?, telechargements, comptabilite, finances?, payments, transactions, history, downloads, payroll'
+  ),
+  account: among(`
+    compte, espace, tableau de bord, contrats?, abonnements?, conso, consommations?, (mon|ma|mes) (offres?|forfaits?|lignes?|logements?|dossiers?|demarches|services),
+    account, dashboard, overview, (client|customer|member) (area|portal), subscriptions?, membership, plan, contracts?, policies
+  `),
+  profile: among('profile?, parametres, reglages, settings, ^accueil$, ^home$'),
+};
+export type Section = keyof typeof SECTIONS;
+
+export const DOWNLOAD = among('(re)?telecharge[rz], telechargement, download, pdf');
+export const DOWNLOAD_IN_MARKUP = among(
+  '[a-z]*download[a-z]*, telecharg[a-z]*, [a-z]*pdf, dl, save alt, get app, (file|cloud) (earmark )?arrow down, arrow down (tray|to line)'
+);
+export const DOWNLOAD_SIGN = /[⬇↓⤓⇩⭳📥💾📄🧾]/u;
+export const PRINT = among('imprime[rz], imprimable, impression, print, printable, printer');
+export const VIEW = among(
+  'voir, consulte[rz], affiche[rz], (pre)?visualiser, apercu, ouvrir, lire, details?, view, see, show, open, read, preview'
+);
+export const VIEW_IN_MARKUP = among(
+  'eye, view, visibility, details?, preview, (chevron|arrow|angle) (right|down)'
+);
+export const ROW_MENU = exactly(
+  '(plus d |autres |more |open |row |menu )?(actions?|options|menu)( .*)?, plus, more, documents'
+);
+export const MENU_IN_MARKUP = among(
+  'more (vert|horiz), ellipsis, kebab, dots, burger, hamburger, menu, avatar, navbar toggler?'
+);
+export const MENU_SIGN = /^([⋮⋯…☰≡]|\.{3}|[•·]{3})$/;
+
+/** What any visitor is offered, and help about documents. */
+export const NOT_PERSONAL = among(`
+  cg[vusa]{1,2}, conditions (generales|d utilisation|de vente|tarifaires), mentions legales, legaux, reglementaires, confidentialite,
+  brochures?, plaquettes?, catalogues?, depliants?, tarifs, tarifaires?, guides?, notices? d, mode d emploi, manuels?, formulaires?,
+  fiches? (produit|technique|d information|standardisee|pratique), rapport annuel, magazine, charte, lettre d information, newsletter,
+  comprendre, comment, pourquoi, exemples?, modeles?, specimen, aide, faq, application, appli, devis, (bon|etiquette) de (livraison|retour),
+  terms, legal, privacy, cookies?, leaflets?, flyers?, catalogs?, price (list|guide), pricing, tariffs, manuals?, handbook, data ?sheet, white ?paper, annual report,
+  understand(ing)?, explained, how, why, samples?, examples?, templates?, help, app, quotes?, quotations?, pro ?forma, (delivery|packing) (note|slip), (return|shipping) label
+`);
+export const OTHER_FORMAT = among(
+  'csv, xlsx?, excel, xml, ubl, json, ofx, qif, zip, ics, tout telecharger, telecharger (tout|toutes|tous|la selection), download (all|selected|selection)'
+);
+export const LATEST = among(
+  'derniere?, en cours, du mois, actuelle, latest, last, current, most recent'
+);
+
+/** What changes in a row while its document stays the same. */
+export const STATUS = among(`
+  (non |im)?payee?s?, (non )?reglee?s?, acquittee?, soldee?, (reste )?a (payer|regler), en (attente|retard|cours|preparation), paiement [a-z]+,
+  prelevee?, prelevement( automatique| prevu)?, (?<!avis d.)echeance, date limite, livree?, livraison( prevue)?, expediee?, annulee?, remboursee?, terminee?,
+  nouveau, (non )?lue?, (telecharge|consulte)e?, derniere? (consultation|telechargement),
+  (un)?paid, (over|past )?due( date)?, to pay, pending, processing, completed, delivered, shipped, cancell?ed, refunded, new(?! (invoice|order)), unread, viewed, downloaded
+`);
+export const CHANGING_COLUMN = among(
+  'statut, etat, echeance, limite, solde, reste, restant, paiement, prelevement, livraison, status, state, due, balance, remaining, paid, payment, delivery'
+);
+
+export const NOTHING_HERE = among(`
+  (aucune?|pas (encore )?(de|d)|pas (encore )?(passe|effectue|recu) (de|d)) (facture|document|commande|achat|releve|attestation|bulletin|quittance|recu|avoir|justificatif|courrier|resultat|element|enregistrement|donnee)s?(?! (impaye|en (attente|retard|cours)|a (payer|regler)|papier)),
+  (no|(not|t) [a-z ]{0,20}any) (invoice|bill|document|order|purchase|statement|receipt|payslip|result|record|data|billing history)s?(?! (due|to pay|outstanding|overdue)),
+  nothing (here|to (show|display)), rien a afficher, list is empty, liste est vide
+`);
+
+/** Words that say nothing of which document is meant. */
+export const FILLER = among(`
+  le, la, les, l, ma, mon, mes, votre, vos, ce, cet, cette, une?, de, du, des, d, en, au, n, no, pour, ici, format, fichier, version, obtenir, nouvel onglet, nouvelle fenetre, dans,
+  the, my, your, this, an?, as, of, for, in, here, get, file, copy, (opens )?(in )?(a )?new (tab|window), document, [0-9 ]+[km][ob]
+`);
+
+export const TOTAL = among('total, montant, net a payer, amount');
+export const NOT_READY = among(`
+  indisponible, (pas encore|sera|bientot|non) disponible, en cours de generation, introuvable, erreur est survenue,
+  unavailable, (not( yet)?|will be) (available|ready), not found, error (has )?occurred, went wrong
+`);

@@ -1,0 +1,62 @@
+import { among, exactly } from './phrases';
+
+export const MORE = among(`
+  (voir|afficher|charger|montrer) (plus|davantage|la suite|[0-9]+ .*(de plus|supplementaires|autres)), (voir|afficher|charger) (les|d) ([0-9]+ )?autres,
+  plus (de (factures|documents|resultats|commandes)|anciens?|anciennes?), (precedent|suivant|anterieur|archive)e?s, ancien(ne)?s, tout (afficher|voir), (voir|afficher) tout,
+  (load|show|see|view) ([0-9]+ )?(more|all$), ^more( (invoices|bills|documents|results|orders|receipts|statements))?$, older, earlier, (previous|past|archived) [a-z]+s
+`);
+export const NOT_MORE = among(
+  'details?, infos?, informations?, options, actions, offres?, offers?, produits?, products?, filtres, filters'
+);
+export const NEXT = exactly(
+  '(aller a la )?(page )?suivante?( page suivante)?, suiv, (go to )?(the )?next( page)?( next page)?'
+);
+export const NEXT_SIGN = /^[›»>→❯▶⟩]$/;
+export const NEXT_IN_MARKUP = among('next, suivant, (chevron|angle|arrow) right');
+export const PAGE_NUMBER =
+  /^(?:(?:go to |aller a la )?page )?(\d{1,3})(?: (?:go to |aller a la )?page \1)?$/;
+
+export const YEAR = /(?<!\d)20\d\d(?!\d)/;
+export const PERIOD = among(`
+  annees?, an, periodes?, exercice, mois, derniers?, dernieres?, precedente, tout, toutes, tous, archives?, choisir, selectionner, filtrer, par, passees,
+  years?, period, months?, days, last, past, previous, all, time, select, choose, filter, by, placed, tax
+`);
+export const PERIOD_PICKER = among(
+  'annees?, periodes?, exercice, years?, period, date range, time filter'
+);
+export const CONTRACT = among(
+  'contrats?, lignes?, logements?, sites?, compteurs?, points? de livraison, abonnements?, comptes?, vehicules?, employeurs?, contracts?, lines?, propert(y|ies), premises, meters?, accounts?, polic(y|ies), subscriptions?, services?'
+);
+export const KIND_PICKER = among(
+  'types? de documents?, categories?, rubrique, document types?, category'
+);
+export const CHOOSE = exactly(
+  'choisir, selectionner, acceder, gerer, voir, consulter, ouvrir, select, choose, manage, view, open, (voir le |view )?details?'
+);
+export const APPLY_FILTER = exactly(
+  'ok, go, valider, (afficher|voir|filtrer|rechercher|appliquer|actualiser|choisir|selectionner|show|view|filter|search|apply|refresh|select)( (les |le )?(factures|documents|resultats|filtres?|invoices|bills|results|filters?))?'
+);
+
+export const BACK = among('^retour$, ^retour (a|aux?|vers), ^revenir, ^(go )?back');
+export const CLOSE = exactly(
+  '(x )?(fermer|close|dismiss)( (la |le |the |this )?(fenetre|modale?|dialog|window|popup|panel|apercu|preview))?( fermer| close)?'
+);
+export const CLOSE_SIGN = /^[×✕✖╳xX]$/;
+export const LATER = exactly(`
+  ((me le )?rappeler |rappelez( le)? moi |peut etre |je le ferai |voir )?plus tard, pas maintenant, non merci, (ignorer|passer)( cette etape| pour (le moment|l instant))?,
+  (remind me |maybe |ask me )?later, not now, no thanks?( you)?, skip( this step| for now)?,
+  (non merci|no thanks|plus tard|not now) (continuer|continue|acceder|take me|go) .*
+`);
+export const CARRY_ON = exactly('(continuer|poursuivre|continue|proceed) (vers|sur|to) .*');
+
+export const COOKIES = among(
+  'cookies?, traceurs, consent(ement)?, vie privee, privacy, didomi, onetrust, tarteaucitron, axeptio'
+);
+export const REFUSE_COOKIES = among(`
+  ^(tout |je )?(refuser?|rejeter|interdire), (continuer|fermer|poursuivre) sans (accepter|consentir), non merci,
+  ^(i )?(reject|refuse|decline|deny|disagree), without (accepting|agreeing), do not accept, no thanks,
+  (necessaires?|essentiels?|necessary|essentials?|required)( cookies)? (uniquement|seulement|only), (uniquement|seulement|only) .*(necessaires?|essentiels?|necessary|essentials?|required)
+`);
+export const COOKIE_CHOICES = among(
+  '^(parametrer|personnaliser|gerer|configurer|customi[sz]e|manage), ^(cookie )?(settings|preferences|parametres)'
+);
