@@ -65,11 +65,16 @@ const UNRANKED = Number.MAX_SAFE_INTEGER;
 export const mostUsedFirst = (a: Ranked, b: Ranked): number =>
   (a.rank ?? UNRANKED) - (b.rank ?? UNRANKED);
 
+export const Suggestion = ConnectorDef.pick({ slug: true, name: true, category: true });
+export type Suggestion = z.infer<typeof Suggestion>;
+
 /** What a service asks before it goes on: `fields` to fill in, or approval in its own app. */
 export const Challenge = z.object({
   kind: z.enum(['code', 'approval']),
   /** The service's own words, such as the number that it sent a code to. */
   message: z.string().optional(),
+  /** A page of the service's on which to approve, and the code to type there. */
+  link: z.object({ url: z.url({ protocol: /^https$/ }), code: z.string() }).optional(),
   fields: z.array(ConnectorField),
 });
 export type Challenge = z.infer<typeof Challenge>;
@@ -193,6 +198,18 @@ export const connectorsApi = {
       show: z.enum(['connectable', 'all']).default('connectable'),
     }),
     reply: pageOf(ConnectorDef),
+  },
+  suggestions: {
+    method: 'GET',
+    path: '/connectors/suggestions',
+    summary: 'Services whose mails say that a bill waits on their site',
+    reply: z.object({ items: z.array(Suggestion) }),
+  },
+  dismissSuggestion: {
+    method: 'DELETE',
+    path: '/connectors/suggestions/:slug',
+    summary: 'Stops suggesting a service',
+    params: z.object({ slug: z.string().regex(/^[\w.-]{1,128}$/) }),
   },
   accounts: {
     method: 'GET',

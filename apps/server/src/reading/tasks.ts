@@ -16,6 +16,7 @@ export const tasks = {
   preview: task(20, async () => (await import('./preview')).preview),
   takenAt: task(10, async () => (await import('./pictures/takenAt')).takenAt),
   invoiceAsPdf: task(10, async () => (await import('./eInvoice/asPdf')).invoiceAsPdf),
+  unpackMail: task(30, async () => (await import('./mail/unpack')).unpackMail),
 };
 
 export type TaskName = keyof typeof tasks;

@@ -11,6 +11,7 @@ import {
 import { createAddressGuard } from '../../src/features/connectors/kit/publicAddress';
 import { mailboxes } from '../../src/features/connectors/providers/mailbox/mailboxes';
 import { standInForm } from '../../src/features/connectors/providers/standIns/standIn';
+import { openFileDetails } from '../../src/features/drive/present';
 import type { Context } from '../../src/platform/context';
 
 type Server = { context: Context };
@@ -140,6 +141,17 @@ export function trustDovecot({ context }: Server, { ca, port }: Dovecot, mode = 
 }
 
 export const papersOf = async (user: User) => (await user.get('/papers')).body.items;
+
+/** The papers, each with the name that its service gave it. */
+export async function fetchedPapers({ context: { db, keys } }: Server, user: TestUser) {
+  const key = await keys.of(db, user.id);
+  const files = await db.selectFrom('files').selectAll().where('ownerId', '=', user.id).execute();
+  const names = new Map(files.map((file) => [file.id, openFileDetails(key, file).originalName]));
+  return (await papersOf(user)).map((paper) => ({
+    ...paper,
+    originalName: names.get(paper.fileId),
+  }));
+}
 
 /** A promise that the test settles. */
 export function gate() {

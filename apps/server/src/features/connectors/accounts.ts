@@ -6,6 +6,7 @@ import {
   type SealedCredentials,
 } from '@docvault/protocol';
 
+import { discardFetched } from './filing/holders';
 import { changeAccount, presentAccount, presenter, sealLabel, type AccountRef } from './rows';
 import { disconnected, freshStart } from './states';
 import { announce } from '../../platform/announce';
@@ -13,7 +14,6 @@ import { afterCommit, inTransaction, type Context } from '../../platform/context
 import { lockOwner } from '../../platform/database/lockOwner';
 import { byId, inIdPage, toPage } from '../../platform/database/paging';
 import { deleteBankData } from '../banks/saveBankData';
-import { deleteFiles } from '../drive/purge';
 import { credentialColumns } from '../vault/credentialColumns';
 import { requireCurrentKey } from '../vault/currentKey';
 
@@ -113,26 +113,6 @@ export async function editCredentials(
   return presentAccount(context, account);
 }
 
-async function deleteFetched(context: Context, { ownerId, accountId }: AccountRef): Promise<void> {
-  const files = await context.db
-    .selectFrom('files')
-    .select('id')
-    .where('ownerId', '=', ownerId)
-    .where('connectorAccountId', '=', accountId)
-    .execute();
-  await deleteFiles(
-    context,
-    ownerId,
-    files.map(({ id }) => id)
-  );
-  await deleteBankData(context, accountId);
-  // Whoever connects the service again expects its documents again.
-  await context.db
-    .deleteFrom('fetchedReferences')
-    .where('connectorAccountId', '=', accountId)
-    .execute();
-}
-
 export async function disconnect(
   context: Context,
   ref: AccountRef,
@@ -142,11 +122,12 @@ export async function disconnect(
     // Devices tell old credentials from new by this time, so it never stands still or goes back.
     const disconnectedAt = Math.max(context.clock.now(), (before.disconnectedAt ?? 0) + 1);
     if (!deleteDocuments) return { ...disconnected, disconnectedAt };
-    await deleteFetched(transaction, ref);
+    await discardFetched(transaction, ref.ownerId, ref.accountId);
+    await deleteBankData(transaction, ref.accountId);
     return { ...disconnected, disconnectedAt, docCount: 0, lastSuccessAt: null };
   });
   context.runs.abort(({ accountId }) => accountId === account.id);
-  if (deleteDocuments) announce(context, ref.ownerId, 'drive', 'papers', 'banks');
+  if (deleteDocuments) announce(context, ref.ownerId, 'banks');
   return presentAccount(context, account);
 }
 

@@ -2,8 +2,9 @@ import { hasCode, MINUTE, type RunRequest } from '@docvault/protocol';
 
 import type { Claim } from './activeRuns';
 import { releaseClaim, reportProgress, whileClaimed } from './claims';
-import { createFiling, type Filing } from './filing';
+import { createFiling, type Filing } from './filing/filing';
 import { RunFailure, type Connector, type FoundDocument, type Run } from './kit/connector';
+import { suggestSender } from './suggestions';
 import { announce } from '../../platform/announce';
 import type { Context } from '../../platform/context';
 import { SealingKey } from '../../platform/keys/sealingKey';
@@ -85,6 +86,8 @@ async function collect(context: Context, job: Job, run: Run, filing: Filing): Pr
       if (found.kind === 'document') {
         const failure = await fetchDocument(run, filing, found);
         if (setback?.code !== 'incomplete') setback = failure ?? setback;
+      } else if (found.kind === 'billNotice') {
+        await suggestSender(context, ownerId, found.sender);
       } else {
         await whileClaimed(context, claim, async (claimed) =>
           bankAccountIds.add(await saveBankData(claimed, source, found))
@@ -126,7 +129,12 @@ async function letGo(held: Run['held']): Promise<void> {
 export async function performRun(context: Context, job: Job): Promise<void> {
   const { claim, connector, request, ending, held } = job;
   const stateKey = new SealingKey(Buffer.from(request.stateKey, 'base64url'));
-  const filing = createFiling(context, claim, connector.definition);
+  const filing = createFiling(context, {
+    ...claim,
+    service: connector.definition,
+    write: (within, work) => whileClaimed(within, claim, work),
+    progress: () => run.progress(),
+  });
   let cancelStall: (() => void) | undefined;
   const run: Run = {
     credentials: request.credentials,

@@ -10,7 +10,7 @@ export interface Format {
 /** How many of its first bytes tell a content's format. */
 export const TELLING_BYTES = 4100;
 
-const PDF: Format = { kind: 'pdf', mime: 'application/pdf', extension: 'pdf' };
+export const PDF: Format = { kind: 'pdf', mime: 'application/pdf', extension: 'pdf' };
 const XML: Format = { kind: 'xml', mime: 'application/xml', extension: 'xml' };
 const PICTURES = ['jpg', 'png', 'apng', 'webp', 'gif', 'heic', 'avif', 'tif'];
 const INVOICE_ROOT =

@@ -9,6 +9,17 @@ const MOST_PAGES = 50;
 export const escapeHtml = (text: string): string =>
   text.replace(/[&<>"]/g, (sign) => `&#${sign.charCodeAt(0)};`);
 
+/** One Chinese character would otherwise bring two megabytes of font. */
+function withUsedGlyphsOnly(whole: mupdf.Buffer): Uint8Array {
+  return freeing(new mupdf.PDFDocument(whole), (pdf) => {
+    pdf.subsetFonts();
+    // With no random id, the same page always gives the same bytes.
+    return freeing(pdf.saveToBuffer('garbage,compress,regenerate-id=no'), (saved) =>
+      saved.asUint8Array().slice()
+    );
+  });
+}
+
 /** Lays HTML out on A4 pages. MuPDF has no network and no files here, so it loads nothing. */
 export function pdfFromHtml(html: string): Uint8Array {
   return freeing(mupdf.Document.openDocument(Buffer.from(html), 'text/html'), (source) =>
@@ -22,7 +33,7 @@ export function pdfFromHtml(html: string): Uint8Array {
           });
         writer.close();
       });
-      return output.asUint8Array().slice();
+      return withUsedGlyphsOnly(output);
     })
   );
 }

@@ -80,13 +80,15 @@ export interface FoundDocument {
   kind: 'document';
   /** Lasting, and unique across the service: add the customer where numbers are per customer. */
   reference: string;
-  /** A file name. The runner cleans it and adds `.pdf`. */
+  /** The service's own name for it. Its file is named after its fields. */
   name: string;
   facts?: DocumentFacts;
   /** The domain that it is from, where the service's name says nothing of that. */
   site?: string;
-  /** It may be anything, as in a mailbox: what is not a PDF, or reads as terms, is left out. */
+  /** It may be anything: what is not a PDF, or reads as terms, is left out. */
   unsorted?: boolean;
+  /** A whole mail, whose attachments and body may each give a paper. */
+  isMail?: boolean;
   /** Called at most once, before the connector is resumed, and only for an unseen reference. */
   download(): Promise<Uint8Array>;
 }
@@ -96,7 +98,13 @@ export interface FoundBankAccount extends FetchedBankAccount {
   kind: 'bankAccount';
 }
 
-export type Found = FoundDocument | FoundBankAccount;
+/** A mail that says that a bill waits on its sender's site. */
+export interface FoundBillNotice {
+  kind: 'billNotice';
+  sender: string;
+}
+
+export type Found = FoundDocument | FoundBankAccount | FoundBillNotice;
 
 export interface Connector {
   definition: Definition;

@@ -44,7 +44,7 @@ function jsonOf({ data }: Response): unknown {
 const problemOf = (response: Response): Record<string, unknown> =>
   z.record(z.string(), z.unknown()).catch({}).parse(jsonOf(response));
 
-function failureOf(error: unknown): RunFailure {
+export function failureOf(error: unknown): RunFailure {
   const { code = '', message = '' } = axios.isAxiosError(error) ? error : {};
   if (message.startsWith('maxContentLength')) return new RunFailure('documentTooLarge');
   return connectionFailure(code);

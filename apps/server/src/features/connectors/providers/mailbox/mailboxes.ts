@@ -66,16 +66,23 @@ const PRESETS: Preset[] = [
   },
 ];
 
-const mailbox = {
+export const mailbox = {
   category: 'mailbox',
   kind: 'documents',
   method: 'mailbox',
   confirmedLive: false,
   help: {
-    en: 'Collects the PDFs attached to your mail, and changes nothing in the mailbox. Billers that mail only a link, such as EDF, Engie or Free, are not reached this way.',
-    fr: 'Récupère les PDF joints à vos e-mails, sans rien modifier dans la boîte. Les fournisseurs qui n’envoient qu’un lien, comme EDF, Engie ou Free, ne sont pas couverts.',
+    en: 'Collects the invoices and receipts in your mail, and changes nothing in the mailbox. Billers that mail only a link, such as EDF, Engie or Free, are not reached this way.',
+    fr: 'Récupère les factures et reçus de vos e-mails, sans rien modifier dans la boîte. Les fournisseurs qui n’envoient qu’un lien, comme EDF, Engie ou Free, ne sont pas couverts.',
   },
 } satisfies Partial<Definition>;
+
+export const addressField: Field = {
+  name: 'login',
+  label: { en: 'E-mail address', fr: 'Adresse e-mail' },
+  type: 'email',
+  required: true,
+};
 
 const passwordField = (appPassword?: Wording): Field => ({
   name: 'password',
@@ -98,8 +105,8 @@ const GENERIC: Definition = {
       type: 'text',
       required: true,
       help: {
-        en: 'Such as imap.example.org. Outlook and Hotmail take no password here and cannot be connected.',
-        fr: 'Par exemple imap.example.org. Outlook et Hotmail n’acceptent pas de mot de passe ici et ne peuvent pas être connectés.',
+        en: 'Such as imap.example.org. Outlook and Hotmail take no password, so they cannot be connected this way.',
+        fr: 'Par exemple imap.example.org. Outlook et Hotmail n’acceptent pas de mot de passe, et ne peuvent donc pas être connectés ainsi.',
       },
     },
     {
@@ -119,23 +126,32 @@ function typedLogin({ host = '', port, login = '', password = '' }: FieldValues)
   const address = `imaps://${host.replace(/^\w+:\/\//, '')}`;
   if (!URL.canParse(address)) throw new RunFailure('unreachable');
   const url = new URL(address);
-  return { host: url.hostname.toLowerCase(), port: Number(url.port || port), login, password };
+  return {
+    host: url.hostname.toLowerCase(),
+    port: Number(url.port || port),
+    login,
+    proof: { pass: password },
+  };
 }
 
 function fromPreset(preset: Preset, network: MailboxNetwork): Connector {
   const { slug, name, host, helpUrl, localPart, appPassword } = preset;
-  const address: Field = {
-    name: 'login',
-    label: { en: 'E-mail address', fr: 'Adresse e-mail' },
-    type: 'email',
-    required: true,
-  };
   return {
-    definition: { ...mailbox, slug, name, helpUrl, fields: [address, passwordField(appPassword)] },
+    definition: {
+      ...mailbox,
+      slug,
+      name,
+      helpUrl,
+      fields: [addressField, passwordField(appPassword)],
+    },
     fetch(run) {
       const { login = '', password = '' } = run.credentials;
       const user = localPart ? login.replace(/@.*/, '') : login;
-      return readMailbox(run, { host, port: PORT, login: user, password }, network);
+      return readMailbox(
+        run,
+        { host, port: PORT, login: user, proof: { pass: password } },
+        network
+      );
     },
   };
 }

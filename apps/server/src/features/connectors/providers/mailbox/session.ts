@@ -1,7 +1,7 @@
-import { limits } from '@docvault/protocol';
-import type { ImapFlow } from 'imapflow';
+import type { ImapFlow, MailboxObject } from 'imapflow';
 import type { ConnectionOptions } from 'node:tls';
 
+import { LARGEST_MAIL } from '../../../../reading/mail/parts';
 import { connectionFailure, RunFailure } from '../../kit/connector';
 import type { AddressGuard } from '../../kit/publicAddress';
 
@@ -9,7 +9,7 @@ export interface MailboxLogin {
   host: string;
   port: number;
   login: string;
-  password: string;
+  proof: { pass: string } | { accessToken: string };
 }
 
 export interface MailboxNetwork {
@@ -20,6 +20,8 @@ export interface MailboxNetwork {
 
 /** The response codes (RFC 5530) with which a server refuses a login through its own fault. */
 const OUTAGES = ['UNAVAILABLE', 'SERVERBUG', 'INUSE', 'LIMIT'];
+/** Gmail's limits come under the same code, ALERT, as some of its true refusals. */
+const BUSY = /too many (?:\w+ )?connections|bandwidth limit|try again later|temporar/i;
 
 interface ImapError {
   code?: string;
@@ -27,40 +29,102 @@ interface ImapError {
   serverResponseCode?: string;
   /** Set when the server answered NO or BAD. */
   responseStatus?: string;
+  responseText?: string;
 }
 
 export const wasRefused = (error: unknown): boolean => (error as ImapError).responseStatus === 'NO';
 
 export function toRunFailure(error: unknown): RunFailure {
   if (error instanceof RunFailure) return error;
-  const { code = '', authenticationFailed, serverResponseCode = '' } = error as ImapError;
+  const {
+    code = '',
+    authenticationFailed,
+    serverResponseCode = '',
+    responseText = '',
+  } = error as ImapError;
   if (OUTAGES.includes(serverResponseCode)) return new RunFailure('unreachable');
+  if (BUSY.test(responseText) && serverResponseCode !== 'AUTHENTICATIONFAILED')
+    return new RunFailure('rateLimited');
   if (authenticationFailed) return new RunFailure('loginFailed');
   return code ? connectionFailure(code) : new RunFailure('unexpectedReply');
 }
 
-/** Not yet connected. The caller closes it, and so does `signal`. */
-export async function createSession(
-  { host, port, login, password }: MailboxLogin,
-  { guard, tls }: MailboxNetwork,
-  signal: AbortSignal
+async function createClient(
+  { host, port, login, proof }: MailboxLogin,
+  { guard, tls }: MailboxNetwork
 ): Promise<ImapFlow> {
   const { ImapFlow } = await import('imapflow');
   const lookup = await guard(host);
-  signal.throwIfAborted();
   const client = new ImapFlow({
     host: host.replace(/^\[|\]$/g, ''),
     port,
     secure: true,
-    auth: { user: login, pass: password },
+    auth: { user: login, ...proof },
     tls: { ...tls, lookup, rejectUnauthorized: true },
     logger: false,
     disableAutoIdle: true,
-    // Room for the largest document in base64, from a server that sends a part in one piece.
-    maxLiteralSize: 2 * limits.fetchedDocumentBytes,
+    // Without it, Yahoo shows only a folder's latest 10,000 mails.
+    uidOnly: 'auto',
+    // Some servers send a mail in one piece, whatever is asked.
+    maxLiteralSize: LARGEST_MAIL,
   });
   // The command under way rejects too; unheard, the event would end the process.
   client.on('error', () => undefined);
-  signal.addEventListener('abort', () => client.close(), { once: true });
   return client;
+}
+
+const MOST_RECONNECTIONS = 30;
+
+/** One run's connection to a mailbox. Its owner closes it, and so does `signal`. */
+export class Session {
+  #client: ImapFlow | undefined;
+  #folder: MailboxObject | undefined;
+  #connections = 0;
+
+  constructor(
+    private readonly account: MailboxLogin,
+    private readonly network: MailboxNetwork,
+    private readonly signal: AbortSignal
+  ) {
+    signal.addEventListener('abort', () => this.close(), { once: true });
+  }
+
+  /** Connects if need be, and goes back to the folder that was open. */
+  async client(): Promise<ImapFlow> {
+    if (this.#client?.usable) return this.#client;
+    if (this.#connections++ > MOST_RECONNECTIONS) throw new RunFailure('unreachable');
+    this.#client = await createClient(this.account, this.network);
+    this.signal.throwIfAborted();
+    await this.#client.connect();
+    const former = this.#folder;
+    if (former && (await this.open(former.path)).uidValidity !== former.uidValidity)
+      throw new RunFailure('unexpectedReply');
+    return this.#client;
+  }
+
+  async open(path: string): Promise<MailboxObject> {
+    this.#folder = undefined;
+    this.#folder = await (await this.client()).mailboxOpen(path, { readOnly: true });
+    return this.#folder;
+  }
+
+  /** Undefined if the server will not do it. For a damaged mail, some say NO and others hang up. */
+  async attempt<Result>(
+    command: (client: ImapFlow) => Promise<Result>
+  ): Promise<Result | undefined> {
+    const client = await this.client();
+    const result = await command(client).catch((error: unknown) => {
+      if (client.usable && !wasRefused(error)) throw error;
+      return undefined;
+    });
+    return client.usable ? result : undefined;
+  }
+
+  async logOut(): Promise<void> {
+    if (this.#client?.usable) await this.#client.logout();
+  }
+
+  close(): void {
+    this.#client?.close();
+  }
 }
