@@ -1,10 +1,12 @@
 import { MINUTE } from '@docvault/protocol';
 import { spawnSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
 import { TOTP } from 'otpauth';
 import { describe, expect, test } from 'vitest';
 
 import { hasBrowser, openPhone, startApp, type Phone } from './support/app';
-import { uploadFile } from '../apps/server/test/support/drive';
+import { deleteAccount } from '../apps/server/test/support/account';
+import { replaceFile, startUpload, uploadFile } from '../apps/server/test/support/drive';
 import { hasPrograms } from '../apps/server/test/support/programs';
 
 async function submitSecondFactor(phone: Phone, code: string) {
@@ -59,8 +61,26 @@ describe.skipIf(!hasBrowser)('the account', () => {
     await first.expectAccessible();
     await first.fill('Two-factor code', authenticator.generate({ timestamp: server.clock.now() }));
     await first.press('Turn on');
-    const codes = (await first.page.getByText(/^[\da-f]{4}-/).innerText()).split('\n');
-    expect(codes).toHaveLength(10);
+    const unsaved = await first.page.getByText(/^[\da-f]{4}-/).innerText();
+    await first.screenshot('recovery-codes');
+    await first.page.goBack();
+    await first.press(/^Two-factor authentication/);
+    await first.see(unsaved);
+    await first.press('Back');
+    await first.see('Leave without saving the codes?');
+    await first.press('Leave');
+
+    await first.press(/^Two-factor authentication/);
+    await server.advance(MINUTE);
+    await first.fill('Two-factor code', authenticator.generate({ timestamp: server.clock.now() }));
+    await first.screenshot('two-factor-on');
+    await first.press('Make new recovery codes');
+    const [file] = await Promise.all([
+      first.page.waitForEvent('download'),
+      first.press('Save as a file'),
+    ]);
+    const codes = readFileSync(await file.path(), 'utf8').split('\n');
+    expect(codes.filter((code) => !unsaved.includes(code))).toHaveLength(10);
     await first.press('I have saved them');
 
     const second = await openPhone(server);
@@ -123,10 +143,20 @@ describe.skipIf(!hasBrowser)('the account', () => {
     async () => {
       const server = await startApp();
       const otherDevice = await server.signIn();
-      await uploadFile(otherDevice, 'Lease.pdf', Buffer.alloc(1536, 'a'));
+      const lease = await uploadFile(otherDevice, 'Lease.pdf', Buffer.alloc(512));
+      await replaceFile(otherDevice, lease, Buffer.alloc(1536, 'a'));
+      await startUpload(otherDevice, 'Unfinished.pdf', 1024);
       const phone = await (await openPhone(server, { colorScheme: 'dark' })).signIn();
       await phone.press('Settings');
+      await phone.see('3 KB of 5 GB used');
+      await phone.press('Manage storage');
+      await phone.screenshot('storage');
+      for (const part of [/^Earlier versions/, /^Reserved room/]) {
+        await phone.press(part);
+        await phone.press('Free the room');
+      }
       await phone.see('1.5 KB of 5 GB used');
+      await phone.press('Back');
       await phone.expectAccessible();
 
       await phone.press('Export my data');
@@ -152,6 +182,34 @@ describe.skipIf(!hasBrowser)('the account', () => {
       await phone.see('Vos papiers, entre vos mains');
     }
   );
+
+  test('a link outlasts signing in, tabs follow each other, and a deleted account can be erased', async () => {
+    const server = await startApp();
+    const phone = await openPhone(server);
+    await phone.go('/settings');
+    await phone.enterCode('ana@example.org');
+    await phone.see('Manage storage');
+    const tab = await phone.context.newPage();
+    await tab.goto(`${server.url}/app/settings`);
+    await tab.getByText('ana@example.org').waitFor();
+
+    await phone.press('Sign out');
+    await phone.see('Sign out of this device?');
+    await phone.press('Sign out');
+    await tab.getByLabel('E-mail address').waitFor();
+    await phone.signIn('ben@example.org');
+    await tab.getByRole('button', { name: 'Settings' }).click();
+    await tab.getByText('ben@example.org').waitFor();
+    await tab.close();
+
+    await deleteAccount(await server.signIn('ben@example.org'));
+    await phone.see('This account was deleted.');
+    await phone.screenshot('account-deleted');
+    await phone.press('Erase from this device');
+    await phone.press('Erase');
+    await phone.see('Erased from this device');
+    await phone.gone('is still on this device');
+  });
 
   test('signing out warns of unsent work, and cancelling keeps it', async () => {
     const phone = await (await openPhone(await startApp())).signIn();

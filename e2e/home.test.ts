@@ -24,5 +24,6 @@ describe.skipIf(!hasBrowser)('Home', () => {
     await phone.press('Banks');
     await phone.press('Back');
     await phone.see('No new invoices');
+    await phone.see('2 services are connected.');
   });
 });

@@ -67,6 +67,27 @@ describe.skipIf(!hasBrowser)('notes', () => {
     await ana.see(ana.text.notes.gone.title);
   });
 
+  test('the badge counts an unsent note, and tells no network from a failing server', async () => {
+    const server = await startApp();
+    const phone = await (await openPhone(server)).signIn();
+    await phone.tab('Notes');
+    await phone.see('Up to date');
+    await phone.context.setOffline(true);
+    await phone.press('New note');
+    await phone.fill('Note text', 'bread');
+    await phone.press('Back');
+    await phone.press('Sync status: 1 waiting');
+    await phone.see('This device has no network.');
+    await phone.see('1 note has changes');
+
+    await server.restart(async () => {
+      await phone.context.setOffline(false);
+      await phone.see('Your server is not answering');
+      await phone.screenshot('server-failing');
+    });
+    await phone.see('Up to date');
+  });
+
   test('N1: an offline edit that meets a newer version is kept in a copy', async () => {
     const server = await startApp();
     const owner = await server.signIn();

@@ -5,7 +5,7 @@ import * as SecureStore from 'expo-secure-store';
 
 import { sodium, sodiumReady } from './sodium';
 
-const KEY_SLOT = 'storageKey';
+const KEY_SLOT = 'storageSecret';
 
 /** For the secrets that background work needs while the phone is locked. */
 export const afterFirstUnlock: SecureStore.SecureStoreOptions = {

@@ -39,7 +39,6 @@ export const deviceErrors = [
   'noteTooLarge',
   'offline',
   'oldPasswordNeeded',
-  'otherEmail',
   'paperNeedsFile',
   'passwordBlank',
   'passwordChangeUnknown',

@@ -8,7 +8,7 @@ import { VaultGate } from '~/components/vault/VaultGate';
 import { usePasswordForm } from '~/hooks/vault/usePasswordForm';
 import { useVault } from '~/hooks/vault/useVault';
 import { t } from '~/services/i18n';
-import { saveJson } from '~/services/saveJson';
+import { saveText } from '~/services/saveText';
 import { toast } from '~/services/toast';
 import { confirm } from '~/stores/overlays';
 import { formatDate } from '~/utils/format';
@@ -37,7 +37,7 @@ function ExportForm(): ReactElement {
     const contents = exportable(state);
     if (state.status !== 'unlocked' || !(await acceptsGaps(contents))) return;
     const name = `docvault-logins-${formatDate(new Date().toISOString(), 'yyyy-MM-dd-HHmmss')}.json`;
-    if (!(await saveJson(name, toBitwardenJson(contents.entries)))) return;
+    if (!(await saveText(name, 'application/json', toBitwardenJson(contents.entries)))) return;
     toast.success(t('vault.export.done', { count: contents.entries.length }));
     goBack();
   });

@@ -1,16 +1,14 @@
 import type { ReactElement } from 'react';
 
-import { EmailCodeInput } from '~/components/auth/EmailCodeInput';
-import { SecondFactorInput } from '~/components/auth/SecondFactorInput';
-import { Banner, Button, FormScreen, Text } from '~/components/common';
-import { useAccount } from '~/hooks/account/useAccount';
+import { ProofStep } from '~/components/auth/ProofStep';
+import { Banner, FormScreen, Text } from '~/components/common';
 import { useReset } from '~/hooks/vault/useReset';
 import { useVaultState } from '~/hooks/vault/useVault';
 import { t } from '~/services/i18n';
 
 export default function ResetScreen(): ReactElement {
-  const { email } = useAccount();
-  const { codeSent, needsTotp, busy, error, field, sendCode, erase } = useReset();
+  const proof = useReset();
+  const { codeSent, busy, error, sendCode } = proof;
   const hasOpenLogins = useVaultState(({ entries }) => entries.length > 0);
   const loss = (
     <Banner
@@ -37,15 +35,8 @@ export default function ResetScreen(): ReactElement {
       </FormScreen>
     );
   return (
-    <FormScreen
-      title={t('auth.code.title')}
-      subtitle={t('auth.code.subtitle', { email })}
-      error={error}
-      submit={{ label: t('vault.reset.submit'), variant: 'danger', onPress: erase, busy }}
-      footer={<Button variant="text" label={t('auth.code.resend')} onPress={sendCode} />}>
-      <EmailCodeInput {...field('code')} />
-      {needsTotp && <SecondFactorInput {...field('totp')} />}
+    <ProofStep proof={proof} submitLabel={t('vault.reset.submit')}>
       {loss}
-    </FormScreen>
+    </ProofStep>
   );
 }

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 
+import { LeftBehind } from '~/components/auth/LeftBehind';
 import { Screen, Section, SettingsRow, SwitchRow, Title } from '~/components/common';
 import { LanguageRow } from '~/components/settings/LanguageRow';
 import { ProfileCard } from '~/components/settings/ProfileCard';
@@ -51,6 +52,11 @@ export default function SettingsScreen(): ReactElement {
         />
       </Section>
       <Section title={t('settings.account')}>
+        <SettingsRow
+          icon="database"
+          title={t('settings.storage.manage')}
+          onPress={() => router.push('/settings/storage')}
+        />
         <LanguageRow />
         <SettingsRow icon="download" title={t('settings.export.title')} onPress={exportData.run} />
         <SettingsRow icon="sign-out" title={t('settings.signOut.title')} onPress={signOut.run} />
@@ -61,6 +67,7 @@ export default function SettingsScreen(): ReactElement {
           onPress={() => router.push('/settings/delete-account')}
         />
       </Section>
+      <LeftBehind />
     </Screen>
   );
 }

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { EmptyState, ErrorState, Screen, Skeleton } from '~/components/common';
-import { RecoveryStep, ScanStep, TurnOffStep } from '~/components/settings/TwoFactorSteps';
+import { RecoveryCodes } from '~/components/settings/RecoveryCodes';
+import { ManageStep, ScanStep } from '~/components/settings/TwoFactorSteps';
 import { useAccount } from '~/hooks/account/useAccount';
 import { useTwoFactor } from '~/hooks/account/useTwoFactor';
 import { useResource } from '~/hooks/common/useResource';
@@ -9,10 +10,11 @@ import { t } from '~/services/i18n';
 
 export default function TwoFactorScreen(): ReactElement {
   const { value: user, error, refresh } = useResource(useAccount().profile);
-  const { enrolment, recoveryCodes, start, turnOn, turnOff } = useTwoFactor();
-  if (recoveryCodes) return <RecoveryStep codes={recoveryCodes} />;
+  const { enrolment, recoveryCodes, forgetCodes, start, turnOn, renewCodes, turnOff } =
+    useTwoFactor();
+  if (recoveryCodes) return <RecoveryCodes codes={recoveryCodes} onDone={forgetCodes} />;
   if (enrolment) return <ScanStep enrolment={enrolment} turnOn={turnOn} />;
-  if (user?.mfaEnabled) return <TurnOffStep turnOff={turnOff} />;
+  if (user?.mfaEnabled) return <ManageStep renewCodes={renewCodes} turnOff={turnOff} />;
   const waiting = error ? <ErrorState error={error} onRetry={refresh} /> : <Skeleton rows={2} />;
   return (
     <Screen scroll title={t('settings.twoFactor.title')}>

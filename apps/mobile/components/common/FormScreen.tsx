@@ -10,7 +10,7 @@ import { Title } from './Title';
 
 import { useBrowserEvent } from '~/hooks/common/useBrowserEvent';
 import { t } from '~/services/i18n';
-import { confirm } from '~/stores/overlays';
+import { confirm, type Confirmation } from '~/stores/overlays';
 import { goBack, takeBackButton } from '~/utils/navigation';
 
 interface FormProps {
@@ -52,12 +52,13 @@ export function Form({
   );
 }
 
-async function askToLeave(onDiscard?: () => unknown): Promise<void> {
+async function askToLeave(onDiscard?: () => unknown, question?: Confirmation): Promise<void> {
   const leave = await confirm({
     title: t('common.discard.title'),
     message: t('common.discard.message'),
     confirmLabel: t('common.discard.confirm'),
     destructive: true,
+    ...question,
   });
   if (!leave) return;
   await onDiscard?.();
@@ -69,21 +70,30 @@ const askBeforeUnload = (event: Event): void => event.preventDefault();
 interface FormScreenProps extends FormProps, Pick<ScreenProps, 'actions'> {
   /** Whether going back would lose what was typed. The user is then asked first. */
   dirty?: boolean;
+  /** In place of the usual question. */
+  leaveQuestion?: Confirmation;
   /** When the user has chosen to lose it. */
   onDiscard?(): unknown;
 }
 
-export function FormScreen({ dirty, onDiscard, actions, ...form }: FormScreenProps): ReactElement {
+export function FormScreen({
+  dirty,
+  leaveQuestion,
+  onDiscard,
+  actions,
+  ...form
+}: FormScreenProps): ReactElement {
   const navigation = useNavigation();
+  const ask = (): Promise<void> => askToLeave(onDiscard, leaveQuestion);
   useBrowserEvent('beforeunload', dirty ? askBeforeUnload : undefined);
   useFocusEffect(
     useCallback(() => {
       navigation.setOptions({ gestureEnabled: !dirty });
-      return dirty ? takeBackButton(() => askToLeave(onDiscard)) : undefined;
+      return dirty ? takeBackButton(ask) : undefined;
     }, [dirty, navigation])
   );
   return (
-    <Screen actions={actions} onBack={dirty ? () => askToLeave(onDiscard) : goBack}>
+    <Screen actions={actions} onBack={dirty ? ask : goBack}>
       <Form {...form} />
     </Screen>
   );

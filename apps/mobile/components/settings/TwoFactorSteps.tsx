@@ -5,13 +5,12 @@ import { Platform, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
 import { oneTimeCode, SecondFactorInput } from '~/components/auth/SecondFactorInput';
-import { Banner, Button, Card, FormScreen, Input, RoundButton, Text } from '~/components/common';
+import { Button, Card, FormScreen, Input, RoundButton, Text } from '~/components/common';
 import { palettes } from '~/constants/theme';
 import type { Enrolment } from '~/hooks/account/useTwoFactor';
 import { useAction, type Action } from '~/hooks/common/useAction';
 import { copySecret } from '~/services/clipboard';
 import { t } from '~/services/i18n';
-import { goBack } from '~/utils/navigation';
 
 type CodeAction = Action<[code: string]>;
 
@@ -83,40 +82,36 @@ export function ScanStep({ enrolment: { secret, otpauthUrl }, turnOn }: ScanProp
   );
 }
 
-export function RecoveryStep({ codes }: { codes: string[] }): ReactElement {
-  const copy = useAction(() => copySecret(codes.join('\n')), { success: t('common.copied') });
-  return (
-    <FormScreen
-      title={t('settings.twoFactor.recoveryTitle')}
-      subtitle={t('settings.twoFactor.recoverySubtitle')}
-      submit={{ label: t('settings.twoFactor.saved'), onPress: goBack }}
-      footer={<Button variant="text" icon="copy" label={t('common.copy')} onPress={copy.run} />}>
-      <Banner tone="warning" message={t('settings.twoFactor.shownOnce')} />
-      <Card>
-        <Text
-          selectable
-          className="text-center"
-          style={{ fontFamily: Platform.OS === 'ios' ? 'Menlo' : 'monospace', lineHeight: 28 }}>
-          {codes.join('\n')}
-        </Text>
-      </Card>
-    </FormScreen>
-  );
-}
+type ManageProps = Record<'renewCodes' | 'turnOff', CodeAction>;
 
-export function TurnOffStep({ turnOff }: { turnOff: CodeAction }): ReactElement {
-  const code = useCodeField(turnOff);
+export function ManageStep({ renewCodes, turnOff }: ManageProps): ReactElement {
+  const [code, setCode] = useState('');
+  const runAlone = (action: CodeAction, other: CodeAction) => (): void => {
+    other.clearError();
+    action.run(code);
+  };
   return (
     <FormScreen
       title={t('settings.twoFactor.onTitle')}
       subtitle={t('settings.twoFactor.onSubtitle')}
       submit={{
-        label: t('settings.twoFactor.turnOff'),
-        variant: 'danger',
-        onPress: code.onSubmitEditing,
-        busy: turnOff.busy,
-      }}>
-      <SecondFactorInput {...code} />
+        label: t('settings.twoFactor.renew'),
+        onPress: runAlone(renewCodes, turnOff),
+        busy: renewCodes.busy,
+      }}
+      footer={
+        <Button
+          variant="danger"
+          label={t('settings.twoFactor.turnOff')}
+          onPress={runAlone(turnOff, renewCodes)}
+          busy={turnOff.busy}
+        />
+      }>
+      <SecondFactorInput
+        value={code}
+        onChangeText={setCode}
+        error={renewCodes.message ?? turnOff.message}
+      />
     </FormScreen>
   );
 }

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SyncStatus } from './SyncStatus';
 import { Logo, Wordmark } from './Wordmark';
 
 import { RoundButton } from '~/components/common';
-import { SyncStatus } from '~/components/drive/SyncStatus';
 import { NARROW_WIDTH } from '~/constants/theme';
 import { t } from '~/services/i18n';
 

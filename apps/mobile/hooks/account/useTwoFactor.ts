@@ -1,7 +1,8 @@
 import { accountApi, Failure, SecondFactor, type Reply } from '@docvault/protocol';
 import { useState } from 'react';
+import { createStore, useStore, type StoreApi } from 'zustand';
 
-import { useAccount } from './useAccount';
+import { useAccount, useFeature } from './useAccount';
 import { useAction, type Action } from '../common/useAction';
 
 import { t } from '~/services/i18n';
@@ -13,8 +14,11 @@ interface TwoFactor {
   enrolment: Enrolment | undefined;
   /** The server keeps only their hashes, so they can be shown this once. */
   recoveryCodes: string[] | undefined;
+  /** The user has saved them, or chosen not to. */
+  forgetCodes(): void;
   start: Action<[]>;
   turnOn: Action<[code: string]>;
+  renewCodes: Action<[code: string]>;
   turnOff: Action<[code: string]>;
 }
 
@@ -23,14 +27,22 @@ function proofOf(code: string): { body: { code: string } } {
   return { body: { code } };
 }
 
+// They outlast the screen, which a browser's back button closes with no question.
+const createUnsaved = (): StoreApi<{ recoveryCodes?: string[] }> => createStore(() => ({}));
+
 export function useTwoFactor(): TwoFactor {
   const { api, profile } = useAccount();
   const [enrolment, setEnrolment] = useState<Enrolment>();
-  const [recoveryCodes, setRecoveryCodes] = useState<string[]>();
+  const unsaved = useFeature(createUnsaved);
 
   async function turnOn(code: string): Promise<void> {
-    setRecoveryCodes((await api.call(accountApi.confirmTotp, proofOf(code))).recoveryCodes);
+    unsaved.setState(await api.call(accountApi.confirmTotp, proofOf(code)));
+    setEnrolment(undefined);
     await profile.refresh();
+  }
+
+  async function renewCodes(code: string): Promise<void> {
+    unsaved.setState(await api.call(accountApi.renewRecoveryCodes, proofOf(code)));
   }
 
   async function turnOff(code: string): Promise<void> {
@@ -41,9 +53,11 @@ export function useTwoFactor(): TwoFactor {
 
   return {
     enrolment,
-    recoveryCodes,
+    recoveryCodes: useStore(unsaved).recoveryCodes,
+    forgetCodes: () => unsaved.setState({ recoveryCodes: undefined }),
     start: useAction(async () => setEnrolment(await api.call(accountApi.startTotp, {}))),
     turnOn: useAction(turnOn, { inline: true }),
+    renewCodes: useAction(renewCodes, { inline: true }),
     turnOff: useAction(turnOff, { inline: true }),
   };
 }

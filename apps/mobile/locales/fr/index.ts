@@ -9,6 +9,7 @@ import notes from './notes.json';
 import papers from './papers.json';
 import settings from './settings.json';
 import sharing from './sharing.json';
+import sync from './sync.json';
 import vault from './vault.json';
 
 export const fr = {
@@ -23,5 +24,6 @@ export const fr = {
   papers,
   settings,
   sharing,
+  sync,
   vault,
 };

@@ -68,6 +68,8 @@ export function createSummaries(
     const kept = await shelf.cached(id);
     if (kept?.replica.version !== version || kept.title !== title || kept.role !== role) {
       const note = await api.call(notesApi.get, { params: { id } });
+      // The server has lost that copy's version. Opening the note sends it back.
+      if (kept && role !== 'viewer' && note.version < kept.replica.version) return;
       const replica = { version: note.version, base: note.content };
       const known = { id, role, title: note.title, updatedAt: note.updatedAt, replica };
       const next = { ...known, isNew: false, isRenamed: false };

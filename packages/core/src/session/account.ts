@@ -93,7 +93,7 @@ export function openAccount(
       {
         cacheKey: 'profile',
         schema: User,
-        topics: ['account', 'drive'],
+        topics: ['account', 'drive', 'notes'],
         load: () => api.call(accountApi.me, {}),
       }
     ),

@@ -158,7 +158,6 @@ export async function deleteNote(context: Context, userId: string, id: string): 
         .returning('sizeBytes')
         .executeTakeFirstOrThrow(notFound);
       await addNotesBytes(transaction, userId, -(sizeBytes + history));
-      announce(transaction, userId, 'account');
     }
   );
   const item = { itemType: 'note', noteId: id, fileId: null, folderId: null } as const;

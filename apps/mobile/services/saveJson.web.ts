@@ -1,6 +1,0 @@
-export async function saveJson(name: string, json: string): Promise<boolean> {
-  const href = URL.createObjectURL(new Blob([json], { type: 'application/json' }));
-  Object.assign(document.createElement('a'), { href, download: name }).click();
-  URL.revokeObjectURL(href);
-  return true;
-}
