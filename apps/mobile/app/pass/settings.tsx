@@ -53,6 +53,11 @@ export default function VaultSettingsScreen(): ReactElement {
             onPress={() => router.push('/pass/change-password')}
           />
           <SettingsRow
+            icon="upload"
+            title={t('vault.import.title')}
+            onPress={() => router.push('/pass/import')}
+          />
+          <SettingsRow
             icon="download"
             title={t('vault.export.title')}
             onPress={() => router.push('/pass/export')}

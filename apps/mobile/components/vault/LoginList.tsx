@@ -5,12 +5,13 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { ListNotices } from './ListNotices';
 import { LoginRow } from './LoginRow';
 
-import { List, RoundButton, SearchField, Title } from '~/components/common';
+import { Button, List, RoundButton, SearchField, Title } from '~/components/common';
 import { useLockNow, useVault, useVaultState } from '~/hooks/vault/useVault';
 import { t } from '~/services/i18n';
 import { showMenu } from '~/stores/overlays';
 
 const addLogin = (): void => router.push('/pass/edit');
+const importLogins = (): void => router.push('/pass/import');
 
 function showMore(): void {
   showMenu({
@@ -21,6 +22,7 @@ function showMore(): void {
         icon: 'zap',
         onPress: () => router.push('/pass/generator'),
       },
+      { label: t('vault.import.title'), icon: 'upload', onPress: importLogins },
       {
         label: t('vault.settings.title'),
         icon: 'shield-lock',
@@ -72,6 +74,16 @@ export function LoginList(): ReactElement {
           )}
           <ListNotices />
         </>
+      }
+      footer={
+        !searchable && (
+          <Button
+            variant="text"
+            icon="upload"
+            label={t('vault.import.title')}
+            onPress={importLogins}
+          />
+        )
       }
       empty={
         searchable
