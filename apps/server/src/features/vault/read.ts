@@ -17,6 +17,7 @@ export async function readKey({ db, keys }: Context, ownerId: string): Promise<V
 
 /** An item's ids, nonce and date, as JSON. */
 const ITEM_OVERHEAD = 200;
+const ITEMS_PER_PIECE = 32;
 
 /** About how long `readContents` is as JSON. */
 export async function contentsLength(context: Context, ownerId: string): Promise<number> {
@@ -49,6 +50,16 @@ export async function readContents(context: Context, ownerId: string): Promise<V
     index: { cipher: indexCipher, nonce: indexNonce },
     items: rows.map((row) => ({ ...row, ownerId, updatedAt: toTimestamp(row.updatedAt) })),
   };
+}
+
+/** As one string, a full vault would be copied three more times on its way out. */
+export function* inPieces({ items, ...head }: VaultContents): Generator<string> {
+  yield `${JSON.stringify(head).slice(0, -1)},"items":[`;
+  for (let start = 0; start < items.length; start += ITEMS_PER_PIECE) {
+    const piece = JSON.stringify(items.slice(start, start + ITEMS_PER_PIECE)).slice(1, -1);
+    yield start > 0 ? `,${piece}` : piece;
+  }
+  yield ']}';
 }
 
 export async function readCredentials(

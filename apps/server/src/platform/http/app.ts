@@ -12,6 +12,7 @@ import { isForeign } from './origin';
 import { toTimestamp, type Clock } from '../basics/clock';
 import { notFound } from '../basics/refusals';
 import type { Settings } from '../basics/settings';
+import { clearGarbage, HUGE_BYTES } from '../limits/garbage';
 import { hasMoreValues, mostValues } from '../limits/jsonValues';
 import { Load } from '../limits/load';
 
@@ -55,6 +56,7 @@ function boundJsonBodies(app: FastifyInstance): void {
       const most = mostValues(request.routeOptions.schema?.body as z.ZodType | undefined);
       if (hasMoreValues(json, most))
         done(new ApiError('invalidRequest', 'body: a list in it is too long'));
+      else if (json.length > HUGE_BYTES) clearGarbage().then(() => parse(request, json, done), done);
       else parse(request, json, done);
     }
   );

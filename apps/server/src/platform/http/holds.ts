@@ -3,6 +3,7 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import ipaddr from 'ipaddr.js';
 import { Readable } from 'node:stream';
 
+import { clearGarbage, HUGE_BYTES } from '../limits/garbage';
 import type { Release, Work } from '../limits/load';
 
 /** Up to here, a body or a reply costs no more than its connection does. */
@@ -33,6 +34,7 @@ export class Holds {
   async take(work: Work, { amount = 1, who = this.who } = {}): Promise<void> {
     this.#keep(await this.reply.server.load.take(work, who, amount));
     this.#holdsBytes ||= work === 'bytes';
+    if (amount > HUGE_BYTES) await clearGarbage();
   }
 
   startWork(): void {
