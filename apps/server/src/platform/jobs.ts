@@ -1,6 +1,6 @@
 import type { Context } from './context';
 
-/** Clean-up that runs at start and then on a timer. Every node runs it, so it must claim its work. */
+/** Clean-up that runs at start and then on a timer. Every node runs it, perhaps at the same time. */
 export class Jobs {
   readonly #jobs: { everyMs: number; run: () => Promise<void> }[] = [];
   readonly #cancels = new Map<object, () => void>();

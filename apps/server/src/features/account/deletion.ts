@@ -1,4 +1,4 @@
-import { ApiError, DAY, HOUR, type accountApi, type Parsed } from '@docvault/protocol';
+import { ApiError, DAY, type accountApi, type Parsed } from '@docvault/protocol';
 
 import { afterCommit, inTransaction, type Context } from '../../platform/context';
 import { wipeErased } from '../../platform/wipeErased';
@@ -9,8 +9,6 @@ import { requireFreshProof } from '../auth/signIn';
 import { getUser } from '../users/users';
 
 const BLOCKED_FOR = 30 * DAY;
-/** After this, another node takes over a purge that did not finish. */
-const PURGE_LEASE = HOUR;
 
 /** Blocks the account and destroys its key at once. `purgeDeletedAccounts` removes the rest. */
 export async function requestDeletion(
@@ -46,20 +44,19 @@ export async function requestDeletion(
   await wipeErased(context);
 }
 
-export async function purgeDeletedAccounts({ db, chunks, clock, keys }: Context): Promise<void> {
-  const now = clock.now();
-  const claimed = await db
-    .updateTable('users')
-    .set({ purgeClaimedUntil: now + PURGE_LEASE })
+/** Every step can be repeated, so it takes no claim that a killed server would leave behind. */
+export async function purgeDeletedAccounts(context: Context): Promise<void> {
+  const { db, chunks, keys, trustedTime } = context;
+  const deleted = await db
+    .selectFrom('users')
+    .select('id')
     .where('deletionRequestedAt', 'is not', null)
-    .where('purgeClaimedUntil', '<=', now)
-    .returning('id')
     .execute();
-  for (const { id } of claimed) {
+  for (const { id } of deleted) {
     // The row goes last, so that a purge cut short is found again. Every table cascades from it.
     await chunks.removeOwner(id);
     await db.deleteFrom('users').where('id', '=', id).execute();
     keys.forget(id);
   }
-  await db.deleteFrom('blockedAddresses').where('until', '<=', now).execute();
+  await db.deleteFrom('blockedAddresses').where('until', '<=', trustedTime.now()).execute();
 }

@@ -158,9 +158,9 @@ export async function endOtherSessions(
   );
 }
 
-export async function forgetIdleSessions({ db, clock }: Context): Promise<void> {
+export async function forgetIdleSessions({ db, trustedTime }: Context): Promise<void> {
   await db
     .deleteFrom('sessions')
-    .where('refreshedAt', '<', clock.now() - IDLE_SESSION_LIFETIME)
+    .where('refreshedAt', '<', trustedTime.now() - IDLE_SESSION_LIFETIME)
     .execute();
 }

@@ -5,6 +5,7 @@ import * as connectors from './migrations/connectors';
 import * as contents from './migrations/contents';
 import * as drive from './migrations/drive';
 import * as holdings from './migrations/holdings';
+import * as noPurgeLease from './migrations/noPurgeLease';
 import * as notes from './migrations/notes';
 import * as papers from './migrations/papers';
 import * as runProgress from './migrations/runProgress';
@@ -26,6 +27,7 @@ export const migrations: Record<string, Migration> = {
   '009-run-progress': runProgress,
   '010-holdings': holdings,
   '011-stamps-and-notes-bytes': stampsAndNotesBytes,
+  '012-no-purge-lease': noPurgeLease,
 };
 
 export async function migrate(db: Database): Promise<void> {

@@ -56,7 +56,8 @@ function boundJsonBodies(app: FastifyInstance): void {
       const most = mostValues(request.routeOptions.schema?.body as z.ZodType | undefined);
       if (hasMoreValues(json, most))
         done(new ApiError('invalidRequest', 'body: a list in it is too long'));
-      else if (json.length > HUGE_BYTES) clearGarbage().then(() => parse(request, json, done), done);
+      else if (json.length > HUGE_BYTES)
+        clearGarbage().then(() => parse(request, json, done), done);
       else parse(request, json, done);
     }
   );

@@ -1,4 +1,4 @@
-import { SECOND } from '@docvault/protocol';
+import { HOUR, SECOND } from '@docvault/protocol';
 import { jwtVerify, SignJWT } from 'jose';
 import { LRUCache } from 'lru-cache';
 
@@ -11,12 +11,13 @@ export interface Grant {
   contentHash?: string;
 }
 
+type Dated = Grant & { exp: number; nbf?: number };
 type Purpose = 'access' | 'export' | 'file' | 'previews';
 
 /** Short-lived tokens that the server checks without storing them. */
 export class SignedTokens {
   // Web Crypto verifies on the thread pool, where a request would queue behind disk writes.
-  readonly #verified = new LRUCache<string, Grant & { exp: number }>({ max: 10_000 });
+  readonly #verified = new LRUCache<string, Dated>({ max: 10_000 });
 
   constructor(
     private readonly key: Uint8Array,
@@ -24,9 +25,11 @@ export class SignedTokens {
   ) {}
 
   sign(purpose: Purpose, grant: Grant, lifetimeMs: number): Promise<string> {
+    // With no start, what was signed while the clock was a year ahead would be good for that year.
     return new SignJWT({ ...grant })
       .setProtectedHeader({ alg: 'HS256' })
       .setAudience(purpose)
+      .setNotBefore(new Date(this.clock.now() - HOUR))
       .setExpirationTime(new Date(this.clock.now() + lifetimeMs))
       .sign(this.key);
   }
@@ -41,12 +44,13 @@ export class SignedTokens {
         algorithms: ['HS256'],
         currentDate: new Date(this.clock.now()),
       };
-      grant = await jwtVerify<Grant & { exp: number }>(token, this.key, options).then(
+      grant = await jwtVerify<Dated>(token, this.key, options).then(
         ({ payload }) => payload,
         () => undefined
       );
       this.#verified.set(name, grant);
     }
-    return grant && grant.exp * SECOND > this.clock.now() ? grant : undefined;
+    const now = this.clock.now() / SECOND;
+    return grant && (grant.nbf ?? 0) <= now && now < grant.exp ? grant : undefined;
   }
 }

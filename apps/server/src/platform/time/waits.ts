@@ -10,7 +10,7 @@ const WAITS: { [Table in keyof Tables]?: { [Column in keyof Tables[Table]]?: num
   contents: { readAfter: HOUR },
   emailCodes: { expiresAt: 10 * MINUTE, sendsResetAt: HOUR },
   invitationMails: { sentAt: 0 },
-  users: { lockedUntil: 15 * MINUTE, purgeClaimedUntil: HOUR },
+  users: { lockedUntil: 15 * MINUTE },
 };
 
 /** What was stamped while the clock was a year ahead would otherwise wait for that year. */

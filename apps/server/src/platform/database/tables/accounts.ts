@@ -20,7 +20,6 @@ export interface AccountTables {
     lockedUntil: Generated<number>;
     createdAt: number;
     deletionRequestedAt: number | null;
-    purgeClaimedUntil: Generated<number>;
   };
   emailCodes: {
     emailHash: string;

@@ -1,0 +1,5 @@
+import type { Migrating } from './columns';
+
+export async function up(db: Migrating): Promise<void> {
+  await db.schema.alterTable('users').dropColumn('purgeClaimedUntil').execute();
+}
