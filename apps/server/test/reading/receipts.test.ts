@@ -27,6 +27,8 @@ test.each([
   ['Your trip to Mexico', 'Confirmation code: QX7 ¶ Date | April 20, 2026 ¶ Total | $100.00 ¶ Total | $150.00 ¶ Total | $250.00', { amountCents: 25_000 }],
   ['Order confirmation', 'Order date: 02/03/2026 ¶ Total | $9.00', { issuedOn: '2026-02-03' }],
   ['Order confirmation', 'Order total | $3.99 ¶ Order total | $7.29', { amountCents: null }],
+  ['Your receipt', 'Total | $30.64 ¶ Fare total | $30.25', { amountCents: 3064 }],
+  ['Your receipt', 'Total | $50.00 ¶ Voucher | -$10.00 ¶ Total | $40.00', { amountCents: 4000 }],
   ['Your refund was issued', 'Order #88 ¶ Total refunded | $69.12', { amountCents: -6912 }],
   ['Confirmation de votre commande', 'Commande du 02/03/2026 ¶ Total HT | 10,00 € ¶ Total TTC | 12,00 €', { amountCents: 1200, currency: 'EUR', issuedOn: '2026-03-02' }],
 ])('a receipt: %s, %s', async (subject, rows, expected) => {

@@ -9,6 +9,7 @@ const Variables = z.object({
   DOCVAULT_PORT: z.coerce.number('must be a port number').int().min(0).max(65535).default(4000),
   DOCVAULT_HOST: z.string().default('127.0.0.1'),
   DOCVAULT_TRUST_PROXY: z.string().default('loopback'),
+  DOCVAULT_OUTLOOK_CLIENT_ID: z.string().optional(),
   DOCVAULT_DATA_DIR: z.string().default('./docvault-data'),
   DOCVAULT_QUOTA_BYTES: z.coerce
     .number('must be a number of bytes')
@@ -79,6 +80,8 @@ export interface Settings {
   s3: S3Settings | undefined;
   /** The command or file of the browser that visits websites. One is looked for when absent. */
   browser: string | undefined;
+  /** The application that the operator has registered with Microsoft. */
+  outlookClientId: string | undefined;
   /** Base addresses that replace a provider's own, by connector slug. */
   providerUrls: Record<string, string>;
 }
@@ -133,6 +136,7 @@ export function readSettings(environment: NodeJS.ProcessEnv, { lan = false } = {
     databaseUrl: variables.DOCVAULT_DATABASE_URL,
     s3: readS3Settings(variables),
     browser: variables.DOCVAULT_BROWSER,
+    outlookClientId: variables.DOCVAULT_OUTLOOK_CLIENT_ID,
     providerUrls: Object.fromEntries(
       given
         .filter(([name]) => name.startsWith(PROVIDER_URL_PREFIX))

@@ -5,7 +5,7 @@ import { amountsIn, type Money } from '../fields/money';
 export interface Charge extends Money {
   label: string;
   row: number;
-  /** Another total under the same label disagrees, as when one mail confirms two orders. */
+  /** The mail confirms several orders, each with its own total. */
   disputed?: boolean;
 }
 
@@ -57,21 +57,34 @@ function chargesIn(rows: Row[], row: number): Charge[] {
   });
 }
 
+/** Among totals that disagree: the sum of the others, what a discount leaves, or the one that was paid. */
+function settle(totals: Charge[], all: Charge[], payments: Charge[]): Charge | undefined {
+  const sumOfAll = totals.reduce((sum, { cents }) => sum + cents, 0);
+  const isLeftOf = (later: Charge, earlier?: Charge): boolean =>
+    all.some(
+      ({ row, cents }) =>
+        earlier &&
+        row > earlier.row &&
+        row < later.row &&
+        Math.abs(cents) === earlier.cents - later.cents &&
+        cents !== 0
+    );
+  return (
+    totals.findLast((total, index) => isLeftOf(total, totals[index - 1])) ??
+    totals.find(({ cents }) => 2 * cents === sumOfAll) ??
+    totals.findLast(({ cents }) => payments.some((payment) => payment.cents === cents))
+  );
+}
+
 /** What a mail says was charged, from its folded rows. */
 export function chargeOf(rows: Row[]): Charge | undefined {
   const all = rows.flatMap((_, row) => chargesIn(rows, row));
   const whole = all.filter(({ label, cents }) => cents !== 0 && !PARTIAL.test(label));
-  const [best = [], ...lesser] = LABELS.map((_, rank) =>
+  const [totals = [], ...lesser] = LABELS.map((_, rank) =>
     whole.filter(({ label }) => LABELS.findIndex((words) => words.test(label)) === rank)
   ).filter((charges) => charges.length > 0);
-  const last = best.at(-1);
-  if (!last || best.every(({ cents }) => cents === last.cents)) return last;
-
-  const sumOfAll = best.reduce((sum, { cents }) => sum + cents, 0);
-  const paid = new Set(lesser.flat().map(({ cents }) => cents));
-  const settled =
-    best.find(({ cents }) => 2 * cents === sumOfAll) ??
-    best.findLast(({ cents }) => paid.has(cents));
-  const disputed = best.some(({ label, cents }) => label === last.label && cents !== last.cents);
-  return settled ?? { ...last, disputed };
+  const [largest] = totals.toSorted((a, b) => b.cents - a.cents);
+  if (!largest || totals.every(({ cents }) => cents === largest.cents)) return largest;
+  const disputed = totals.filter(({ label }) => /order|commande/.test(label)).length > 1;
+  return settle(totals, all, lesser.flat()) ?? { ...largest, disputed };
 }

@@ -32,8 +32,10 @@ const RECENT = 3 * DAY;
 function isReceipt(subject: string, lines: string[], charge: Charge): boolean {
   const text = lines.join('\n');
   const opening = lines.slice(0, OPENING_LINES).join('\n');
+  const hasDetails = words.SALE_DETAILS.test(text);
   const isConversation =
-    /^re ?:|\?$/.test(subject) || (CHATTING.test(opening) && opening.includes('?'));
+    /^re ?:|\?$/.test(subject) ||
+    (CHATTING.test(opening) && (opening.includes('?') || !hasDetails));
   if (
     isConversation ||
     words.announcesNoReceipt(subject) ||
@@ -47,7 +49,6 @@ function isReceipt(subject: string, lines: string[], charge: Charge): boolean {
     .map((line) => line.replace(CONDITION, ''))
     .join('\n');
   if (words.NO_SALE.test(news) || words.BILL_IS_READY.test(subject)) return false;
-  const hasDetails = words.SALE_DETAILS.test(text);
   if (!hasDetails && words.PROMOTION.test(news.replace(/.*\d[.,]\d\d.*/g, ''))) return false;
   if (words.PURCHASE.test(subject)) return true;
   if (words.BASKET.test(text) || words.SHIPPING.test(news) || words.BILL_IS_READY.test(news))

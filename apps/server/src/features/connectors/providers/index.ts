@@ -1,4 +1,5 @@
 import { mailboxes } from './mailbox/mailboxes';
+import { outlook } from './outlook';
 import { ovh } from './ovh';
 import { qonto } from './qonto';
 import { scaleway } from './scaleway';
@@ -13,6 +14,7 @@ export function addProviders({ catalogue, settings, clock }: Context): void {
   const guard = createAddressGuard(settings);
   const builtIn = [
     ...mailboxes({ guard }),
+    ...outlook(settings, { guard }),
     ...[ovh, qonto, scaleway].map((provider) => provider({ clock, settings, guard })),
     ...(settings.mode === 'local' ? [demoTelecom(clock), demoBank(clock)] : []),
   ];
