@@ -137,6 +137,8 @@ export const routes: Case[] = [
   ['PATCH /connectors/accounts/{id}', unshared(200), (w) => ({ id: w.connector.id, body: { label: 'Home' } })],
   ['PUT /connectors/accounts/{id}/credentials', unshared(200), (w) => ({ id: w.connector.id, body: w.connector.sealed })],
   ['POST /connectors/accounts/{id}/run', unshared(202), (w) => ({ id: w.connector.id, body: { ...w.connector.request, credentials: { login: 'a', password: 'wrong' } } })],
+  ['GET /connectors/accounts/{id}/screen', unshared(410), (w) => ({ id: w.connector.id })],
+  ['POST /connectors/accounts/{id}/screen', unshared(410), (w) => ({ id: w.connector.id, body: { kind: 'done' } })],
   ['POST /connectors/accounts/{id}/disconnect', unshared(200), (w) => ({ id: w.connector.id, body: {} })],
 
   ['GET /vault/key', unshared(200)],

@@ -12,13 +12,16 @@ import {
 import { dropUnanswered, endAbandonedRuns, HEARTBEAT, LEASE, renewClaims } from './claims';
 import { addProviders } from './providers';
 import { startRun } from './startRun';
+import { addWebsites } from './website';
 import { banksAwaitingWoob } from './woob/source';
 import { readCursor, toPage } from '../../platform/database/paging';
 import type { Feature } from '../../platform/feature';
 import { vaultReset } from '../vault/reset';
 
-export const connectors: Feature = async ({ context, route, jobs, app }) => {
+export const connectors: Feature = async (host) => {
+  const { context, route, jobs, app } = host;
   addProviders(context);
+  addWebsites(host);
   context.hooks.on(vaultReset, disconnectAll);
 
   route(connectorsApi.catalogue, async ({ query }) => {

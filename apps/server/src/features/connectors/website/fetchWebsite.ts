@@ -87,7 +87,8 @@ async function signIn(errand: Errand, door: Door): Promise<void> {
   if (!isContinuing)
     await (run.answers && memory.waiting ? tab.goto(memory.waiting.url) : approach(errand, door));
   if (door.gateIn(await tab.view())) await run.report({ step: 'signingIn' });
-  if ((await door.pass()) || run.answers) memory.home ??= tab.page.url();
+  const hasSignedIn = (await door.pass()) || run.answers !== undefined;
+  if (hasSignedIn && memory.places.length === 0) memory.home = tab.page.url();
 }
 
 async function handOver(

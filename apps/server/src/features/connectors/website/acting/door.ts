@@ -5,7 +5,14 @@ import { clearView, Stuck, type Errand } from './errand';
 import { typeCode, typeCredentials } from './typing';
 import { RunFailure } from '../../kit/connector';
 import { signInFormOf, takesText, type SignInForm } from '../deciding/forms';
-import { complaintIn, gateOf, offersSignOut, refuses, type Gate } from '../deciding/gates';
+import {
+  complaintIn,
+  gateOf,
+  offersSignOut,
+  outageOf,
+  refuses,
+  type Gate,
+} from '../deciding/gates';
 import { linesOf, newLines } from '../deciding/words';
 import type { View } from '../view/view';
 
@@ -48,6 +55,8 @@ export class Door {
         (gate.kind === 'signIn' && this.#done.has('password') && offersSignOut(view, 'visibly'))
       ) {
         if (offersSignOut(view)) this.inDoubt = false;
+        if (this.inDoubt && (view.status >= 400 || outageOf(view)))
+          throw new Stuck('unclearSignIn');
         this.#answers = undefined;
         return count > 0;
       }
