@@ -1,9 +1,12 @@
 import { MiB } from '@docvault/protocol';
 import { randomBytes } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
+import { mkdir, readFile, utimes, writeFile } from 'node:fs/promises';
+import path from 'node:path';
 import { describe, expect, test } from 'vitest';
 
 import { hasBrowser, openPhone, startApp, type Phone } from './support/app';
+import { scratchFolder } from '../apps/server/test/support/server';
+import { share } from '../apps/server/test/support/sharing';
 
 const picture = () => readFile(new URL('../apps/mobile/assets/icon.png', import.meta.url));
 
@@ -37,6 +40,9 @@ describe.skipIf(!hasBrowser)('Drive', () => {
     await phone.see('Flat');
     await phone.press('Actions for lease.pdf');
     await phone.press('Rename');
+    const field = phone.page.locator('input:focus');
+    await field.pressSequentially('Bail');
+    expect(await field.inputValue()).toBe('Bail.pdf');
     await phone.fill('Name', 'a/b');
     await phone.press('Save');
     await phone.see('no “/”');
@@ -51,12 +57,14 @@ describe.skipIf(!hasBrowser)('Drive', () => {
 
     await phone.press('Search by name');
     await phone.fill('Search all folders', 'signe');
+    await phone.see('Drive › Flat');
     await phone.press('Actions for Bail signé.pdf');
     await phone.press('Delete');
     await phone.press('Move to the trash');
     await phone.see('No name matches');
     await phone.press('Close the search');
     await phone.press('Trash');
+    await phone.see(/3\sMB · Deleted/);
     await phone.press('Actions for Bail signé.pdf');
     await phone.press('Restore');
     await phone.see('The trash is empty');
@@ -94,8 +102,75 @@ describe.skipIf(!hasBrowser)('Drive', () => {
     const [{ id }] = (await owner.get('/files')).body.items;
     expect((await owner.get(`/files/${id}/content`)).bytes.equals(bytes)).toBe(true);
 
+    await phone.context.route(/\/content\//, (route) => route.abort(), { times: 1 });
     await phone.press(/^beach\.png/);
+    await phone.see('Check your connection');
+    await phone.press('Try again');
     const image = phone.page.locator('img[alt="beach.png"]');
     await expect.poll(() => image.evaluate((shown) => shown.naturalWidth)).toBeGreaterThan(0);
+
+    await phone.press('Actions for beach.png');
+    await phone.press('Move');
+    await phone.see('Move here');
+    await owner.delete(`/files/${id}`);
+    await phone.see('This item was deleted elsewhere');
+    await phone.press('Back');
+    await phone.see('is in the trash');
+    await phone.screenshot('file-gone');
+  });
+
+  test('a dropped folder arrives whole, and picking it again replaces what changed', async () => {
+    const { phone, owner } = await openDrive();
+    const folder = path.join(await scratchFolder(), 'House');
+    const budget = path.join(folder, 'Budget.txt');
+    await mkdir(path.join(folder, 'Empty'), { recursive: true });
+    for (const name of ['Budget.txt', 'Lease.txt', '.DS_Store'])
+      await writeFile(path.join(folder, name), 'first');
+    await utimes(budget, 0, new Date('2019-03-04T12:00:00Z'));
+    const browser = await phone.context.newCDPSession(phone.page);
+    const data = { items: [], files: [folder], dragOperationsMask: 1 };
+    for (const type of ['dragEnter', 'dragOver', 'drop'] as const)
+      await browser.send('Input.dispatchDragEvent', { type, x: 200, y: 400, data });
+    await phone.see(/10\sB of 5\sGB used/);
+
+    await writeFile(budget, 'later');
+    await phone.press('Add to Drive');
+    const choosing = phone.page.waitForEvent('filechooser');
+    await phone.press('Upload a folder');
+    await (await choosing).setFiles(folder);
+    await phone.see('“Budget.txt” already exists');
+    await phone.screenshot('name-taken');
+    const leave = "dispatchEvent(new Event('beforeunload', { cancelable: true }))";
+    expect(await phone.page.evaluate(leave)).toBe(false);
+    await phone.press('Replace');
+    await phone.see('1 file is already here');
+    expect(await phone.page.evaluate(leave)).toBe(true);
+    await phone.press(/^House/);
+    await phone.see('Empty');
+    await phone.gone('.DS_Store');
+
+    await phone.press('Actions for Budget.txt');
+    await phone.press('Versions');
+    await phone.see(/4 Mar 2019/);
+    await phone.screenshot('versions');
+    await phone.press(/^Actions for 4 Mar 2019/);
+    await phone.press('Restore');
+    await phone.see('What it replaced is now a version');
+    const [house] = (await owner.get('/folders')).body.items;
+    const { items } = (await owner.get(`/files?folderId=${house.id}`)).body;
+    expect(new Set(items.map(({ sha256 }) => sha256)).size).toBe(1);
+
+    await share(owner, 'folder', house, 'ana@example.org', 'editor');
+    await share(owner, 'folder', house);
+    await phone.press('Back');
+    await phone.press('Actions for Budget.txt');
+    await phone.press('Make a copy');
+    await phone.see('Copied to Drive › House as “Budget (2).txt”');
+    await phone.press('Actions for Budget.txt');
+    await phone.press('Share');
+    await phone.see('Through the folder “House”');
+    await phone.see('Anyone with the link');
+    await phone.screenshot('share-inherited');
+    await phone.expectAccessible();
   });
 });

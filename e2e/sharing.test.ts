@@ -43,7 +43,7 @@ describe.skipIf(!hasBrowser)('sharing', () => {
     await visitor.screenshot('link-gone');
   });
 
-  test('an invited editor adds, renames and trashes in a shared folder, until revoked', async () => {
+  test('an invited editor adds, renames and trashes in a shared folder, until revoked or gone', async () => {
     const server = await startApp();
     const owner = await server.signIn();
     const folder = await createFolder(owner, 'Appartement');
@@ -81,8 +81,24 @@ describe.skipIf(!hasBrowser)('sharing', () => {
     await expect.poll(() => namesAt(owner, '/trash')).toEqual(['devis.pdf']);
     expect(await namesAt(owner, `/files?folderId=${inner.id}`)).toEqual(['plans.txt']);
 
+    await ana.press(/^plans\.txt/);
+    await ana.see(drive.preview.openInTab);
     await owner.delete(`/shares/${id}`);
+    await ana.see(common.unavailable);
+    await ana.press(common.back);
     await ana.see(sharing.folder.goneTitle);
+
+    await share(owner, 'folder', folder, 'ana@example.org', 'editor');
+    await ana.go('/shared');
+    await ana.press(actionsFor('Appartement'));
+    await ana.see(sharing.leave.action);
+    expect(await ana.page.getByRole('button', { name: common.delete }).count()).toBe(0);
+    await ana.press(sharing.leave.action);
+    await ana.see('Rien n’est supprimé');
+    await ana.press(sharing.leave.action);
+    await ana.see('Vous avez quitté');
+    expect((await owner.get(`/shares?itemId=${folder.id}`)).body.items).toEqual([]);
+
     await ana.page.goto((await share(owner, 'folder', folder)).url);
     await ana.see('Partagé avec vous');
     await ana.screenshot('link-folder');

@@ -50,6 +50,7 @@ export async function prepareTour(server: TestServer, phone: Phone): Promise<Sto
     ['files/backup', '/files/backup', drive.backup.phoneOnlyTitle],
     ['files/move', `/files/move?id=${file.id}`, drive.move.here],
     ['files/trash', '/files/trash', 'Blurred scan.png'],
+    ['files/versions', `/files/versions?id=${file.id}`, drive.versions.noneTitle],
     ['notes/[id]', `/notes/${note.id}`, phone.text.notes.status.saved],
     ['papers/new', '/papers/new', papers.add.photo],
     ['papers/[id]', `/papers/${paper.id}`, papers.fields.createdAt],

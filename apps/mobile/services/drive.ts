@@ -2,6 +2,7 @@ import type { Account } from '@docvault/core';
 import { createDrive, type Drive } from '@docvault/core/drive';
 
 import { drivePlatform } from './files/platform';
+import { stayOpen } from './files/stayOpen';
 import { onEachReturn } from './foreground';
 
 const create = (account: Account): Drive => createDrive(account, drivePlatform(account.userId));
@@ -10,5 +11,7 @@ export const driveOf = (account: Account): Drive => account.feature(create);
 
 /** Resumes the queues now, and again whenever the app comes back to the front. */
 export function startDrive(account: Account): void {
-  onEachReturn(account, driveOf(account).sync);
+  const drive = driveOf(account);
+  onEachReturn(account, drive.sync);
+  stayOpen(account, drive);
 }

@@ -1,4 +1,4 @@
-import type { DriveEntry } from '@docvault/core/drive';
+import type { DriveEntry, DriveTree } from '@docvault/core/drive';
 
 import { formatDate, formatSize } from './format';
 
@@ -32,9 +32,24 @@ export function inlineKind(mime: string): 'image' | 'video' | undefined {
 }
 
 /** "3 MB · 6 Jan", with the year if it is not this one. */
-export function sizeAndDate({ type, sizeBytes, addedAt }: DriveEntry): string {
-  const date = new Date(addedAt);
+export function sizeAndDate({ type, sizeBytes, modifiedAt }: DriveEntry): string {
+  const date = new Date(modifiedAt);
   const isThisYear = date.getFullYear() === new Date().getFullYear();
   const day = formatDate(date.toISOString(), isThisYear ? 'd MMM' : 'PP');
   return `${type === 'file' ? formatSize(sizeBytes) : t('drive.folder')} · ${day}`;
 }
+
+/** "Drive › Taxes › 2026". A folder that is not in the user's tree is someone else's. */
+export function folderName(tree: DriveTree, id: string | null): string {
+  if (id && !tree.get(id)) return t('drive.shared');
+  return [t('common.areas.drive'), ...tree.path(id).map(({ name }) => name)].join(' › ');
+}
+
+/** For a text that says where an item is, and as what. */
+export const placeOf = (
+  tree: DriveTree,
+  { name, parentId }: DriveEntry
+): Record<string, string> => ({
+  name,
+  folder: folderName(tree, parentId),
+});

@@ -2,7 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { ErrorState, RoundButton, Screen, Spinner } from '~/components/common';
+import { RoundButton, Screen, Spinner } from '~/components/common';
+import { FileError } from '~/components/drive/FileError';
 import { FilePreview } from '~/components/drive/FilePreview';
 import { useDriveMenus } from '~/hooks/drive/useDriveMenus';
 import { usePreview } from '~/hooks/drive/usePreview';
@@ -10,15 +11,16 @@ import { t } from '~/services/i18n';
 import { goBack } from '~/utils/navigation';
 
 export default function FileScreen(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const { file, uri, error, isOwn, retry } = usePreview(id);
+  const { id, version } = useLocalSearchParams<{ id: string; version?: string }>();
+  const { file, uri, error, isOwn, retry } = usePreview(id, version);
   const { showItemMenu } = useDriveMenus();
   return (
     <Screen
-      title={file?.name}
+      title={file && (version ? t('drive.versions.earlier', { name: file.name }) : file.name)}
       actions={
         file &&
-        isOwn && (
+        isOwn &&
+        !version && (
           <RoundButton
             icon="kebab-horizontal"
             label={t('common.actionsFor', { name: file.name })}
@@ -27,10 +29,10 @@ export default function FileScreen(): ReactElement {
         )
       }>
       {file && !error ? (
-        <FilePreview file={file} uri={uri} />
+        <FilePreview key={file.sha256} file={file} uri={uri} />
       ) : (
         <View className="flex-1 justify-center px-6">
-          {error ? <ErrorState error={error} onRetry={retry} /> : <Spinner size={32} />}
+          {error ? <FileError error={error} onRetry={retry} /> : <Spinner size={32} />}
         </View>
       )}
     </Screen>

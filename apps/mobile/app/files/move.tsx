@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Button, List, RoundButton, Screen } from '~/components/common';
+import { Button, EmptyState, List, RoundButton, Screen } from '~/components/common';
 import { Breadcrumbs } from '~/components/drive/Breadcrumbs';
 import { FileRow } from '~/components/drive/FileRow';
 import { useAction } from '~/hooks/common/useAction';
@@ -18,6 +18,7 @@ export default function MoveScreen(): ReactElement {
   const { askNewFolder } = useDriveMenus();
   const entry = tree.get(id);
   const [target, setTarget] = useState(entry?.parentId ?? null);
+  const isTargetGone = target !== null && !tree.get(target);
   const move = useAction(
     async () => {
       if (entry) await drive.move(entry, target);
@@ -27,6 +28,18 @@ export default function MoveScreen(): ReactElement {
   );
   const folders = tree.list(target).filter((each) => each.type === 'folder' && each.id !== id);
 
+  if (known && (!entry || isTargetGone))
+    return (
+      <Screen scroll>
+        <EmptyState
+          icon="trash"
+          tone="neutral"
+          title={t('common.unavailable')}
+          message={t(entry ? 'drive.move.targetGone' : 'drive.move.itemGone')}
+          action={entry && { label: t('drive.move.chooseAnother'), onPress: () => setTarget(null) }}
+        />
+      </Screen>
+    );
   return (
     <Screen
       title={entry ? t('drive.move.title', { name: entry.name }) : t('drive.move.action')}

@@ -4,32 +4,32 @@ import type { ReactElement } from 'react';
 
 import { Button, List, Screen, Title } from '~/components/common';
 import { FileRow } from '~/components/drive/FileRow';
-import { useAction } from '~/hooks/common/useAction';
 import { useOwnResource } from '~/hooks/common/useResource';
+import { useDeleteForGood } from '~/hooks/drive/useDeleteForGood';
 import { useDrive } from '~/hooks/drive/useDrive';
 import { t } from '~/services/i18n';
 import { toast } from '~/services/toast';
-import { confirm, showMenu } from '~/stores/overlays';
-import { formatAgo } from '~/utils/format';
+import { showMenu } from '~/stores/overlays';
+import { placeOf } from '~/utils/fileKinds';
+import { formatAgo, formatSize } from '~/utils/format';
+
+function subtitleOf(item: DriveItem): string {
+  const size = item.type === 'file' ? formatSize(item.sizeBytes) : t('drive.folder');
+  return `${size} · ${t('drive.trash.when', { ago: formatAgo(item.trashedAt ?? item.createdAt) })}`;
+}
 
 export default function TrashScreen(): ReactElement {
   const drive = useDrive();
   const { value: items, error, refresh } = useOwnResource(openTrash, []);
+  const deleteForGood = useDeleteForGood(refresh);
 
-  async function restore({ id }: DriveItem): Promise<void> {
-    await drive.restore(id);
+  async function restore(item: DriveItem): Promise<void> {
+    const back = await drive.restore(item.id);
     await refresh();
-    toast.success(t('drive.trash.restored'));
+    const isAsItWas = back.name === item.name && back.parentId === entryOf(item).parentId;
+    const place = placeOf(drive.listing.state.getState().tree, back);
+    toast.success(t(isAsItWas ? 'drive.trash.restored' : 'drive.trash.restoredAs', place));
   }
-
-  const destroy = useAction(async (title: string, work: () => Promise<void>) => {
-    const message = t('drive.trash.cannotUndo');
-    const confirmLabel = t('drive.trash.deleteForGood');
-    if (!(await confirm({ title, message, confirmLabel, destructive: true }))) return;
-    await work();
-    await refresh();
-    toast.success(t('drive.trash.deleted'));
-  });
 
   const showActions = (item: DriveItem): void =>
     showMenu({
@@ -41,7 +41,7 @@ export default function TrashScreen(): ReactElement {
           icon: 'trash',
           destructive: true,
           onPress: () =>
-            destroy.run(t('drive.delete.title', { name: item.name }), () =>
+            deleteForGood(t('drive.delete.title', { name: item.name }), () =>
               drive.deleteForGood(item.id)
             ),
         },
@@ -55,7 +55,7 @@ export default function TrashScreen(): ReactElement {
           <Button
             variant="text"
             label={t('drive.trash.empty')}
-            onPress={() => destroy.run(t('drive.trash.emptyQuestion'), drive.emptyTrash)}
+            onPress={() => deleteForGood(t('drive.trash.emptyQuestion'), drive.emptyTrash)}
           />
         ) : null
       }>
@@ -67,7 +67,7 @@ export default function TrashScreen(): ReactElement {
         renderItem={(item) => (
           <FileRow
             entry={entryOf(item)}
-            subtitle={t('drive.trash.when', { ago: formatAgo(item.trashedAt ?? item.createdAt) })}
+            subtitle={subtitleOf(item)}
             onPress={() => showActions(item)}
             onMore={() => showActions(item)}
           />

@@ -3,18 +3,28 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { EmptyState, List, RoundButton, Screen, Title } from '~/components/common';
+import { DriveNotices } from '~/components/drive/DriveNotices';
+import { DropZone } from '~/components/drive/DropZone';
 import { FileRow } from '~/components/drive/FileRow';
+import { QueueSummary } from '~/components/drive/QueueSummary';
 import { UploadRow } from '~/components/drive/UploadRow';
 import { useDriveMenus } from '~/hooks/drive/useDriveMenus';
+import { useLeaving } from '~/hooks/sharing/useLeaving';
 import { useSharedFolder } from '~/hooks/sharing/useSharedFolder';
 import { t } from '~/services/i18n';
+import { showMenu } from '~/stores/overlays';
 import { sizeAndDate } from '~/utils/fileKinds';
+import { goBack } from '~/utils/navigation';
 
 export default function SharedFolderScreen(): ReactElement {
   const { id, within } = useLocalSearchParams<{ id: string; within?: string }>();
   const path = [...(within?.split(',') ?? []), id];
-  const { name, ownerEmail, isGone, canEdit, rows, error, refresh } = useSharedFolder(id, path);
-  const { showAddMenu, showEditorMenu } = useDriveMenus();
+  const { name, ownerEmail, share, isGone, canEdit, rows, error, refresh } = useSharedFolder(
+    id,
+    path
+  );
+  const { showAddMenu, showMemberMenu } = useDriveMenus();
+  const leaving = useLeaving();
   const role = t(`sharing.roles.${canEdit ? 'editor' : 'viewer'}`);
 
   function renderRow(row: QueuedUpload | DriveEntry): ReactElement {
@@ -26,7 +36,7 @@ export default function SharedFolderScreen(): ReactElement {
         entry={row}
         subtitle={sizeAndDate(row)}
         onPress={row.type === 'folder' ? openFolder : undefined}
-        onMore={canEdit ? () => showEditorMenu(row) : undefined}
+        onMore={canEdit || row.type === 'file' ? () => showMemberMenu(row, canEdit) : undefined}
       />
     );
   }
@@ -42,7 +52,16 @@ export default function SharedFolderScreen(): ReactElement {
       </Screen>
     );
   return (
-    <Screen>
+    <Screen
+      actions={
+        share && (
+          <RoundButton
+            icon="kebab-horizontal"
+            label={t('common.actionsFor', { name: share.name })}
+            onPress={() => showMenu({ title: share.name, actions: [leaving(share, goBack)] })}
+          />
+        )
+      }>
       <List
         items={rows}
         error={error}
@@ -51,16 +70,20 @@ export default function SharedFolderScreen(): ReactElement {
         renderItem={renderRow}
         header={
           name && (
-            <Title title={name} subtitle={ownerEmail && `${ownerEmail} · ${role}`}>
-              {canEdit && (
-                <RoundButton
-                  variant="accent"
-                  icon="plus"
-                  label={t('common.add')}
-                  onPress={() => showAddMenu(id)}
-                />
-              )}
-            </Title>
+            <>
+              <Title title={name} subtitle={ownerEmail && `${ownerEmail} · ${role}`}>
+                {canEdit && (
+                  <RoundButton
+                    variant="accent"
+                    icon="plus"
+                    label={t('common.add')}
+                    onPress={() => showAddMenu(id)}
+                  />
+                )}
+              </Title>
+              <DriveNotices />
+              {canEdit && <QueueSummary />}
+            </>
           )
         }
         empty={{
@@ -69,6 +92,7 @@ export default function SharedFolderScreen(): ReactElement {
           message: t(canEdit ? 'sharing.folder.emptyEditor' : 'sharing.folder.emptyViewer'),
         }}
       />
+      {canEdit && <DropZone folderId={id} />}
     </Screen>
   );
 }

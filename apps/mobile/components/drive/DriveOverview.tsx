@@ -1,3 +1,4 @@
+import { heldBytes } from '@docvault/protocol';
 import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -30,13 +31,13 @@ export function DriveOverview(): ReactElement {
         <View className="gap-2 rounded-card bg-accentTint px-4 py-3">
           <Text variant="label" tone="accent">
             {t('drive.storageUsed', {
-              used: formatSize(user.usedBytes),
+              used: formatSize(heldBytes(user)),
               quota: formatSize(user.quotaBytes),
             })}
           </Text>
           <Progress
             label={t('drive.storage')}
-            value={Math.min(user.usedBytes / user.quotaBytes, 1)}
+            value={Math.min(heldBytes(user) / user.quotaBytes, 1)}
           />
         </View>
       )}

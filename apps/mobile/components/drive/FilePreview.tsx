@@ -1,6 +1,6 @@
-import type { DriveEntry } from '@docvault/core/drive';
+import type { Viewable } from '@docvault/core/drive';
 import { useState, type ReactElement } from 'react';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 
 import { InlineImage } from './InlineImage';
 import { InlineVideo } from './InlineVideo';
@@ -8,14 +8,33 @@ import { InlineVideo } from './InlineVideo';
 import { Button, EmptyState, Spinner, Text } from '~/components/common';
 import { useAction } from '~/hooks/common/useAction';
 import { useDrive } from '~/hooks/drive/useDrive';
-import { handOver } from '~/services/files/handOver';
+import { handOvers, type HandOver } from '~/services/files/handOver';
 import { t } from '~/services/i18n';
 import { inlineKind, lookOf, sizeAndDate } from '~/utils/fileKinds';
 
-export function FilePreview({ file, uri }: { file: DriveEntry; uri?: string }): ReactElement {
+interface HandOverProps {
+  file: Viewable;
+  way: HandOver;
+  isMain: boolean;
+}
+
+function HandOverButton({ file, way, isMain }: HandOverProps): ReactElement {
+  const { viewer } = useDrive();
+  const { run, busy } = useAction(async () => way.run(file, await viewer.open(file)));
+  return (
+    <Button
+      variant={isMain ? 'primary' : 'secondary'}
+      icon={way.kind === 'sendTo' ? 'share-android' : 'link-external'}
+      label={t(`drive.preview.${way.kind}`)}
+      busy={busy}
+      onPress={run}
+    />
+  );
+}
+
+export function FilePreview({ file, uri }: { file: Viewable; uri?: string }): ReactElement {
   const { viewer } = useDrive();
   const [unshowable, setUnshowable] = useState(false);
-  const open = useAction(async () => handOver(file, await viewer.open(file)));
   const kind = unshowable ? undefined : inlineKind(file.mime);
   const inline = { name: file.name, onError: () => setUnshowable(true) };
   return (
@@ -40,13 +59,9 @@ export function FilePreview({ file, uri }: { file: DriveEntry; uri?: string }): 
             {sizeAndDate(file)}
           </Text>
         )}
-        <Button
-          variant={kind ? 'secondary' : 'primary'}
-          icon="link-external"
-          label={t(Platform.OS === 'web' ? 'drive.preview.openInTab' : 'drive.preview.openIn')}
-          busy={open.busy}
-          onPress={open.run}
-        />
+        {handOvers.map((way, position) => (
+          <HandOverButton key={way.kind} file={file} way={way} isMain={!kind && position === 0} />
+        ))}
       </View>
     </>
   );

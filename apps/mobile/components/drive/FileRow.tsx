@@ -2,7 +2,7 @@ import type { DriveEntry } from '@docvault/core/drive';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { RoundButton, Row } from '~/components/common';
+import { RoundButton, Row, Text } from '~/components/common';
 import { t } from '~/services/i18n';
 import { lookOf, sizeAndDate } from '~/utils/fileKinds';
 
@@ -10,12 +10,14 @@ interface FileRowProps {
   entry: DriveEntry;
   /** In place of the size, date and sync state. */
   subtitle?: string;
+  /** Where it is, in a list that mixes folders. */
+  folder?: string;
   /** By default a file opens its preview. */
   onPress?(): unknown;
   onMore?(): unknown;
 }
 
-export function FileRow({ entry, subtitle, onPress, onMore }: FileRowProps): ReactElement {
+export function FileRow({ entry, subtitle, folder, onPress, onMore }: FileRowProps): ReactElement {
   const { id, name, type } = entry;
   const state = type === 'file' ? ` · ${t('drive.state.synced')}` : '';
   return (
@@ -33,7 +35,12 @@ export function FileRow({ entry, subtitle, onPress, onMore }: FileRowProps): Rea
             onPress={onMore}
           />
         )
-      }
-    />
+      }>
+      {folder ? (
+        <Text variant="small" tone="muted" numberOfLines={2}>
+          {folder}
+        </Text>
+      ) : null}
+    </Row>
   );
 }

@@ -1,4 +1,4 @@
-import type { QueuedUpload } from '@docvault/core/drive';
+import { canRetry, type QueuedUpload } from '@docvault/core/drive';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -10,17 +10,30 @@ import { confirm } from '~/stores/overlays';
 import { formatSize } from '~/utils/format';
 
 const LOOKS = {
+  preparing: { icon: 'hourglass', tone: 'warning' },
   pending: { icon: 'clock', tone: 'neutral' },
   uploading: { icon: 'upload', tone: 'accent' },
   failed: { icon: 'alert', tone: 'error' },
 } as const;
 
-export function UploadRow({ upload }: { upload: QueuedUpload }): ReactElement | null {
+interface UploadRowProps {
+  upload: QueuedUpload;
+  /** Where it is going, in a list that mixes folders. */
+  folder?: string;
+}
+
+export function UploadRow({ upload, folder }: UploadRowProps): ReactElement | null {
   const drive = useDrive();
-  const { name, state, reason, sizeBytes, sentBytes } = upload;
+  const { name, state, reason, sentBytes, isFolder, replaces, path = [] } = upload;
   if (state === 'cancelled') return null;
   const failed = state === 'failed';
-  const size = sizeBytes === null ? '' : `${formatSize(sizeBytes)} · `;
+  const sizeBytes = upload.sizeBytes ?? upload.expectedBytes;
+  const facts = [
+    isFolder ? t('drive.folder') : sizeBytes !== undefined && formatSize(sizeBytes),
+    replaces && t('drive.versions.new'),
+    t(`drive.state.${state}`),
+  ];
+  const way = (folder ? [folder, ...path] : path).join(' › ');
 
   async function dismiss(): Promise<void> {
     const confirmed =
@@ -38,10 +51,10 @@ export function UploadRow({ upload }: { upload: QueuedUpload }): ReactElement | 
     <Row
       {...LOOKS[state]}
       title={name}
-      subtitle={size + t(`drive.state.${state}`)}
+      subtitle={facts.filter(Boolean).join(' · ')}
       action={
         <>
-          {reason && reason !== 'fileTooLarge' ? (
+          {canRetry(upload) ? (
             <RoundButton
               icon="sync"
               label={t('drive.upload.retry', { name })}
@@ -55,6 +68,11 @@ export function UploadRow({ upload }: { upload: QueuedUpload }): ReactElement | 
           />
         </>
       }>
+      {way ? (
+        <Text variant="small" tone="muted" numberOfLines={2}>
+          {way}
+        </Text>
+      ) : null}
       {reason ? (
         <Text variant="small" tone={failed ? 'error' : 'muted'}>
           {describeCode(reason)}

@@ -2,6 +2,7 @@ import { ShareRole, type Share } from '@docvault/protocol';
 import type { ReactElement } from 'react';
 
 import { Avatar } from './Avatar';
+import { InheritedRow } from './InheritedRow';
 
 import { RoundButton, Row, Section } from '~/components/common';
 import { useAccount } from '~/hooks/account/useAccount';
@@ -17,6 +18,13 @@ interface MemberProps {
 
 function Member({ email, share, shares }: MemberProps): ReactElement {
   const role = t(`sharing.roles.${share.role}`);
+  const person = {
+    leading: <Avatar email={email} />,
+    title: email,
+    subtitle: share.inviteeUserId ? role : t('sharing.members.pending', { role }),
+  };
+  if (share.inheritedFrom) return <InheritedRow {...person} from={share.inheritedFrom} />;
+
   const showActions = (): void =>
     showMenu({
       title: email,
@@ -37,9 +45,7 @@ function Member({ email, share, shares }: MemberProps): ReactElement {
     });
   return (
     <Row
-      leading={<Avatar email={email} />}
-      title={email}
-      subtitle={share.inviteeUserId ? role : t('sharing.members.pending', { role })}
+      {...person}
       action={
         <RoundButton
           icon="kebab-horizontal"

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { Platform, Share, View } from 'react-native';
 
+import { InheritedRow } from './InheritedRow';
+
 import { Button, Card, RoundButton, Section, Text } from '~/components/common';
 import { useAction } from '~/hooks/common/useAction';
 import type { Shares } from '~/hooks/sharing/useShares';
@@ -39,7 +41,7 @@ function PublicLink({ url, onRevoke }: { url: string; onRevoke(): unknown }): Re
 export function PublicLinks({ shares }: { shares: Shares }): ReactElement {
   const create = useAction(shares.createLink);
   const links = shares.value?.flatMap((share) =>
-    share.url ? (
+    share.url && !share.inheritedFrom ? (
       <PublicLink key={share.id} url={share.url} onRevoke={() => shares.revoke(share)} />
     ) : (
       []
@@ -50,6 +52,18 @@ export function PublicLinks({ shares }: { shares: Shares }): ReactElement {
       <Text variant="small" tone="muted" className="-mt-2 mb-1">
         {t('sharing.link.hint')}
       </Text>
+      {shares.value?.map(
+        ({ id, url, inheritedFrom }) =>
+          url !== null &&
+          inheritedFrom && (
+            <InheritedRow
+              key={id}
+              icon="link"
+              title={t('sharing.link.anyone')}
+              from={inheritedFrom}
+            />
+          )
+      )}
       {links?.length ? (
         links
       ) : (

@@ -2,10 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { Pressable } from 'react-native';
 
 import { Badge, Banner, EmptyState, Sheet, type IconName } from '~/components/common';
-import { UploadRow } from '~/components/drive/UploadRow';
+import { UploadsPanel } from '~/components/drive/UploadsPanel';
 import { areaIcons } from '~/constants/areas';
 import type { Tone } from '~/constants/theme';
-import { useUploads } from '~/hooks/drive/useDrive';
 import { useSyncStatus, type Status } from '~/hooks/shell/useSyncStatus';
 import { t } from '~/services/i18n';
 
@@ -40,7 +39,6 @@ export function SyncStatus(): ReactElement {
   const [open, setOpen] = useState(false);
   const status = useSyncStatus();
   const { link, unsent, vaultPaused } = status;
-  const { picked, backedUp } = useUploads();
   const badge = badgeOf(status);
   return (
     <>
@@ -65,9 +63,7 @@ export function SyncStatus(): ReactElement {
           .map(([kind, icon]) => (
             <Banner key={kind} icon={icon} message={t(`sync.${kind}`, { count: unsent[kind] })} />
           ))}
-        {[...picked, ...backedUp].slice(0, 30).map((upload) => (
-          <UploadRow key={upload.id} upload={upload} />
-        ))}
+        <UploadsPanel />
         {badge.tone === 'success' && (
           <EmptyState
             icon="check"

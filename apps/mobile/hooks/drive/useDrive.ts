@@ -1,8 +1,7 @@
 import type { BackupState, Drive, ListingState, QueuedUpload } from '@docvault/core/drive';
-import { useSyncExternalStore } from 'react';
-import { useStore, type StoreApi } from 'zustand';
 
 import { useAccount } from '../account/useAccount';
+import { useThrottledStore } from '../common/useThrottledStore';
 
 import { driveOf } from '~/services/drive';
 
@@ -11,24 +10,25 @@ export function useDrive(): Drive {
 }
 
 export function useListing(): ListingState {
-  return useStore(useDrive().listing.state);
-}
-
-const subscribeToNothing = () => (): void => {};
-
-function useOptionalStore<State>(store: StoreApi<State> | undefined): State | undefined {
-  return useSyncExternalStore(store?.subscribe ?? subscribeToNothing, () => store?.getState());
+  return useThrottledStore(useDrive().listing.state);
 }
 
 /** Undefined where there is no camera roll. */
 export function useBackupState(): BackupState | undefined {
-  return useOptionalStore(useDrive().backup?.state);
+  return useThrottledStore(useDrive().backup?.state);
 }
 
-export function useUploads(): { picked: QueuedUpload[]; backedUp: QueuedUpload[] } {
-  const { queue, backup } = useDrive();
+export function useUploads(): {
+  picked: QueuedUpload[];
+  backedUp: QueuedUpload[];
+  paused: boolean;
+} {
+  const drive = useDrive();
+  const picks = useThrottledStore(drive.queue.state);
+  const backup = useThrottledStore(drive.backup?.queue.state);
   return {
-    picked: useStore(queue.state).uploads,
-    backedUp: useOptionalStore(backup?.queue.state)?.uploads ?? [],
+    picked: picks.uploads,
+    backedUp: backup?.uploads ?? [],
+    paused: picks.paused || Boolean(backup?.paused),
   };
 }

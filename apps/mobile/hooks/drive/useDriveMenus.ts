@@ -1,23 +1,31 @@
 import type { DriveEntry, LocalFile } from '@docvault/core/drive';
+import { splitName } from '@docvault/protocol';
 import { router } from 'expo-router';
 
 import { useDrive } from './useDrive';
+import { useUploading } from './useUploading';
 
+import { pickFolder } from '~/services/files/pickFolder';
 import { pickFiles, pickPhotos } from '~/services/files/pickers';
 import { t } from '~/services/i18n';
 import { toast } from '~/services/toast';
 import { confirm, prompt, showMenu, type MenuAction } from '~/stores/overlays';
+import { placeOf } from '~/utils/fileKinds';
 
 interface DriveMenus {
   showAddMenu(folderId: string | null): void;
   askNewFolder(parentId: string | null): Promise<unknown>;
   showItemMenu(entry: DriveEntry, onTrashed?: () => void): void;
-  /** For an item of someone else's: only its owner shares and moves it. */
-  showEditorMenu(entry: DriveEntry): void;
+  /**
+   * For an item of someone else's, which only its owner shares and moves. What was itself shared is
+   * left, and not deleted.
+   */
+  showMemberMenu(entry: DriveEntry, canEdit: boolean, leaving?: MenuAction): void;
 }
 
 export function useDriveMenus(): DriveMenus {
   const drive = useDrive();
+  const uploading = useUploading();
 
   const askNewFolder: DriveMenus['askNewFolder'] = (parentId) =>
     prompt({
@@ -32,6 +40,7 @@ export function useDriveMenus(): DriveMenus {
       title: t('common.rename'),
       label: t('drive.name'),
       initialValue: entry.name,
+      selectedLength: entry.type === 'file' ? splitName(entry.name)[0].length : undefined,
       confirmLabel: t('common.save'),
       onSubmit: (name) => drive.rename(entry, name),
     });
@@ -66,21 +75,53 @@ export function useDriveMenus(): DriveMenus {
     onPress: () => askToTrash(entry, onTrashed, message),
   });
 
+  async function copy({ id }: DriveEntry): Promise<void> {
+    const made = await drive.copy(id);
+    toast.success(t('drive.copy.done', placeOf(drive.listing.state.getState().tree, made)));
+  }
+
+  const copying = (entry: DriveEntry): MenuAction[] =>
+    entry.type === 'file'
+      ? [{ label: t('drive.copy.action'), icon: 'copy', onPress: () => copy(entry) }]
+      : [];
+
+  const versioning = (entry: DriveEntry): MenuAction[] =>
+    entry.type === 'file'
+      ? [
+          {
+            label: t('drive.versions.upload'),
+            icon: 'upload',
+            onPress: () => uploading.pickNewVersion(entry),
+          },
+          {
+            label: t('drive.versions.title'),
+            icon: 'history',
+            onPress: () => router.push({ pathname: '/files/versions', params: { id: entry.id } }),
+          },
+        ]
+      : [];
+
   return {
     askNewFolder,
-    showEditorMenu: (entry) =>
+    showMemberMenu: (entry, canEdit, leaving) =>
       showMenu({
         title: entry.name,
-        actions: [renaming(entry), trashing(entry, undefined, t('sharing.trashMessage'))],
+        actions: [
+          canEdit && renaming(entry),
+          ...copying(entry),
+          ...(canEdit ? versioning(entry) : []),
+          leaving ?? (canEdit && trashing(entry, undefined, t('sharing.trashMessage'))),
+        ],
       }),
     showAddMenu(folderId) {
       const upload = (pick: () => Promise<LocalFile[]>) => async () =>
-        drive.queue.add(await pick(), folderId);
+        uploading.upload(await pick(), folderId);
       showMenu({
         title: t('drive.add'),
         actions: [
           { label: t('drive.uploadFiles'), icon: 'upload', onPress: upload(pickFiles) },
           { label: t('drive.uploadPhotos'), icon: 'image', onPress: upload(pickPhotos) },
+          { label: t('drive.uploadFolder'), icon: 'file-submodule', onPress: upload(pickFolder) },
           {
             label: t('drive.newFolder'),
             icon: 'file-directory',
@@ -105,6 +146,8 @@ export function useDriveMenus(): DriveMenus {
             icon: 'file-moved',
             onPress: () => router.push({ pathname: '/files/move', params: { id } }),
           },
+          ...copying(entry),
+          ...versioning(entry),
           trashing(entry, onTrashed),
         ],
       });

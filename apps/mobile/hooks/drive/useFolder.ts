@@ -1,15 +1,24 @@
-import type { DriveEntry, QueuedUpload } from '@docvault/core/drive';
+import {
+  mostTelling,
+  uploadsIn,
+  uploadsNamed,
+  type DriveEntry,
+  type DriveTree,
+  type QueuedUpload,
+} from '@docvault/core/drive';
 import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { useCallback, useDeferredValue, useMemo, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
 
 import { useBackupState, useListing, useUploads } from './useDrive';
 
+import { takeBackButton } from '~/utils/navigation';
+
 interface FolderView {
+  tree: DriveTree;
   /** From the top folder down to the open one; empty at the top. */
   path: DriveEntry[];
   folderId: string | null;
-  /** Uploads on their way come first. Undefined while loading. */
+  /** The first few uploads on their way come first. Undefined while loading. */
   rows: (QueuedUpload | DriveEntry)[] | undefined;
   error: unknown;
   /** Undefined while the search field is closed. */
@@ -35,10 +44,13 @@ export function useFolder(): FolderView {
     () => (words ? listing.tree.search(words) : listing.tree.list(folderId)),
     [listing, words, folderId]
   );
-  const arriving = [
-    ...picked.filter((upload) => upload.folderId === folderId),
-    ...(folderId && folderId === backupFolderId ? backedUp : []),
-  ].filter(({ id }) => !words && !tree.get(id));
+  // The camera's uploads learn their folder when their turn comes.
+  const uploads = backupFolderId
+    ? [...picked, ...backedUp.map((upload) => ({ ...upload, folderId: backupFolderId }))]
+    : picked;
+  const arriving = mostTelling(
+    words ? uploadsNamed(uploads, tree, words) : uploadsIn(uploads, tree, folderId)
+  );
 
   const open = useCallback((id: string | null) => {
     setSearch(undefined);
@@ -46,18 +58,14 @@ export function useFolder(): FolderView {
   }, []);
 
   useFocusEffect(
-    useCallback(() => {
-      if (!folderId || Platform.OS !== 'android') return undefined;
-      const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-        open(parentId);
-        return true;
-      });
-      return () => listener.remove();
-    }, [folderId, parentId, open])
+    useCallback(
+      () => (folderId ? takeBackButton(() => open(parentId)) : undefined),
+      [folderId, parentId, open]
+    )
   );
 
   // A new array has the list lay out a whole folder again, at each step of any upload.
   const listed = known ? entries : undefined;
   const rows = arriving.length > 0 ? [...arriving, ...entries] : listed;
-  return { path, folderId, rows, error, search, setSearch, open };
+  return { tree, path, folderId, rows, error, search, setSearch, open };
 }

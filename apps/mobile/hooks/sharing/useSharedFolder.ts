@@ -1,5 +1,6 @@
-import { entryOf, type DriveEntry, type QueuedUpload } from '@docvault/core/drive';
+import { entriesOf, mostTelling, type DriveEntry, type QueuedUpload } from '@docvault/core/drive';
 import { openReceivedShares, openSharedFolder } from '@docvault/core/sharing';
+import type { ReceivedShare } from '@docvault/protocol';
 import { useMemo } from 'react';
 
 import { useFeature } from '../account/useAccount';
@@ -9,6 +10,8 @@ import { useUploads } from '../drive/useDrive';
 interface SharedFolderView {
   name: string | undefined;
   ownerEmail: string | undefined;
+  /** Where it is this very folder that was shared. */
+  share: ReceivedShare | undefined;
   isGone: boolean;
   canEdit: boolean;
   /** Uploads on their way come first. Undefined while loading. */
@@ -16,9 +19,6 @@ interface SharedFolderView {
   error: unknown;
   refresh(): Promise<void>;
 }
-
-const collator = new Intl.Collator(undefined, { numeric: true });
-const byName = (a: DriveEntry, b: DriveEntry): number => collator.compare(a.name, b.name);
 
 /** `path` holds the ids of the folders that the user went through, ending with the open one. */
 export function useSharedFolder(id: string, path: string[]): SharedFolderView {
@@ -28,13 +28,7 @@ export function useSharedFolder(id: string, path: string[]): SharedFolderView {
   );
   const received = useResource(useFeature(openReceivedShares)).value;
   const shares = received?.filter(({ itemId }) => path.includes(itemId)) ?? [];
-  const entries = useMemo(
-    () => [
-      ...(value?.folders ?? []).map((item) => entryOf({ ...item, type: 'folder' })).sort(byName),
-      ...(value?.files ?? []).map((item) => entryOf({ ...item, type: 'file' })).sort(byName),
-    ],
-    [value]
-  );
+  const entries = useMemo(() => (value ? entriesOf(value) : []), [value]);
   const listed = new Set(entries.map((entry) => entry.id));
   const arriving = useUploads().picked.filter(
     (upload) => upload.folderId === id && !listed.has(upload.id)
@@ -42,9 +36,10 @@ export function useSharedFolder(id: string, path: string[]): SharedFolderView {
   return {
     name: value?.folder.name,
     ownerEmail: shares[0]?.ownerEmail,
+    share: shares.find(({ itemId }) => itemId === id),
     isGone: value === null,
     canEdit: shares.some(({ role }) => role === 'editor'),
-    rows: value ? [...arriving, ...entries] : undefined,
+    rows: value ? [...mostTelling(arriving), ...entries] : undefined,
     error,
     refresh,
   };

@@ -28,7 +28,7 @@ function useLink(): Status['link'] {
 
 export function useSyncStatus(): Status {
   const account = useAccount();
-  const { picked, backedUp } = useUploads();
+  const { picked, backedUp, paused } = useUploads();
   const backup = useBackupState();
   const notes = useStore(account.feature(createNotes).state).value ?? [];
   const { drafts } = useStore(paperDraftsOf(account).state);
@@ -42,7 +42,7 @@ export function useSyncStatus(): Status {
       logins: useVaultState(({ unsent }) => unsent),
       papers: drafts.filter(({ fileId }) => !picked.some(({ id }) => id === fileId)).length,
     },
-    paused: backup?.pause !== undefined || vaultPaused,
+    paused: paused || backup?.pause !== undefined || vaultPaused,
     vaultPaused,
   };
 }

@@ -23,6 +23,8 @@ function assetOf(asset: MediaLibrary.Asset): Asset {
     uri: encodeURI(asset.uri).replace(/[#?]/g, encodeURIComponent),
     mime: `${asset.mediaType === 'video' ? 'video' : 'image'}/${SUBTYPES[extension] ?? extension}`,
     takenAt: asset.creationTime,
+    // Android knows when a camera's picture was taken, but not a screenshot or a download.
+    modifiedAt: asset.creationTime > 0 ? asset.creationTime : asset.modificationTime,
     traits: `${asset.width}x${asset.height}/${modified}`,
   };
 }
@@ -31,13 +33,19 @@ export const cameraRoll: CameraRoll = {
   access: async () => accessOf(await MediaLibrary.getPermissionsAsync(false, KINDS)),
   askAccess: async () => accessOf(await MediaLibrary.requestPermissionsAsync(false, KINDS)),
   async page(after) {
-    const { assets, hasNextPage, endCursor } = await MediaLibrary.getAssetsAsync({
+    const { assets, hasNextPage, endCursor, totalCount } = await MediaLibrary.getAssetsAsync({
       after,
-      first: 1000,
+      // Every Expo module's calls wait while a page is read, and the first is often all that is needed.
+      first: after ? 250 : 25,
       mediaType: KINDS,
-      sortBy: 'creationTime',
+      // Android's `default` is the row number. iOS gives the order of Photos if it is asked for none.
+      sortBy: Platform.OS === 'android' ? ['default'] : [],
     });
-    return { assets: assets.map(assetOf), next: hasNextPage ? endCursor : undefined };
+    return {
+      assets: assets.map(assetOf),
+      next: hasNextPage ? endCursor : undefined,
+      total: totalCount,
+    };
   },
   onChange(listener) {
     const subscription = MediaLibrary.addListener(() => listener());

@@ -10,27 +10,32 @@ function remove(folder: Directory): void {
 const localName = (name: string): string =>
   [...name.replace(/[^\p{L}\p{N} ().,_-]/gu, '_')].slice(-60).join('');
 
-/** Each file has a folder of its own, so that it keeps its name. */
+/** Each content has a folder of its own, so that it can have its file's name. */
 export function createDownloads(userId: string): Downloads {
   const root = new Directory(Paths.cache, 'opened', userId);
-  const whole = (id: string): Directory => new Directory(root, id, 'whole');
-  const drop = (id: string): void => remove(new Directory(root, id));
+  const whole = (key: string): Directory => new Directory(root, key, 'whole');
+  const drop = (key: string): void => remove(new Directory(root, key));
   return {
     drop,
     clear: () => remove(root),
-    find: (id) => (whole(id).exists ? whole(id).list()[0]?.uri : undefined),
-    async save({ id, name, sizeBytes }, url) {
+    find(key, name) {
+      const [copy] = whole(key).exists ? whole(key).list() : [];
+      const named = new File(whole(key), localName(name));
+      if (copy && !named.exists) copy.move(named);
+      return copy && named.uri;
+    },
+    async save(key, { name, sizeBytes }, url) {
       if (Paths.availableDiskSpace < sizeBytes) throw new Failure('deviceFull');
-      drop(id);
-      whole(id).create({ intermediates: true });
+      drop(key);
+      whole(key).create({ intermediates: true });
       // Android leaves a partial file behind when a download fails.
-      const partial = new File(root, id, 'partial');
+      const partial = new File(root, key, 'partial');
       const arrived = await File.downloadFileAsync(url, partial).catch(() => undefined);
       if (arrived?.size !== sizeBytes) {
-        drop(id);
+        drop(key);
         throw new Failure('offline');
       }
-      const copy = new File(whole(id), localName(name));
+      const copy = new File(whole(key), localName(name));
       partial.move(copy);
       return copy.uri;
     },

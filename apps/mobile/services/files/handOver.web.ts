@@ -1,6 +1,6 @@
-import type { DriveEntry } from '@docvault/core/drive';
+import type { HandOver } from './handOver';
 
 /** The server decides whether the browser shows the file or saves it. */
-export async function handOver(_file: DriveEntry, url: string): Promise<void> {
-  window.open(url, '_blank', 'noopener');
-}
+export const handOvers: HandOver[] = [
+  { kind: 'openInTab', run: async (_file, url) => window.open(url, '_blank', 'noopener') },
+];

@@ -1,14 +1,11 @@
 import type { Outbox } from '@docvault/core/drive';
 import { Failure, limits } from '@docvault/protocol';
 import { Directory, File, Paths } from 'expo-file-system';
-import { copyAsync, deleteAsync, getInfoAsync } from 'expo-file-system/legacy';
+import { copyAsync, getInfoAsync, moveAsync } from 'expo-file-system/legacy';
 
+import { localFiles } from './localFiles';
+import { isPickerCopy, remove } from './pickerCopies';
 import { uploadFileAdapter } from './uploadFileAdapter';
-
-// The pickers leave their own copy of each picked file in these.
-const PICKER_CACHES = ['DocumentPicker', 'ImagePicker'];
-
-const remove = ({ uri }: File | Directory): Promise<void> => deleteAsync(uri, { idempotent: true });
 
 // The native errors do not tell a full disk from other faults, least of all for the photo library.
 async function whyNotCopied(uri: string): Promise<Failure> {
@@ -29,29 +26,42 @@ function readRange(file: File, start: number, length: number): Uint8Array {
 
 /** In the document folder, since the system may purge the cache. */
 export function createOutbox(userId: string): Outbox {
-  const root = new Directory(Paths.document, 'outbox', userId);
+  const outboxes = new Directory(Paths.document, 'outbox');
+  const root = new Directory(outboxes, userId);
   const folderOf = (id: string): Directory => new Directory(root, id);
+  // An iPhone's cloud backup would take the document folder with it.
+  const keepOutOfBackups = (): void => localFiles().excludeFromBackup?.(outboxes.uri);
+  if (outboxes.exists) keepOutOfBackups();
+
+  // Format 1 wrote straight to `content`, which is whole only if the upload's record says so.
+  const copyOf = (id: string): File | undefined =>
+    ['whole', 'content'].map((name) => new File(folderOf(id), name)).find(({ exists }) => exists);
+
   return {
-    async keep(id, { uri }) {
+    async keep(id, original) {
       const folder = folderOf(id);
-      const copy = new File(folder, 'content');
+      const [partial, whole] = [new File(folder, 'partial'), new File(folder, 'whole')];
+      if (whole.exists) return whole.size;
       try {
         await remove(folder);
         folder.create({ intermediates: true });
-        await copyAsync({ from: uri, to: copy.uri });
-        return copy.size;
+        keepOutOfBackups();
+        const isOurs = isPickerCopy(original);
+        if (!isOurs) await copyAsync({ from: original.uri, to: partial.uri });
+        await moveAsync({ from: (isOurs ? original : partial).uri, to: whole.uri });
+        return whole.size;
       } catch {
-        const failure = await whyNotCopied(uri);
+        const failure = await whyNotCopied(original.uri);
         await remove(folder);
         throw failure;
       }
     },
     async slice(id, start, length) {
-      const copy = new File(folderOf(id), 'content');
-      // On Android, `open()` would create a missing file.
-      if (!copy.exists || copy.size < start + length) throw new Failure('sourceMissing');
+      const copy = copyOf(id);
+      if (!copy || copy.size < start + length) throw new Failure('sourceMissing');
       if (copy.size === length) return { data: copy.uri, adapter: uploadFileAdapter };
-      const chunk = new File(folderOf(id), 'chunk');
+      // Through a file, so that memory holds one chunk at most, however many are on their way.
+      const chunk = new File(folderOf(id), `chunk-${start}`);
       const bytes = readRange(copy, start, length);
       try {
         chunk.create({ overwrite: true });
@@ -59,12 +69,10 @@ export function createOutbox(userId: string): Outbox {
       } catch {
         throw new Failure('deviceFull');
       }
-      return { data: chunk.uri, adapter: uploadFileAdapter };
+      return { data: chunk.uri, adapter: uploadFileAdapter, release: () => remove(chunk) };
     },
+    sha256: ({ id, uri }) => localFiles().sha256((id && copyOf(id)?.uri) || uri),
     drop: (id) => remove(folderOf(id)),
-    async clear() {
-      await remove(root);
-      for (const name of PICKER_CACHES) await remove(new Directory(Paths.cache, name));
-    },
+    clear: () => remove(root),
   };
 }

@@ -3,9 +3,11 @@ import type { DrivePlatform } from '@docvault/core/drive';
 import { cameraRoll } from './cameraRoll';
 import { createDownloads } from './downloads';
 import { createOutbox } from './outbox';
+import { pickerCopies } from './pickerCopies';
 
 export const drivePlatform = (userId: string): DrivePlatform => ({
   outbox: createOutbox(userId),
+  pickerCopies,
   downloads: createDownloads(userId),
   cameraRoll,
 });

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import { request } from 'node:http';
 import { tmpdir } from 'node:os';
@@ -16,12 +17,17 @@ export const disk = {
   largestRead: 0,
   /** What `ph://` and `content://` addresses hold. Only the legacy calls can read them. */
   provided: new Map<string, Buffer>(),
+  outOfBackups: new Set<string>(),
+  /** What the user chooses in the system's picker of folders. */
+  pickedFolder: undefined as string | undefined,
   filesUnder: (folder: string) =>
     fs
       .readdirSync(path.join(root, folder), { recursive: true, withFileTypes: true })
       .filter((entry) => entry.isFile())
       .map(({ name }) => name),
 };
+
+const read = (uri: string) => disk.provided.get(uri) ?? fs.readFileSync(fileURLToPath(uri));
 
 function write(uri: string, bytes: Uint8Array) {
   if (bytes.length > disk.freeBytes) throw new Error('The operation could not be completed');
@@ -72,6 +78,9 @@ class FileSystemFile extends NativePath {
   get size() {
     return this.exists ? fs.statSync(this.path).size : 0;
   }
+  get modificationTime() {
+    return fs.statSync(this.path).mtimeMs;
+  }
   create({ overwrite = false } = {}) {
     fs.writeFileSync(this.path, '', { flag: overwrite ? 'w' : 'wx' });
   }
@@ -105,6 +114,10 @@ export const FileSystem = {
   get availableDiskSpace() {
     return disk.freeBytes;
   },
+  async pickDirectoryAsync() {
+    if (disk.pickedFolder) return { uri: uriOf(disk.pickedFolder) };
+    throw Object.assign(new Error('Cancelled'), { code: 'ERR_PICKER_CANCELLED' });
+  },
   async downloadFileAsync(url: string, to: FileSystemFile) {
     const { status, bytes } = await send(url, {});
     if (status !== 200 || to.exists) throw new Error('Unable to download a file');
@@ -123,8 +136,10 @@ export const ExponentFileSystem = {
     fs.rmSync(fileURLToPath(uri), { recursive: true, force: idempotent }),
   async copyAsync({ from, to }: { from: string; to: string }) {
     if (fs.existsSync(fileURLToPath(to))) throw new Error('The file already exists');
-    write(to, disk.provided.get(from) ?? fs.readFileSync(fileURLToPath(from)));
+    write(to, read(from));
   },
+  moveAsync: async ({ from, to }: { from: string; to: string }) =>
+    fs.renameSync(fileURLToPath(from), fileURLToPath(to)),
   addListener(_name: string, listener: (event: object) => void) {
     progressListeners.add(listener);
     return { remove: () => progressListeners.delete(listener) };
@@ -144,4 +159,11 @@ export const ExponentFileSystem = {
     const { status, bytes } = await send(url, { method: httpMethod, headers }, body);
     return { status, headers: {}, body: bytes.toString() };
   },
+};
+
+/** The app's own module. */
+export const LocalFiles = {
+  sha256: async (uri: string) => createHash('sha256').update(read(uri)).digest('hex'),
+  excludeFromBackup: (uri: string) =>
+    void disk.outOfBackups.add(fs.realpathSync(fileURLToPath(uri))),
 };

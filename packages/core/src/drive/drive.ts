@@ -1,84 +1,132 @@
-import { Failure, filesApi, type File, type FailureCode } from '@docvault/protocol';
-
 import { createBackup, type Backup } from './backup/backup';
-import type { DrivePlatform, LocalFile } from './basics/platform';
+import type { DrivePlatform } from './basics/platform';
 import { createActions, type DriveActions } from './editing/actions';
+import { createFolders } from './editing/folders';
 import { createListing, type Listing } from './listing/listing';
+import { createNotices, tellSurprise, type Notices } from './notices';
+import { createPicks, type Picks } from './picks/picks';
+import { rescue } from './rescue';
+import { createDelivery } from './uploads/delivery';
+import { createLink, REQUESTS_AT_ONCE } from './uploads/link';
 import { createUploadQueue, type UploadQueue } from './uploads/queue';
 import type { QueuedUpload } from './uploads/records';
-import { createViewer, type Viewer } from './viewer';
+import { watchForRoom } from './uploads/room';
+import { canRetry } from './uploads/setbacks';
+import { createOpenedFiles } from './viewing/openedFiles';
+import { createViewer, type Viewer } from './viewing/viewer';
 import type { Account } from '../session/account';
 
-export interface Drive extends DriveActions {
+/** These act on the uploads of both queues. */
+interface UploadControls {
+  retry(upload: QueuedUpload): Promise<void>;
+  /** If it had arrived, a notice says so. */
+  dismiss(upload: QueuedUpload): Promise<void>;
+  retryAll(): Promise<void>;
+  /** Those that have failed. */
+  dismissAll(): Promise<void>;
+  setPaused(paused: boolean): Promise<void>;
+}
+
+export interface Drive extends DriveActions, Picks, UploadControls {
   listing: Listing;
   /** Files that the user picked. */
   queue: UploadQueue;
   /** Absent where there is no camera roll. */
   backup: Backup | undefined;
   viewer: Viewer;
-  /** For a form that needs the file to exist. On a setback it rejects and leaves nothing queued. */
-  uploadNow(file: LocalFile, folderId: string | null): Promise<File>;
-  /** These two take an upload of either queue. */
-  retry(upload: QueuedUpload): Promise<void>;
-  dismiss(upload: QueuedUpload): Promise<void>;
+  notices: Notices;
   /** Reads changes and sends what it can. It waits for no timer and never rejects. */
   sync(): Promise<void>;
 }
 
-export function createDrive(account: Account, device: DrivePlatform): Drive {
-  const { outbox, downloads, cameraRoll } = device;
-  const { network } = account.platform;
-  const listing = createListing(account);
-  const actions = createActions(account, listing);
-  const queue = createUploadQueue(account, outbox, {
-    source: 'manual',
-    transfersAtOnce: 3,
-    copiesAtOnce: true,
-    onSynced: listing.refresh,
-  });
-  const backup = cameraRoll && createBackup({ account, outbox, cameraRoll, listing, actions });
+function createControls({
+  queue,
+  backup,
+  notices,
+}: Pick<Drive, 'queue' | 'backup' | 'notices'>): UploadControls {
+  const queues = backup ? [queue, backup.queue] : [queue];
+  const queueOf = ({ id }: QueuedUpload): UploadQueue | undefined =>
+    queues.find((each) => each.get(id));
+  const all = (): QueuedUpload[] => queues.flatMap(({ state }) => state.getState().uploads);
 
-  account.onLeaving({
-    unsent: () => queue.state.getState().uploads.length,
-    async wipe() {
-      downloads?.clear();
-      await outbox.clear();
-    },
-  });
+  const retry: UploadControls['retry'] = async (upload) => queueOf(upload)?.retry(upload.id);
 
-  /** Resolves when the upload has left the queue, or with the reason why it has not. */
-  function outcome(id: string): Promise<FailureCode | undefined> {
-    return new Promise((resolve) => {
-      const stops = [queue.state.subscribe(look), network.subscribe(look)];
-      function look(): void {
-        const upload = queue.state.getState().uploads.find((each) => each.id === id);
-        const reason = upload && (network.current().online ? upload.reason : 'offline');
-        if (upload && !reason) return;
-        stops.forEach((stop) => stop());
-        resolve(reason);
-      }
-      look();
-    });
+  async function dismiss(upload: QueuedUpload): Promise<void> {
+    const { id, sourceRef, state } = upload;
+    if (queueOf(upload)) await (sourceRef && backup ? backup.dismiss(id) : queue.cancel(id));
+    else if (state !== 'failed') await notices.tell('tooLate', [upload]);
   }
 
   return {
-    ...actions,
+    retry,
+    dismiss,
+    async retryAll() {
+      await Promise.all(all().filter(canRetry).map(retry));
+    },
+    async dismissAll() {
+      await Promise.all(all().map((upload) => upload.state === 'failed' && dismiss(upload)));
+    },
+    async setPaused(paused) {
+      await Promise.all(queues.map((each) => each.setPaused(paused)));
+    },
+  };
+}
+
+export function createDrive(account: Account, device: DrivePlatform): Drive {
+  const { outbox, pickerCopies, downloads, cameraRoll } = device;
+  const { api, storage, rollback, platform } = account;
+  const notices = createNotices(storage);
+  const opened = downloads && createOpenedFiles(storage, downloads, outbox);
+  const listing = createListing(account, async (reset) => {
+    await backup?.checkAgain();
+    if (await rollback.isPending('drive'))
+      await rescue({ api, queue, opened, backup, notices }, reset);
+  });
+  const folders = createFolders(account, listing);
+  const deliver = createDelivery(api, createLink(platform.clock, outbox), folders);
+  const queue: UploadQueue = createUploadQueue(account, outbox, {
+    source: 'manual',
+    transfersAtOnce: REQUESTS_AT_ONCE,
+    copiesAtOnce: true,
+    deliver,
+    async onSynced(upload, arrival) {
+      await listing.refresh();
+      await room.noteArrival(upload.id);
+      if (arrival) await tellSurprise(notices, upload, arrival);
+    },
+    onTooLate: (upload) => notices.tell('tooLate', [upload]),
+  });
+  const room = watchForRoom(account, queue);
+  const backup: Backup | undefined =
+    cameraRoll && createBackup({ account, outbox, cameraRoll, listing, folders, deliver });
+
+  queue.loaded
+    .then(() => pickerCopies?.dropAllBut(queue.state.getState().uploads))
+    // The next launch tries again.
+    .catch(() => undefined);
+  rollback.subscribe('drive', () => listing.refresh().then(backup?.checkAgain));
+  account.onLeaving({
+    unsent: () => queue.count('preparing', 'pending', 'uploading', 'failed'),
+    async wipe() {
+      downloads?.clear();
+      await outbox.clear();
+      await pickerCopies?.dropAllBut([]);
+    },
+  });
+
+  return {
+    ...createActions(account, listing),
+    ...createPicks({ clock: platform.clock, outbox, pickerCopies, folders, queue }),
+    ...createControls({ queue, backup, notices }),
     listing,
     queue,
     backup,
-    viewer: createViewer(account, listing, downloads),
-    async uploadNow(file, folderId) {
-      const [id = ''] = await queue.add([file], folderId);
-      const reason = await outcome(id);
-      if (!reason) return account.api.call(filesApi.get, { params: { id } });
-      await queue.cancel(id);
-      throw new Failure(reason);
-    },
-    retry: ({ id, sourceRef }) => (sourceRef && backup ? backup.queue : queue).retry(id),
-    dismiss: ({ id, sourceRef }) => (sourceRef && backup ? backup.dismiss(id) : queue.cancel(id)),
+    notices,
+    viewer: createViewer(api, listing, opened),
     async sync() {
       queue.wake();
-      await Promise.allSettled([listing.refresh(), queue.idle(), backup?.run()]);
+      const sending = queue.loaded.then(room.probe).then(queue.idle);
+      await Promise.allSettled([listing.refresh(), sending, backup?.run()]);
     },
   };
 }

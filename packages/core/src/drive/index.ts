@@ -1,7 +1,16 @@
 export type { Backup, BackupScope, BackupState } from './backup/backup';
+export type * from './basics/platform';
 export { createDrive, type Drive } from './drive';
 export { entryOf, type DriveEntry } from './listing/entry';
 export type { ListingState } from './listing/listing';
-export type * from './basics/platform';
+export { entriesOf, FolderContents, readFolder } from './listing/remoteFolder';
+export type { DriveTree } from './listing/tree';
+export type { Mention, Notice } from './notices';
+export { readTree } from './picks/items';
+export type { ClashChoice, PickOutcome } from './picks/picks';
 export { openTrash } from './trash';
-export type { QueuedUpload } from './uploads/records';
+export { mostTelling, uploadsIn, uploadsNamed } from './uploads/arriving';
+export { createTimeLeft, progressOf } from './uploads/progress';
+export type { QueuedUpload, QueueState } from './uploads/records';
+export { canRetry } from './uploads/setbacks';
+export { openVersions, type Viewable } from './viewing/versions';

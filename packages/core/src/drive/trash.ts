@@ -1,6 +1,7 @@
 import { allPages, DriveItem, trashApi } from '@docvault/protocol';
 import { z } from 'zod';
 
+import { cached } from './listing/entry';
 import { createResource, type Resource } from '../api/resource';
 import type { Account } from '../session/account';
 
@@ -8,7 +9,7 @@ import type { Account } from '../session/account';
 export function openTrash(account: Account): Resource<DriveItem[]> {
   return createResource(account, {
     cacheKey: 'trash',
-    schema: z.array(DriveItem),
+    schema: z.array(cached(DriveItem)),
     topics: ['drive'],
     load: () => allPages((cursor) => account.api.call(trashApi.list, { query: { cursor } })),
   });

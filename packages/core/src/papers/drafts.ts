@@ -6,9 +6,7 @@ import { createPapers } from './papers';
 import { coalesce } from '../api/coalesce';
 import type { Drive, LocalFile } from '../drive';
 import type { Account } from '../session/account';
-import { keysUnder } from '../storage/keys';
-
-const PREFIX = 'filing/';
+import { createStoredMap } from '../storage/storedMap';
 
 const Draft = z.object({
   id: z.string(),
@@ -34,32 +32,30 @@ export interface PaperDrafts {
 
 /** Adds papers by hand: the file goes through the upload queue, and its fields wait here for it. */
 export function createPaperDrafts(account: Account, drive: Drive): PaperDrafts {
-  const { api, storage, platform, ended } = account;
+  const { api, platform, ended } = account;
+  const stored = createStoredMap<Draft>(account, 'paperDrafts', { prefix: 'filing/' });
   const state = createStore<{ drafts: Draft[] }>(() => ({ drafts: [] }));
   let cancelRetry: (() => void) | undefined;
 
   async function load(): Promise<void> {
-    const keys = await keysUnder(storage, PREFIX);
-    const stored = await storage.getMany(keys);
-    state.setState({
-      drafts: stored.flatMap((text) => Draft.safeParse(JSON.parse(text ?? 'null')).data ?? []),
-    });
+    const records = [...(await stored.read()).values()];
+    state.setState({ drafts: records.flatMap((record) => Draft.safeParse(record).data ?? []) });
   }
   const loaded = Promise.all([load(), drive.queue.loaded]);
 
-  function uploaded(): Draft[] {
-    const queued = new Set(drive.queue.state.getState().uploads.map(({ id }) => id));
-    return state.getState().drafts.filter(({ fileId }) => !queued.has(fileId));
-  }
+  const uploaded = (): Draft[] =>
+    state.getState().drafts.filter(({ fileId }) => !drive.queue.get(fileId));
 
-  async function file({ fileName: _, ...body }: Draft): Promise<void> {
+  async function file({ id, fileId, type, expiresOn }: Draft): Promise<void> {
+    // Null would count as the user's word, and the document's own date would not be read.
+    const body = { id, fileId, type, expiresOn: expiresOn ?? undefined };
     try {
       account.feature(createPapers).adopt(await api.call(papersApi.create, { body }));
     } catch (error) {
       // The user cancelled the upload, or has deleted the file since.
       if (!hasCode(error, 'notFound')) throw error;
     }
-    await storage.remove([PREFIX + body.id]);
+    await stored.write([[body.id, undefined]]);
     state.setState(({ drafts }) => ({ drafts: drafts.filter(({ id }) => id !== body.id) }));
   }
 
@@ -71,31 +67,23 @@ export function createPaperDrafts(account: Account, drive: Drive): PaperDrafts {
       cancelRetry = platform.clock.after(MINUTE, flush);
   });
 
-  async function folderNamed(name: string): Promise<string | null> {
-    await drive.listing.loaded;
-    const top = drive.listing.state.getState().tree.list(null);
-    const known = top.find((entry) => entry.type === 'folder' && entry.name === name);
-    // Offline and with no such folder yet, the top of the drive will do.
-    return known?.id ?? drive.ensureFolder(name).catch(() => null);
-  }
-
   const add: PaperDrafts['add'] = async (picked, fields, folderName) => {
     await loaded;
-    const [fileId = ''] = await drive.queue.add([picked], await folderNamed(folderName));
-    const draft: Draft = { ...fields, id: platform.randomId(), fileId, fileName: picked.name };
-    try {
-      await storage.set(PREFIX + draft.id, JSON.stringify(draft));
-    } catch (error) {
-      await drive.queue.cancel(fileId);
-      throw error;
-    }
+    const [id, fileId] = [platform.randomId(), platform.randomId()];
+    const draft: Draft = { ...fields, id, fileId, fileName: picked.name };
+    // Stored first: a draft whose file never comes is dropped, but a file would lose its fields.
+    await stored.write([[id, draft]]);
+    await drive.queue.add([{ ...picked, id: fileId, path: [folderName] }], null);
     state.setState(({ drafts }) => ({ drafts: [...drafts, draft] }));
     flush();
   };
 
-  drive.queue.state.subscribe(
-    ({ uploads }, before) => uploads.length < before.uploads.length && flush()
-  );
+  let ready: Draft[] = [];
+  drive.queue.state.subscribe(() => {
+    const before = ready;
+    ready = uploaded();
+    if (ready.some((draft) => !before.includes(draft))) flush();
+  });
   ended.addEventListener('abort', platform.network.subscribe(flush));
   account.onLeaving({ unsent: () => uploaded().length });
   flush();

@@ -1,7 +1,5 @@
 import {
   allPages,
-  File,
-  filesApi,
   Folder,
   foldersApi,
   hasCode,
@@ -12,10 +10,12 @@ import {
 } from '@docvault/protocol';
 import { z } from 'zod';
 
+import { createIntents } from '../api/intents';
 import { createResource, type Resource } from '../api/resource';
+import { FolderContents, readFolder } from '../drive';
 import type { Account } from '../session/account';
 
-/** The members and links of an item that the user owns. */
+/** The members and links of an item that the user owns, and of the folders above it. */
 export function openItemShares(account: Account, itemId: string): Resource<Share[]> {
   return createResource(account, {
     cacheKey: `shares/${itemId}`,
@@ -26,9 +26,12 @@ export function openItemShares(account: Account, itemId: string): Resource<Share
   });
 }
 
-export const shareItem = ({ api }: Account, body: NewShare): Promise<Share> =>
-  api.call(sharesApi.create, { body });
+export const shareItem = (account: Account, share: NewShare): Promise<Share> =>
+  account.feature(createIntents)(['share', share], (id) =>
+    account.api.call(sharesApi.create, { body: { ...share, id } })
+  );
 
+/** By its owner, or by its member, who thereby leaves. */
 export const revokeShare = ({ api }: Account, id: string): Promise<void> =>
   api.call(sharesApi.revoke, { params: { id } });
 
@@ -45,12 +48,9 @@ export function openReceivedShares(account: Account): Resource<ReceivedShare[]> 
 }
 
 /** Null once the folder is trashed or no longer shared, so that its cached names go too. */
-const SharedFolder = z
-  .object({ folder: Folder, folders: z.array(Folder), files: z.array(File) })
-  .nullable();
+const SharedFolder = FolderContents.extend({ folder: Folder }).nullable();
 export type SharedFolder = z.infer<typeof SharedFolder>;
 
-/** A folder of someone else's. The change feed holds only the user's own, so it is read whole. */
 export function openSharedFolder(account: Account, id: string): Resource<SharedFolder> {
   const { api } = account;
   return createResource(account, {
@@ -59,12 +59,11 @@ export function openSharedFolder(account: Account, id: string): Resource<SharedF
     topics: ['shares', 'drive'],
     async load() {
       try {
-        const [folder, folders, files] = await Promise.all([
+        const [folder, contents] = await Promise.all([
           api.call(foldersApi.get, { params: { id } }),
-          allPages((cursor) => api.call(foldersApi.list, { query: { parentId: id, cursor } })),
-          allPages((cursor) => api.call(filesApi.list, { query: { folderId: id, cursor } })),
+          readFolder(api, id),
         ]);
-        return { folder, folders, files };
+        return { folder, ...contents };
       } catch (error) {
         if (hasCode(error, 'notFound')) return null;
         throw error;

@@ -1,5 +1,5 @@
 import { Failure, filesApi, MiB } from '@docvault/protocol';
-import { createHash, randomBytes } from 'node:crypto';
+import { createHash, randomBytes, randomUUID } from 'node:crypto';
 
 import { startTestServer, type TestUser } from '../../../../apps/server/test/support/server';
 import type { Account } from '../../src';
@@ -15,12 +15,14 @@ export async function createPhone(serverUrl: string, email?: string) {
   const device = await createDevice().signIn(serverUrl, email);
   const disk = new Map<string, Buffer>();
   const outbox = new Map<string, Buffer>();
-  const downloads = new Map<string, number>();
+  const downloads = new Set<string>();
   const roll: Asset[] = [];
   const system = {
     access: 'all' as LibraryAccess,
     freeBytes: Infinity,
     copies: 0,
+    pagesRead: 0,
+    whileCopying: async (_bytes: Buffer) => {},
     adapter: undefined,
   };
 
@@ -31,9 +33,11 @@ export async function createPhone(serverUrl: string, email?: string) {
       outbox: {
         async keep(id, { uri }) {
           await alive();
+          if (outbox.has(id)) return outbox.get(id)!.length;
           const bytes = disk.get(uri);
           if (!bytes) throw new Failure('sourceMissing');
           if (bytes.length > system.freeBytes) throw new Failure('deviceFull');
+          await system.whileCopying(bytes);
           system.copies++;
           outbox.set(id, bytes);
           return bytes.length;
@@ -44,17 +48,18 @@ export async function createPhone(serverUrl: string, email?: string) {
           if (!data) throw new Failure('sourceMissing');
           return { data, ...(system.adapter && { adapter: system.adapter }) };
         },
+        sha256: async ({ id, uri }) => sha256(outbox.get(id) ?? disk.get(uri)),
         drop: (id) => alive().then(() => void outbox.delete(id)),
         clear: async () => outbox.clear(),
       },
       downloads: {
-        find: (id) => (downloads.has(id) ? `file://${id}` : undefined),
-        async save({ id, sizeBytes }, url) {
-          await (await fetch(url)).arrayBuffer();
-          downloads.set(id, sizeBytes);
-          return `file://${id}`;
+        find: (key) => (downloads.has(key) ? `file://${key}` : undefined),
+        async save(key, _file, url) {
+          disk.set(`file://${key}`, Buffer.from(await (await fetch(url)).arrayBuffer()));
+          downloads.add(key);
+          return `file://${key}`;
         },
-        drop: (id) => void downloads.delete(id),
+        drop: (key) => void downloads.delete(key),
         clear: () => downloads.clear(),
       },
       cameraRoll: {
@@ -62,8 +67,13 @@ export async function createPhone(serverUrl: string, email?: string) {
         askAccess: async () => system.access,
         async page(after) {
           const start = Number(after ?? 0);
-          const assets = roll.toSorted((a, b) => b.takenAt - a.takenAt).slice(start, start + 10);
-          return { assets, next: start + 10 < roll.length ? String(start + 10) : undefined };
+          const assets = roll.toReversed().slice(start, start + 10);
+          system.pagesRead++;
+          return {
+            assets,
+            next: start + 10 < roll.length ? String(start + 10) : undefined,
+            total: roll.length,
+          };
         },
         onChange: () => () => {},
       },
@@ -92,15 +102,34 @@ export async function createPhone(serverUrl: string, email?: string) {
     get tree() {
       return phone.drive.listing.state.getState().tree;
     },
+    get notices() {
+      return phone.drive.notices.state.getState().notices;
+    },
+    /** Of every file and folder. A folder's ends with a slash. */
+    paths: () =>
+      phone.tree
+        .all()
+        .map(({ id, type }) =>
+          [...phone.tree.path(id).map(({ name }) => name), ...(type === 'file' ? [] : [''])].join(
+            '/'
+          )
+        )
+        .sort(),
     names: (folderId: string | null = null) => phone.tree.list(folderId).map(({ name }) => name),
 
     file(name: string, bytes: Buffer = randomBytes(100)) {
-      const uri = `file:///${disk.size}/${name}`;
+      const uri = `file:///${randomUUID()}`;
       disk.set(uri, bytes);
-      return { name, mime: 'image/jpeg', uri };
+      return { name, mime: 'image/jpeg', uri, sizeBytes: bytes.length };
     },
     async pick(name: string, bytes?: Buffer, folderId: string | null = null) {
       return (await phone.drive.queue.add([phone.file(name, bytes)], folderId))[0]!;
+    },
+    /** Gives the file, once it has arrived. */
+    async upload(name: string, bytes?: Buffer, folderId: string | null = null) {
+      const id = await phone.pick(name, bytes, folderId);
+      await phone.drive.queue.idle();
+      return phone.drive.viewer.describe(id);
     },
     photograph(name: string, bytes?: Buffer, takenAt = device.clock.now() + roll.length) {
       const asset = { ...phone.file(name, bytes), id: String(roll.length), takenAt, traits: '4x3' };

@@ -3,14 +3,18 @@ import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createLibrary, type Candidate } from './library';
-import { createQuotaGuard, freeBytes } from './quotaGuard';
+import { createQuotaGuard } from './quotaGuard';
 import { coalesce } from '../../api/coalesce';
 import type { Account } from '../../session/account';
 import type { CameraRoll, LibraryAccess, Outbox } from '../basics/platform';
-import type { DriveActions } from '../editing/actions';
+import type { Folders } from '../editing/folders';
+import type { DriveEntry } from '../listing/entry';
 import type { Listing } from '../listing/listing';
+import type { DriveTree } from '../listing/tree';
+import type { Deliver } from '../uploads/delivery';
 import { createUploadQueue, type UploadQueue } from '../uploads/queue';
 import type { QueuedUpload } from '../uploads/records';
+import { freeBytes } from '../uploads/room';
 
 const SETTINGS = 'backup/settings';
 const FOLDER_NAME = 'Photos';
@@ -28,7 +32,8 @@ const Settings = z.object({
 type Settings = z.infer<typeof Settings>;
 
 export type BackupScope = NonNullable<Settings['scope']>;
-export type BackupPause = 'noAccess' | 'offline' | 'wifi' | 'quotaReserve' | 'deviceFull';
+export type BackupPause =
+  'noAccess' | 'byUser' | 'offline' | 'wifi' | 'quotaReserve' | 'deviceFull';
 
 export interface BackupState extends Settings {
   /** Undefined until the system has been asked. */
@@ -51,6 +56,10 @@ export interface Backup {
   dismiss(id: string): Promise<void>;
   /** Looks for new assets and sends what it can. It waits for no timer and never rejects. */
   run(): Promise<void>;
+  /** Asks a server that may have lost some which assets it has, and starts sending the others. */
+  checkAgain(): Promise<void>;
+  /** Tests whether a file of `tree` is an asset that is waiting to be sent. */
+  willSendAgain(tree: DriveTree): (file: DriveEntry) => boolean;
 }
 
 interface BackupParts {
@@ -58,11 +67,12 @@ interface BackupParts {
   outbox: Outbox;
   cameraRoll: CameraRoll;
   listing: Listing;
-  actions: DriveActions;
+  folders: Folders;
+  deliver: Deliver;
 }
 
 export function createBackup(parts: BackupParts): Backup {
-  const { account, outbox, cameraRoll, listing, actions } = parts;
+  const { account, outbox, cameraRoll, listing, folders, deliver } = parts;
   const { platform, storage, ended } = account;
   const library = createLibrary(account, cameraRoll);
   const requireRoom = createQuotaGuard(account);
@@ -71,6 +81,8 @@ export function createBackup(parts: BackupParts): Backup {
   const turns = new Mutex();
   /** Oldest first, taken from the end. */
   let backlog: Candidate[] = [];
+  /** By the last scan. */
+  let found: Candidate[] = [];
   const state = createStore<BackupState>(() => ({
     ...Settings.parse({}),
     access: undefined,
@@ -92,16 +104,17 @@ export function createBackup(parts: BackupParts): Backup {
   function hold(): BackupPause | undefined {
     const { online, unmetered } = platform.network.current();
     if (!canRead()) return 'noAccess';
+    if (queue.state.getState().paused) return 'byUser';
     if (!online) return 'offline';
     return state.getState().wifiOnly && !unmetered ? 'wifi' : undefined;
   }
 
   /** The same folder wherever the user moves it, or a new one once it is trashed. */
-  async function folder(): Promise<string> {
+  async function folder(): Promise<string | null> {
     await listing.loaded;
     const known = state.getState().folderId;
     if (known && listing.state.getState().tree.get(known)) return known;
-    const folderId = await actions.ensureFolder(FOLDER_NAME);
+    const folderId = await folders.ensure(null, [FOLDER_NAME]);
     await saveSettings({ folderId });
     return folderId;
   }
@@ -111,22 +124,17 @@ export function createBackup(parts: BackupParts): Backup {
     transfersAtOnce: 2,
     copiesAtOnce: false,
     isHeld: () => !state.getState().scope || hold() !== undefined,
-    admit: ({ id }, sizeBytes) =>
-      admissions.runExclusive(async () => {
-        await requireRoom(id, sizeBytes, queue.state.getState().uploads);
-        return folder();
-      }),
+    async deliver(upload, watch) {
+      await admissions.runExclusive(() =>
+        requireRoom(upload.id, upload.sizeBytes ?? 0, queue.state.getState().uploads)
+      );
+      return deliver(upload, watch, folder);
+    },
     async onSynced({ sourceRef = '' }) {
       await library.noteBackedUp([sourceRef]);
       await listing.refresh();
     },
-    explain(reason) {
-      if (reason === 'storageFull') return 'quotaReserve';
-      if (reason !== 'folderGone') return reason;
-      // The folder was trashed elsewhere a moment ago: the next attempt makes another.
-      state.setState({ folderId: null });
-      return 'notFound';
-    },
+    explain: (reason) => (reason === 'storageFull' ? 'quotaReserve' : reason),
   });
 
   const unsent = (): QueuedUpload[] =>
@@ -168,8 +176,8 @@ export function createBackup(parts: BackupParts): Backup {
     const { scope, notBefore } = state.getState();
     const reads = scope && canRead() && !ended.aborted;
     if (reads) unwatchCameraRoll ??= cameraRoll.onChange(run);
-    const found = reads ? await library.findNew(notBefore) : [];
     const queued = new Set(queue.state.getState().uploads.map(({ sourceRef }) => sourceRef));
+    found = reads ? await library.findNew(notBefore, queued) : [];
     backlog = found
       .filter(({ sourceRef }) => !queued.has(sourceRef) && !library.isSettled(sourceRef))
       .reverse();
@@ -206,6 +214,17 @@ export function createBackup(parts: BackupParts): Backup {
     state,
     queue,
     run,
+    async checkAgain() {
+      await turns.runExclusive(library.forgetBackedUp);
+      await scan();
+      run();
+    },
+    willSendAgain(tree) {
+      const names = new Set(found.map(({ name }) => name));
+      const { folderId } = state.getState();
+      return ({ name, parentId }) =>
+        names.has(name) && tree.path(parentId).some(({ id }) => id === folderId);
+    },
     turnOff: () => turns.runExclusive(stop),
     async turnOn(scope) {
       const access = await cameraRoll.askAccess();

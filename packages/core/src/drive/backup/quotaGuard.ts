@@ -1,16 +1,14 @@
-import { Failure, MiB, type User } from '@docvault/protocol';
+import { Failure, MiB } from '@docvault/protocol';
 
 import type { Account } from '../../session/account';
 import type { QueuedUpload } from '../uploads/records';
+import { freeBytes } from '../uploads/room';
 
 /** Backup leaves this much of the quota, so that invoices still arrive. */
 const QUOTA_RESERVE = 100 * MiB;
 
 /** Rejects with `quotaReserve`. Call it for one upload at a time. */
 type QuotaGuard = (id: string, sizeBytes: number, queued: QueuedUpload[]) => Promise<void>;
-
-export const freeBytes = (user: User | undefined): number =>
-  user ? user.quotaBytes - user.usedBytes : 0;
 
 export function createQuotaGuard({ profile }: Account): QuotaGuard {
   let admitted = new Map<string, number>();
@@ -23,7 +21,9 @@ export function createQuotaGuard({ profile }: Account): QuotaGuard {
     await profile.refresh();
     const { value, error } = profile.state.getState();
     if (error) throw error;
-    if (needed + QUOTA_RESERVE > freeBytes(value)) throw new Failure('quotaReserve');
+    // Room that is reserved is mostly that of these same uploads.
+    const free = freeBytes(value) + (value?.reservedBytes ?? 0);
+    if (needed + QUOTA_RESERVE > free) throw new Failure('quotaReserve');
     admitted.set(id, sizeBytes);
   };
 }

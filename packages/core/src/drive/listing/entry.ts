@@ -11,17 +11,39 @@ export const DriveEntry = z.object({
   sizeBytes: z.number(),
   /** When it arrived, in epoch milliseconds. */
   addedAt: z.number(),
+  /** Its own date. */
+  modifiedAt: z.number(),
+  /** Empty for a folder, and for a file that was last listed by a release that did not keep it. */
+  sha256: z.string(),
 });
 export type DriveEntry = z.infer<typeof DriveEntry>;
 
 export function entryOf(item: DriveItem): DriveEntry {
-  const common = {
-    type: item.type,
-    id: item.id,
-    name: item.name,
-    addedAt: Date.parse(item.createdAt),
-  };
-  return item.type === 'file'
-    ? { ...common, parentId: item.folderId, mime: item.mime, sizeBytes: item.sizeBytes }
-    : { ...common, parentId: item.parentId, mime: '', sizeBytes: 0 };
+  const { type, id, name } = item;
+  const addedAt = Date.parse(item.createdAt);
+  if (item.type === 'folder') {
+    const { parentId } = item;
+    return {
+      type,
+      id,
+      parentId,
+      name,
+      mime: '',
+      sizeBytes: 0,
+      addedAt,
+      modifiedAt: addedAt,
+      sha256: '',
+    };
+  }
+  const { folderId: parentId, mime, sizeBytes, sha256 } = item;
+  const modifiedAt = Date.parse(item.modifiedAt);
+  return { type, id, parentId, name, mime, sizeBytes, addedAt, modifiedAt, sha256 };
+}
+
+/** For reading a cache: format 1 knew only the date on which a file arrived. */
+export function cached<Item>(schema: z.ZodType<Item>): z.ZodType<Item> {
+  return z.preprocess(
+    (item: { createdAt: string }) => ({ modifiedAt: item.createdAt, takenAt: null, ...item }),
+    schema
+  );
 }

@@ -1,4 +1,4 @@
-import { changesApi, SECOND } from '@docvault/protocol';
+import { changesApi, SECOND, type Changes } from '@docvault/protocol';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { entryOf } from './entry';
@@ -25,11 +25,33 @@ export interface Listing {
   refresh(): Promise<void>;
 }
 
-/** The user's own files and folders: shown from the cache at once, and kept current by the feed. */
-export function createListing(account: Account): Listing {
+/** The drive as this device knew it, and as a server that no longer knows that past has it. */
+export interface Reset {
+  before: DriveTree;
+  after: DriveTree;
+  /** Every id that the server knows, those of trashed and deleted items included. */
+  knownIds: Set<string>;
+}
+
+function apply(tree: DriveTree, { changes }: Changes): string[] {
+  for (const change of changes) {
+    if (change.type === 'deleted' || change.trashedAt) tree.remove(change.id);
+    else tree.put(entryOf(change));
+    if (change.type !== 'deleted' && change.trashedAt) tree.trashedIds.add(change.id);
+    else tree.trashedIds.delete(change.id);
+  }
+  return changes.map(({ id }) => id);
+}
+
+/**
+ * The user's own files and folders: shown from the cache at once, and kept current by the feed. What
+ * the device knew is kept until `onReset` has succeeded.
+ */
+export function createListing(account: Account, onReset: (reset: Reset) => Promise<void>): Listing {
   const saved = createSavedTree(account);
   let tree = new DriveTree();
   let cursor: string | undefined;
+  let lacksHashes = false;
   let cancelRetry: (() => void) | undefined;
   const state = createStore<ListingState>(() => ({ tree, known: false, error: undefined }));
 
@@ -37,38 +59,46 @@ export function createListing(account: Account): Listing {
     if (!copy) return;
     for (const entry of copy.entries) tree.put(entry);
     cursor = copy.cursor;
+    lacksHashes = copy.entries.some(({ type, sha256 }) => type === 'file' && !sha256);
     state.setState({ known: true });
   });
+
+  const read = (from?: string): Promise<Changes> =>
+    account.api.call(changesApi.list, { query: { cursor: from } });
+
+  async function rebuild(first: Changes): Promise<void> {
+    let reset: Reset = { before: tree, after: new DriveTree(), knownIds: new Set() };
+    let page = first.reset ? first : await read();
+    for (; ; page = await read(page.cursor)) {
+      if (page.reset) reset = { before: tree, after: new DriveTree(), knownIds: new Set() };
+      for (const id of apply(reset.after, page)) reset.knownIds.add(id);
+      if (!page.hasMore) break;
+    }
+    if (first.reset) await onReset(reset);
+    [tree, cursor, lacksHashes] = [reset.after, page.cursor, false];
+    state.setState({ tree, known: true, error: undefined });
+    await saved.write(cursor, tree);
+  }
+
+  async function catchUp(): Promise<void> {
+    const page = await read(cursor);
+    if (page.reset || lacksHashes) return rebuild(page);
+    const changedIds = apply(tree, page);
+    const { known, error } = state.getState();
+    // Most reads bring nothing, and a new state has each screen go through the tree again.
+    if (changedIds.length > 0 || !known || error) state.setState({ known: true, error: undefined });
+    if (page.cursor !== cursor) await saved.write((cursor = page.cursor), tree, changedIds);
+    if (page.hasMore) await catchUp();
+  }
 
   const refresh = coalesce(async () => {
     await loaded;
     cancelRetry?.();
-    const before = { cursor, tree };
-    const changedIds: string[] = [];
-    try {
-      for (let hasMore = true; hasMore;) {
-        const page = await account.api.call(changesApi.list, { query: { cursor } });
-        if (page.reset) tree = new DriveTree();
-        for (const change of page.changes) {
-          changedIds.push(change.id);
-          if (change.type === 'deleted' || change.trashedAt) tree.remove(change.id);
-          else tree.put(entryOf(change));
-        }
-        ({ cursor, hasMore } = page);
-        const { known, error } = state.getState();
-        // Most reads bring nothing, and a new state has each screen go through the tree again.
-        if (page.changes.length > 0 || page.reset || !known || error)
-          state.setState({ tree, known: true, error: undefined });
-      }
-    } catch (error) {
+    await catchUp().catch((error: unknown) => {
       state.setState({ error });
       if (!account.ended.aborted) cancelRetry = account.platform.clock.after(RETRY_AFTER, follow);
       throw error;
-    } finally {
-      const isSameTree = tree === before.tree;
-      if (cursor && (cursor !== before.cursor || !isSameTree))
-        await saved.write(cursor, tree, isSameTree ? changedIds : undefined);
-    }
+    });
   });
 
   const follow = (): Promise<void> => refresh().catch(() => undefined);

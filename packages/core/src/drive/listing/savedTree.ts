@@ -7,15 +7,18 @@ const NAME = 'cache/drive-2';
 /** Every other key is an entry's id. */
 const CURSOR = 'cursor';
 
-type Row = [DriveEntry['type'], string | null, string, string, number, number];
+/** Format 1 had neither a file's own date nor its hash. */
+type Row = [DriveEntry['type'], string | null, string, string, number, number, number?, string?];
 type Saved = [key: string, value: Row | string];
 
-function toRow({ type, parentId, name, mime, sizeBytes, addedAt }: DriveEntry): Row {
-  return [type, parentId, name, mime, sizeBytes, addedAt];
+function toRow(entry: DriveEntry): Row {
+  const { type, parentId, name, mime, sizeBytes, addedAt, modifiedAt, sha256 } = entry;
+  return [type, parentId, name, mime, sizeBytes, addedAt, modifiedAt, sha256];
 }
 
-function toEntry(id: string, [type, parentId, name, mime, sizeBytes, addedAt]: Row): DriveEntry {
-  return { type, id, parentId, name, mime, sizeBytes, addedAt };
+function toEntry(id: string, row: Row): DriveEntry {
+  const [type, parentId, name, mime, sizeBytes, addedAt, modifiedAt = addedAt, sha256 = ''] = row;
+  return { type, id, parentId, name, mime, sizeBytes, addedAt, modifiedAt, sha256 };
 }
 
 /** Format 1 had a head with the cursor, and lists of rows whose second member was the id. */
@@ -48,7 +51,7 @@ export function createSavedTree(account: Account): SavedTree {
   const write: SavedTree['write'] = async (cursor, tree, changedIds) => {
     // Another tab may have written since, or the cache been given up for room.
     const isOurs = changedIds && savedCursor && (await stored.get(CURSOR)) === savedCursor;
-    const ids = isOurs ? changedIds : [...tree.shards.values()].flatMap((ids) => [...ids.keys()]);
+    const ids = isOurs ? changedIds : tree.all().map(({ id }) => id);
     const changes = new Map<string, Row | string | undefined>();
     for (const id of ids) {
       const entry = tree.get(id);

@@ -1,6 +1,6 @@
 import type { DriveEntry } from './entry';
 import { fold } from '../../basics/text';
-import { sortKey } from '../basics/names';
+import { hasWords, sortKey } from '../basics/names';
 
 /** An entry, with what sorting and searching work out about it once. */
 export class Slot {
@@ -56,9 +56,7 @@ export class SortedEntries {
 
   /** Whatever has every typed word in its name. */
   matching(typed: string): DriveEntry[] {
-    const words = fold(typed).split(/\s+/);
-    return this.all().filter((_, index) =>
-      words.every((word) => this.#sorted[index]?.folded.includes(word))
-    );
+    const matches = hasWords(typed);
+    return this.all().filter((_, index) => matches(this.#sorted[index]?.folded ?? ''));
   }
 }

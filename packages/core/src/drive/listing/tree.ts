@@ -1,41 +1,57 @@
-import { limits } from '@docvault/protocol';
+import { limits, nameKey } from '@docvault/protocol';
 
 import type { DriveEntry } from './entry';
 import { Slot, SortedEntries } from './sortedEntries';
 
 type ParentId = string | null;
 
-/** Ids are random, so their first two digits spread entries evenly. */
-export const shardOf = (id: string): string => id.slice(0, 2);
+const placeOf = (parentId: ParentId, name: string): string => `${parentId}/${nameKey(name)}`;
 
 /** The whole drive in memory, without the trash. Lists have folders first, then go by name. */
 export class DriveTree {
-  readonly shards = new Map<string, Map<string, Slot>>();
+  /** What the feed has told to be in the trash since the app started. */
+  readonly trashedIds = new Set<string>();
+  #slots = new Map<string, Slot>();
   #children = new Map<ParentId, SortedEntries>();
   /** Kept from the first search on, so that typing never sorts. */
   #everything: SortedEntries | undefined;
+  /** Kept from the first look-up on. */
+  #byPlace: Map<string, DriveEntry> | undefined;
 
   get(id: string): DriveEntry | undefined {
-    return this.shards.get(shardOf(id))?.get(id)?.entry;
+    return this.#slots.get(id)?.entry;
+  }
+
+  all(): DriveEntry[] {
+    return Array.from(this.#slots.values(), ({ entry }) => entry);
+  }
+
+  /** What holds this name in a folder, in any case and any spelling of its accents. */
+  named(parentId: ParentId, name: string): DriveEntry | undefined {
+    this.#byPlace ??= new Map(this.all().map((each) => [placeOf(each.parentId, each.name), each]));
+    return this.#byPlace.get(placeOf(parentId, name));
   }
 
   put(entry: DriveEntry): void {
     this.remove(entry.id);
     const slot = new Slot(entry);
-    const shard = this.shards.get(shardOf(entry.id)) ?? new Map<string, Slot>();
-    this.shards.set(shardOf(entry.id), shard.set(entry.id, slot));
+    this.#slots.set(entry.id, slot);
     this.#childrenOf(entry.parentId).add(slot);
     this.#everything?.add(slot);
+    this.#byPlace?.set(placeOf(entry.parentId, entry.name), entry);
   }
 
   remove(id: string): void {
-    const shard = this.shards.get(shardOf(id));
-    const slot = shard?.get(id);
+    const slot = this.#slots.get(id);
     if (!slot) return;
-    shard?.delete(id);
+    const { parentId, name } = slot.entry;
+    this.#slots.delete(id);
     slot.removed = true;
-    this.#childrenOf(slot.entry.parentId).noteRemoval();
+    this.#childrenOf(parentId).noteRemoval();
     this.#everything?.noteRemoval();
+    // The feed may bring a name's new holder before it takes the old one away.
+    if (this.#byPlace && this.named(parentId, name) === slot.entry)
+      this.#byPlace.delete(placeOf(parentId, name));
   }
 
   list(parentId: ParentId): DriveEntry[] {
@@ -58,25 +74,20 @@ export class DriveTree {
   /** Whatever has every typed word in its name, in any folder. */
   search(typed: string): DriveEntry[] {
     if (!this.#everything) {
-      const everything = new SortedEntries();
-      this.#forEach((slot) => everything.add(slot));
-      this.#everything = everything;
+      this.#everything = new SortedEntries();
+      for (const slot of this.#slots.values()) this.#everything.add(slot);
     }
     return this.#everything.matching(typed);
   }
 
   recentFiles(count: number): DriveEntry[] {
     const recent: DriveEntry[] = [];
-    this.#forEach(({ entry }) => {
-      if (entry.type !== 'file' || entry.addedAt <= (recent[count - 1]?.addedAt ?? -1)) return;
+    for (const { entry } of this.#slots.values()) {
+      if (entry.type !== 'file' || entry.addedAt <= (recent[count - 1]?.addedAt ?? -1)) continue;
       recent.unshift(entry);
       recent.sort((a, b) => b.addedAt - a.addedAt).splice(count);
-    });
+    }
     return recent;
-  }
-
-  #forEach(visit: (slot: Slot) => void): void {
-    this.shards.forEach((shard) => shard.forEach(visit));
   }
 
   #childrenOf(parentId: ParentId): SortedEntries {

@@ -1,5 +1,7 @@
 import { Failure, MINUTE, SECOND, type FailureCode } from '@docvault/protocol';
 
+import type { QueuedUpload } from './records';
+
 /** These pass without the user's help, however long that takes. */
 const PASSING: FailureCode[] = [
   'offline',
@@ -13,6 +15,9 @@ const PASSING: FailureCode[] = [
 /** These deserve a few more tries: the server may have dropped an idle upload, or had a fault. */
 const DOUBTFUL: FailureCode[] = ['internal', 'notFound', 'chunksMissing', 'unauthorized'];
 const DOUBTFUL_ATTEMPTS = 4;
+
+export const canRetry = ({ reason }: QueuedUpload): boolean =>
+  reason !== undefined && reason !== 'fileTooLarge' && reason !== 'notCopied';
 
 export const reasonOf = (error: unknown): FailureCode =>
   error instanceof Failure ? error.code : 'internal';

@@ -5,116 +5,105 @@ import {
   MINUTE,
   uploadsApi,
   WHOLE_FILE_HEADER,
+  type File,
   type Input,
+  type Upload,
 } from '@docvault/protocol';
 
-import type { CallOptions } from '../../api/transport';
-import type { Account } from '../../session/account';
-import type { Outbox } from '../basics/platform';
+import type { Link } from './link';
+import type { Api } from '../../api/api';
 
-export const STALLED_AFTER = 2 * MINUTE;
 // The server may have to read the whole file back to finish its hash.
 const COMPLETION_TIMEOUT = 5 * MINUTE;
+const CHUNKS_AT_ONCE = 4;
 
 export interface Transfer {
-  account: Account;
-  outbox: Outbox;
+  api: Api;
+  link: Link;
   upload: Input<typeof uploadsApi.start>['body'] & { id: string };
   signal: AbortSignal;
   onProgress(sentBytes: number): void;
 }
 
-interface Span {
-  start: number;
-  length: number;
-}
-
-/** Bytes may take any time, as long as they keep moving. */
-async function sendBytes(
-  { account, outbox, upload: { id }, signal }: Transfer,
-  { start, length }: Span,
-  onProgress: (sentBytes: number) => void,
-  send: (options: CallOptions) => Promise<unknown>
-): Promise<void> {
-  const body = await outbox.slice(id, start, length);
-  const request = new AbortController();
-  const abort = (): void => request.abort();
-  const watch = (): (() => void) => account.platform.clock.after(STALLED_AFTER, abort);
-  let stopWatching = watch();
-  let settled = false;
-  signal.addEventListener('abort', abort);
-  if (signal.aborted) abort();
-  try {
-    await send({
-      ...body,
-      headers: { 'Content-Type': 'application/octet-stream' },
-      timeout: 0,
-      signal: request.signal,
-      onUploadProgress({ loaded }) {
-        if (settled) return;
-        stopWatching();
-        stopWatching = watch();
-        onProgress(loaded);
-      },
-    });
-  } catch (error) {
-    throw request.signal.aborted && !signal.aborted ? new Failure('offline') : error;
-  } finally {
-    settled = true;
-    stopWatching();
-    signal.removeEventListener('abort', abort);
-  }
-}
-
-function refuseAsFolderGone(error: unknown): never {
+export function refuseAsFolderGone(error: unknown): never {
   throw hasCode(error, 'notFound', 'forbidden') ? new Failure('folderGone') : error;
 }
 
-async function sendWhole(parts: Transfer): Promise<void> {
-  const { id, ...file } = parts.upload;
+async function sendWhole({ api, link, upload, ...rest }: Transfer): Promise<File | undefined> {
+  const { id, ...file } = upload;
   const described = { [WHOLE_FILE_HEADER]: encodeURIComponent(JSON.stringify(file)) };
-  await sendBytes(parts, { start: 0, length: file.sizeBytes }, parts.onProgress, (options) =>
-    parts.account.api.call(
-      uploadsApi.putWhole,
-      { params: { id } },
-      { ...options, headers: { ...options.headers, ...described } }
+  const reply = await link
+    .send({ id, start: 0, length: file.sizeBytes, ...rest }, (options) =>
+      api.call(
+        uploadsApi.putWhole,
+        { params: { id } },
+        { ...options, headers: { ...options.headers, ...described } }
+      )
     )
-  ).catch(refuseAsFolderGone);
+    .catch(refuseAsFolderGone);
+  return 'skipped' in reply ? undefined : reply;
 }
 
-/** One attempt, which sends what the server lacks, a chunk at a time. Repeating it is harmless. */
-export async function transfer(parts: Transfer): Promise<void> {
-  const { account, upload, signal, onProgress } = parts;
-  if (upload.sizeBytes > 0 && upload.sizeBytes <= limits.wholeFileBytes) return sendWhole(parts);
-  // Never aborted: a start that overtook its own cancellation would hold quota for days.
-  const started = await account.api
-    .call(uploadsApi.start, { body: upload })
-    .catch(refuseAsFolderGone);
-  if ('skipped' in started) return;
+async function sendChunks(parts: Transfer, { chunkBytes, received }: Upload): Promise<void> {
+  const { api, link, signal } = parts;
+  const { id, sizeBytes } = parts.upload;
+  const lengthOf = (n: number): number => Math.min(chunkBytes, sizeBytes - n * chunkBytes);
+  const positions = Array.from({ length: Math.ceil(sizeBytes / chunkBytes) }, (_, n) => n);
+  const missing = positions.filter((n) => !received.includes(n));
+  const sent = positions.map((n) => (received.includes(n) ? lengthOf(n) : 0));
+  const flying = new Set<Promise<unknown>>();
+  const errors: unknown[] = [];
 
-  const { chunkBytes } = started;
-  const received = new Set(started.received);
-  const missing = Array.from({ length: Math.ceil(upload.sizeBytes / chunkBytes) }, (_, n) => ({
-    n,
-    start: n * chunkBytes,
-    length: Math.min(chunkBytes, upload.sizeBytes - n * chunkBytes),
-  })).filter(({ n }) => !received.has(n));
-
-  let sent = missing.reduce((bytes, { length }) => bytes - length, upload.sizeBytes);
-  onProgress(sent);
-  for (const chunk of missing) {
-    await sendBytes(
-      parts,
-      chunk,
-      (bytes) => onProgress(sent + bytes),
-      (options) =>
-        account.api.call(uploadsApi.putChunk, { params: { id: upload.id, n: chunk.n } }, options)
+  async function sendChunk(n: number): Promise<void> {
+    function onProgress(bytes: number): void {
+      sent[n] = bytes;
+      parts.onProgress(sent.reduce((sum, each) => sum + each));
+    }
+    const length = lengthOf(n);
+    onProgress(0);
+    await link.send({ id, start: n * chunkBytes, length, signal, onProgress }, (options) =>
+      api.call(uploadsApi.putChunk, { params: { id, n } }, options)
     );
-    onProgress((sent += chunk.length));
+    onProgress(length);
   }
-  await account.api.call(
-    uploadsApi.complete,
-    { params: { id: upload.id } },
-    { signal, timeout: COMPLETION_TIMEOUT }
-  );
+
+  for (const n of missing) {
+    while (flying.size >= (link.isFast() ? CHUNKS_AT_ONCE : 1)) await Promise.race(flying);
+    if (errors.length > 0) break;
+    const chunk: Promise<unknown> = sendChunk(n)
+      .catch((error: unknown) => errors.push(error))
+      .then(() => flying.delete(chunk));
+    flying.add(chunk);
+  }
+  // After a failure too: the next attempt must not overlap this one.
+  await Promise.all(flying);
+  if (errors.length > 0) throw errors[0];
+}
+
+const complete = (api: Api, id: string): Promise<File> =>
+  api.call(uploadsApi.complete, { params: { id } }, { timeout: COMPLETION_TIMEOUT });
+
+/**
+ * One attempt, which sends what the server lacks. Repeating it is harmless. It gives nothing for an
+ * original that the server was sent before.
+ */
+export async function transfer(parts: Transfer): Promise<File | undefined> {
+  const { api, upload, signal } = parts;
+  if (upload.sizeBytes > 0 && upload.sizeBytes <= limits.wholeFileBytes) return sendWhole(parts);
+  // Starting and completing are never aborted, since they could overtake their own cancellation.
+  const started = await api.call(uploadsApi.start, { body: upload }).catch(refuseAsFolderGone);
+  if ('skipped' in started) return undefined;
+  await sendChunks(parts, started);
+  if (signal.aborted) throw new Failure('cancelled');
+  return complete(api, upload.id);
+}
+
+function unlessGone(error: unknown): undefined {
+  if (!hasCode(error, 'notFound', 'forbidden')) throw error;
+}
+
+/** Frees the room that an upload holds. If it comes too late for that, it gives the file. */
+export async function withdraw(api: Api, id: string): Promise<File | undefined> {
+  await api.call(uploadsApi.cancel, { params: { id } }).catch(unlessGone);
+  return complete(api, id).catch(unlessGone);
 }
