@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Chips, List, RoundButton, SettingsRow, Title } from '~/components/common';
+import { Suggestions } from '~/components/connectors/Suggestions';
 import { Drafts } from '~/components/papers/Drafts';
 import { PaperRow } from '~/components/papers/PaperRow';
 import { usePaperList, useServices } from '~/hooks/papers/usePapers';
@@ -62,6 +63,7 @@ export default function PapersScreen(): ReactElement {
             subtitle={t('papers.connectors.subtitle')}
             onPress={() => router.push('/connectors')}
           />
+          <Suggestions />
           {(isFiltered || Boolean(papers?.length)) && (
             <Chips
               options={[{ value: undefined, label: t('papers.filter.all') }, ...typeOptions()]}

@@ -3,6 +3,7 @@ import type { Challenge } from '@docvault/protocol';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { ApprovalLink } from './ApprovalLink';
 import { FieldInputs } from './FieldInputs';
 
 import { Banner, Button } from '~/components/common';
@@ -16,7 +17,7 @@ interface Props {
 }
 
 export function ChallengePrompt({ challenge, fetchNow }: Props): ReactElement {
-  const { kind, message, fields } = challenge;
+  const { kind, message, link, fields } = challenge;
   const form = useFields(fields);
 
   function answer(): void {
@@ -26,12 +27,16 @@ export function ChallengePrompt({ challenge, fetchNow }: Props): ReactElement {
 
   return (
     <View className="gap-4">
-      <Banner
-        tone="warning"
-        icon="device-mobile"
-        title={t(`connectors.challenge.${kind}.title`)}
-        message={message || t(`connectors.challenge.${kind}.message`)}
-      />
+      {link ? (
+        <ApprovalLink {...link} />
+      ) : (
+        <Banner
+          tone="warning"
+          icon="device-mobile"
+          title={t(`connectors.challenge.${kind}.title`)}
+          message={message || t(`connectors.challenge.${kind}.message`)}
+        />
+      )}
       <FieldInputs oneTime form={form} onSubmit={answer} />
       <View className="gap-1">
         <Button

@@ -7,4 +7,5 @@ export {
 } from './catalogue';
 export { createConnectors, type Connectors, type Sequel } from './connectors';
 export { createConnectorAccounts, nameOf, needsAttention, worthListing } from './lists';
+export { createSuggestions } from './suggestions';
 export { createSiteRemote, typingBetween } from './takeOver';
