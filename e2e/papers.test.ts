@@ -1,9 +1,13 @@
+import { SECOND } from '@docvault/protocol';
 import { readFile } from 'node:fs/promises';
 import { describe, expect, test } from 'vitest';
 
 import { hasBrowser, openPhone, startApp, type Phone } from './support/app';
 import { connectService, papersOf } from '../apps/server/test/support/connectors';
+import { replaceFile } from '../apps/server/test/support/drive';
 import { plainInvoice } from '../apps/server/test/support/pages';
+import { lockedPdf } from '../apps/server/test/support/pdfs';
+import { photographed } from '../apps/server/test/support/pictures';
 
 async function choose(phone: Phone, name: string, mimeType: string, bytes: Uint8Array) {
   await phone.press(phone.text.papers.add.title);
@@ -116,5 +120,28 @@ describe.skipIf(!hasBrowser)('papers and banks', () => {
     await phone.press(common.delete);
     await phone.see(papers.delete.done);
     await phone.gone('Passport');
+
+    const bill = await photographed(await plainInvoice('Eau Vive', '17/04/2026', '42,10'));
+    await choose(phone, 'bill.jpg', 'image/jpeg', bill);
+    await phone.press(common.save);
+    await phone.press(new RegExp(papers.reading.title));
+    await phone.press(common.edit);
+    await phone.fill(papers.fields.title, 'Water, spring');
+    await phone.fill(papers.fields.issuer, 'Town hall');
+    await phone.expectAccessible();
+    await phone.screenshot('paper-reading');
+    await server.advance(SECOND);
+    const amount = phone.page.getByRole('textbox', { name: papers.fields.amount });
+    await expect.poll(() => amount.inputValue()).toBe('42.10');
+    await phone.press(common.save);
+    await phone.gone(papers.edit.title);
+    await phone.see('Water, spring');
+    await phone.see('Town hall');
+
+    const { fileId } = (await papersOf(user)).find(({ title }) => title);
+    await replaceFile(user, (await user.get(`/files/${fileId}`)).body, await lockedPdf());
+    await server.advance(SECOND);
+    await phone.see(papers.problems.needsPassword);
+    await phone.screenshot('paper-locked');
   });
 });

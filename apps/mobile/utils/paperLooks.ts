@@ -19,8 +19,8 @@ export const paperIcons: Record<PaperType, IconName> = {
 export const typeOptions = (): { value: PaperType; label: string }[] =>
   PaperType.options.map((value) => ({ value, label: t(`papers.types.${value}`) }));
 
-export const titleOf = ({ issuer, fileName }: Paper): string =>
-  issuer ?? fileName.replace(/(.)\.\w{2,4}$/, '$1');
+export const titleOf = ({ title, issuer, fileName }: Paper): string =>
+  title ?? issuer ?? fileName.replace(/(.)\.\w{2,4}$/, '$1');
 
 export const amountOf = ({ amountCents, currency }: Paper): string | undefined =>
   amountCents === null ? undefined : formatMoney(amountCents, currency);

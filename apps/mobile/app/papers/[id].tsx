@@ -7,6 +7,7 @@ import { Banner, Card, RoundButton, Screen, SummaryCard, Text, Title } from '~/c
 import { ExpiryBadge } from '~/components/papers/ExpiryBadge';
 import { PaperDocument } from '~/components/papers/PaperDocument';
 import { PaperLoading } from '~/components/papers/PaperLoading';
+import { ReadingNotice } from '~/components/papers/ReadingNotice';
 import { useAction } from '~/hooks/common/useAction';
 import { useDrive } from '~/hooks/drive/useDrive';
 import { usePaper, useServices } from '~/hooks/papers/usePapers';
@@ -21,6 +22,8 @@ function Facts({ paper }: { paper: Paper }): ReactElement {
   const service = useServices().find(({ slug }) => slug === paper.slug);
   const facts = [
     ['type', t(`papers.types.${paper.type}`)],
+    // Without a title, the issuer is the heading.
+    ['issuer', paper.title && paper.issuer],
     ['issuedOn', paper.issuedOn && formatDate(paper.issuedOn)],
     ['expiresOn', paper.expiresOn && formatDate(paper.expiresOn)],
     ['source', service?.name ?? paper.slug],
@@ -90,7 +93,8 @@ export default function PaperScreen(): ReactElement {
           value={amount}
         />
       ) : null}
-      {isIncomplete && (
+      <ReadingNotice paper={paper} />
+      {isIncomplete && !paper.reading && (
         <Banner
           tone="neutral"
           message={t('papers.incomplete.message')}

@@ -5,6 +5,7 @@ import { Platform, View } from 'react-native';
 
 import { DateField, FormScreen, Input } from '~/components/common';
 import { PaperLoading } from '~/components/papers/PaperLoading';
+import { ReadingNotice } from '~/components/papers/ReadingNotice';
 import { TypeField } from '~/components/papers/TypeField';
 import { usePaperForm } from '~/hooks/papers/usePaperForm';
 import { usePaper } from '~/hooks/papers/usePapers';
@@ -24,6 +25,14 @@ function Editor({ paper }: { paper: Paper }): ReactElement {
       dirty={dirty}
       error={save.message}
       submit={{ label: t('common.save'), busy: save.busy, onPress: save.run }}>
+      <ReadingNotice paper={paper} />
+      <Input
+        icon="tag"
+        label={t('papers.fields.title')}
+        error={errorOf('title')}
+        value={form.title}
+        onChangeText={(title) => change({ title })}
+      />
       <TypeField value={form.type} onChange={(type) => change({ type })} />
       <Input
         icon="organization"

@@ -60,7 +60,7 @@ export default function NewPaperScreen(): ReactElement {
       <TypeField
         value={fields.type}
         onChange={(type) => change({ type })}
-        hint={fields.type === 'invoice' ? t('papers.add.invoiceHint') : undefined}
+        hint={t('papers.add.readHint')}
       />
       <DateField
         label={t('papers.fields.expiresOn')}

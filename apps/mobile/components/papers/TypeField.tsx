@@ -6,15 +6,15 @@ import { t } from '~/services/i18n';
 import { typeOptions } from '~/utils/paperLooks';
 
 interface TypeFieldProps {
-  value: PaperType;
+  value: PaperType | undefined;
   onChange(type: PaperType): void;
   hint?: string;
 }
 
-export function TypeField({ hint, ...choice }: TypeFieldProps): ReactElement {
+export function TypeField({ value, onChange, hint }: TypeFieldProps): ReactElement {
   return (
     <Field label={t('papers.fields.type')} hint={hint}>
-      <Chips wrap options={typeOptions()} {...choice} />
+      <Chips wrap options={typeOptions()} value={value} onChange={(type) => type && onChange(type)} />
     </Field>
   );
 }

@@ -18,19 +18,20 @@ interface PaperEditing {
   save: Action<[]>;
 }
 
-function formOf({ issuer, amountCents, ...paper }: Paper): PaperForm {
+function formOf({ title, issuer, amountCents, ...paper }: Paper): PaperForm {
   const amount =
     amountCents === null
       ? ''
       : formatNumber(amountCents / 100, { minimumFractionDigits: 2, useGrouping: false });
-  return { ...paper, issuer: issuer ?? '', amount };
+  return { ...paper, title: title ?? '', issuer: issuer ?? '', amount };
 }
 
-export function usePaperForm(latest: Paper): PaperEditing {
+/** A field follows the paper, which may still be being read, until the user types in it. */
+export function usePaperForm(paper: Paper): PaperEditing {
   const papers = useFeature(createPapers);
-  const [paper] = useState(latest);
-  const [form, setForm] = useState(() => formOf(paper));
+  const [typed, setTyped] = useState<Partial<PaperForm>>({});
   const [submitted, setSubmitted] = useState(false);
+  const form = { ...formOf(paper), ...typed };
   const { changes, faults } = readForm(paper, form);
 
   const save = useAction(
@@ -46,7 +47,7 @@ export function usePaperForm(latest: Paper): PaperEditing {
 
   return {
     form,
-    change: (fields) => setForm((form) => ({ ...form, ...fields })),
+    change: (fields) => setTyped((typed) => ({ ...typed, ...fields })),
     errorOf: (field) =>
       submitted && faults.includes(field) ? t(`papers.faults.${field}`) : undefined,
     dirty: Object.keys(changes).length > 0,

@@ -28,9 +28,10 @@ async function moveToSharedStores(settings: Settings) {
     const rows = frozen.prepare(`select * from "${table}"`).all();
     if (rows.length > 0) await db.insertInto(table).values(rows).execute();
   }
+  const store = await openChunkStore(settings);
   for (const chunk of frozen.prepare('select * from chunks where content is null').all()) {
     const bytes = readFileSync(path.join(chunkFolder(settings), chunk.ownerId, chunk.id));
-    await openChunkStore(settings).write(chunk, Readable.from([bytes]), bytes.length);
+    await store.write(chunk, Readable.from([bytes]), bytes.length);
   }
   frozen.close();
   await db.destroy();

@@ -46,13 +46,14 @@ test('an amount as any locale writes it reads back the same', () => {
 test('a form gives only what changed, or names its faults', () => {
   const paper = {
     type: 'tax',
+    title: null,
     issuer: null,
     amountCents: 500,
     currency: 'EUR',
     issuedOn: '2026-05-02',
     expiresOn: null,
   };
-  const form = { ...paper, issuer: ' ', amount: '5,00', currency: 'eur' };
+  const form = { ...paper, title: '', issuer: ' ', amount: '5,00', currency: 'eur' };
   expect(readForm(paper, form)).toEqual({ changes: {}, faults: [] });
   expect(readForm(paper, { ...form, amount: '' }).changes).toEqual({ amountCents: null });
   const wrong = {
