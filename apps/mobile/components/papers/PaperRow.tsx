@@ -21,7 +21,9 @@ export function PaperRow({ paper }: { paper: Paper }): ReactElement {
     <Row
       icon={paperIcons[type]}
       title={titleOf(paper)}
-      subtitle={paper.reading && !issuedOn ? t('papers.reading.title') : details.filter(Boolean).join(' · ')}
+      subtitle={
+        paper.reading && !issuedOn ? t('papers.reading.title') : details.filter(Boolean).join(' · ')
+      }
       trailing={amount}
       onPress={() => router.push(`/papers/${id}`)}>
       <ExpiryBadge paper={paper} />

@@ -14,7 +14,12 @@ interface TypeFieldProps {
 export function TypeField({ value, onChange, hint }: TypeFieldProps): ReactElement {
   return (
     <Field label={t('papers.fields.type')} hint={hint}>
-      <Chips wrap options={typeOptions()} value={value} onChange={(type) => type && onChange(type)} />
+      <Chips
+        wrap
+        options={typeOptions()}
+        value={value}
+        onChange={(type) => type && onChange(type)}
+      />
     </Field>
   );
 }

@@ -47,6 +47,19 @@ test('every word must start a word of the name, the text or the paper, whatever 
   expect(await found(user, 'loft depot')).toEqual(['Bail_Été.pdf']);
 });
 
+test('plain text is found however it was saved', async () => {
+  const { server, user } = await startWithUser();
+  const saved = {
+    utf8: '\ufeffLoyer payé\r\n',
+    utf16le: '\ufeffLoyer payé\r\n',
+    latin1: 'Loyer payé\r\n',
+  };
+  for (const [encoding, text] of Object.entries(saved))
+    await uploadFile(user, 'a.csv', Buffer.from(text, encoding));
+  await server.advance(SECOND);
+  expect(await search(user, 'paye')).toMatchObject(Array(3).fill({ snippet: 'Loyer payé' }));
+});
+
 test('it follows renaming, replacing, copying, the trash and deletion', async () => {
   const { server, user } = await startWithUser();
   const folder = await createFolder(user, 'Folder');

@@ -7,7 +7,8 @@ await migrate(
   openDatabase(readSettings(process.env)).withPlugin({
     transformQuery({ node }) {
       // By now the files have lost their keys to the new table.
-      if (node.columnAlterations?.[0].kind === 'RenameColumnNode') process.kill(process.pid, 'SIGKILL');
+      if (node.columnAlterations?.[0].kind === 'RenameColumnNode')
+        process.kill(process.pid, 'SIGKILL');
       return node;
     },
     transformResult: async ({ result }) => result,

@@ -3,8 +3,6 @@ import { ApiError, nameKey, numberedName } from '@docvault/protocol';
 import type { Context } from '../../platform/context';
 import { prepared } from '../../platform/database/prepared';
 
-export { tidyName } from '@docvault/protocol';
-
 /** A folder of one owner; a null `folderId` is their root. */
 export interface Place {
   ownerId: string;

@@ -7,44 +7,36 @@ import { dropVersions, releaseContents } from './release';
 import { findRemoved } from './removed';
 import { addUsage } from './usage';
 import type { Context } from '../../platform/context';
-import { BATCH_ROWS, batches } from '../../platform/database/batches';
+import { BATCH_ROWS } from '../../platform/database/batches';
 
 const TRASH_LIFETIME = 30 * DAY;
 
-async function recordDeleted({ db, owner, version }: DriveEdit, ids: string[]): Promise<void> {
-  if (ids.length === 0) return;
+async function deleteFiles(edit: DriveEdit, ids: string[]): Promise<void> {
+  await dropVersions(edit, 'fileId', ids);
+  const files = await edit.db
+    .deleteFrom('files')
+    .where('id', 'in', ids)
+    .returning(['contentId', 'sizeBytes'])
+    .execute();
+  await releaseContents(edit, 'usedBytes', files);
+}
+
+async function deleteFolders(edit: DriveEdit, ids: string[]): Promise<void> {
+  await edit.db.deleteFrom('folders').where('id', 'in', ids).execute();
+  await addUsage(edit, { folderCount: -ids.length });
+}
+
+async function deleteRows(
+  edit: DriveEdit,
+  table: 'files' | 'folders',
+  ids: string[]
+): Promise<void> {
+  const { db, owner, version } = edit;
+  await (table === 'files' ? deleteFiles : deleteFolders)(edit, ids);
   await db
     .insertInto('deletedItems')
     .values(ids.map((id) => ({ id, ownerId: owner.id, version })))
     .execute();
-}
-
-const deleteRows = {
-  async files(edit: DriveEdit, ids: string[]): Promise<void> {
-    await dropVersions(edit, 'fileId', ids);
-    const files = await edit.db
-      .deleteFrom('files')
-      .where('id', 'in', ids)
-      .returning(['id', 'contentId', 'sizeBytes'])
-      .execute();
-    await recordDeleted(
-      edit,
-      files.map(({ id }) => id)
-    );
-    await releaseContents(edit, 'usedBytes', files);
-  },
-  async folders(edit: DriveEdit, ids: string[]): Promise<void> {
-    await edit.db.deleteFrom('folders').where('id', 'in', ids).execute();
-    await recordDeleted(edit, ids);
-    await addUsage(edit, { folderCount: -ids.length });
-  },
-};
-
-/** Deletes files for good, without passing through the trash. It may run inside a transaction. */
-export function deleteFiles(context: Context, ownerId: string, ids: string[]): Promise<void> {
-  return editDrive(context, ownerId, ['drive', 'account', 'papers', 'banks'], async (edit) => {
-    for (const batch of batches(ids)) await deleteRows.files(edit, batch);
-  });
 }
 
 /** In short transactions, so that a huge trash does not hold up everyone else. */
@@ -67,7 +59,7 @@ async function purgeTrash(
           .limit(BATCH_ROWS)
           .execute();
         const ids = rows.map(({ id }) => id);
-        if (ids.length > 0) await deleteRows[table](edit, ids);
+        if (ids.length > 0) await deleteRows(edit, table, ids);
         return ids.length;
       });
       await setImmediate();

@@ -2,7 +2,6 @@ import { tidyName, type File } from '@docvault/protocol';
 import { randomUUID } from 'node:crypto';
 
 import { editDrive, idTaken, isIdUsed, type DriveEdit } from './edit';
-import { hashContent } from './held';
 import { placeContent, type Placement } from './placeContent';
 import { makeRoom, requireRoom } from './quota';
 import { writeContent, type NewContent } from '../../content/write';
@@ -45,19 +44,4 @@ export function storeFile(
       return stored;
     })
   );
-}
-
-/** Whether the owner has a file, trashed or not, with this hexadecimal SHA-256. */
-export async function hasContent(
-  { db, keys }: Context,
-  ownerId: string,
-  sha256: string
-): Promise<boolean> {
-  const file = await db
-    .selectFrom('files')
-    .select('id')
-    .where('contentHash', '=', hashContent(await keys.of(db, ownerId), sha256))
-    .limit(1)
-    .executeTakeFirst();
-  return file !== undefined;
 }

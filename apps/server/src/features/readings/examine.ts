@@ -34,9 +34,16 @@ export async function formatOfContent(
   return formatOf(await firstBytes(context, content, TELLING_BYTES));
 }
 
+/** Notepad and Excel save the other two. The last letter may be cut, so it tells nothing. */
+function encodingOf(bytes: Buffer): string {
+  if (bytes[0] === 0xff && bytes[1] === 0xfe) return 'utf-16le';
+  return String(bytes).slice(0, -1).includes('\ufffd') ? 'windows-1252' : 'utf-8';
+}
+
 async function readPlainText(context: Context, file: Examined): Promise<Reading> {
   if (!file.mime.startsWith('text/') && !/\.(txt|md|csv)$/i.test(file.name)) return UNREAD;
-  return { ...UNREAD, text: String(await firstBytes(context, file, PLAIN_TEXT_BYTES)) };
+  const bytes = await firstBytes(context, file, PLAIN_TEXT_BYTES);
+  return { ...UNREAD, text: new TextDecoder(encodingOf(bytes)).decode(bytes) };
 }
 
 /** All that a stored content says. With no `effort`, only what can be had at once. */

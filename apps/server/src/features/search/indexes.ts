@@ -27,7 +27,8 @@ async function* changedFiles(
   column: 'version' | 'describedVersion',
   since: number
 ): AsyncGenerator<SearchableRow> {
-  const own = searchables(db).where('files.ownerId', '=', ownerId)
+  const own = searchables(db)
+    .where('files.ownerId', '=', ownerId)
     // Without this, SQLite does not see that its partial index serves the later pages.
     .where(`files.${column}`, 'is not', null);
   let cursor: string | undefined;
