@@ -31,7 +31,7 @@ test('a denied camera is explained and leads to the settings, and a file can sti
   await press('Save');
   expect(mockAdd).toHaveBeenCalledWith(
     expect.objectContaining({ name: 'lease.pdf' }),
-    { type: 'identity', expiresOn: null },
+    { expiresOn: null },
     'Papers'
   );
 });

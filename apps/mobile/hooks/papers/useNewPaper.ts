@@ -26,7 +26,7 @@ export function useNewPaper(): NewPaper {
   const paperDrafts = paperDraftsOf(useAccount());
   const [file, setFile] = useState<LocalFile>();
   const [cameraDenied, setCameraDenied] = useState(false);
-  const [fields, setFields] = useState<Fields>({ type: 'identity', expiresOn: null });
+  const [fields, setFields] = useState<Fields>({ expiresOn: null });
 
   const save = useAction(
     async () => {

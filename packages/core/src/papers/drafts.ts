@@ -12,7 +12,8 @@ const Draft = z.object({
   id: z.string(),
   fileId: z.string(),
   fileName: z.string(),
-  type: PaperType,
+  /** Left out, it is read from the document. */
+  type: PaperType.optional(),
   expiresOn: z.string().nullable(),
 });
 /** A paper that the server does not have yet. */
