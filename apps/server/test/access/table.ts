@@ -132,6 +132,8 @@ export const routes: Case[] = [
   ['GET /banks/{id}/spending', unshared(200), (w) => w.bank],
 
   ['GET /connectors/defs', personal(200)],
+  ['GET /connectors/suggestions', personal(200)],
+  ['DELETE /connectors/suggestions/{slug}', personal(204), () => ({ slug: 'demo-telecom' })],
   ['GET /connectors/accounts', personal(200)],
   ['POST /connectors/accounts', unshared(201), (w) => ({ body: { id: randomUUID(), slug: 'demo-bank', ...w.connector.sealed } })],
   ['PATCH /connectors/accounts/{id}', unshared(200), (w) => ({ id: w.connector.id, body: { label: 'Home' } })],

@@ -12,6 +12,7 @@ import {
 import { dropUnanswered, endAbandonedRuns, HEARTBEAT, LEASE, renewClaims } from './claims';
 import { addProviders } from './providers';
 import { startRun } from './startRun';
+import { dismissSuggestion, listSuggestions } from './suggestions';
 import { addWebsites } from './website';
 import { banksAwaitingWoob } from './woob/source';
 import { readCursor, toPage } from '../../platform/database/paging';
@@ -36,6 +37,10 @@ export const connectors: Feature = async (host) => {
       (service) => service
     );
   });
+  route(connectorsApi.suggestions, ({ userId }) => listSuggestions(context, userId));
+  route(connectorsApi.dismissSuggestion, ({ userId, params }) =>
+    dismissSuggestion(context, userId, params.slug)
+  );
   route(connectorsApi.accounts, ({ userId, query }) => listAccounts(context, userId, query));
   route(connectorsApi.connect, ({ userId, body }) => connect(context, userId, body));
   route(connectorsApi.rename, ({ userId, params, body }) =>
