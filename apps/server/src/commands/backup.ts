@@ -57,6 +57,7 @@ async function copyChunks(source: Settings, copy: Settings, chunks: string[]): P
   }
   const folders = new Set(chunks.map((chunk) => path.join(chunkFolder(copy), path.dirname(chunk))));
   for (const folder of folders) await syncFolder(folder);
+  if (folders.size > 0) await syncFolder(chunkFolder(copy));
   return missing;
 }
 

@@ -56,6 +56,7 @@ async function expectNoLoss(url: string, crashes: number, crash: () => Promise<s
     const user = httpClient(url, () => token);
     const { id, bytes, acknowledged } = lanes[lane];
     const started = await startUpload(user, 'same name', bytes.length, { id }).finally(heard);
+    expect(started.status).toBe(201);
     expect(started.body.received).toEqual(expect.arrayContaining(acknowledged));
     for (let n = 0; n * limits.chunkBytes < bytes.length; n++) {
       if (started.body.received.includes(n)) continue;

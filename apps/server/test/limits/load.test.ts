@@ -81,6 +81,7 @@ describe('over HTTP', () => {
       ['archives', user.id, () => user.get('/me/export')],
       ['archives', user.id, async () => user.get(await ticket('/me/export/ticket'))],
       ['bytes', user.id, () => user.get('/vault/items')],
+      ['readings', user.id, () => user.post('/papers', { fileId: file.id, type: 'other' })],
       ['lists', user.id, () => user.get('/changes')],
       ['uploads', user.id, () => putWhole(user, 'b.bin', Buffer.alloc(100 * KiB))],
       ['bytes', user.id, () => user.post('/notes', { title: '', content: 'a'.repeat(100 * KiB) })],
@@ -123,6 +124,15 @@ describe('over HTTP', () => {
     await vi.waitFor(() => expect(takes).toHaveBeenCalledWith('uploads', user.id, 1), SOON);
     socket.destroy();
     await exhaust(server, 'uploads', user.id);
+  });
+
+  test('ordinary work goes on while others hold all the memory', async () => {
+    const { server, user } = await startWithUser();
+    await server.context.load.take('bytes', 'others', capacities.bytes.all);
+    const { id } = (await user.post('/notes', { title: '', content: 'a'.repeat(100 * KiB) })).body;
+    expect((await user.get(`/notes/${id}`)).status).toBe(200);
+    const { edit } = await connectSocket(server.url, user);
+    expect(await edit(id, 1, [{ insert: 'b' }])).toEqual({ version: 2 });
   });
 
   test('a long reply is refused to a user who has left too many unread', async () => {

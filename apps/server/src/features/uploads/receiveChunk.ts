@@ -1,4 +1,4 @@
-import { ApiError, MINUTE } from '@docvault/protocol';
+import { ApiError } from '@docvault/protocol';
 import { createHash } from 'node:crypto';
 import type { IncomingMessage } from 'node:http';
 
@@ -12,9 +12,6 @@ import { inTransaction, type Context } from '../../platform/context';
 import { prepared } from '../../platform/database/prepared';
 import type { Row } from '../../platform/database/schema';
 
-// However slow a chunk is, only silence ends it.
-const LONGEST_SILENCE = 2 * MINUTE;
-
 export async function* bodyOf(
   request: IncomingMessage,
   length: number,
@@ -23,7 +20,6 @@ export async function* bodyOf(
   const wrongLength = (): ApiError =>
     new ApiError('invalidRequest', `This chunk must have ${length} bytes`);
   if (Number(request.headers['content-length'] ?? length) !== length) throw wrongLength();
-  request.socket.setTimeout(LONGEST_SILENCE);
   let received = 0;
   try {
     // Destroying the request would close the connection before a refusal could be sent.

@@ -2,10 +2,17 @@ import { ApiError, MiB, SECOND } from '@docvault/protocol';
 
 import { toTimestamp, type Clock } from '../basics/clock';
 
+interface Capacity {
+  each: number;
+  all: number;
+  /** What a user may have even on a node that others have filled. */
+  assured?: number;
+}
+
 /** How much of each kind of costly work a node takes on at once: for one user, and for all. */
 export const capacities = {
   /** JSON bodies, replies and socket messages that are in memory. */
-  bytes: { each: 32 * MiB, all: 128 * MiB },
+  bytes: { each: 32 * MiB, all: 128 * MiB, assured: MiB },
   lists: { each: 8, all: 32 },
   uploads: { each: 32, all: 96 },
   downloads: { each: 64, all: 256 },
@@ -18,7 +25,7 @@ export const capacities = {
   /** Connector runs that were accepted, and those among them that are at work. */
   runs: { each: 50, all: 500 },
   fetches: { each: 3, all: 8 },
-} as const;
+} satisfies Record<string, Capacity>;
 
 export type Work = keyof typeof capacities;
 /** May be called more than once. */
@@ -39,16 +46,18 @@ class Pool {
   readonly #held = new Map<string, number>();
   #total = 0;
 
-  constructor(private readonly capacity: { each: number; all: number }) {}
+  constructor(private readonly capacity: Capacity) {}
 
   /** Past a first piece, nobody takes more than they leave, so a few users cannot take it all. */
   hasRoom(who: string, amount: number): boolean {
+    if (this.#isAssured(who, amount)) return true;
     const held = this.#held.get(who);
     const left = this.capacity.all - this.#total - amount;
     return held ? held + amount <= Math.min(this.capacity.each, left) : left >= 0;
   }
 
-  isOverdrawn(who: string): boolean {
+  isOverdrawn(who: string, amount: number): boolean {
+    if (this.#isAssured(who, amount)) return false;
     const { each, all } = this.capacity;
     return (this.#held.get(who) ?? 0) >= Math.min(2 * each, all - this.#total);
   }
@@ -61,6 +70,10 @@ class Pool {
       for (const [next, queue] of this.queues)
         for (const waiter of queue) if (this.hasRoom(next, waiter.amount)) waiter.admit();
     };
+  }
+
+  #isAssured(who: string, amount: number): boolean {
+    return (this.#held.get(who) ?? 0) + amount <= (this.capacity.assured ?? 0);
   }
 
   #add(who: string, amount: number): void {
@@ -119,7 +132,7 @@ export class Load {
   /** Counts bytes that are in memory already, and so cannot wait. Undefined means: drop them. */
   count(who: string, bytes: number): Release | undefined {
     const pool = this.#pools.bytes;
-    return pool.isOverdrawn(who) ? undefined : pool.take(who, bytes);
+    return pool.isOverdrawn(who, bytes) ? undefined : pool.take(who, bytes);
   }
 
   refusal(): ApiError {
