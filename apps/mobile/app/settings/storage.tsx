@@ -6,7 +6,7 @@ import { Card, ErrorState, Screen, SettingsRow, Skeleton, Text, Title } from '~/
 import { StorageBar } from '~/components/settings/StorageBar';
 import { areaIcons } from '~/constants/areas';
 import { useAccount } from '~/hooks/account/useAccount';
-import { useAction } from '~/hooks/common/useAction';
+import { useAction, type Action } from '~/hooks/common/useAction';
 import { useResource } from '~/hooks/common/useResource';
 import { t } from '~/services/i18n';
 import { toast } from '~/services/toast';
@@ -21,11 +21,9 @@ const icons = {
 } as const;
 const freedBy = { versionsBytes: versionsApi.clearAll, reservedBytes: uploadsApi.cancelAll };
 
-export default function StorageScreen(): ReactElement {
+function useFreeing(part: keyof typeof freedBy): Action<[]> {
   const { api, profile } = useAccount();
-  const { value: user, error, refresh } = useResource(profile);
-
-  const free = useAction(async (part: keyof typeof freedBy) => {
+  return useAction(async () => {
     const agreed = await confirm({
       title: t(`settings.storage.${part}.question`),
       message: t(`settings.storage.${part}.warning`),
@@ -34,14 +32,18 @@ export default function StorageScreen(): ReactElement {
     });
     if (!agreed) return;
     await api.call(freedBy[part], {});
-    await refresh();
+    await profile.refresh();
     toast.success(t('settings.storage.freed'));
   });
+}
+
+export default function StorageScreen(): ReactElement {
+  const { value: user, error, refresh } = useResource(useAccount().profile);
   const actions: Record<QuotaPart, () => unknown> = {
     usedBytes: () => router.push('/files/trash'),
     notesBytes: () => router.dismissTo('/notes'),
-    versionsBytes: () => free.run('versionsBytes'),
-    reservedBytes: () => free.run('reservedBytes'),
+    versionsBytes: useFreeing('versionsBytes').run,
+    reservedBytes: useFreeing('reservedBytes').run,
   };
 
   return (

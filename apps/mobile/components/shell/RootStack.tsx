@@ -2,6 +2,7 @@ import { Stack, useSitemap } from 'expo-router';
 import { Fragment, useEffect, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
+import { AskedPage } from './AskedPage';
 import { presentation, StackLayer } from './StackLayer';
 
 import { useColors } from '~/hooks/common/useColors';
@@ -28,23 +29,28 @@ export function RootStack(): ReactElement {
   const { page } = useColors();
   useEffect(() => closeOverlays, [signedIn]);
   return (
-    <Stack
-      // Signing in leads on to the page that a link asked for.
-      UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
-      screenOptions={{ headerShown: false, presentation, contentStyle: { backgroundColor: page } }}
-      screenLayout={({ children }) => (
-        <StackLayer>
-          <Fragment key={language}>{children}</Fragment>
-        </StackLayer>
-      )}>
-      <Stack.Protected guard={signedIn}>
-        {[HOME, ...otherRoutes].map((name) => (
-          <Stack.Screen key={name} name={name} />
-        ))}
-      </Stack.Protected>
-      <Stack.Protected guard={!signedIn}>
-        <Stack.Screen name={WELCOME} />
-      </Stack.Protected>
-    </Stack>
+    <>
+      <AskedPage signedIn={signedIn} />
+      <Stack
+        screenOptions={{
+          headerShown: false,
+          presentation,
+          contentStyle: { backgroundColor: page },
+        }}
+        screenLayout={({ children }) => (
+          <StackLayer>
+            <Fragment key={language}>{children}</Fragment>
+          </StackLayer>
+        )}>
+        <Stack.Protected guard={signedIn}>
+          {[HOME, ...otherRoutes].map((name) => (
+            <Stack.Screen key={name} name={name} />
+          ))}
+        </Stack.Protected>
+        <Stack.Protected guard={!signedIn}>
+          <Stack.Screen name={WELCOME} />
+        </Stack.Protected>
+      </Stack>
+    </>
   );
 }

@@ -101,8 +101,8 @@ export function createSession(platform: Platform): Session {
     // iOS keeps keystore entries after the app is removed.
     if (!last) return close({}, () => forget(keystoreSlots));
     if (!last.signedIn) return close(last);
-    if (last.secret) return open(last);
-    // A sign-in of format 1 has none yet.
+    if (last.secret || !platform.refreshTokenInCookie) return open(last);
+    // A cookie of format 1 has no secret yet.
     await signIns.save({ ...last, secret: platform.randomId() });
     return follow();
   }
