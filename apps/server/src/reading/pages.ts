@@ -39,13 +39,20 @@ function hasText({ runs }: Sheet): boolean {
   );
 }
 
-async function scannedSheets(pdf: PDFDocument): Promise<Sheet[]> {
+async function scanPage(pdf: PDFDocument, index: number): Promise<Sheet> {
   const { recognize } = await import('./ocr/recognize');
   const { drawPage } = await import('./pdf/draw');
+  return recognize(drawPage(pdf, index, SCAN_PIXELS));
+}
+
+export const scanFirstPage = (bytes: Uint8Array): Promise<Sheet> =>
+  withPdf(bytes, (pdf) => scanPage(pdf, 0));
+
+async function scannedSheets(pdf: PDFDocument): Promise<Sheet[]> {
   const sheets: Sheet[] = [];
   for (const index of bothEnds(indexesOf(pdf), SCANNED_PAGES_AT_EACH_END)) {
     const own = sheetOf(pdf, index);
-    sheets.push(hasText(own) ? own : await recognize(drawPage(pdf, index, SCAN_PIXELS)));
+    sheets.push(hasText(own) ? own : await scanPage(pdf, index));
   }
   return sheets;
 }

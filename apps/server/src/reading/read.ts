@@ -2,7 +2,7 @@ import { UNREAD, type Fields, type Hints, type Reading } from './basics/reading'
 import { fieldsOfInvoice, type EInvoice } from './eInvoice/parse';
 import { readPages } from './fields/readPages';
 import { rowsOf } from './layout/lines';
-import { bothEnds, pagesOf, type Pages } from './pages';
+import { bothEnds, pagesOf, scanFirstPage, type Pages } from './pages';
 
 export interface ReadRequest {
   bytes: Uint8Array;
@@ -13,6 +13,7 @@ const FIELD_PAGES_AT_EACH_END = 4;
 const MOST_CHARACTERS = 200_000;
 // A shop sign or a logo's slogan has fewer.
 const WORDS_OF_A_DOCUMENT = 40;
+const MOST_OF_A_PAGE = 0.6;
 
 /** An e-invoice's own data comes before what its page seems to say. */
 function withInvoice(seen: Fields, invoice: EInvoice): Fields {
@@ -42,12 +43,35 @@ export function interpret({ source, sheets, invoice }: Pages, hints: Hints = {})
   return isPicture ? { ...UNREAD, text, kind: 'picture' } : { ...UNREAD, text, kind, fields };
 }
 
+const foundIn = (fields: Fields): Partial<Fields> =>
+  Object.fromEntries(
+    Object.entries(fields).filter(([, value]) => value !== null && value !== 'other')
+  );
+
+/** What a PDF's text lacks may be in a picture: a name in a logo, or all of a scan that a scanner misread. */
+function hidesFields({ source, sheets: [first] }: Pages, { kind, fields }: Reading): boolean {
+  if (source !== 'text' || kind !== 'document' || !first?.pictured) return false;
+  if (fields.type === 'identity') return fields.expiresOn === null;
+  if (fields.type === 'other' && fields.amountCents === null)
+    return first.pictured > MOST_OF_A_PAGE;
+  return (
+    fields.issuer === null ||
+    (fields.type === 'invoice' && (fields.amountCents === null || !fields.issuedOn))
+  );
+}
+
 export async function read({ bytes, hints }: ReadRequest): Promise<Reading> {
   const pages = await pagesOf(bytes, false);
   const reading = pages.source === 'picture' ? UNREAD : interpret(pages, hints);
-  return { ...reading, needsOcr: pages.source !== 'text' };
+  return { ...reading, needsOcr: pages.source !== 'text' || hidesFields(pages, reading) };
 }
 
 export async function readWithOcr({ bytes, hints }: ReadRequest): Promise<Reading> {
-  return interpret(await pagesOf(bytes, true), hints);
+  const pages = await pagesOf(bytes, true);
+  const reading = interpret(pages, hints);
+  if (!hidesFields(pages, reading)) return reading;
+  const written = foundIn(reading.fields);
+  const seen = foundIn(readPages([await scanFirstPage(bytes)], hints ?? {}).fields);
+  const seesMore = Object.keys(seen).length > Object.keys(written).length + 1;
+  return { ...reading, fields: { ...reading.fields, ...seen, ...(!seesMore && written) } };
 }

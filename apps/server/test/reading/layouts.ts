@@ -211,7 +211,7 @@ export const layouts: Record<string, [string, unknown[]]> = {
      This month
      Broadband | £58.00
      Total due | £58.00`,
-    [null, null, null, '2026-05-21'],
+    [null, 5800, 'GBP', '2026-05-21'],
   ],
   'a total of hours': [
     `# Invoice

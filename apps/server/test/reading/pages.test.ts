@@ -30,7 +30,7 @@ test.each([
   ['invoice', '# Facture\nTotal TTC | 9,00 € --- # Conditions générales de vente'],
   ['invoice', '# Invoice\nTotal | £9.00\nTerms and conditions'],
   ['other', '# Devis n° 4\nTotal TTC | 9,00 €\nUne facture suivra.'],
-  ['other', '# Bulletin de paie\nNet à payer | 1 900,00 €'],
+  ['payslip', '# Bulletin de paie\nNet à payer | 1 900,00 €'],
   ['other', 'Dear Sam,\nhere are the minutes of our meeting.'],
   ['other', ''],
 ])('sorts as %s: %j', async (kind, text) => {

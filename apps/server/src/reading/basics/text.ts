@@ -22,3 +22,8 @@ export function anyOf(...phrases: string[]): RegExp {
 export function ending(...phrases: string[]): RegExp {
   return new RegExp(`${anyOf(...phrases).source}$`);
 }
+
+/** Like `anyOf`, for the whole text. */
+export function whole(...phrases: string[]): RegExp {
+  return new RegExp(`^(?:${phrases.join('|')})$`);
+}

@@ -1,5 +1,6 @@
 import { CalendarDate } from '@docvault/protocol';
 
+import { countryOf } from './country';
 import { anyOf } from '../basics/text';
 
 /** Which comes first in a date such as 03/04/2026, where the document shows it. */
@@ -36,8 +37,8 @@ const FORMS = [
   String.raw`(?<=date ?: ?)(?<year>20\d\d)(?<month>\d\d)(?<day>\d\d)`,
   String.raw`(?<year>20\d\d)[-/.](?<month>\d\d?)[-/.](?<day>\d\d?)`,
   String.raw`(?<first>\d\d?) ?(?<mark>[-/.]) ?(?<second>\d\d?) ?\k<mark> ?${YEAR}`,
-  String.raw`${DAY}[-./ ]{0,2}(?:de |of )?(?<name>${MONTH})[-.,/ ]{0,3}(?:de )?(?<year>(?:19|20)\d\d|(?<=[-/])\d\d)`,
-  String.raw`(?<name>${MONTH})\.? ?${DAY}[, ]{1,3}(?<year>(?:19|20)\d\d)`,
+  String.raw`${DAY}[-./ ]{0,2}(?:de |of )?(?<name>${MONTH})[-.,/ ]{0,3}(?:de )?(?<year>(?:19|20)\d\d|(?<=[-/])\d\d|\d\d(?=$| \d\d?:))`,
+  String.raw`(?<name>${MONTH})[-./]? ?${DAY}[-,./' ]{1,3}(?<year>(?:19|20)\d\d|(?<=, |')\d\d(?![:,.]))`,
 ].map((form) => new RegExp(String.raw`(?<!\d|\d[-/.])${form}(?!\d|[/.]\d)`, 'g'));
 
 type Parts = Partial<Record<string, string>>;
@@ -72,33 +73,10 @@ export function datesIn(folded: string, order?: DateOrder): WrittenDate[] {
   }));
 }
 
-const DAY_FIRST_LANGUAGE = anyOf(
-  'facture',
-  'tva',
-  'ttc',
-  'rechnung',
-  'factuur',
-  'factura',
-  'fattura'
-);
-const DAY_FIRST_COUNTRY = new RegExp(
-  `[€£₹]|${anyOf('eur', 'gbp', 'chf', 'inr', 'aud', 'abn', 'gstin', 'vat', 'united kingdom').source}`
-);
-const STATES =
-  'a[klrz]|c[aot]|d[ce]|fl|ga|hi|i[adln]|k[sy]|la|m[adeinost]|n[cdehjmvy]|o[hkr]|pa|ri|s[cd]|t[nx]|ut|v[at]|w[aivy]';
-const UNITED_STATES = anyOf(`[a-z]+, (?:${STATES}),? \\d{5}(?!\\d)`, 'united states', 'usa');
-// Both orders are in use there.
-const CANADA = anyOf('canada', 'quebec', 'tvq', 'hst');
-
-/** From the document's other dates or, failing that, its language and country. */
+/** From most of the document's other dates or, failing that, its country. */
 export function dateOrderOf(document: string): DateOrder {
-  const shown = new Set(
-    matchesIn(document).flatMap(({ groups = {} }) => orderShownBy(groups) ?? [])
-  );
-  if (shown.size > 0) return shown.size === 1 ? [...shown][0] : undefined;
-  if (CANADA.test(document)) return undefined;
-  if (DAY_FIRST_LANGUAGE.test(document)) return 'day';
-  const isAmerican = UNITED_STATES.test(document);
-  if (isAmerican === DAY_FIRST_COUNTRY.test(document)) return undefined;
-  return isAmerican ? 'month' : 'day';
+  const shown = matchesIn(document).flatMap(({ groups = {} }) => orderShownBy(groups) ?? []);
+  const lead = 2 * shown.filter((order) => order === 'day').length - shown.length;
+  if (lead === 0) return countryOf(document)?.dateOrder;
+  return lead > 0 ? 'day' : 'month';
 }

@@ -1,79 +1,122 @@
-import { dateOrderOf, datesIn } from './dates';
-import { anyOf, ending } from '../basics/text';
-import { isItemHeading, neighbour, textOf, type Line } from '../layout/lines';
+import { dateOrderOf, datesIn, type DateOrder, type WrittenDate } from './dates';
+import { headsItems, withHalves, withLineAbove } from './labels';
+import { heaviest, weigh, type Weighed } from './weighing';
+import { DATE_LABELS, RANGE_LINK, TIME, WEEKDAY } from './wording/dates';
+import { walk, type Cell, type Layout } from '../layout/layout';
 
-const DOCUMENT =
-  "(?:de |d'|du )?(?:la |l'|votre )?(?:facture|facturation|emission|avoir|recu|document)";
-const NUMBERED = '(?: [^ ]+){0,5} (?:du|en date du|dated?|of|vo[mn]|van)';
+type Label = keyof typeof DATE_LABELS | 'none' | 'unknown';
 
-// What stands just before the date, surest first.
-const LABELS = [
-  ending(
-    `date ${DOCUMENT}(?: de (?:la )?facture)?`,
-    '(?:emise?|etablie?|editee?|facturee?|delivree?) le',
-    '(?:invoice|issue|issued|bill|billing|receipt|statement|document|credit note) date',
-    'date (?:of )?(?:issued?|invoice)|(?:issued|invoiced|billed)(?: on)?|tax point(?: date)?',
-    '(?:rechnungs|beleg|ausstellungs|factuur ?)datum|fecha de (?:la )?(?:factura|emision)|data fattura'
-  ),
-  ending(`(?:avoir|credit note|gutschrift|(?:rechnungs)?korrektur(?:rechnung)?)${NUMBERED}`),
-  ending(`(?:facture|recu|invoice|[a-z]*rechnung|factuur)${NUMBERED}`),
-  /^(?:date|dated|datum|fecha|data|le|(?:fait )?a [a-z' -]{2,30} le|[a-z' -]{2,30}, (?:le|den))$/,
-  /^(?:facture|avoir|recu|(?:tax )?invoice|receipt|credit note)(?: (?:n[o°]|#)? ?[^ ]*\d[^ ]*)?$/,
-  ending('date paid|paid(?: on)?|payment date|payee? le|date (?:du|de) paiement'),
-];
-const ABOUT_AN_INVOICE = 2;
-const ANOTHER_DOCUMENT = anyOf(
-  'prochaine?|precedente?|derniere?|origine|initiale|acompte|commande|devis|contrat|livraison',
-  'next|previous|last|original|order|quote|due|bestellung'
-);
-const WEEKDAY = anyOf('(?:lun|mar|mercre|jeu|vendre|same)di|dimanche|[a-z]{3,6}day');
-const RANGE_GOES_ON = /^ ?(?:au|to|bis|-) /;
+const LABEL_WEIGHTS: Record<Label, number> = {
+  issued: 10,
+  ofCreditNote: 9.5,
+  ofInvoice: 9,
+  plain: 6.5,
+  asOf: 6,
+  title: 5,
+  paid: 4.5,
+  ordered: 4,
+  printed: 3.5,
+  departure: 3,
+  none: 1.5,
+  someDate: 1,
+  unknown: -0.5,
+  effective: -1,
+  periodEnd: -3,
+  other: -10,
+};
+/** Where a genre's date is not where an invoice's is. A credit note names the invoice that it corrects. */
+const EXCEPTIONS: Record<string, Partial<typeof LABEL_WEIGHTS>> = {
+  payslip: { paid: 12, periodEnd: 4, none: 0 },
+  insurance: { effective: 2, none: 2.5 },
+  creditNote: { ofInvoice: -10 },
+};
+const WEIGHTS = { onFirstPage: 1, height: 1, withTime: 2.5, repeated: 0.3, elsewhereAnother: -1.5 };
+const ENOUGH = 2.5;
+const MOST_REPEATS = 3;
+const LABEL_CHARACTERS = 28;
+const LABELS = Object.keys(DATE_LABELS) as (keyof typeof DATE_LABELS)[];
 
 function tidy(label: string): string {
   return label
     .replace(WEEKDAY, '')
     .replace(/\(.*?\)/g, '')
     .replace(/\s+/g, ' ')
-    .replace(/^[\s:.,-]+|[\s:.,-]+$/g, '');
+    .replace(/^[^a-z\d]+|[^a-z\d]+$/g, '');
 }
 
-function rankOf(label: string, isCreditNote: boolean): number {
-  // A bilingual label has two halves.
-  const halves = [label, ...label.split(/(?<=[a-z] ?)\/(?= ?[a-z])/)]
-    .map(tidy)
-    .filter((half) => !ANOTHER_DOCUMENT.test(half.slice(-45)));
-  const rank = LABELS.findIndex((pattern) => halves.some((half) => pattern.test(half)));
-  // A credit note names the invoice that it corrects.
-  return isCreditNote && rank === ABOUT_AN_INVOICE ? -1 : rank;
-}
-
-export function readIssueDate(lines: Line[], isCreditNote: boolean): string | null {
-  const order = dateOrderOf(textOf(lines));
-  const found = lines.flatMap((line, index) =>
-    line.cells.flatMap((cell, column) =>
-      datesIn(cell.folded, order).map(({ date, start, end }, nth, all) => {
-        const own = cell.folded.slice(all[nth - 1]?.end ?? 0, start);
-        const left = line.cells.slice(0, column).findLast(({ folded }) => tidy(folded))?.folded;
-        const over = neighbour(lines, index, cell, -1);
-        const above = over && !isItemHeading(over.line) ? over.cell.folded : undefined;
-        const labels = tidy(own) ? [own, `${left} ${own}`] : [left, above];
-        const ranks = labels.map((label) => (label ? rankOf(label, isCreditNote) : -1));
-        const isRange = RANGE_GOES_ON.test(cell.folded.slice(end)) && nth < all.length - 1;
-        // "Due date" on its left outweighs "Invoice date" two rows of a list above.
-        const leftIsLabel =
-          left !== undefined && /date|echeance|due|:$/.test(left) && !/\d/.test(left);
-        const rank = leftIsLabel && !tidy(own) ? ranks[0] : ranks.find((rank) => rank >= 0);
-        const isBare =
-          !tidy(own) && !leftIsLabel && !/date|echeance|due/.test(over?.cell.folded ?? '');
-        return { date, rank: isRange ? -1 : (rank ?? -1), isBare };
-      })
-    )
+function labelIn(text: string | undefined): Label | undefined {
+  const halves = withHalves(text ?? '').map(tidy);
+  // Of a sentence, only the last words speak of the date.
+  const ends = halves.map((half) => half.slice(-LABEL_CHARACTERS).replace(/.*\d/, ''));
+  return LABELS.find((label) =>
+    (label === 'other' ? ends : halves).some((half) => DATE_LABELS[label].test(half))
   );
-  for (const rank of LABELS.keys()) {
-    const dates = found.filter((candidate) => candidate.rank === rank).map(({ date }) => date);
-    if (dates.length > 0)
-      return rank <= ABOUT_AN_INVOICE || new Set(dates).size === 1 ? (dates[0] ?? null) : null;
-  }
-  const isOnlyDate = new Set(found.map(({ date }) => date)).size === 1;
-  return (isOnlyDate && found.find(({ isBare }) => isBare)?.date) || null;
+}
+
+/** The label of a date that stands alone in its cell: on its left, or above. */
+function labelAround(cell: Cell, beside: Cell | undefined): Label {
+  const { above } = cell;
+  const isColumn = above && (headsItems(above) || datesIn(above.folded).length > 0);
+  const overhead = above && !isColumn ? [labelIn(above.folded), labelIn(withLineAbove(above))] : [];
+  const [own, joined] = overhead;
+  const fromAbove = own === 'plain' && joined !== 'someDate' ? (joined ?? own) : own;
+  const fromLeft =
+    beside && datesIn(beside.folded).length === 0 ? labelIn(beside.folded) : undefined;
+  if (fromLeft === 'title' || (fromLeft === 'other' && /\d/.test(beside!.folded)))
+    return fromAbove ?? fromLeft;
+  return fromLeft ?? fromAbove ?? (isColumn || beside?.folded.endsWith(':') ? 'unknown' : 'none');
+}
+
+function labelOf(cell: Cell, dates: WrittenDate[], nth: number): Label {
+  const { start, end } = dates[nth]!;
+  const lead = cell.folded.slice(dates[nth - 1]?.end ?? 0, start);
+  if (dates[nth + 1] && RANGE_LINK.test(cell.folded.slice(end, dates[nth + 1]!.start)))
+    return 'other';
+  if (end === cell.folded.length && /^(?:au|to|through)\b/.test(cell.after?.folded ?? ''))
+    return 'other';
+  if (nth > 0 ? RANGE_LINK.test(lead) : /\d (?:au|to|through|-) $|^(?:au|to) ?:? $/.test(lead))
+    return 'periodEnd';
+  const beside = walk(cell, 'before', 2).find(({ folded }) => tidy(folded));
+  if (!tidy(lead)) return labelAround(cell, beside);
+  const begun =
+    beside && tidy(lead).length < LABEL_CHARACTERS
+      ? labelIn(`${beside.folded} ${lead}`)
+      : undefined;
+  return labelIn(lead) ?? begun ?? 'unknown';
+}
+
+/** The way round that puts an ambiguous date just before the mail that brought it. */
+function orderNearest(document: string, sentOn: string): DateOrder {
+  const gapOf = (order: DateOrder): number =>
+    Math.min(
+      ...datesIn(document, order).map(
+        ({ date }) => Math.abs(Date.parse(sentOn) - Date.parse(date ?? '')) || 0
+      )
+    );
+  return gapOf('month') < gapOf('day') ? 'month' : 'day';
+}
+
+export function readIssueDate({ cells, text }: Layout, genre = '', sentOn?: string): string | null {
+  const order = dateOrderOf(text) ?? (sentOn ? orderNearest(text, sentOn) : undefined);
+  const weights = { ...LABEL_WEIGHTS, ...EXCEPTIONS[genre] };
+  const found = cells.flatMap((cell) =>
+    datesIn(cell.folded, order).map(({ date }, nth, dates) => ({
+      date,
+      cell,
+      label: labelOf(cell, dates, nth),
+    }))
+  );
+  const weighed = found.map(({ date, cell, label }): Weighed<string | null> => {
+    const same = found.filter((other) => other.date === date);
+    const place = weigh(WEIGHTS, {
+      onFirstPage: cell.page === 1,
+      height: 1 - cell.depth,
+      withTime:
+        weights[label] <= LABEL_WEIGHTS.none && cell.line.some(({ folded }) => TIME.test(folded)),
+      repeated: Math.min(same.length - 1, MOST_REPEATS),
+      elsewhereAnother: label === 'none' && same.some((other) => other.label === 'other'),
+    });
+    return { value: date, weight: weights[label] + place };
+  });
+  return heaviest(weighed, { enough: ENOUGH }) ?? null;
 }

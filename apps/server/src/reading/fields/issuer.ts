@@ -1,128 +1,124 @@
-import { Issuer } from '@docvault/protocol';
+import { brandOf, brandsIn, sitesIn, spellingOf } from './brands';
+import { sightingsIn } from './nameSigns';
+import { keyOf, wordsOf } from './names';
+import { heaviest, weigh } from './weighing';
+import { THIRD_PARTIES, TRADES } from './wording/names';
+import type { Hints } from '../basics/reading';
+import { issuerOfSender } from '../basics/sender';
+import { fold } from '../basics/text';
+import type { Layout } from '../layout/layout';
 
-import { datesIn } from './dates';
-import { INVOICE_WORDS } from './kind';
-import { LEGAL_FORMS } from '../basics/legalForms';
-import { anyOf, fold } from '../basics/text';
-import { neighbour, textOf, type Cell, type Line } from '../layout/lines';
+const WEIGHTS = {
+  seller: 7,
+  payee: 5,
+  legalNotice: 6,
+  thanked: 3,
+  copyright: 2.5,
+  sender: 3.5,
+  site: 3,
+  mainSite: 1.5,
+  wellKnown: 2,
+  letterhead: 2.5,
+  large: 1.5,
+  address: 1,
+  contact: 1.5,
+  legalForm: 1,
+  trade: 1,
+  repeated: 2,
+  onlyMail: -1,
+  onlyASite: -2.2,
+  buyer: -7,
+};
+const ENOUGH = 2.5;
+const MANY_MENTIONS = 8;
 
-// The weight of each sign that a name is the seller's. None but the first two is enough alone.
-const WEIGHT = { labelled: 5, legalNotice: 4, website: 2, letterhead: 2, legalForm: 1, address: 1 };
-const ENOUGH = 3;
-type Sign = keyof typeof WEIGHT;
+type Signs = Partial<Record<keyof typeof WEIGHTS, number>>;
 
-const SELLER =
-  /^(?:vendeur|vendu par|[ée]metteur|[ée]mis par|fournisseur|prestataire|seller|sold by|supplier|vendor|(?:bill(?:ed)? |invoice |receipt )?from|issued by|verk[äa]ufer|lieferant|rechnungsersteller)\s*(?::\s*(.*)|$)/i;
-const SELLER_IN_SENTENCE =
-  /(?:(?:receipt|invoice) from|payable to|à l['’]ordre de|vendu par|sold by)\s*:?\s+(.+)/i;
-const BUYER =
-  /^(?:(?:bill(?:ed)?|ship(?:ped)?|sold|invoice(?:d)?|deliver(?:ed)?) to\b.*|to|client|customer|buyer|acheteur|destinataire|titulaire.*|factur[e]+r? a|adressee? a|adresse de (?:facturation|livraison)|(?:billing|shipping|delivery) address|kaufer.*|kunde) ?(?::.*)?$/;
-const LEGAL_NOTICE =
-  /^(.{2,60}?)[\s,–—-]+(?:(?:S\.?A\.?(?:S\.?U?|R\.?L\.?)?|EURL|SNC|SCA|soci[ée]t[ée] [\p{L} ]{5,40}?)[\s,–—-]+(?:au capital|RCS|SIRE[NT])|au capital|(?:is )?(?:a company )?registered in)/iu;
-const NAMELESS_NOTICE = /^(?:[a-z.]{2,8} )?au capital/;
-const FORMS = LEGAL_FORMS.map((form) => [...form].join('\\.?')).join('|');
-const WITH_LEGAL_FORM = new RegExp(
-  `^(.{2,50}?,? (?:${FORMS})\\.?|(?:sarl|sas|sasu|eurl|sci) [^,|–-]{2,40}?)(?:$|\\s*[,|•·]|\\s[–-]\\s)`,
-  'i'
-);
-const AFTER_THE_NAME = new RegExp(`,(?! ?(?:${FORMS})\\b).*`, 'i');
-const NOT_A_NAME = anyOf(
-  'page|date|total|client|customer|numero|number|no|n°|ref|reference|tel|tva|vat|iban|bic|siret|rcs|capital',
-  'rue|avenue|boulevard|street|road|cedex|monsieur|madame|mr|mrs|mme|m|bonjour|hello|merci|thanks?',
-  'votre|vos|your|original|duplicata|copy|paid|payee?|description|designation|details|information|eur|usd|gbp'
-);
-const MAIL_HOSTS = /^(?:gmail|yahoo|outlook|hotmail|icloud|wanadoo|laposte|example)$/;
-const POSTCODE =
-  /(?:^|[,-] ?|\b[A-Z]{1,2} )\d{4,5}(?: ?[A-Z]{2})? \p{Lu}|\b\d{5}\b|\b[A-Z]{1,2}\d\w? \d[A-Z]{2}\b/u;
-const BLOCK_LINES = 3;
+interface Candidate {
+  name: string;
+  /** What people call it, if it is well known, and the words of that. */
+  usual: string;
+  words: string[];
+  signs: Signs;
+}
 
-function isName(text: string): boolean {
-  const folded = fold(text);
+function candidatesIn(
+  layout: Layout,
+  hints: Hints,
+  sites: string[],
+  isPayslip: boolean
+): Candidate[] {
+  const candidates = new Map<string, Candidate>();
+  function note(name: string | null | undefined, sign: keyof Signs, strength = 1): void {
+    const key = name && keyOf(name);
+    if (!key || (isPayslip && THIRD_PARTIES.test(key))) return;
+    const usual = brandOf(key) ?? name;
+    const candidate = candidates.get(key) ?? { name, usual, words: wordsOf(usual), signs: {} };
+    candidate.signs[sign] = Math.max(candidate.signs[sign] ?? 0, strength);
+    candidates.set(key, candidate);
+  }
+  for (const [name, sign, strength] of sightingsIn(layout, isPayslip)) note(name, sign, strength);
+  const lines = [...layout.cells.map(({ text }) => text), ...layout.margins];
+  const printed = lines.join('\n');
+  // A payslip names its bank, its insurers and the tax office, and none of them issued it.
+  if (!isPayslip) for (const brand of lines.flatMap(brandsIn)) note(brand, 'wellKnown');
+  for (const site of new Set(sites)) {
+    const brand = brandOf(keyOf(site));
+    const spelt = spellingOf(site, printed);
+    if (brand) note(isPayslip ? null : brand, 'wellKnown');
+    else if (spelt || candidates.has(keyOf(site))) note(spelt, 'site');
+    else
+      note(
+        site.replaceAll('-', ' ').replace(/\b./g, (initial) => initial.toUpperCase()),
+        'onlyASite'
+      );
+  }
+  note(issuerOfSender(hints, printed), 'sender');
+  return [...candidates.values()];
+}
+
+/** Whether a site is the name, its start, its initials, or the name with more: "myacme", "acmeonline". */
+function isSiteOf({ words }: Candidate, site: string): boolean {
+  const [name, host] = [words.join(''), keyOf(brandOf(keyOf(site)) ?? site)];
+  const initials = words.flatMap((word) => (word === 'of' ? [] : word[0])).join('');
   return (
-    /^[\p{L}\d][\p{L}\p{M}\d&'’.,!+() -]{1,59}$/u.test(text) &&
-    /[a-z]{2}/.test(folded) &&
-    !/\d{3}|^\d+,? /.test(folded) &&
-    folded.split(' ').length <= 7 &&
-    !NOT_A_NAME.test(folded) &&
-    !SELLER.test(text) &&
-    !BUYER.test(folded) &&
-    !INVOICE_WORDS.test(folded) &&
-    datesIn(folded).length === 0
+    name === host ||
+    (host.length > 3 && name.startsWith(host)) ||
+    (name.length > 4 && name.length > 0.6 * host.length && host.includes(name)) ||
+    (initials.length > 2 && host.startsWith(initials))
   );
 }
 
-/** The same for "ACME, Inc." and "Acme". */
-function keyOf(name: string): string {
-  const words = fold(name)
-    .replaceAll('.', '')
-    .split(/[^a-z\d]+/);
-  return words.filter((word) => !LEGAL_FORMS.includes(word)).join('');
-}
+/** "Acme" and "Acme Billing" are one firm. */
+const areKin = (a: Candidate, b: Candidate): boolean =>
+  a.words.every((word, index) => index >= b.words.length || word === b.words[index]);
 
-/** The next few cells of a column, down (1) or up (-1). */
-function blockFrom(lines: Line[], index: number, cell: Cell, direction: 1 | -1): Cell[] {
-  const block: Cell[] = [];
-  let next = neighbour(lines, index, cell, direction);
-  while (next && block.push(next.cell) < BLOCK_LINES)
-    next = neighbour(lines, next.index, next.cell, direction);
-  return block;
-}
-
-function* signsIn(lines: Line[]): Generator<[string | undefined, Sign | 'buyer']> {
-  for (const [index, line] of lines.entries())
-    for (const [column, cell] of line.cells.entries()) {
-      const block = (): Cell[] => blockFrom(lines, index, cell, 1);
-      const seller = SELLER.exec(cell.text);
-      if (seller) {
-        const beside = line.cells[column + 1];
-        const named = [
-          ...(beside && !BUYER.test(beside.folded) && cell.text.endsWith(':') ? [beside] : []),
-          ...block(),
-        ];
-        yield [seller[1] || named.find(({ text }) => isName(text))?.text, 'labelled'];
-      }
-      if (BUYER.test(cell.folded))
-        for (const text of [cell.text.split(':')[1], ...block().map(({ text }) => text)])
-          yield [text, 'buyer'];
-      yield [SELLER_IN_SENTENCE.exec(cell.text)?.[1], 'labelled'];
-      yield [LEGAL_NOTICE.exec(cell.text)?.[1]?.split(/ [–—|•-] |, /)[0], 'legalNotice'];
-      if (NAMELESS_NOTICE.test(cell.folded))
-        yield [
-          blockFrom(lines, index, cell, -1).find(({ text }) => isName(text))?.text,
-          'legalNotice',
-        ];
-      yield [WITH_LEGAL_FORM.exec(cell.text)?.[1], 'legalForm'];
-      if (line.page === 1 && isName(cell.text) && block().some(({ text }) => POSTCODE.test(text)))
-        yield [cell.text, 'address'];
-    }
-  const top = lines.slice(0, 3).flatMap(({ cells }) => cells);
-  yield [top.find(({ text }) => isName(text))?.text, 'letterhead'];
-}
-
-export function readIssuer(lines: Line[]): string | null {
-  const sites = [
-    ...textOf(lines).matchAll(
-      /(?:www\.|@|\/\/)(?:[a-z\d-]+\.)*?([a-z\d-]{2,})\.(?:co\.uk|[a-z]{2,4})(?![a-z.]*[a-z])/g
-    ),
-  ]
-    .map(([, site = '']) => site.replaceAll('-', ''))
-    .filter((site) => !MAIL_HOSTS.test(site));
-  const names = new Map<string, { name: string; signs: Set<Sign | 'buyer'> }>();
-  for (const [text, sign] of signsIn(lines)) {
-    const name = Issuer.safeParse(text?.replace(AFTER_THE_NAME, '')).data;
-    const key = name && isName(name) && keyOf(name);
-    if (!key) continue;
-    const known = names.get(key) ?? { name, signs: new Set() };
-    known.signs.add(sign);
-    if (sites.some((site) => site === key || (site.length > 3 && key.startsWith(site))))
-      known.signs.add('website');
-    names.set(key, known);
+export function readIssuer(layout: Layout, hints: Hints, isPayslip: boolean): string | null {
+  const sites = sitesIn(layout.text);
+  const candidates = candidatesIn(layout, hints, sites, isPayslip);
+  const document = ` ${wordsOf(layout.text).join(' ')} `;
+  for (const candidate of candidates) {
+    const own = sites.filter((site) => isSiteOf(candidate, site));
+    const isOnlyMail = own.length <= layout.text.split(`@${own[0]}`).length - 1;
+    const mentions = document.split(` ${wordsOf(candidate.name).join(' ')} `).length - 1;
+    Object.assign(candidate.signs, {
+      site: Math.sign(own.length),
+      onlyMail: Number(own.length > 0 && isOnlyMail),
+      mainSite: own.length / Math.max(sites.length, 2),
+      trade: Number(TRADES.test(fold(candidate.name))),
+      repeated: Math.min(Math.log(Math.max(mentions, 1)) / Math.log(MANY_MENTIONS), 1),
+    });
   }
-  const [best, second] = [...names.values()]
-    .map(({ name, signs }) => ({
-      name,
-      score: [...signs].reduce((sum, sign) => sum + (sign === 'buyer' ? -4 : WEIGHT[sign]), 0),
-    }))
-    .sort((a, b) => b.score - a.score);
-  return best && best.score >= ENOUGH && best.score > (second?.score ?? 0) ? best.name : null;
+  const weighed = candidates.map((candidate) => {
+    const shared: Signs = {};
+    for (const { signs } of candidates.filter((other) => areKin(candidate, other)))
+      for (const [sign, strength] of Object.entries(signs) as [keyof Signs, number][])
+        shared[sign] = Math.max(shared[sign] ?? 0, strength);
+    const { buyer, onlyASite } = candidate.signs;
+    // The firm is chosen by all its names together, and its name by that name's own signs.
+    const weight =
+      0.9 * weigh(WEIGHTS, { ...shared, buyer, onlyASite }) + 0.1 * weigh(WEIGHTS, candidate.signs);
+    return { value: candidate.usual, weight };
+  });
+  return heaviest(weighed, { enough: ENOUGH }) ?? null;
 }

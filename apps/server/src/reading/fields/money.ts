@@ -1,5 +1,5 @@
+import { countryOf } from './country';
 import { MONTH } from './dates';
-import { anyOf } from '../basics/text';
 
 export interface Money {
   cents: number;
@@ -76,32 +76,19 @@ export function currenciesIn(folded: string): string[] {
   return (folded.match(new RegExp(CURRENCY, 'g')) ?? []).flatMap((sign) => SIGNS[sign] ?? []);
 }
 
-const DOLLARS: [string, RegExp][] = [
-  ['USD', anyOf('usd', 'us ?\\$', 'us dollars?')],
-  ['CAD', anyOf('cad', 'canada', 'hst', 'tvq', 'qst')],
-  ['AUD', anyOf('aud', 'australia', 'abn')],
-  ['NZD', anyOf('nzd', 'new zealand')],
-  ['SGD', anyOf('sgd', 'singapore')],
-  ['HKD', anyOf('hkd', 'hong kong')],
-  ['MXN', anyOf('mxn', 'mexico')],
-];
-const EURO_AREA = anyOf(
-  'siret',
-  'siren',
-  'rcs',
-  '(?:fr|de|nl|be|es|it|ie|at|lu|pt) ?\\d{2}[\\d ]{7,}'
-);
+const DECLARED = new RegExp(`(?:devise|currency|wahrung|amounts (?:are )?in)[ :|]+${CURRENCY}`);
+const DOLLARS = ['USD', 'CAD', 'AUD', 'NZD', 'SGD', 'HKD', 'MXN'];
 
-const DECLARED = new RegExp(`(?:devise|currency|wahrung)[ :|]+${CURRENCY}`);
+function commonest(codes: string[]): string | undefined {
+  const count = (code: string): number => codes.filter((other) => other === code).length;
+  return [...new Set(codes)].sort((a, b) => count(b) - count(a))[0];
+}
 
-/** The currency of a total: the one beside it, the one declared, or the only one in the document. */
+/** The currency of a total: the one beside it, or declared, or most used, or that of the country. */
 export function currencyOf(written: string | undefined, document: string): string | null {
-  const declared = DECLARED.exec(document)?.[0];
-  const named = currenciesIn(declared ?? document);
-  const dollar = DOLLARS.find(([, clue]) => clue.test(document))?.[0] ?? 'USD';
-  const codes = new Set(
-    (written ? [written] : named).map((code) => (code === '$' ? dollar : code))
-  );
-  if (codes.size === 0) return EURO_AREA.test(document) ? 'EUR' : null;
-  return codes.size === 1 ? ([...codes][0] ?? null) : null;
+  const named = currenciesIn(DECLARED.exec(document)?.[0] ?? document);
+  const local = countryOf(document)?.currency;
+  const code = written ?? commonest(named) ?? local ?? null;
+  if (code !== '$') return code;
+  return [...named, local].find((other) => other && DOLLARS.includes(other)) ?? 'USD';
 }

@@ -1,28 +1,52 @@
+import { PaperType } from '@docvault/protocol';
+
+import { genreOf, isCreditNote } from './genre';
 import { readIssueDate } from './issueDate';
 import { readIssuer } from './issuer';
-import { isBoilerplateName, isCreditNote, kindOf } from './kind';
-import { amountsIn } from './money';
-import { readTotal } from './total';
+import { hasMachineZone, readExpiry } from './machineZone';
+import { sumsOf } from './sums';
+import { readTotal, type Total } from './total';
+import { BILL_RULES, INSURANCE_RULES, PAYSLIP_RULES, TAX_RULES } from './wording/sums';
+import type { Genre } from './wording/types';
 import { NO_FIELDS, type Hints, type Reading } from '../basics/reading';
-import { linesOf, textOf } from '../layout/lines';
+import { layoutOf, type Layout } from '../layout/layout';
 import type { Sheet } from '../layout/sheet';
 
+const FORWARDED = /^\s*(?:fwd?|tr|wg)\s*:/i;
+
+function totalOf(
+  layout: Layout,
+  genre: Genre | undefined,
+  asBill: Total | undefined
+): Total | undefined {
+  if (genre === 'payslip') return readTotal(layout, sumsOf(layout, PAYSLIP_RULES, true));
+  if (genre === 'insurance') return readTotal(layout, sumsOf(layout, INSURANCE_RULES));
+  if (genre === 'tax') return readTotal(layout, sumsOf(layout, TAX_RULES));
+  return genre === 'record' ? undefined : asBill;
+}
+
 /** Reads a document as a person would, by what its pages say and where. */
-export function readPages(sheets: Sheet[], hints: Hints): Pick<Reading, 'kind' | 'fields'> {
-  const lines = sheets.flatMap(({ runs }, index) => linesOf(runs, index + 1));
-  const credits = isCreditNote(lines);
-  const total = readTotal(lines, credits);
-  const kind = kindOf(lines, total !== undefined, amountsIn(textOf(lines)).length > 0);
-  const isBoilerplate =
-    kind === 'boilerplate' || (kind === 'other' && isBoilerplateName(hints.fileName ?? ''));
+export function readPages(sheets: Sheet[], given: Hints): Pick<Reading, 'kind' | 'fields'> {
+  // Whoever passes a document on did not issue it.
+  const hints = FORWARDED.test(given.subject ?? '') ? { fileName: given.fileName } : given;
+  const layout = layoutOf(sheets);
+  const asBill = readTotal(layout, sumsOf(layout, BILL_RULES));
+  const genre = genreOf(layout, asBill !== undefined, hints);
+  const expiresOn = readExpiry(layout.text);
+  if (genre === 'identity' || expiresOn || hasMachineZone(layout.text))
+    return { kind: 'document', fields: { ...NO_FIELDS, type: 'identity', expiresOn } };
+  const total = totalOf(layout, genre, asBill);
+  const credits = genre === 'invoice' && isCreditNote(layout);
   return {
-    kind: isBoilerplate ? 'boilerplate' : 'document',
+    kind: genre === 'boilerplate' ? genre : 'document',
     fields: {
       ...NO_FIELDS,
       ...total,
-      type: kind === 'invoice' ? kind : 'other',
-      issuer: readIssuer(lines),
-      issuedOn: readIssueDate(lines, credits),
+      ...(total && credits && { amountCents: -Math.abs(total.amountCents) }),
+      type: PaperType.safeParse(genre).data ?? 'other',
+      issuer: readIssuer(layout, hints, genre === 'payslip'),
+      issuedOn:
+        readIssueDate(layout, credits ? 'creditNote' : genre, hints.sentOn) ?? hints.sentOn ?? null,
     },
   };
 }

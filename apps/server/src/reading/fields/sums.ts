@@ -1,85 +1,129 @@
-import { amountsIn, CURRENCY, currenciesIn, type Money } from './money';
-import { roleOf, type Role } from './sumLabels';
-import { isItemHeading, neighbour, type Cell, type Line } from '../layout/lines';
+import { areClose, headsItems, withLineAbove } from './labels';
+import { amountsIn, currenciesIn, type Money } from './money';
+import { roleOf, wordingOf } from './sumRole';
+import type { Role, Rules } from './wording/sums';
+import { addUp } from '../basics/numbers';
+import { walk, type Cell, type Layout } from '../layout/layout';
 
+/** An amount on a page, with what its label says of it. */
 export interface Sum {
-  role: Role;
-  cents: number;
+  role: Role | undefined;
+  /** In cents, with no sign. */
+  size: number;
+  isNegative: boolean;
   currency: string | undefined;
+  cell: Cell;
 }
 
-const NOT_WORDS = new RegExp(`${CURRENCY}|ttc|[^a-z]`, 'g');
-const hasWords = (folded: string): boolean => folded.replace(NOT_WORDS, '').length > 1;
+const LONGEST_ROW = 8;
+const LONGEST_HEADING = 60;
+// A code or a speck beside an amount, which does not make it part of a sentence.
+const STRAY_LETTERS = 3;
+// The second line of a label, which says only when or how.
+const CONTINUATION = /^(?:\(|(?:by|on|if|after|before|au|le|avant|due|ttc|ht|a payer|en)\b|\d)/;
 
-/** Of a row such as "Total 100.00 20.00 120.00", the sum that the others add up to. */
-function totalOfRow(row: Money[], role: Role): Money | undefined {
-  const [first] = row;
-  const alike = row.filter(
-    ({ currency }) => !currency || !first?.currency || currency === first.currency
-  );
-  const last = alike.at(-1);
-  if (role === 'tax' || alike.every(({ cents }) => cents === last?.cents)) return last;
-  const all = alike.reduce((sum, { cents }) => sum + cents, 0);
-  return alike.find(({ cents }) => cents * 2 === all);
-}
-
-function toSum(label: string, row: Money[], context: string): Sum[] {
-  const role = row.length > 0 ? roleOf(label) : undefined;
-  const money = role && totalOfRow(row, role);
-  if (!role || !money || money.hasOtherUnit) return [];
-  return [{ role, cents: money.cents, currency: money.currency ?? currenciesIn(context)[0] }];
-}
-
-/** Each label of a line with the amounts that follow it, up to the next label. */
-function sumsAlong(line: Line): Sum[] {
-  const groups: { label: string; row: Money[]; context: string }[] = [];
-  function take(words: string, money?: Money): void {
-    const last = groups.at(-1);
-    // "TTC" or "(incl. VAT)" may stand apart from its label.
-    if (last?.row.length === 0 && /^\(|^(?:ht|ttc)\b/.test(words.trim())) last.label += ` ${words}`;
-    else if (hasWords(words) || !last) groups.push({ label: words, row: [], context: '' });
-    const group = groups.at(-1);
-    if (group) group.context += ` ${words}`;
-    if (money) group?.row.push(money);
-  }
-  for (const { folded } of line.cells) {
-    const amounts = amountsIn(folded);
-    amounts.forEach((money, nth) =>
-      take(folded.slice(amounts[nth - 1]?.end ?? 0, money.start), money)
-    );
-    const rest = folded.slice(amounts.at(-1)?.end ?? 0);
-    const last = groups.at(-1);
-    if (last && amounts.length > 0 && /^ ?(?:ht|ttc)\b/.test(rest))
-      last.label += ` ${rest.trim().split(' ')[0]}`;
-    else if (last && amounts.length > 0 && /^ (?:due|paid) /.test(rest))
-      last.label = `amount${rest}`;
-    else take(rest);
-  }
-  return groups.flatMap(({ label, row, context }) => toSum(label, row, context));
-}
-
+const hasWords = (folded: string): boolean =>
+  /[a-z]{2}/.test(wordingOf(folded).replace(/\b(?:ttc|cr)\b/, ''));
 const isFigure = ({ folded }: Cell): boolean => !hasWords(folded) && amountsIn(folded).length === 1;
 
-const figuresOf = ({ cells }: Line): number => cells.filter(isFigure).length;
-
-/** Labels that head a single amount, as in a box of totals. */
-function sumsUnder(lines: Line[], line: Line, index: number): Sum[] {
-  if (isItemHeading(line)) return [];
-  return line.cells.flatMap((cell, column) => {
-    const next = line.cells[column + 1];
-    if (amountsIn(cell.folded).length > 0 || (next && isFigure(next))) return [];
-    const below = neighbour(lines, index, cell, 1);
-    if (!below || !isFigure(below.cell)) return [];
-    const further = neighbour(lines, below.index, below.cell, 1);
-    // The next row of a wide table may leave some columns empty.
-    const enough = Math.min(figuresOf(below.line), 3);
-    const isRowOfMany = further && isFigure(further.cell) && figuresOf(further.line) >= enough;
-    if (isRowOfMany) return [];
-    return toSum(cell.folded, amountsIn(below.cell.folded), cell.folded);
-  });
+/** Of a row such as "Total 100.00 20.00 120.00", the sum that the others add up to, or else the last. */
+function speaksForRow(money: Money, label: Cell, takesFirst: boolean): boolean {
+  const following = walk(label, 'after', LONGEST_ROW);
+  const end = following.findIndex(({ folded }) => hasWords(folded));
+  const sizes = following
+    .slice(0, end < 0 ? undefined : end)
+    .flatMap(({ folded }) => amountsIn(folded))
+    .filter(
+      ({ currency }, _, [first]) => !currency || !first?.currency || currency === first.currency
+    )
+    .map(({ cents }) => Math.abs(cents));
+  const chosen = takesFirst
+    ? sizes[0]
+    : (sizes.find((size) => size * 2 === addUp(sizes)) ?? sizes.at(-1));
+  return chosen === undefined || chosen === Math.abs(money.cents);
 }
 
-/** Every amount whose label says what it is, in reading order. */
-export function labelledSums(lines: Line[]): Sum[] {
-  return lines.flatMap((line, index) => [...sumsAlong(line), ...sumsUnder(lines, line, index)]);
+/** The cell over a figure, as in a box of totals, unless it heads a whole column of them. */
+function headingOf(figure: Cell): Cell | undefined {
+  const { above, below } = figure;
+  if (!above || headsItems(above) || above.folded.length > LONGEST_HEADING) return undefined;
+  if (amountsIn(above.folded).length > 0 || (above.after && isFigure(above.after)))
+    return undefined;
+  const figuresOf = ({ line }: Cell): number => line.filter(isFigure).length;
+  // The next row of a wide table may leave some columns empty.
+  const isRowOfMany =
+    below &&
+    isFigure(below) &&
+    areClose(figure, below) &&
+    figuresOf(below) >= Math.min(figuresOf(figure), 3);
+  return isRowOfMany ? undefined : above;
+}
+
+/** A narrow receipt may have no room for a label and its figure on one line. */
+function labelOnLineBefore(figure: Cell, previous: Cell | undefined): Cell | undefined {
+  return previous?.line.length === 1 && figure.line.length === 1 && areClose(previous, figure)
+    ? previous
+    : undefined;
+}
+
+/** The ways to read a label that may span two lines, the likeliest first. */
+function readingsOf(label: Cell): string[] {
+  const { above, before, folded } = label;
+  const isFree =
+    above && amountsIn(above.folded).length === 0 && !(above.after && isFigure(above.after));
+  const joined = isFree ? withLineAbove(label) : undefined;
+  if (!CONTINUATION.test(folded)) return [folded];
+  const begunBefore =
+    before && /^(?:\(|ht|ttc)/.test(folded) ? `${before.folded} ${folded}` : undefined;
+  return [begunBefore ?? [], joined ?? [], folded].flat();
+}
+
+/** What may be the label of an amount, the likeliest first. */
+function labelsOf(
+  [previous, cell]: [Cell | undefined, Cell],
+  money: Money,
+  lead: string,
+  takesFirst: boolean
+): string[] {
+  const tail = cell.folded.slice(money.end);
+  const suffix = /^ ?(ht|ttc)\b/.exec(tail)?.[0] ?? '';
+  const verb = /^(?: [a-z]{3})? (?:was |is )?(due|paid)\b/.exec(tail)?.[1];
+  const own = hasWords(lead) ? [`${lead} ${suffix}`, lead] : [];
+  if (verb) return [...own, `amount ${verb}`];
+  if (wordingOf(lead).length > STRAY_LETTERS || wordingOf(tail).length > 2 * STRAY_LETTERS)
+    return own;
+  const beside =
+    walk(cell, 'before', LONGEST_ROW).find(({ folded }) => /[a-z]{2}/.test(wordingOf(folded))) ??
+    labelOnLineBefore(cell, previous);
+  const isOwn =
+    beside && amountsIn(beside.folded).every(({ end }) => end < beside.folded.length - 4);
+  const heading = headingOf(cell);
+  const around = [
+    ...(isOwn && speaksForRow(money, beside, takesFirst) ? readingsOf(beside) : []),
+    ...(heading ? readingsOf(heading) : []),
+  ].flatMap((label) => (suffix ? [`${label} ${suffix}`, label] : label));
+  return [...own, ...around];
+}
+
+/** Every amount, in reading order. `takesFirst` is for rows that go on with the year's running total. */
+export function sumsOf({ cells }: Layout, rules: Rules, takesFirst = false): Sum[] {
+  return cells.flatMap((cell, index) =>
+    amountsIn(cell.folded).flatMap((money, nth, all) => {
+      if (money.hasOtherUnit) return [];
+      const lead = cell.folded.slice(all[nth - 1]?.end ?? 0, money.start);
+      const labels =
+        nth > 0 && !hasWords(lead)
+          ? []
+          : labelsOf([cells[index - 1], cell], money, lead, takesFirst);
+      const roles = labels.map((label) => roleOf(label, rules));
+      const found = roles.findIndex(Boolean);
+      return {
+        role: roles[found],
+        size: Math.abs(money.cents),
+        isNegative: money.cents < 0,
+        currency: money.currency ?? currenciesIn(labels[found] ?? '')[0],
+        cell,
+      };
+    })
+  );
 }

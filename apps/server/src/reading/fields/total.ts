@@ -1,154 +1,122 @@
-import { amountsIn, currencyOf, type Money } from './money';
-import { CARRIED, type Role } from './sumLabels';
-import { labelledSums, type Sum } from './sums';
-import { anyOf } from '../basics/text';
-import { textOf, type Line } from '../layout/lines';
+import { Ledger } from './ledger';
+import { currencyOf } from './money';
+import type { Sum } from './sums';
+import { heaviest, weigh, type Signs } from './weighing';
+import { INSTALMENTS, NO_TAX, type Role } from './wording/sums';
+import type { Layout } from '../layout/layout';
 
-const TOTALS: Role[] = ['gross', 'total', 'due', 'paid'];
-const INSTALMENTS = anyOf('mensualites?|en \\d+ fois|echeancier|install?ments?');
-const NO_TAX = anyOf(
-  'tva non applicable|autoliquidation|reverse charge|not (?:vat registered|subject to vat)'
-);
-
-/** What a document offers to decide on. Amounts are sizes: cents with no sign, never zero. */
-interface Evidence {
-  of(...roles: Role[]): number[];
-  /** Every amount on its pages, with or without a label. */
-  printed: number[];
-  /** Whether what is to be paid may be only a part of the invoice, or more than it. */
-  hasBalance: boolean;
-  isUntaxed: boolean;
+export interface Total {
+  amountCents: number;
+  currency: string;
 }
 
-const sizes = (sums: { cents: number }[]): number[] => [
-  ...new Set(sums.map(({ cents }) => Math.abs(cents)).filter((cents) => cents > 0)),
-];
-const addUp = (amounts: number[]): number => amounts.reduce((sum, cents) => sum + cents, 0);
-const only = (amounts: number[]): number | undefined =>
-  new Set(amounts).size === 1 ? amounts[0] : undefined;
+const WEIGHTS = {
+  gross: 9,
+  due: 7,
+  current: 6,
+  total: 5.5,
+  paid: 4,
+  someTotal: 1.5,
+  netWithNoTax: 5,
+  dueLessCarried: 6,
+  netPlusTax: 4,
+  addsUp: 1.5,
+  repeated: 0.5,
+  large: 1,
+  largest: 1,
+  onFirstPage: 2,
+  onLaterPageOnly: -5,
+  isTax: -4,
+  wasDueBefore: -9,
+  isPart: -9,
+  isBalance: -15,
+  doubtfulPrint: -5,
+};
+const ENOUGH = 6;
+const LEAD = 1.5;
+const MOST_REPEATS = 3;
+const MOST_CANDIDATES = 40;
+const LARGE = 1.25;
+const SURE_PRINT = 0.8;
 
-/** Drops a total that a later one replaces, after delivery or a discount. */
-function withoutInterimTotals(sums: Sum[]): Sum[] {
-  return sums.filter(({ role, cents }, index) => {
-    if (role !== 'gross' && role !== 'total') return true;
-    let running = cents;
-    for (let at = index + 1, next; (next = sums[at]); at++) {
-      if (next.role === 'delivery') running += next.cents;
-      else if (next.role === 'discount') running -= Math.abs(next.cents);
-      else return running === cents || running !== next.cents;
-    }
-    return true;
-  });
-}
+const OWN_TOTALS: Role[] = ['gross', 'current', 'total', 'someTotal', 'net'];
+const NAMED_TOTALS: Role[] = ['gross', 'current', 'due'];
+const TOTALS: Role[] = [...NAMED_TOTALS, 'total'];
 
-/** Where money carries its sign, a bare "Total" with none may count hours or kilowatts. */
-function withoutQuantities(sums: Sum[], printed: Money[]): Sum[] {
-  const signed = sizes(printed.filter(({ currency }) => currency));
-  const othersAreBare = sums.some(
-    ({ role, currency }) => role !== 'total' && role !== 'carried' && !currency
+function signsOf(size: number, ledger: Ledger, document: string): Signs<typeof WEIGHTS> {
+  const mentions = ledger.mentions(size);
+  const has = (role: Role): boolean => mentions.some((sum) => sum.role === role);
+  const totals = ledger.of(...TOTALS);
+  const summary = ledger.sums.find(
+    (sum) => sum.size > 0 && sum.role && NAMED_TOTALS.includes(sum.role)
   );
-  if (signed.length === 0 || othersAreBare) return sums;
-  return sums.filter(
-    ({ role, cents, currency }) => role !== 'total' || currency || signed.includes(Math.abs(cents))
-  );
+  const onFirstPage = mentions.some(({ cell }) => cell.page <= (summary?.cell.page ?? 1));
+  const { carried, withTax } = ledger;
+  const isOnlyDue = has('due') && !OWN_TOTALS.some(has);
+  const netPlusTax = withTax.includes(size);
+  const addsUp = mentions.some((sum) => sum.role && ledger.addendsOf(sum).length > 0);
+  return {
+    gross: has('gross'),
+    due: has('due'),
+    current: has('current'),
+    total: has('total'),
+    paid: has('paid'),
+    someTotal: has('someTotal'),
+    netWithNoTax: has('net') && ledger.of('tax').length === 0 && NO_TAX.test(document),
+    dueLessCarried: carried > 0 && ledger.of('due').includes(size + carried),
+    netPlusTax,
+    addsUp,
+    repeated: Math.min(mentions.length - 1, MOST_REPEATS),
+    large: mentions.some(({ cell }) => cell.prominence > LARGE),
+    largest: totals.every((other) => other <= size),
+    onFirstPage,
+    onLaterPageOnly: summary && !onFirstPage,
+    isTax: has('tax') && !netPlusTax,
+    wasDueBefore:
+      (has('received') || has('paid')) &&
+      !has('gross') &&
+      !has('current') &&
+      ledger.of('due', 'current').some((other) => other !== size),
+    isPart: [...totals, ...withTax].some((other) => ledger.isPartOf(size, other)),
+    isBalance:
+      totals.some(
+        (other) => ledger.isBalanceAfter(size, other) && !ledger.of('due').includes(other)
+      ) ||
+      (isOnlyDue && !netPlusTax && (carried > 0 || INSTALMENTS.test(document))),
+    doubtfulPrint:
+      !netPlusTax && !addsUp && mentions.length === 1 && mentions[0]!.cell.confidence < SURE_PRINT,
+  };
 }
 
-/** The printed amounts that are `net` plus tax. */
-function withTax({ of, printed }: Evidence, net: number): number[] {
-  return [...of('tax'), addUp(of('tax'))]
-    .map((tax) => net + tax)
-    .filter((cents) => cents > net && printed.includes(cents));
-}
-
-const computed = (evidence: Evidence): number[] =>
-  evidence.of('net').flatMap((net) => withTax(evidence, net));
-
-/** Sections have totals too. The whole is their sum, or the one that is to be paid. */
-function wholeOf(evidence: Evidence, totals: number[]): number | undefined {
-  const largest = Math.max(...totals);
-  if (totals.length === 1 || largest * 2 === addUp(totals)) return largest;
-  const settled = evidence.of('due', 'paid');
-  return (
-    only(settled.filter((cents) => totals.includes(cents) || cents === addUp(totals))) ??
-    (computed(evidence).includes(largest) ? largest : undefined)
-  );
-}
-
-function fromGross(evidence: Evidence): number | undefined {
-  const gross = wholeOf(evidence, evidence.of('gross'));
-  if (gross === undefined) return undefined;
-  return evidence.hasBalance || evidence.of('due').every((due) => due <= gross) ? gross : undefined;
-}
-
-/** A bare "Total" may be before tax, or an earlier bill's: any gap to what is due must be explained. */
-function fromTotal(evidence: Evidence): number | undefined {
-  const { of, printed } = evidence;
-  const confirmed = [...computed(evidence), ...of('due', 'paid')];
-  const totals = of('total')
-    .filter((cents) => !of('tax').includes(cents))
-    .map((cents) =>
-      confirmed.includes(cents) ? cents : (only(withTax(evidence, cents)) ?? cents)
-    );
-  const total = totals.length > 0 ? wholeOf(evidence, [...new Set(totals)]) : undefined;
-  if (total === undefined || computed(evidence).includes(total)) return total;
-  const gaps = [...printed, addUp(of('carried', 'paid'))];
-  const isExplained = (due: number): boolean =>
-    total % due === 0 || (evidence.hasBalance && gaps.includes(Math.abs(total - due)));
-  return of('due').every(isExplained) ? total : undefined;
-}
-
-/** With no total as such, what is to be paid must agree with the arithmetic, or stand alone. */
-function fromTheRest(evidence: Evidence): number | undefined {
-  const { of, printed, hasBalance, isUntaxed } = evidence;
-  const settled = of('due', 'paid');
-  const sums = isUntaxed && of('tax').length === 0 ? of('net') : computed(evidence);
-  const alone = hasBalance ? undefined : only(settled);
-  return (
-    only(sums.filter((cents) => settled.includes(cents))) ??
-    (alone && [...of('net'), ...sums].every((cents) => cents <= alone) ? alone : undefined) ??
-    only(
-      sums.filter(
-        (cents) => (hasBalance && settled.length > 0) || printed.every((other) => other <= cents)
-      )
-    )
-  );
-}
-
-function chooseTotal(evidence: Evidence): number | undefined {
-  if (evidence.of('gross').length > 0) return fromGross(evidence);
-  return evidence.of('total').length > 0 ? fromTotal(evidence) : fromTheRest(evidence);
-}
-
-/** The total with tax, whatever was paid before or is left to pay. */
-export function readTotal(
-  lines: Line[],
-  isCreditNote: boolean
-): { amountCents: number; currency: string } | undefined {
-  const document = textOf(lines);
-  const printed = amountsIn(document);
-  const all = withoutQuantities(labelledSums(lines), printed);
-  // A conversion into a second currency comes after the invoice's own total.
-  const written = all.find(({ role, currency }) => currency && TOTALS.includes(role))?.currency;
-  const currency = currencyOf(written, document);
-  const spellings = [undefined, currency, currencyOf('$', document) === currency && '$'];
-  const sums = withoutInterimTotals(all.filter((sum) => spellings.includes(sum.currency)));
-  const of: Evidence['of'] = (...roles) => sizes(sums.filter(({ role }) => roles.includes(role)));
+/** The document's own total with tax, whatever was owed or paid before, or is left to pay. */
+export function readTotal({ text }: Layout, all: Sum[]): Total | undefined {
+  // A conversion into a second currency comes after the document's own total.
+  const written = all.find(
+    ({ role, currency }) => currency && role && TOTALS.includes(role)
+  )?.currency;
+  const currency = currencyOf(written, text);
+  const spellings = [undefined, currency, currencyOf('$', text) === currency && '$'];
+  const ledger = new Ledger(all.filter((sum) => spellings.includes(sum.currency)));
   // A total with tax of 0.00 makes any other total an interim one.
-  if (sums.some(({ role }) => role === 'gross') && of('gross', 'due', 'paid').length === 0)
-    return undefined;
-  // "Deposit: 0.00" settles the question that the word alone would leave open.
-  const isCarried = sums.some(({ role }) => role === 'carried')
-    ? of('carried').length > 0
-    : CARRIED.test(document);
-  const size = chooseTotal({
-    of,
-    printed: sizes(printed),
-    hasBalance:
-      isCarried || INSTALMENTS.test(document) || (of('paid').length > 0 && of('due').length > 0),
-    isUntaxed: NO_TAX.test(document),
-  });
-  if (size === undefined || !currency) return undefined;
+  const isNothing =
+    ledger.mentions(0).some(({ role }) => role === 'gross') &&
+    ledger.of('gross', 'due', 'paid').length === 0;
+  if (!currency || isNothing) return undefined;
+  const derived = [
+    ...ledger.withTax,
+    ...ledger.of('due').map((due) => due - ledger.carried),
+  ].filter((size) => size > 0 && ledger.mentions(size).length > 0);
+  const candidates = new Set([
+    ...ledger.of(...TOTALS, 'paid'),
+    ...derived,
+    ...ledger.of('someTotal', 'net'),
+  ]);
+  const weighed = [...candidates]
+    .slice(0, MOST_CANDIDATES)
+    .map((value) => ({ value, weight: weigh(WEIGHTS, signsOf(value, ledger, text)) }));
+  const size = heaviest(weighed, { enough: ENOUGH, lead: LEAD });
+  if (size === undefined) return undefined;
   // A payment is printed with a minus sign too, so one positive mention is enough.
-  const isNegative = isCreditNote || !printed.some(({ cents }) => cents === size);
-  return { amountCents: isNegative ? -size : size, currency };
+  const isCredit = ledger.mentions(size).every(({ isNegative }) => isNegative);
+  return { amountCents: isCredit ? -size : size, currency };
 }

@@ -1,93 +1,100 @@
 import type { Run } from './sheet';
-import { anyOf, fold } from '../basics/text';
+import { repaired } from './spelling';
+import { median } from '../basics/numbers';
+import { fold } from '../basics/text';
 
 /** Words that a reader sees as one piece: a label, a value, a sentence. */
-export interface Cell {
+export interface Phrase {
   text: string;
   folded: string;
   left: number;
   right: number;
-  size: number;
-}
-
-export interface Line {
-  page: number;
   y: number;
-  cells: Cell[];
-  folded: string;
+  size: number;
+  bold: boolean;
+  confidence: number;
 }
 
 // Gaps, in font sizes.
 const SAME_LINE = 0.45;
 const SPACE = 0.14;
-const NEW_CELL = 1;
-const NEXT_ROW = 4;
+const NEW_PHRASE = 1;
+const OVERLAP = -0.6;
+// The height of the bands, in points, in which a run looks for the phrase that it continues.
+const BAND = 12;
+const SURE = 0.7;
 
-function cellsOf(runs: Run[]): Cell[] {
-  const cells: Omit<Cell, 'folded'>[] = [];
-  let previous: Run | undefined;
+const gapBetween = (a: Run, b: Run): number => (b.x - a.x - a.width) / Math.min(a.size, b.size);
+
+/** In print, a small raised run is a footnote's mark. In a scan, sizes are too rough to tell. */
+const lineHeight = (a: Run, b: Run): number => (a.confidence ? Math.max : Math.min)(a.size, b.size);
+
+/** Chains each run to the one on its left, so that a line may slope or bend, as in a photo. */
+function chainsOf(runs: Run[]): Run[][] {
+  const bands = new Map<number, Run[][]>();
   for (const run of runs.toSorted((a, b) => a.x - b.x)) {
+    const band = Math.round(run.y / BAND);
+    const near = [band, band - 1, band + 1]
+      .flatMap((at) => bands.get(at) ?? [])
+      .map((chain) => ({ chain, last: chain.at(-1)! }))
+      .filter(({ last }) => Math.abs(run.y - last.y) <= SAME_LINE * lineHeight(run, last));
     // Some generators make bold text by drawing it twice.
-    if (previous?.text === run.text && run.x - previous.x < 1) continue;
-    previous = run;
-    const cell = cells.at(-1);
-    const gap = cell ? (run.x - cell.right) / Math.min(run.size, cell.size) : Infinity;
-    if (cell && gap < NEW_CELL) {
-      cell.text += (gap > SPACE ? ' ' : '') + run.text;
-      cell.right = Math.max(cell.right, run.x + run.width);
-    } else cells.push({ text: run.text, left: run.x, right: run.x + run.width, size: run.size });
+    if (near.some(({ last }) => last.text === run.text && run.x - last.x < 1)) continue;
+    const continued = near.find(({ last }) => {
+      const gap = gapBetween(last, run);
+      return OVERLAP < gap && gap < NEW_PHRASE;
+    });
+    if (continued) continued.chain.push(run);
+    else bands.set(band, [...(bands.get(band) ?? []), [run]]);
   }
-  return cells.map((cell) => ({ ...cell, folded: fold(cell.text) }));
+  return [...bands.values()].flat();
+}
+
+function phraseOf(chain: Run[]): Phrase {
+  const [first, last] = [chain[0]!, chain.at(-1)!];
+  const isScanned = first.confidence !== undefined;
+  const pieces = chain.map((run, index) =>
+    index > 0 && (isScanned || gapBetween(chain[index - 1]!, run) > SPACE)
+      ? ` ${run.text}`
+      : run.text
+  );
+  const text = repaired(pieces.join(''), isScanned);
+  const longest = chain.reduce((a, b) => (b.text.length > a.text.length ? b : a));
+  return {
+    text,
+    folded: fold(text),
+    left: first.x,
+    right: last.x + last.width,
+    y: longest.y,
+    size: longest.size,
+    bold: longest.bold ?? false,
+    confidence: median(chain.map(({ confidence = 1 }) => confidence)),
+  };
+}
+
+/** OCR makes short, doubtful words out of grain and creases. */
+function isLegible({ text, confidence }: Phrase): boolean {
+  if (confidence === 1) return text !== '';
+  return (
+    /\d\W?\d|<</.test(text) || (confidence > SURE ? /\w{2}|\d|\p{Sc}/u : /\p{L}{4}/u).test(text)
+  );
 }
 
 /** Rebuilds a page's lines from positions, since a PDF may draw its text in any order. */
-export function linesOf(runs: Run[], page: number): Line[] {
-  const rows: { y: number; size: number; runs: Run[] }[] = [];
-  for (const run of runs.toSorted((a, b) => a.y - b.y)) {
-    const row = rows.at(-1);
-    if (row && run.y - row.y <= SAME_LINE * Math.min(run.size, row.size)) row.runs.push(run);
-    else rows.push({ y: run.y, size: run.size, runs: [run] });
+export function linesOf(runs: Run[]): Phrase[][] {
+  const lines: Phrase[][] = [];
+  const phrases = chainsOf(runs).map(phraseOf);
+  for (const phrase of phrases.filter(isLegible).sort((a, b) => a.y - b.y)) {
+    const line = lines.at(-1);
+    const first = line?.[0];
+    if (first && phrase.y - first.y <= SAME_LINE * Math.min(phrase.size, first.size))
+      line.push(phrase);
+    else lines.push([phrase]);
   }
-  return rows.map((row) => {
-    const cells = cellsOf(row.runs);
-    return { page, y: row.y, cells, folded: cells.map(({ folded }) => folded).join(' | ') };
-  });
+  return lines.map((line) => line.sort((a, b) => a.left - b.left));
 }
 
 /** The plain text of each line. */
 export function rowsOf(runs: Run[]): string[] {
-  return linesOf(runs, 1).map(({ cells }) => cells.map(({ text }) => text).join(' '));
-}
-
-/** The nearest cell in the same column, one row down (1) or up (-1). */
-export function neighbour(
-  lines: Line[],
-  index: number,
-  cell: Cell,
-  direction: 1 | -1
-): { cell: Cell; line: Line; index: number } | undefined {
-  const from = lines[index];
-  for (let at = index + direction; from; at += direction) {
-    const line = lines[at];
-    if (line?.page !== from.page) break;
-    const found = line.cells.find(({ left, right }) => left < cell.right && right > cell.left);
-    const reach = NEXT_ROW * Math.max(cell.size, found?.size ?? 0);
-    if (Math.abs(line.y - from.y) > reach) break;
-    if (found) return { cell: found, line, index: at };
-  }
-  return undefined;
-}
-
-export function textOf(lines: Line[]): string {
-  return lines.map(({ folded }) => folded).join('\n');
-}
-
-const ITEM_COLUMNS = anyOf(
-  'description|designation|libelle|produits?|products?|articles?|items?|prestations?',
-  'qte|qty|quantite|quantity|prix unitaire|unit price|p\\.u|menge|bezeichnung|aantal|omschrijving'
-);
-
-/** Whether a line heads the table of items, whose "Date" and "Total" are those of one item. */
-export function isItemHeading(line: Line): boolean {
-  return line.cells.length > 1 && ITEM_COLUMNS.test(line.folded);
+  return linesOf(runs).map((line) => line.map(({ text }) => text).join(' '));
 }

@@ -17,4 +17,6 @@ export interface Sheet {
   runs: Run[];
   /** Lines that run another way than the rest, as legal notices do in a margin. */
   sideways: string[];
+  /** The share of the page that its largest picture covers. */
+  pictured?: number;
 }

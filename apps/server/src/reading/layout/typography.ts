@@ -1,16 +1,9 @@
 import type { Run } from './sheet';
+import { ACCENTS } from './spelling';
+import { median } from '../basics/numbers';
 
 const WHOLE_UNITS = /^(.*\d)(?<![.,]\d\d?)( ?€)?$/;
 const SMALL_CENTS = /^[.,]?(€)? ?(\d\d)( ?€)?$/;
-const ACCENTS: Record<string, string> = {
-  '´': '\u0301',
-  '`': '\u0300',
-  ˆ: '\u0302',
-  '^': '\u0302',
-  '˜': '\u0303',
-  '¨': '\u0308',
-  '¸': '\u0327',
-};
 // How many characters may be drawn between an accent and its letter.
 const ACCENT_REACH = 200;
 // Gaps, in font sizes.
@@ -72,6 +65,12 @@ function withAccentsOnLetters(lines: Run[][]): Run[][] {
   return lines.map((glyphs) => glyphs.filter((glyph) => !placed.has(glyph)));
 }
 
+/** Some fonts are drawn at a scale of their own, and their stated size means nothing. */
+function withTrueSizes(glyphs: Run[]): Run[] {
+  const width = median(glyphs.map((glyph) => glyph.width));
+  return glyphs.map((glyph) => (width > 2 * glyph.size ? { ...glyph, size: 1.8 * width } : glyph));
+}
+
 /** Cuts a line where its size or height changes, or a gap is wider than a space. */
 function runsOfLine(glyphs: Run[]): Run[] {
   const runs: Run[] = [];
@@ -95,5 +94,5 @@ function runsOfLine(glyphs: Run[]): Run[] {
 
 /** Makes runs of lines of single characters, and undoes the typography that splits a word or a price. */
 export function runsFrom(lines: Run[][]): Run[] {
-  return withWholePrices(withAccentsOnLetters(lines).flatMap(runsOfLine));
+  return withWholePrices(withAccentsOnLetters(lines.map(withTrueSizes)).flatMap(runsOfLine));
 }

@@ -30,7 +30,11 @@ let engine: Promise<tesseract.Scheduler> | undefined;
 
 export async function wordsOf(grey: Grey, layout: keyof typeof SEGMENTING): Promise<Word[]> {
   const pgm = Buffer.concat([Buffer.from(`P5 ${grey.width} ${grey.height} 255\n`), grey.pixels]);
-  const options = { rotateAuto: false, tessedit_pageseg_mode: SEGMENTING[layout], user_defined_dpi: '300' };
+  const options = {
+    rotateAuto: false,
+    tessedit_pageseg_mode: SEGMENTING[layout],
+    user_defined_dpi: '300',
+  };
   engine ??= startEngine();
   const { data } = await (await engine).addJob('recognize', pgm, options, { blocks: true });
   return (data.blocks ?? [])

@@ -27,7 +27,7 @@ function liftPatch(ink: Uint8Array, start: number, pageWidth: number): Mark {
   const steps = [-1, 1, -pageWidth, pageWidth];
   const waiting = [start];
   ink[start] = 0;
-  for (let at; (at = waiting.pop()) !== undefined; ) {
+  for (let at; (at = waiting.pop()) !== undefined;) {
     left = Math.min(left, at % pageWidth);
     right = Math.max(right, at % pageWidth);
     bottom = Math.max(bottom, Math.floor(at / pageWidth));

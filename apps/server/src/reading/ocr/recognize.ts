@@ -39,7 +39,10 @@ async function turnOf(sample: Grey): Promise<number> {
 
 function overlap(a: Word, b: Word): boolean {
   const shared = Math.min(a.x + a.width, b.x + b.width) - Math.max(a.x, b.x);
-  return shared > 0.4 * Math.min(a.width, b.width) && Math.abs(a.y - b.y) < 0.6 * Math.max(a.size, b.size);
+  return (
+    shared > 0.4 * Math.min(a.width, b.width) &&
+    Math.abs(a.y - b.y) < 0.6 * Math.max(a.size, b.size)
+  );
 }
 
 /** Rows suit a till receipt, and scattered text a form. Where the two differ, the surer word stays. */
@@ -59,7 +62,11 @@ async function readInHalves({ pixels, width, height }: Grey, middle: number): Pr
   async function readBand(from: number, to: number): Promise<Word[]> {
     const top = Math.max(from - 4 * LETTER_PIXELS, 0);
     const bottom = Math.min(to + LETTER_PIXELS, height);
-    const band = { pixels: pixels.subarray(top * width, bottom * width), width, height: bottom - top };
+    const band = {
+      pixels: pixels.subarray(top * width, bottom * width),
+      width,
+      height: bottom - top,
+    };
     return (await wordsOf(band, 'scattered'))
       .map((word) => ({ ...word, y: word.y + top }))
       .filter(({ y }) => from <= y && y < to);

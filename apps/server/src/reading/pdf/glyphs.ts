@@ -13,7 +13,7 @@ export interface Stroke {
 // The sine of the steepest slope that is still level. Watermarks are steeper.
 const LEVEL = 0.1;
 
-export function strokesOf(page: mupdf.Page): Stroke[] {
+export function marksOn(page: mupdf.Page): { strokes: Stroke[]; pictured: number } {
   const [left, top, right, bottom] = page.getBounds();
   const turned = ([x, y]: mupdf.Point, turns: number): mupdf.Point => {
     if (turns === 0) return [x - left, y - top];
@@ -29,10 +29,15 @@ export function strokesOf(page: mupdf.Page): Stroke[] {
   }
   const strokes: Stroke[] = [];
   let stroke: Stroke | undefined;
+  let pictured = 0;
   // Unlike the page itself, its display list holds what was typed into its form fields.
-  const text = freeing(page.toDisplayList(), (list) => list.toStructuredText(''));
+  const text = freeing(page.toDisplayList(), (list) => list.toStructuredText('preserve-images'));
   freeing(text, () =>
     text.walk({
+      onImageBlock([x0, y0, x1, y1], _transform, image) {
+        image.destroy();
+        pictured = Math.max(pictured, ((x1 - x0) * (y1 - y0)) / ((right - left) * (bottom - top)));
+      },
       beginLine(_box, _mode, [dx, dy]) {
         const turns = (Math.round(Math.atan2(dy, dx) / (Math.PI / 2)) + 4) % 4;
         stroke = Math.min(Math.abs(dx), Math.abs(dy)) < LEVEL ? { turns, glyphs: [] } : undefined;
@@ -47,5 +52,5 @@ export function strokesOf(page: mupdf.Page): Stroke[] {
       },
     })
   );
-  return strokes;
+  return { strokes, pictured };
 }

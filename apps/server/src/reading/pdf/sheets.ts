@@ -1,6 +1,6 @@
 import type * as mupdf from 'mupdf';
 
-import { strokesOf } from './glyphs';
+import { marksOn } from './glyphs';
 import { freeing } from './open';
 import { rowsOf } from '../layout/lines';
 import type { Run, Sheet } from '../layout/sheet';
@@ -8,7 +8,7 @@ import { runsFrom } from '../layout/typography';
 
 export function sheetOf(pdf: mupdf.PDFDocument, index: number): Sheet {
   return freeing(pdf.loadPage(index), (page) => {
-    const strokes = strokesOf(page);
+    const { strokes, pictured } = marksOn(page);
     const ways = [0, 1, 2, 3].map((way): Run[][] =>
       strokes.filter(({ turns }) => turns === way).map(({ glyphs }) => glyphs)
     );
@@ -22,6 +22,7 @@ export function sheetOf(pdf: mupdf.PDFDocument, index: number): Sheet {
       height: upright % 2 ? across : down,
       runs: runs[upright] ?? [],
       sideways: runs.filter((_, way) => way !== upright).flatMap(rowsOf),
+      pictured,
     };
   });
 }

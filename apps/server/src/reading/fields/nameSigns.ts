@@ -1,0 +1,132 @@
+import { areClose } from './labels';
+import { amountsIn } from './money';
+import { nameIn, nameOpening } from './names';
+import {
+  BUYER,
+  CIVILITY,
+  CONTACT,
+  EMPLOYER,
+  LEGAL_NOTICE,
+  PAYEE,
+  POSTCODE,
+  SELLER,
+  SENTENCES,
+  STREET,
+  WITH_LEGAL_FORM,
+} from './wording/names';
+import { walk, type Cell, type Layout } from '../layout/layout';
+
+export type PageSign =
+  | keyof typeof SENTENCES
+  | 'legalNotice'
+  | 'legalForm'
+  | 'letterhead'
+  | 'large'
+  | 'address'
+  | 'contact'
+  | 'buyer';
+
+/** A name, a sign that it is the issuer's or not, and how far that sign holds. */
+export type Sighting = [name: string | undefined, sign: PageSign, strength?: number];
+
+const BLOCK_LINES = 4;
+const LETTERHEAD_ROWS = 8;
+const LETTERHEAD_DEPTH = 0.12;
+const UNDER_THE_TOP = 0.85;
+const LEGIBLE = 0.6;
+const LOGO = 1.4;
+
+const isAddress = ({ folded }: Cell): boolean => STREET.test(folded) || POSTCODE.test(folded);
+
+/** The last line of an address, unlike a name with its whole address on one line. */
+const isTown = ({ folded, before }: Cell): boolean =>
+  /^\d{5}$/.test(before?.folded ?? '') ||
+  (POSTCODE.test(folded) && !/\d/.test(folded.slice(0, folded.search(POSTCODE))));
+
+/** A label, its value, or an item with its price. */
+const isInForm = ({ before, after, below }: Cell): boolean =>
+  Boolean(before?.text.endsWith(':') || after?.text.startsWith(':')) ||
+  [after, below].some((next) => next && amountsIn(next.folded)[0]?.start === 0);
+
+/** The lines that follow a cell in its paragraph. */
+function blockUnder(cell: Cell): Cell[] {
+  const block = walk(cell, 'below', BLOCK_LINES);
+  const end = block.findIndex((line, index) => index > 0 && !areClose(line, block[index - 1]!));
+  return end < 0 ? block : block.slice(0, end);
+}
+
+/** What a label such as "Bill to" introduces: the rest of its line, or the lines under it, up to the address. */
+function namesAfter(label: Cell): string[] {
+  const rest = label.text.replace(/^[^:]*:?/, '').trim();
+  const { after } = label;
+  const isBeside =
+    !rest && after && after.left - label.right < 12 * label.size && nameIn(after.text);
+  const beside =
+    isBeside && (label.text.endsWith(':') || !label.below) ? [after, ...blockUnder(after)] : [];
+  const texts = [beside, blockUnder(label)].flatMap((block) => {
+    const end = block.findIndex(isAddress);
+    return block.slice(0, end < 0 ? 2 : end + 1).map(({ text }) => text);
+  });
+  return [rest, ...texts].flatMap((text) => nameIn(text) ?? []);
+}
+
+function* labelled(cell: Cell, isPayslip: boolean): Generator<Sighting> {
+  const label = cell.folded.replace(/ ?[:;].*/, '');
+  // A short word is a label only with its colon.
+  if (label.length < 4 && label === cell.folded && label !== 'to') return;
+  if ((isPayslip ? EMPLOYER : SELLER).test(label)) yield [namesAfter(cell)[0], 'seller'];
+  if (PAYEE.test(label) && !isPayslip) yield [namesAfter(cell)[0], 'payee'];
+  if (BUYER.test(label)) for (const name of namesAfter(cell)) yield [name, 'buyer'];
+  if (CIVILITY.test(cell.folded))
+    for (const other of [cell.above, cell.below])
+      if (other && areClose(cell, other)) yield [nameIn(other.text), 'buyer', 0.5];
+}
+
+function* inSentence(text: string, cell?: Cell): Generator<Sighting> {
+  for (const [sign, sentence] of Object.entries(SENTENCES))
+    yield [nameOpening(sentence.exec(text)?.[1]), sign as PageSign];
+  yield [nameIn(WITH_LEGAL_FORM.exec(text)?.[1]), 'legalForm'];
+  const notice = text.search(LEGAL_NOTICE);
+  if (notice < 0) return;
+  const named = nameIn(text.slice(0, notice));
+  // A notice that starts with the legal form stands under the name and its address.
+  const start = cell?.before ?? cell;
+  const over = start
+    ? walk(start, 'above', BLOCK_LINES).filter(
+        ({ line }) => !line.some(isAddress) || line.length > 2
+      )
+    : [];
+  yield named
+    ? [named, 'legalNotice']
+    : [over.map(({ text }) => nameIn(text)).find(Boolean), 'legalNotice', 0.6];
+}
+
+function* byPlace(cells: Cell[]): Generator<Sighting> {
+  let rank = 0;
+  for (const cell of cells.filter(({ page, confidence }) => page === 1 && confidence > LEGIBLE)) {
+    const name = nameIn(cell.text);
+    // Only a logo has no capital.
+    if (!name || (name === name.toLowerCase() && cell.prominence < LOGO)) continue;
+    if (isTown(cell) || isInForm(cell)) continue;
+    const block = blockUnder(cell);
+    if (cell.row < LETTERHEAD_ROWS || cell.depth < LETTERHEAD_DEPTH) {
+      yield [name, 'letterhead', (cell.row === 0 ? 1 : UNDER_THE_TOP) / ++rank];
+      yield [name, 'large', Math.min(Math.max(cell.prominence - 1, 0) * 2, 1)];
+    }
+    const lines = block.findIndex(isAddress);
+    if (isAddress(cell) || (lines >= 0 && lines < 2)) {
+      yield [name, 'address'];
+      if ([cell, ...block].some(({ folded }) => CONTACT.test(folded))) yield [name, 'contact'];
+    }
+  }
+}
+
+/** Every name that the pages put forward, by what they say of it or where they put it. */
+export function* sightingsIn({ cells, margins }: Layout, isPayslip: boolean): Generator<Sighting> {
+  yield* byPlace(cells);
+  for (const cell of cells) {
+    yield* labelled(cell, isPayslip);
+    yield* inSentence(cell.text, cell);
+  }
+  for (const margin of margins) yield* inSentence(margin);
+}

@@ -1,0 +1,189 @@
+import { anyOf, ending, whole } from '../../basics/text';
+
+/** What a label says of the sum beside it. */
+export type Role =
+  /** Plainly the document's total, with tax. */
+  | 'gross'
+  /** This period's charges, which on some bills leave out the taxes. */
+  | 'current'
+  /** A bare "Total", which may be before tax, or a section's. */
+  | 'total'
+  /** "Total" with other words, or only "Amount". */
+  | 'someTotal'
+  | 'due'
+  | 'paid'
+  | 'net'
+  | 'tax'
+  | 'discount'
+  /** The last bill, what has been paid of it or in advance, and what is left. */
+  | 'previous'
+  | 'received'
+  | 'forward'
+  /** Never part of the bill: a penalty to come, a yearly recap, the change. */
+  | 'aside';
+
+/** Over a label's words alone. The first rule that fits wins. */
+export type Rules = [Role, RegExp][];
+
+const TAX =
+  'tva|vat|tax|taxes|gst|hst|pst|tps|tvq|mwst|ust|umsatzsteuer|mehrwertsteuer|steuerbetrag|btw|iva';
+const WITH_TAX = `ttc|tvac|toutes taxes(?: comprises)?|(?:${TAX}) (?:incluses?|comprises?|included|inclusive)|(?:inc|incl|inkl|including|inclusive of|inclusief|with|after|avec) (?:all |sales )?(?:${TAX})|brutto(?: inkl (?:${TAX}))?`;
+const WITHOUT_TAX = `ht|htva|hors|(?:ex|exc|excl|exkl|excluding|exclusive of|exclusief|before|without|ohne|avant) (?:${TAX})|pre tax|netto[a-z]*|untaxed|taxable`;
+const TAXED = `(?: (?:${WITH_TAX}))?`;
+const DISCOUNT =
+  'remises?|reductions?|rabais|geste commercial|discounts?|coupon|promo(?:tion)?|rabatt';
+const THIS_INVOICE =
+  '(?:de |du |d )?(?:la |l |votre |cette |ma )?(?:facture|avoir|quittance|devis)';
+const TOTAL =
+  '(?:montant |prix |somme )?tot(?:ale?)?|total (?:amount|price|cost|net)|montant|amount|totaal|summe|gesamt';
+const CARDS =
+  'visa|master ?card|amex|american express|discover|(?:credit|debit)(?: card)? (?:tend|sale|purchase)|(?:credit|debit) card|debit|card|carte(?: bancaire| bleue| de credit)?|cb|paypal';
+
+export const BILL_RULES: Rules = [
+  [
+    'aside',
+    anyOf(
+      'prochaine?s?|next|capital|penalites?|indemnite|dont|of which|average|moyen(?:ne)?|minimum|limit|plafond',
+      '(?:due|pay|paid|paying|received|amount|payable|total|postmarked)(?: [a-z]+){0,2} after(?! (?:tax|discount|vat))|after (?:the )?due|if late|(?:with|including) (?:late|penalty)|late amount',
+      'savings?|saved|economies?|economise|avantages?|fidelite|points|change|rendu|monnaie|suggested',
+      'ytd|(?:year|paid) to date|last year|derniers mois|cumul|enclosed|per (?:day|kwh)'
+    ),
+  ],
+  [
+    'forward',
+    anyOf(
+      'forward(?:ed)?|past due|overdue|arrears|unpaid|(?:remaining|outstanding) (?:balance )?from|balance remaining|balance (?:at billing|before|from)',
+      'solde (?:anterieur|reporte)|report|impayes?|arrieres?'
+    ),
+  ],
+  [
+    'received',
+    anyOf(
+      'payments?(?: s)? (?:received|made|applied)|payments|(?:last|previous|your) payment(?! (?:of|is|will))|payment thank you|thank you for your payment',
+      'deposit|prepaid|prepayments?|already|advance|acomptes?|arrhes|deja|avance|(?:mensualites|prelevements|paiements|reglements) [a-z]+|anzahlung(?:en)?|bereits'
+    ),
+  ],
+  [
+    'previous',
+    anyOf(
+      'precedente?s?|anterieure?s?|ancien solde|derniere facture',
+      'previous|prev|prior|last (?:bill|invoice|statement|month)|(?:old|opening|beginning) balance'
+    ),
+  ],
+  ['current', whole('sub ?total (?:of )?(?:current|new) charges')],
+  [
+    'net',
+    anyOf(
+      WITHOUT_TAX,
+      'sous total|sub ?total|subtotaal|zwischensumme|net (?:total|amount|worth)$|^total net$'
+    ),
+  ],
+  [
+    'gross',
+    whole(
+      `(?:${TOTAL}|net)(?: general| net| ${THIS_INVOICE})? (?:${WITH_TAX})(?: ${THIS_INVOICE})?|ttc|brutto`,
+      `(?:votre |le )?(?:${TOTAL})(?: general)? ${THIS_INVOICE}(?: (?:est de|s eleve a))?`,
+      `(?:votre )?(?:facture|avoir) (?:total|${WITH_TAX}|d un montant de)`,
+      `(?:grand total|total general|gross (?:total|amount|worth)|total gross|(?:invoice|bill|credit note|receipt|quote|estimate) (?:total|amount))${TAXED}`,
+      'total (?:amount )?(?:for |of )?(?:this |the )?(?:invoiced?|bill|billed|credit)(?: amount| value)?',
+      `(?:${TOTAL})(?: ttc)? (?:apres|after) (?:${DISCOUNT})`,
+      `(?:rechnungs|gesamt|brutto|end)(?:betrag|summe)${TAXED}|factuur ?(?:totaal|bedrag)|total factura|totale fattura`
+    ),
+  ],
+  [
+    'current',
+    whole(
+      '(?:your |plus )?(?:total )?(?:of )?(?:new|current)(?: month(?: s|ly)?| period| billing| bill| account)? (?:charges?|bill(?:ing)?|activity)(?: due| total| amount)?',
+      '(?:your |plus )?(?:total|charges|total charges) (?:for |from )?this (?:billing )?(?:period|month|bill|statement)',
+      '(?:plus |total )?this (?:month|period) s charges(?: and credits)?'
+    ),
+  ],
+  [
+    'due',
+    ending(
+      `(?:a (?:payer|regler|prelever|rembourser)|(?:montant|total|solde|reste|restant|somme) due?|(?:montant|total|somme)(?: ttc)? prelevee?|prelevement|vous devez(?: payer)?)${TAXED}`,
+      `(?:(?:amount|amt|total|balance|payment|charges|net) ?(?:now )?(?:due|payable|owing|owed)(?: now| upon receipt)?|to pay|please (?:pay|remit)|pay this amount|you owe)${TAXED}`,
+      '(?:to|will) be (?:paid|charged|debited|drafted|deducted)|auto ?pay amount|^new balance|^due',
+      'zahlbetrag|zu zahlen(?:der betrag)?|te betalen|a pagar'
+    ),
+  ],
+  [
+    'paid',
+    whole(
+      `(?:(?:${TOTAL}) )?(?:paid|charged|received|payee?|reglee?|debite|encaisse|refunded|rembourse)${TAXED}`,
+      'you paid|paid amount|vous avez paye|(?:total )?(?:payment|paiement|reglement)(?: amount)?|(?:transaction|purchase|sale) amount|.*la somme de',
+      `(?:(?:paid|payment|paiement|paye|reglement) (?:by |with |par )?)?(?:${CARDS})(?: (?:${CARDS}|payment|tender(?:ed)?|emv|sans contact|x+))*`
+    ),
+  ],
+  [
+    'total',
+    whole(
+      '(?:montant |prix |your )?totale?|total (?:amount|price|charges?|cost|sale|purchase|order|fare)|(?:order|sale|purchase|check|transaction|current) total',
+      '(?:montant )?total (?:de (?:la|votre) )?commande|(?:montant|total).* ttc(?: pour .*)?|totaal(?:bedrag)?|summe|gesamt'
+    ),
+  ],
+  ['discount', anyOf(DISCOUNT)],
+  ['tax', anyOf(TAX, 'taxe')],
+  [
+    'someTotal',
+    /^(?:montant )?total(?: [a-z]+){1,5}$|^(?:[a-z]+ ){1,3}total$|^(?:amount|montant|balance|totals|totaux)$/,
+  ],
+];
+
+/** What reaches the bank, after the tax withheld. */
+export const PAYSLIP_RULES: Rules = [
+  ['aside', anyOf('ytd|to date|cumul[a-z]*|imposable|fiscal|social|taxable|annuel|dont')],
+  ['paid', anyOf('net (?:a payer )?avant')],
+  [
+    'gross',
+    anyOf(
+      'net (?:paye|verse|a payer|a verser)',
+      'net (?:pay(?:ment|able)?|salary|wages|earnings|check|amount)|take home'
+    ),
+  ],
+  [
+    'total',
+    whole(
+      '(?:salaire |total |montant )?net|(?:check|deposit) amount|amount paid|total direct deposits?'
+    ),
+  ],
+];
+
+// Policies and tax forms are full of totals that nobody pays.
+const NAMED_TOTALS = BILL_RULES.map(([role, rule]): Rules[number] => [
+  role === 'total' ? 'someTotal' : role,
+  rule,
+]);
+
+export const INSURANCE_RULES: Rules = [
+  ['aside', anyOf('vehicle \\w?$|discounts?|limits?|deductible|franchise|subtotal')],
+  [
+    'gross',
+    whole(
+      '(?:your )?total(?: (?:policy|annual|full|term|six|twelve|month|monthly|estimated|[a-z]+ policy))* premium(?: due| and fees| for (?:this|the|your) policy(?: period)?)?',
+      '(?:montant |total )?(?:de )?(?:la |votre |vos )?(?:cotisation|prime)s?(?: annuelle| totale)*(?: ttc| annuelle| totale)'
+    ),
+  ],
+  ['total', ending('(?:policy|annual|month|term|total) premium(?: total)?')],
+  ...NAMED_TOTALS,
+];
+
+export const TAX_RULES: Rules = [
+  ['aside', anyOf('half|install?ment|income|wages|revenus? (?:fiscal|brut|imposable)|value')],
+  [
+    'gross',
+    ending(
+      'montant de (?:votre|vos|l) (?:impots?|taxes?(?: foncieres?| d habitation)?)',
+      'total (?:property |annual |current )?tax(?:es)?(?: due| bill(?:ed)?| amount| and (?:fees|assessments))|full year(?: due)?'
+    ),
+  ],
+  ...NAMED_TOTALS,
+];
+
+export const INSTALMENTS = anyOf('(?:en|par) \\d+ (?:fois|mensualites)|in \\d+ install?ments');
+export const NO_TAX = anyOf(
+  'tva non applicable|autoliquidation|reverse charge|not (?:vat registered|subject to vat)'
+);
+/** What a label may end with, once its date is gone. */
+export const TIMING =
+  /(?: (?:a partir du|au plus tard|avant|vers|le|au|du|on|or|by|before|as of|if paid|is|of|est de|de))+$/;
