@@ -98,10 +98,12 @@ export const authApi = {
       email: Email,
       code: EmailCode,
       totp: SecondFactor.optional(),
+      /** From an earlier reply. An account that a restore has lost then gets its id back. */
+      claim: z.string().max(1024).optional(),
       cookie: z.boolean().optional(),
       cookieSecret: CookieSecret.optional(),
     }),
-    reply: Tokens.extend({ user: User }),
+    reply: Tokens.extend({ user: User, claim: z.string().optional() }),
   },
   refresh: {
     method: 'POST',

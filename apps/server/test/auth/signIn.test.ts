@@ -1,6 +1,7 @@
 import { DAY, MINUTE } from '@docvault/protocol';
 import { describe, expect, test } from 'vitest';
 
+import { deleteAccount } from '../support/account';
 import { everyByteUnder, httpClient, startTestServer } from '../support/server';
 
 const email = 'owner@example.org';
@@ -155,4 +156,19 @@ describe('tokens', () => {
     expect((await user.post('/auth/logout')).status).toBe(204);
     expect((await user.get('/me')).status).toBe(401);
   });
+});
+
+test("a claim gives an id to no other address, and not a deleted account's", async () => {
+  const server = await startTestServer();
+  async function signIn(address: string, claim?: string) {
+    await server.anonymous.post('/auth/code', { email: address });
+    const proof = { email: address, code: '123456', claim };
+    return (await server.anonymous.post('/auth/verify', proof)).body;
+  }
+  const { user, claim } = await signIn(email);
+  await deleteAccount(await server.signIn(email));
+  await server.advance(DAY);
+  expect((await signIn('other@example.org', claim)).user.id).not.toBe(user.id);
+  await server.advance(29 * DAY);
+  expect((await signIn(email, claim)).user.id).not.toBe(user.id);
 });

@@ -1,6 +1,7 @@
 import {
   accountApi,
   authApi,
+  Email,
   SECOND,
   serverApi,
   type Input,
@@ -170,12 +171,27 @@ export function createSession(platform: Platform): Session {
     async signIn(serverUrl, proof) {
       const secret = platform.randomId();
       const cookie = platform.refreshTokenInCookie;
-      const body = { ...proof, cookie, cookieSecret: cookie ? secret : undefined };
+      const former = (await signIns.leftBehind()).find(
+        (left) => left.serverUrl === serverUrl && left.email === Email.safeParse(proof.email).data
+      );
+      const body = {
+        ...proof,
+        claim: former?.claim,
+        cookie,
+        cookieSecret: cookie ? secret : undefined,
+      };
       // The late reply to another tab's refresh would put the old cookie back.
-      const { accessToken, refreshToken, user } = await platform.exclusive('refresh', () =>
+      const { accessToken, refreshToken, user, claim } = await platform.exclusive('refresh', () =>
         createTransport(platform, serverUrl)(authApi.verify, { body })
       );
-      const record = { serverUrl, userId: user.id, email: user.email, signedIn: true, secret };
+      const record = {
+        serverUrl,
+        userId: user.id,
+        email: user.email,
+        signedIn: true,
+        secret,
+        claim,
+      };
       await change(async () => {
         const last = await signIns.last();
         current?.end();

@@ -8,6 +8,8 @@ export interface SignInRecord extends Identity {
   signedIn: boolean;
   /** Tells this sign-in from any other. In a browser, the cookie works only together with it. */
   secret?: string;
+  /** Gives the account its id back, should the server be restored to before it was made. */
+  claim?: string;
   endedBy?: Ending;
 }
 

@@ -94,3 +94,16 @@ test('where someone has written since the restore, both texts are kept', async (
     WHOLE.toSpliced(1, 1, ['Shopping (conflict)', 'bread, jam'], ['Shopping', '!!!bread'])
   );
 });
+
+test('an account that is newer than the backup comes back with its notes', async () => {
+  const server = await startTestServer();
+  const restore = await backUpServer(server);
+  const phone = await onlineDevice(server.url);
+  await write(phone, randomUUID(), 'Ideas', 'A garden');
+  await restore();
+  await phone.account.profile.refresh();
+  await expect.poll(() => phone.session.state.getState().phase).toBe('signedOut');
+
+  await recovered(await phone.signIn(server.url));
+  expect(await storedNotes(await server.signIn())).toEqual([['Ideas', 'A garden']]);
+});

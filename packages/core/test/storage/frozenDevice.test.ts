@@ -97,6 +97,8 @@ test('what a device stored in format 1 opens offline, and what was unsent is the
     ['Door', 'Code 4821'],
     ['Ideas', 'A garden'],
   ]);
+  for (const { id } of (await owner.get('/notes')).body.items) await owner.delete(`/notes/${id}`);
+  expect((await owner.get('/me')).body.notesBytes, 'old notes were counted').toBe(0);
   expect(passwordsIn(await unlockVault(await createDevice().signIn(server.url)))).toEqual(
     PASSWORDS
   );

@@ -1,14 +1,12 @@
-import { ApiError, DAY, type accountApi, type Parsed } from '@docvault/protocol';
+import { ApiError, type accountApi, type Parsed } from '@docvault/protocol';
 
 import { afterCommit, inTransaction, type Context } from '../../platform/context';
 import { wipeErased } from '../../platform/wipeErased';
 import { announceToMembers } from '../access/announce';
 import { emailHashOf } from '../auth/emailCodes';
 import { sessionIdsOf, sessionsEnded } from '../auth/sessions';
-import { requireFreshProof } from '../auth/signIn';
+import { BLOCKED_FOR, requireFreshProof } from '../auth/signIn';
 import { getUser } from '../users/users';
-
-const BLOCKED_FOR = 30 * DAY;
 
 /** Blocks the account and destroys its key at once. `purgeDeletedAccounts` removes the rest. */
 export async function requestDeletion(
