@@ -51,7 +51,7 @@ describe.skipIf(!hasBrowser)('papers and banks', () => {
     await phone.screenshot('transactions');
     await phone.page.getByText(link).first().click();
     await phone.see(text.papers.openFile);
-    await phone.see(/Invoice DT-/);
+    await phone.see(/Demo Telecom [\d,]+ €\.pdf/);
     await phone.screenshot('invoice');
   });
 

@@ -4,6 +4,7 @@ import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 
 import { SealingKey } from '../../src/platform/keys/sealingKey';
+import { mails } from '../fixtures/mail/expected.json';
 import { connectService, papersOf } from '../support/connectors';
 import { composeMail, startDovecot, type Dovecot } from '../support/dovecot';
 import { connectMailbox, invoiceMail } from '../support/mailbox';
@@ -21,6 +22,27 @@ describe.skipIf(!hasPrograms('dovecot', 'openssl'))('mail of every shape', () =>
   let dovecot: Dovecot;
   beforeAll(async () => void (dovecot = await startDovecot()));
   afterAll(() => dovecot.stop());
+
+  test('each of the 25 made-up mails gives its papers, and no others', async () => {
+    const { user, mailbox, account } = await connectMailbox(dovecot);
+    const known = new Set<string>();
+    for (const [name, expected] of Object.entries(mails)) {
+      mailbox.deliver(fixture(name));
+      expect.soft((await account.run()).state, name).toBe('ok');
+      const papers = (await papersOf(user)).filter(({ id }) => !known.has(id) && known.add(id));
+      expect
+        .soft(
+          papers.sort((a, b) => a.amountCents - b.amountCents),
+          name
+        )
+        .toMatchObject(
+          expected.map(({ issuer, ...fields }) => ({
+            ...fields,
+            ...(issuer && { issuer: expect.stringMatching(new RegExp(issuer, 'i')) }),
+          }))
+        );
+    }
+  }, 180_000);
 
   test('a photographed invoice is a paper, and a holiday photo is not', async () => {
     const { user, mailbox, account } = await connectMailbox(dovecot);

@@ -29,6 +29,8 @@ test.each([
   ['Order confirmation', 'Order total | $3.99 ¶ Order total | $7.29', { amountCents: null }],
   ['Your receipt', 'Total | $30.64 ¶ Fare total | $30.25', { amountCents: 3064 }],
   ['Your receipt', 'Total | $50.00 ¶ Voucher | -$10.00 ¶ Total | $40.00', { amountCents: 4000 }],
+  ['Thanks for your order', 'Order total ¶ Includes all fees and discounts ¶ $45.67', { amountCents: 4567 }],
+  ['Your receipt', 'Total (includes $1.20 tax) | $14.40', { amountCents: 1440 }],
   ['Your refund was issued', 'Order #88 ¶ Total refunded | $69.12', { amountCents: -6912 }],
   ['Confirmation de votre commande', 'Commande du 02/03/2026 ¶ Total HT | 10,00 € ¶ Total TTC | 12,00 €', { amountCents: 1200, currency: 'EUR', issuedOn: '2026-03-02' }],
 ])('a receipt: %s, %s', async (subject, rows, expected) => {
@@ -47,6 +49,7 @@ test.each([
   ['Vos articles vous attendent', 'Récapitulatif de commande ¶ Total TTC | 19,99 € ¶ Voir mon panier'],
   ['Your order has shipped', 'Thanks for your order! ¶ Order #88 ¶ Total | $19.99'],
   ['Order #88', 'Thanks for your order! ¶ It is on its way. ¶ Total | $19.99'],
+  ['About your order', 'Tracking number | 1Z99 ¶ Order #88 ¶ Total | $19.99'],
   ['Votre commande a été expédiée', 'Commande n° 88 ¶ Total TTC | 19,99 €'],
   ['Your bill is ready', 'Payment method | Visa ¶ Amount due | $84.10'],
   ['Your payment failed', 'Invoice #88 ¶ Total | $9.00'],

@@ -6,7 +6,7 @@ import type { Hints } from './reading';
 const WEBMAIL =
   /^(?:gmail|googlemail|yahoo|hotmail|outlook|live|msn|aol|icloud|me|gmx|proton(?:mail)?|wanadoo)$/;
 const ROLE =
-  '(?:e-?)?receipts?|invoices?|billing|payments?|(?:online )?orders?|confirmations?|reservations?|' +
+  '(?:e-?)?receipts?|invoices?|billing|payments?|transactions?|(?:online )?orders?|confirmations?|reservations?|' +
   'bookings|notifications?|updates?|team|support|sales|accounts?|info|(?:do[ -]?not|no)[ -]?reply|' +
   'customer (?:services?|care|support)|reçus?|factures?|facturation|commandes?|paiements?|' +
   "service clients?|l[’']équipe|ne[ -]pas[ -]répondre";

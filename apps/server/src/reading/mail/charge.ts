@@ -9,7 +9,10 @@ export interface Charge extends Money {
   disputed?: boolean;
 }
 
+const MOST_SUMS = 500;
 const LONGEST_LABEL = 60;
+/** Such as "includes all fees and discounts", between a total and its label. */
+const ASIDE = /\((?:incl|dont)[^)]*\)|\b(?:incl(?:udes|uding)?|after)\b[^\d$£€]*$/g;
 const PARTIAL = anyOf(
   'sub ?-?total|sous[ -]total|before|excl\\w*|pre-?tax|ht|hors|sav(?:ed?|ings?)|discounts?|points|miles|rewards?',
   'per[ -](?:person|passenger|night|month)|(?:items?(?:\\(s\\))?|products?|merchandise|tax|shipping|line) total',
@@ -40,14 +43,13 @@ const bare = (text: string): string => text.replace(/^[\s|]+|[\s|:*.=-]+$/g, '')
 function chargesIn(rows: Row[], row: number): Charge[] {
   const cells = rows[row] ?? [];
   const text = cells.join(' | ');
-  const above = rows[row - 1] ?? [];
+  const above = rows.slice(Math.max(row - 2, 0), row).findLast((each) => each.length > 0) ?? [];
   const sums = amountsIn(text).filter(({ hasOtherUnit }) => !hasOtherUnit);
   return sums.map((sum, index) => {
-    const column = text.slice(0, sum.start).split(' | ').length - 1;
-    const heading = above.length === cells.length ? above[column] : above.join(' | ');
-    const isHeading = cells.length <= 3 && amountsIn(heading ?? '').length === 0;
+    const heading = (above.length === cells.length ? above[index] : above.join(' | ')) ?? '';
+    const isHeading = sums.length === cells.length && amountsIn(heading).length === 0;
     const before = bare(text.slice(sums[index - 1]?.end ?? 0, sum.start));
-    const label = before || bare((isHeading && heading) || '');
+    const label = before || (isHeading ? bare(heading) : '');
     // In a sentence, only the last words say what the sum is.
     return {
       ...sum,
@@ -60,17 +62,13 @@ function chargesIn(rows: Row[], row: number): Charge[] {
 /** Among totals that disagree: the sum of the others, what a discount leaves, or the one that was paid. */
 function settle(totals: Charge[], all: Charge[], payments: Charge[]): Charge | undefined {
   const sumOfAll = totals.reduce((sum, { cents }) => sum + cents, 0);
-  const isLeftOf = (later: Charge, earlier?: Charge): boolean =>
-    all.some(
-      ({ row, cents }) =>
-        earlier &&
-        row > earlier.row &&
-        row < later.row &&
-        Math.abs(cents) === earlier.cents - later.cents &&
-        cents !== 0
+  const discounts = all.filter(({ cents }) => cents < 0);
+  const isDiscounted = (total: Charge): boolean =>
+    totals.some((full) =>
+      discounts.some(({ row, cents }) => row > full.row && full.cents + cents === total.cents)
     );
   return (
-    totals.findLast((total, index) => isLeftOf(total, totals[index - 1])) ??
+    totals.findLast(isDiscounted) ??
     totals.find(({ cents }) => 2 * cents === sumOfAll) ??
     totals.findLast(({ cents }) => payments.some((payment) => payment.cents === cents))
   );
@@ -78,7 +76,8 @@ function settle(totals: Charge[], all: Charge[], payments: Charge[]): Charge | u
 
 /** What a mail says was charged, from its folded rows. */
 export function chargeOf(rows: Row[]): Charge | undefined {
-  const all = rows.flatMap((_, row) => chargesIn(rows, row));
+  const plain = rows.map((cells) => cells.map((cell) => cell.replace(ASIDE, '')).filter(Boolean));
+  const all = plain.flatMap((_, row) => chargesIn(plain, row)).slice(0, MOST_SUMS);
   const whole = all.filter(({ label, cents }) => cents !== 0 && !PARTIAL.test(label));
   const [totals = [], ...lesser] = LABELS.map((_, rank) =>
     whole.filter(({ label }) => LABELS.findIndex((words) => words.test(label)) === rank)

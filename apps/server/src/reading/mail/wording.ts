@@ -19,14 +19,14 @@ export const PURCHASE = anyOf(
   'confirmation (?:de |d.|pour )(?:votre |ta |ton )?(?:commande|paiement|achat|reservation|voyage)',
   'merci (?:\\w+ )?(?:pour|de) (?:votre|ta|ton) (?:commande|achat|paiement|reglement|reservation|don)',
   '(?:commande|paiement|reservation)(?: \\S+){0,4} (?:confirmee?|validee?|enregistree?|acceptee?|effectuee?)',
-  'vous avez (?:paye|\\w+ un paiement)'
+  "vous avez (?:paye|\\w+ un paiement)|merci d'avoir (?:commande|achete|voyage|reserve)"
 );
 
 /** What only a mail about a real sale holds, though a shipping notice does too. */
 export const SALE_DETAILS = anyOf(
   '(?:order|receipt|invoice|confirmation|transaction|booking|ticket|trip) ?(?:#|no\\.|number|id|code|reference)',
   '(?:order|payment|billing|purchase) (?:details|summary|method|information)',
-  '(?:paid|charged|billed) (?:with|by|to|on)|(?:amount|total) (?:paid|charged)|ending in',
+  '(?:paid|charged|billed) (?:with|by|to|on)|(?:amount|total) (?:paid|charged)|ending in|(?:visa|mastercard|amex|card|carte)\\W+(?:x+\\W*)?\\d{4}',
   '(?:numero|n°|reference|recapitulatif) de (?:votre |la )?(?:commande|transaction|reservation|dossier)',
   'commande n(?:°|o)|(?:moyen|mode) de (?:paiement|reglement)|(?:paye|regle) (?:par|le|avec)'
 );
@@ -39,14 +39,16 @@ export const PROMOTION = anyOf(
 
 export const BASKET = anyOf(
   '(?:in|to|view|saved) (?:your|my) (?:shopping )?(?:cart|basket|bag)|your (?:cart|basket)|(?:return|back) to (?:cart|checkout)',
-  '(?:complete|finish) (?:your |my )?(?:order|purchase|booking|check\\w* ?out)|check ?out now|proceed to checkout|you left something',
-  '(?:votre|mon|ton) panier|(?:finalise[rz]?|termine[rz]) (?:votre|ma|ta) commande'
+  '(?:complete|finish) (?:your |my )?(?:order|purchase|booking|check\\w* ?out)|check ?out now|you left something',
+  '(?:proceed|continue|go) to checkout|(?<=\\n)check ?out(?=\\n|$)|still (?:interested|thinking)',
+  '(?:votre|mon|ton) panier|(?:finalise[rz]?|termine[rz]|reprendre) (?:votre|ma|ta) commande'
 );
 
 export const SHIPPING = anyOf(
-  "(?:has|have|been|was|were|just|we've|order|items?) (?:shipped|dispatched|delivered)|^(?:shipped|dispatched|delivered)[:!]",
-  'on (?:its|the|their) way|out for delivery|(?:shipping|shipment|dispatch|delivery) (?:confirmation|update|noti\\w+)',
+  "(?:has|have|been|was|were|just|we've|it's|order|items?) (?:shipped|dispatched|delivered)|^(?:shipped|dispatched|delivered)[:!]",
+  'on (?:its|the|their) way|is out for delivery|^out for delivery:|(?:shipping|shipment|dispatch|delivery) (?:confirmation|update|noti\\w+)',
   'ready for (?:pick ?up|collection)|(?:package|parcel|order) has arrived',
+  'tracking (?:number|#)|track (?:your |my )?(?:package|shipment|parcel)|numero de suivi|suivre (?:mon|votre) colis',
   "(?:est|ete|etre|commande|colis) (?:expediee?s?|livree?s?)|(?:est|sont) en (?:route|chemin|cours de livraison)|(?:avis|confirmation) d'expedition"
 );
 

@@ -23,7 +23,6 @@ const PYTHON_PACKAGES = [
   'chompjs',
   'deprecated',
   'pycryptodomex',
-  'pyjwt',
   'python-jose',
   'schwifty',
   // Some modules post bytes as JSON, which requests can do only through this.
