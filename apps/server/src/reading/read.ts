@@ -14,6 +14,9 @@ const MOST_CHARACTERS = 200_000;
 // A shop sign or a logo's slogan has fewer.
 const WORDS_OF_A_DOCUMENT = 40;
 const MOST_OF_A_PAGE = 0.6;
+// A long text with none of these may come from a font whose letters are in an order of its own.
+const LONG_TEXT = 500;
+const EVERYDAY_WORDS = /\b(?:the|and|for|your|total|date|les|des|pour|votre|und|der|van|del)\b/i;
 
 /** An e-invoice's own data comes before what its page seems to say. */
 function withInvoice(seen: Fields, invoice: EInvoice): Fields {
@@ -49,8 +52,10 @@ const foundIn = (fields: Fields): Partial<Fields> =>
   );
 
 /** What a PDF's text lacks may be in a picture: a name in a logo, or all of a scan that a scanner misread. */
-function hidesFields({ source, sheets: [first] }: Pages, { kind, fields }: Reading): boolean {
-  if (source !== 'text' || kind !== 'document' || !first?.pictured) return false;
+function hidesFields({ source, sheets: [first] }: Pages, { kind, fields, text }: Reading): boolean {
+  if (source !== 'text' || kind !== 'document') return false;
+  if (fields.type === 'other' && text.length > LONG_TEXT && !EVERYDAY_WORDS.test(text)) return true;
+  if (!first?.pictured) return false;
   if (fields.type === 'identity') return fields.expiresOn === null;
   if (fields.type === 'other' && fields.amountCents === null)
     return first.pictured > MOST_OF_A_PAGE;
@@ -71,7 +76,14 @@ export async function readWithOcr({ bytes, hints }: ReadRequest): Promise<Readin
   const reading = interpret(pages, hints);
   if (!hidesFields(pages, reading)) return reading;
   const written = foundIn(reading.fields);
-  const seen = foundIn(readPages([await scanFirstPage(bytes)], hints ?? {}).fields);
-  const seesMore = Object.keys(seen).length > Object.keys(written).length + 1;
-  return { ...reading, fields: { ...reading.fields, ...seen, ...(!seesMore && written) } };
+  const scanned = interpret({ source: 'scan', sheets: [await scanFirstPage(bytes)] }, hints);
+  const seen = foundIn(scanned.fields);
+  const isTextPoor = Object.keys(seen).length > Object.keys(written).length + 1;
+  return isTextPoor
+    ? {
+        ...reading,
+        text: `${scanned.text}\n${reading.text}`,
+        fields: { ...reading.fields, ...seen },
+      }
+    : { ...reading, fields: { ...scanned.fields, ...written } };
 }

@@ -29,8 +29,9 @@ export function launch(memoryBytes: number, niceness: number): ChildProcess {
     // It takes about a third off a reader's memory.
     execArgv: [...execArgv, '--optimize-for-size'],
     // A reader parses strangers' files: it gets none of the server's settings, and cannot log.
-    // Past this threshold, libvips would unpack a picture into a temporary file.
-    env: { VIPS_DISC_THRESHOLD: '100g' },
+    // Past this threshold, libvips would unpack a picture into a temporary file. With
+    // an arena for each thread, glibc would keep much of what they free.
+    env: { VIPS_DISC_THRESHOLD: '100g', MALLOC_ARENA_MAX: '2' },
     stdio: 'ignore',
     serialization: 'advanced',
   });

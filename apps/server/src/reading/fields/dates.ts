@@ -38,7 +38,7 @@ const FORMS = [
   String.raw`(?<year>20\d\d)[-/.](?<month>\d\d?)[-/.](?<day>\d\d?)`,
   String.raw`(?<first>\d\d?) ?(?<mark>[-/.]) ?(?<second>\d\d?) ?\k<mark> ?${YEAR}`,
   String.raw`${DAY}[-./ ]{0,2}(?:de |of )?(?<name>${MONTH})[-.,/ ]{0,3}(?:de )?(?<year>(?:19|20)\d\d|(?<=[-/])\d\d|\d\d(?=$| \d\d?:))`,
-  String.raw`(?<name>${MONTH})[-./]? ?${DAY}[-,./' ]{1,3}(?<year>(?:19|20)\d\d|(?<=, |')\d\d(?![:,.]))`,
+  String.raw`(?<name>${MONTH})[-./]? ?${DAY}[-,./' ]{1,3}(?<year>(?:19|20)\d\d|(?<=, |['/])\d\d(?![:,.]))`,
 ].map((form) => new RegExp(String.raw`(?<!\d|\d[-/.])${form}(?!\d|[/.]\d)`, 'g'));
 
 type Parts = Partial<Record<string, string>>;

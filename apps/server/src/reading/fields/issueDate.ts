@@ -14,7 +14,7 @@ const LABEL_WEIGHTS: Record<Label, number> = {
   asOf: 6,
   title: 5,
   paid: 4.5,
-  ordered: 4,
+  ordered: 4.4,
   printed: 3.5,
   departure: 3,
   none: 1.5,
@@ -45,12 +45,13 @@ function tidy(label: string): string {
 }
 
 function labelIn(text: string | undefined): Label | undefined {
-  const halves = withHalves(text ?? '').map(tidy);
-  // Of a sentence, only the last words speak of the date.
-  const ends = halves.map((half) => half.slice(-LABEL_CHARACTERS).replace(/.*\d/, ''));
-  return LABELS.find((label) =>
-    (label === 'other' ? ends : halves).some((half) => DATE_LABELS[label].test(half))
-  );
+  const labels = withHalves(text ?? '').flatMap((written) => {
+    const half = tidy(written);
+    // Of a sentence, only the last words speak of the date.
+    const end = half.slice(-LABEL_CHARACTERS).replace(/.*\d/, '');
+    return LABELS.find((label) => DATE_LABELS[label].test(label === 'other' ? end : half)) ?? [];
+  });
+  return labels.includes('issued') ? 'issued' : LABELS.find((label) => labels.includes(label));
 }
 
 /** The label of a date that stands alone in its cell: on its left, or above. */

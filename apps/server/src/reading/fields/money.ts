@@ -77,6 +77,8 @@ export function currenciesIn(folded: string): string[] {
 }
 
 const DECLARED = new RegExp(`(?:devise|currency|wahrung|amounts (?:are )?in)[ :|]+${CURRENCY}`);
+// Unlike these, some codes are words too.
+const PLAIN_CODES = /\b(?:eur(?:os?)?|usd|gbp|chf|cad|aud|nzd|sgd|hkd|mxn|inr)\b/g;
 const DOLLARS = ['USD', 'CAD', 'AUD', 'NZD', 'SGD', 'HKD', 'MXN'];
 
 function commonest(codes: string[]): string | undefined {
@@ -84,11 +86,18 @@ function commonest(codes: string[]): string | undefined {
   return [...new Set(codes)].sort((a, b) => count(b) - count(a))[0];
 }
 
-/** The currency of a total: the one beside it, or declared, or most used, or that of the country. */
+/** The currency of a total: the one beside it, or beside most amounts, or named, or the country's. */
 export function currencyOf(written: string | undefined, document: string): string | null {
-  const named = currenciesIn(DECLARED.exec(document)?.[0] ?? document);
   const local = countryOf(document)?.currency;
-  const code = written ?? commonest(named) ?? local ?? null;
-  if (code !== '$') return code;
+  const named = currenciesIn(
+    (DECLARED.exec(document) ?? document.match(PLAIN_CODES) ?? []).join(' ')
+  );
+  const code =
+    written ??
+    commonest(amountsIn(document).flatMap(({ currency }) => currency ?? [])) ??
+    commonest(named) ??
+    local ??
+    commonest(currenciesIn(document.replace(/[a-z]/g, '')));
+  if (code !== '$') return code ?? null;
   return [...named, local].find((other) => other && DOLLARS.includes(other)) ?? 'USD';
 }

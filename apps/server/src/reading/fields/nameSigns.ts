@@ -2,6 +2,7 @@ import { areClose } from './labels';
 import { amountsIn } from './money';
 import { nameIn, nameOpening } from './names';
 import {
+  BANKS,
   BUYER,
   CIVILITY,
   CONTACT,
@@ -34,7 +35,7 @@ const LETTERHEAD_ROWS = 8;
 const LETTERHEAD_DEPTH = 0.12;
 const UNDER_THE_TOP = 0.85;
 const LEGIBLE = 0.6;
-const LOGO = 1.4;
+const LOGO = 1.25;
 
 const isAddress = ({ folded }: Cell): boolean => STREET.test(folded) || POSTCODE.test(folded);
 
@@ -75,7 +76,8 @@ function* labelled(cell: Cell, isPayslip: boolean): Generator<Sighting> {
   // A short word is a label only with its colon.
   if (label.length < 4 && label === cell.folded && label !== 'to') return;
   if ((isPayslip ? EMPLOYER : SELLER).test(label)) yield [namesAfter(cell)[0], 'seller'];
-  if (PAYEE.test(label) && !isPayslip) yield [namesAfter(cell)[0], 'payee'];
+  if (PAYEE.test(label) && !isPayslip)
+    yield [namesAfter(cell).find((name) => !BANKS.test(name)), 'payee'];
   if (BUYER.test(label)) for (const name of namesAfter(cell)) yield [name, 'buyer'];
   if (CIVILITY.test(cell.folded))
     for (const other of [cell.above, cell.below])
@@ -101,10 +103,21 @@ function* inSentence(text: string, cell?: Cell): Generator<Sighting> {
     : [over.map(({ text }) => nameIn(text)).find(Boolean), 'legalNotice', 0.6];
 }
 
+/** A logo's words may be stacked, and a long name wraps. */
+function nameOverTwoLines(cell: Cell): string | undefined {
+  const { below } = cell;
+  if (!below || !areClose(cell, below) || isAddress(below) || below.folded.includes(cell.folded))
+    return undefined;
+  const isStacked = Math.min(cell.prominence, below.prominence) > LOGO;
+  return isStacked || / (?:&|and|of|de|et)$/.test(cell.folded)
+    ? nameIn(`${cell.text} ${below.text}`)
+    : undefined;
+}
+
 function* byPlace(cells: Cell[]): Generator<Sighting> {
   let rank = 0;
   for (const cell of cells.filter(({ page, confidence }) => page === 1 && confidence > LEGIBLE)) {
-    const name = nameIn(cell.text);
+    const name = nameOverTwoLines(cell) ?? nameIn(cell.text);
     // Only a logo has no capital.
     if (!name || (name === name.toLowerCase() && cell.prominence < LOGO)) continue;
     if (isTown(cell) || isInForm(cell)) continue;

@@ -1,6 +1,6 @@
 import { Issuer } from '@docvault/protocol';
 
-import { datesIn } from './dates';
+import { MONTH } from './dates';
 import { BUYER, CIVILITY, COMMON_WORDS, FORMS, NOT_A_NAME, SELLER, STREET } from './wording/names';
 import { TITLES } from './wording/types';
 import { LEGAL_FORMS } from '../basics/legalForms';
@@ -10,8 +10,8 @@ const AFTER_THE_NAME = new RegExp(
   `(?:,(?! ?(?:${FORMS})\\b)| [|•·–—-] | ?[(#]| P\\.? ?O\\.? Box| \\d{3}).*`,
   'i'
 );
-const TITLE_AT_AN_END =
-  /^(?:tax )?(?:invoice|facture|receipt) (?=\p{Lu})| (?:tax )?(?:invoice|facture|receipt)$/iu;
+const NOT_PART_OF_IT =
+  /^(?:tax )?(?:invoice|facture|receipt) (?=\p{Lu})| (?:(?:tax )?(?:invoice|facture|receipt)|service (?:clients?|abonnés?)|customer (?:service|care)|payments?(?: center| processing)?)$/iu;
 const CAPITALISED = new RegExp(
   String.raw`^(?:the )?((?:[\p{Lu}\d][\p{L}\d&'’.+-]*|\p{Ll}\p{Lu}\p{L}+)(?:,? (?:(?:of|and|&|de|du|des|la|et) )*\p{Lu}[\p{L}\d&'’.+-]*)*)`,
   'u'
@@ -20,7 +20,8 @@ const SENTENCE_GOES_ON =
   /(?<=\p{L}{4})\.(?: .*|$)| (?:AND (?:MAIL|SEND|RETURN)|FOR|AT|IN|OR|TO|ON|ALL RIGHTS|All [Rr]ights|All$)\b.*/u;
 const UNTELLING = new Set([...LEGAL_FORMS, 'the', 'company', 'and', 'et', 'com', 'mon']);
 const PLAIN_WORD = /(?<!\S)\p{Ll}{4,}/gu;
-const SITE = /\.(?:com|net|org|gov|fr)$/;
+const DAY_OR_MONTH = new RegExp(`\\d\\W\\d\\d?\\W\\d|\\d\\W?${MONTH}|${MONTH}(?:\\W*\\d|$)`);
+const SITE = /\.(?:com|net|org|gov|fr)(?:$|\/)/;
 const MOST_WORDS = 8;
 // More make a sentence.
 const MOST_PLAIN_WORDS = 2;
@@ -47,7 +48,7 @@ function isName(text: string): boolean {
       rule.test(folded)
     ) &&
     !SITE.test(text) &&
-    datesIn(folded).length === 0
+    !DAY_OR_MONTH.test(folded)
   );
 }
 
@@ -57,7 +58,7 @@ export function nameIn(line: string | undefined): string | undefined {
     ?.replace(/[®™©*"“”]/g, '')
     .replace(/^[^\p{L}\d]+/u, '')
     .replace(AFTER_THE_NAME, '')
-    .replace(TITLE_AT_AN_END, '')
+    .replace(NOT_PART_OF_IT, '')
     .replace(/(?:[\s,;!&–—-]|(?<=\.) \d+)+$/, '');
   const name = Issuer.safeParse(bare).data;
   return name && isName(name) ? name : undefined;

@@ -16,6 +16,7 @@ export interface Sum {
 }
 
 const LONGEST_ROW = 8;
+const HIGHEST_TAX = 1.28;
 const LONGEST_HEADING = 60;
 // A code or a speck beside an amount, which does not make it part of a sentence.
 const STRAY_LETTERS = 3;
@@ -26,7 +27,14 @@ const hasWords = (folded: string): boolean =>
   /[a-z]{2}/.test(wordingOf(folded).replace(/\b(?:ttc|cr)\b/, ''));
 const isFigure = ({ folded }: Cell): boolean => !hasWords(folded) && amountsIn(folded).length === 1;
 
-/** Of a row such as "Total 100.00 20.00 120.00", the sum that the others add up to, or else the last. */
+/** Of a row such as "100.00 20.00 120.00", the sum of the others or the one with tax; else either end. */
+function totalsOfRow(sizes: number[]): number[] {
+  const [first = 0, last = 0] = [sizes[0], sizes.at(-1)];
+  const whole = sizes.find((size) => size * 2 === addUp(sizes));
+  if (whole !== undefined) return [whole];
+  return first <= last && last <= first * HIGHEST_TAX ? [last] : [first, last];
+}
+
 function speaksForRow(money: Money, label: Cell, takesFirst: boolean): boolean {
   const following = walk(label, 'after', LONGEST_ROW);
   const end = following.findIndex(({ folded }) => hasWords(folded));
@@ -37,14 +45,12 @@ function speaksForRow(money: Money, label: Cell, takesFirst: boolean): boolean {
       ({ currency }, _, [first]) => !currency || !first?.currency || currency === first.currency
     )
     .map(({ cents }) => Math.abs(cents));
-  const chosen = takesFirst
-    ? sizes[0]
-    : (sizes.find((size) => size * 2 === addUp(sizes)) ?? sizes.at(-1));
-  return chosen === undefined || chosen === Math.abs(money.cents);
+  const chosen = takesFirst ? sizes.slice(0, 1) : totalsOfRow(sizes);
+  return sizes.length === 0 || chosen.includes(Math.abs(money.cents));
 }
 
 /** The cell over a figure, as in a box of totals, unless it heads a whole column of them. */
-function headingOf(figure: Cell): Cell | undefined {
+function headingOf(figure: Cell, takesFirst: boolean): Cell | undefined {
   const { above, below } = figure;
   if (!above || headsItems(above) || above.folded.length > LONGEST_HEADING) return undefined;
   if (amountsIn(above.folded).length > 0 || (above.after && isFigure(above.after)))
@@ -56,7 +62,7 @@ function headingOf(figure: Cell): Cell | undefined {
     isFigure(below) &&
     areClose(figure, below) &&
     figuresOf(below) >= Math.min(figuresOf(figure), 3);
-  return isRowOfMany ? undefined : above;
+  return isRowOfMany && !takesFirst ? undefined : above;
 }
 
 /** A narrow receipt may have no room for a label and its figure on one line. */
@@ -97,7 +103,7 @@ function labelsOf(
     labelOnLineBefore(cell, previous);
   const isOwn =
     beside && amountsIn(beside.folded).every(({ end }) => end < beside.folded.length - 4);
-  const heading = headingOf(cell);
+  const heading = headingOf(cell, takesFirst);
   const around = [
     ...(isOwn && speaksForRow(money, beside, takesFirst) ? readingsOf(beside) : []),
     ...(heading ? readingsOf(heading) : []),

@@ -25,7 +25,7 @@ const WEIGHTS = {
   large: 1,
   largest: 1,
   onFirstPage: 2,
-  onLaterPageOnly: -5,
+  onLaterPageOnly: -7,
   isTax: -4,
   wasDueBefore: -9,
   isPart: -9,
@@ -42,6 +42,14 @@ const SURE_PRINT = 0.8;
 const OWN_TOTALS: Role[] = ['gross', 'current', 'total', 'someTotal', 'net'];
 const NAMED_TOTALS: Role[] = ['gross', 'current', 'due'];
 const TOTALS: Role[] = [...NAMED_TOTALS, 'total'];
+
+/** A scanned figure that nothing repeats, if OCR was unsure of it or it is below its own subtotal. */
+function isDoubtful([only, ...others]: Sum[], ledger: Ledger): boolean {
+  if (!only || others.length > 0 || only.cell.confidence === 1) return false;
+  const isBelowNet =
+    ledger.of('net').some((net) => net > only.size) && ledger.of('discount').length === 0;
+  return only.cell.confidence < SURE_PRINT || isBelowNet;
+}
 
 function signsOf(size: number, ledger: Ledger, document: string): Signs<typeof WEIGHTS> {
   const mentions = ledger.mentions(size);
@@ -83,8 +91,7 @@ function signsOf(size: number, ledger: Ledger, document: string): Signs<typeof W
         (other) => ledger.isBalanceAfter(size, other) && !ledger.of('due').includes(other)
       ) ||
       (isOnlyDue && !netPlusTax && (carried > 0 || INSTALMENTS.test(document))),
-    doubtfulPrint:
-      !netPlusTax && !addsUp && mentions.length === 1 && mentions[0]!.cell.confidence < SURE_PRINT,
+    doubtfulPrint: !netPlusTax && !addsUp && isDoubtful(mentions, ledger),
   };
 }
 

@@ -72,7 +72,10 @@ function phraseOf(chain: Run[]): Phrase {
   };
 }
 
-/** OCR makes short, doubtful words out of grain and creases. */
+/** OCR makes short, doubtful words out of grain, creases and the emblem of a logo. */
+const isSpeck = ({ text, confidence = 1 }: Run): boolean =>
+  confidence < SURE && /^[^\d\p{Sc}<]{1,2}$/u.test(text);
+
 function isLegible({ text, confidence }: Phrase): boolean {
   if (confidence === 1) return text !== '';
   return (
@@ -83,7 +86,7 @@ function isLegible({ text, confidence }: Phrase): boolean {
 /** Rebuilds a page's lines from positions, since a PDF may draw its text in any order. */
 export function linesOf(runs: Run[]): Phrase[][] {
   const lines: Phrase[][] = [];
-  const phrases = chainsOf(runs).map(phraseOf);
+  const phrases = chainsOf(runs.filter((run) => !isSpeck(run))).map(phraseOf);
   for (const phrase of phrases.filter(isLegible).sort((a, b) => a.y - b.y)) {
     const line = lines.at(-1);
     const first = line?.[0];

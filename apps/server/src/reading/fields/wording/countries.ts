@@ -27,7 +27,7 @@ export const COUNTRIES: Country[] = [
       ),
       new RegExp(`[a-z], (?:${STATES}),? \\d{5}(?!\\d)`),
       /(?:\(\d{3}\) ?|(?<![\d.-])(?:1-)?\d{3}[-.])\d{3}[-.]\d{4}(?![\d-])/,
-      anyOf('united states|usa|sales tax|make checks?'),
+      anyOf('united states|usa|sales tax|make checks?|medicare|fica|401 ?k|therms'),
     ],
   },
   {

@@ -8,7 +8,7 @@ const NUMBERED = '(?: [^ ]+){0,5} (?:du|en date du|dated?|of|vo[mn]|van)';
 export const DATE_LABELS = {
   other: anyOf(
     'prochaine?|precedente?|derniere?|origine|initiale|acompte|echeance|limite|avant|naissance|validite|valable|expir[a-z]*',
-    "jusqu'au|depuis|entree|anciennete|embauche|livraison|prelev[a-z]*|engagement|releve (?:du|le)|loi|decret",
+    "jusqu'au|depuis|entree|anciennete|embauche|livraison|prelev[a-z]*|engagement|loi|decret",
     'next|previous|prior|last|original|due|by|before|after|since|until|birth|dob|hire|valid|exp|read(?:ing)?|deliver[a-z]*|arriv[a-z]*',
     'deducted|debited|withdrawn?|draft(?:ed)?|(?:auto|direct) ?pay|start(?:ing|s)?|begin(?:ning|s)?'
   ),
@@ -33,7 +33,7 @@ export const DATE_LABELS = {
   ),
   plain: whole(
     "date|dated|date ?(?:/|&|and|et) ?(?:time|heure)|datum|fecha|data|le|(?:fait )?a [a-z' -]{2,30},? le|fait le|[a-z' -]{2,30}, (?:le|den)",
-    `devis${NUMBERED}`
+    `(?:devis|n[o°])${NUMBERED}`
   ),
   title: whole(
     '(?:facture|avoir|recu|devis|(?:tax )?invoice|receipt|credit note|statement)(?: (?:n[o°]|#)? ?[^ ]*\\d[^ ]*)?'

@@ -6,7 +6,8 @@ const list = (names: string): string[] => names.trim().split(/\s*[,\n]\s*/);
  */
 export const WELL_KNOWN = list(`
   Direction générale des Finances publiques=DGFiP=impots=Finances publiques, Assurance Maladie=ameli, France Travail
-  Internal Revenue Service=IRS, Social Security Administration, Franchise Tax Board, HMRC=HM Revenue, Canada Revenue Agency
+  FranceConnect, CAF=Caisse d'allocations familiales, Pôle emploi
+  Internal Revenue Service=IRS=Department of the Treasury, Social Security Administration, Franchise Tax Board, HMRC=HM Revenue, Canada Revenue Agency
 
   EDF=Électricité de France, Engie, GDF Suez, TotalEnergies, Direct Énergie, ekWateur, Enercoop, Vattenfall, Mint Énergie
   Ohm Énergie, Gaz de Bordeaux, Butagaz, Antargaz, Primagaz, Veolia, Saur, Eau de Paris, Lyonnaise des Eaux

@@ -7,7 +7,7 @@ export const FORMS = LEGAL_FORMS.map((form) => [...form].join('\\.?')).join('|')
 /** Labels over folded text, up to their colon. */
 export const SELLER = whole(
   'de|vendeur|vendu par|emetteur|emis par|expediteur|fournisseur|prestataire|bailleur|assureur',
-  'seller|sold by|vendor|merchant|(?:bill(?:ed)? |invoice |receipt )?from|(?:bill )?issued by|billed by|service provider',
+  'seller|sold by|vendor|merchant|(?:bill(?:ed)? |invoice |receipt )?from|(?:bill )?issued by|billed by|.*provided by|service provider',
   'verkaufer|lieferant|rechnungsersteller'
 );
 export const EMPLOYER = whole(
@@ -25,6 +25,8 @@ export const BUYER = whole(
   'a|pour|acheteur|destinataire|titulaire(?: du contrat)?|locataire|salarie|employe|assure|facturee?r? a|adressee? a|livree? a|nom du client',
   'adresse de (?:facturation|livraison)|lieu de consommation|kaufer.*|kunde'
 );
+/** A payment goes to the issuer through these. */
+export const BANKS = /bank\b|banque|lockbox|morgan|wells fargo/i;
 export const CIVILITY =
   /^(?:m|mr|mrs|ms|miss|mme|mlle|monsieur|madame|herr|frau|attn|c\/o|dear|cher|chere)\b[.: ]/;
 
@@ -62,7 +64,7 @@ export const NOT_A_NAME = anyOf(
   'votre|vos|vous|nous|your|you|we|us|our|this|is|are|will|original|duplicata|copy|paid|payee?|payments?|paiement|description|designation',
   'details?|informations?|summary|account|statement|period|periode|eur|usd|gbp|address|adresse|charges?|usage|order|commande|qty|quantity',
   'policy|declarations?|notice|cashier|server|terms|conditions|sample|specimen|confidential|signature|contact|messages?|nom|name|objet',
-  'issued|filed|application|terminal|id|loi|remise|visit|call|effective|subject|purchase'
+  'issued|filed|application|terminal|id|loi|remise|visit|call|effective|subject|purchase|from|dept|box'
 );
 /** Nor is it only these. */
 export const COMMON_WORDS = new RegExp(
@@ -77,7 +79,7 @@ export const COMMON_WORDS = new RegExp(
 
 export const STREET = new RegExp(
   `^\\d+\\w?,? (?:.* )?${anyOf('rue|avenue|av|ave|boulevard|bd|blvd|chemin|route|place|quai|allee|impasse|zone|street|st|road|rd|drive|dr|lane|ln|way|pkwy|parkway|hwy|court|ct').source}` +
-    '|^(?:p\\.? ?o\\.? box|box|bp|tsa|cs) ?\\d|^(?:rue|avenue|boulevard|chemin|route|place|zone|z[ai]c?|suite) '
+    '|^(?:p\\.? ?o\\.? box|box|bp|tsa|cs) ?\\d|^(?:rue|avenue|boulevard|chemin|route|place|zone|z[ai]c?|suite|units?) '
 );
 export const POSTCODE = new RegExp(
   `(?:^|[,-] ?)\\d{5}(?:$| [a-z])|\\b(?:${STATES})[.,]* \\d{5}\\b|\\b[a-z]{1,2}\\d\\w? \\d[a-z]{2}\\b|\\b[a-z]\\d[a-z] ?\\d[a-z]\\d\\b|^\\d{4} [a-z]{2,}`

@@ -150,10 +150,7 @@ export const PAYSLIP_RULES: Rules = [
 ];
 
 // Policies and tax forms are full of totals that nobody pays.
-const NAMED_TOTALS = BILL_RULES.map(([role, rule]): Rules[number] => [
-  role === 'total' ? 'someTotal' : role,
-  rule,
-]);
+const NAMED_TOTALS = BILL_RULES.filter(([role]) => role !== 'total' && role !== 'someTotal');
 
 export const INSURANCE_RULES: Rules = [
   ['aside', anyOf('vehicle \\w?$|discounts?|limits?|deductible|franchise|subtotal')],

@@ -93,7 +93,7 @@ export const VOCABULARY: Record<Genre, RegExp[]> = {
   ),
   invoice: terms(
     "avis d'echeance; loyer; total ttc|montant ttc|t\\.t\\.c; total ht|montant ht|hors taxes?; tva; a payer|a regler; (?:n°|no|numero) de (?:la )?facture|facture n[o°]?; date de factur[a-z]+|facture du",
-    'carte bancaire|especes|cb; votre visite|caisse; sub ?-?total|sous-total; (?:amount|balance|total) due; (?:invoice|receipt) (?:number|no|#|date)|bill(?:ing)? date',
+    'carte bancaire|especes|cb; visite|caisse|a bientot; \\d\\d:\\d\\d; table ?\\d+|thank you; sub ?-?total|sous-total; (?:amount|balance|total) due|pay this amount; statement date; (?:invoice|receipt) (?:number|no|#|date)|bill(?:ing)? date',
     'sales tax|vat|gst; due date|pay by; (?:current|new) charges; previous (?:balance|bill); kwh|meter; visa|master ?card|amex|cash; cashier|server|gratuity; qty|unit price; billing period'
   ),
   boilerplate: [],
