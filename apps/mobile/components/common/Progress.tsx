@@ -19,7 +19,8 @@ export function Progress({ label, value, tone = 'accent' }: ProgressProps): Reac
       <ProgressBar
         aria-label={label}
         aria-valuenow={value === undefined ? undefined : Math.round(value * 100)}
-        progress={value}
+        // With `progress`, a bar that keeps moving would be drawn again at every frame.
+        animatedValue={value}
         indeterminate={value === undefined}
         color={useColors()[tone]}
         style={{ height: 8, borderRadius: 4 }}

@@ -1,8 +1,9 @@
+import { inBatches } from '@docvault/core';
 import type { DrivePlatform } from '@docvault/core/drive';
 import { Failure, KiB, MiB } from '@docvault/protocol';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
-import { clear, createStore, del, get, set } from 'idb-keyval';
+import { clear, createStore, delMany, get, setMany } from 'idb-keyval';
 
 /** A browser gives each stored Blob a file of its own, which costs more than so few bytes do. */
 const KEPT_AS_BYTES = 64 * KiB;
@@ -22,6 +23,8 @@ async function hashOf(blob: Blob): Promise<string> {
 /** The picked File goes into IndexedDB, so that the queue survives a reload. */
 export function drivePlatform(userId: string): DrivePlatform {
   const store = createStore(`outbox-${userId}`, 'files');
+  // A transaction costs far more than a small file in it does.
+  const put = inBatches((copies: [string, Copy][]) => setMany(copies, store));
 
   async function stored(id: string, otherwise: 'notCopied' | 'sourceMissing'): Promise<Copy> {
     return (await get<Copy>(id, store)) ?? Promise.reject(new Failure(otherwise));
@@ -32,7 +35,7 @@ export function drivePlatform(userId: string): DrivePlatform {
       async keep(id, { blob }) {
         if (!blob) return asBlob(await stored(id, 'notCopied')).size;
         try {
-          await set(id, blob.size <= KEPT_AS_BYTES ? await blob.arrayBuffer() : blob, store);
+          await put([id, blob.size <= KEPT_AS_BYTES ? await blob.arrayBuffer() : blob]);
           return blob.size;
         } catch (error) {
           const isFull = error instanceof DOMException && error.name === 'QuotaExceededError';
@@ -51,7 +54,7 @@ export function drivePlatform(userId: string): DrivePlatform {
       },
       sha256: async ({ id = '', blob }) =>
         hashOf(blob ?? asBlob(await stored(id, 'sourceMissing'))),
-      drop: (id) => del(id, store),
+      drop: inBatches((ids: string[]) => delMany(ids, store)),
       clear: () => clear(store),
     },
   };

@@ -2,9 +2,9 @@
  * Runs `task` one at a time. Calls made during a run share one further run, so each caller waits
  * for a run that started after it asked.
  */
-export function coalesce(task: () => Promise<void>): () => Promise<void> {
+export function coalesce<Result>(task: () => Promise<Result>): () => Promise<Result> {
   let last: Promise<unknown> = Promise.resolve();
-  let waiting: Promise<void> | undefined;
+  let waiting: Promise<Result> | undefined;
   return () => {
     if (!waiting) {
       waiting = last.then(() => {
@@ -14,5 +14,17 @@ export function coalesce(task: () => Promise<void>): () => Promise<void> {
       last = waiting.catch(() => undefined);
     }
     return waiting;
+  };
+}
+
+/** The same for a task with an argument: each run takes those of all the calls that share it. */
+export function inBatches<Item>(
+  task: (items: Item[]) => Promise<void>
+): (item: Item) => Promise<void> {
+  const items: Item[] = [];
+  const run = coalesce(() => task(items.splice(0)));
+  return (item) => {
+    items.push(item);
+    return run();
   };
 }

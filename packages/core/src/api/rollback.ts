@@ -1,7 +1,7 @@
 import { SECOND, Stamp, stamps } from '@docvault/protocol';
 import { z } from 'zod';
 
-import { coalesce } from './coalesce';
+import { coalesce, inBatches } from './coalesce';
 import type { StampKeeper } from './transport';
 import type { KeyValueStore, Platform } from '../basics/platform';
 
@@ -41,6 +41,18 @@ function isLater(given: string, held: string): boolean {
   return next !== undefined && (next.sessionId !== last?.sessionId || next.count > last.count);
 }
 
+interface Heard {
+  timesWhenSent: number;
+  answer: string;
+}
+
+function afterHearing(known: Known, { timesWhenSent, answer }: Heard): Known {
+  // Calls that were under way together all bring the same news.
+  if (known.times !== timesWhenSent) return known;
+  if (answer === stamps.wentBack) return { ...known, stamp: stamps.none, times: known.times + 1 };
+  return isLater(answer, known.stamp) ? { ...known, stamp: answer } : known;
+}
+
 export function createRollback(
   platform: Platform,
   storage: KeyValueStore,
@@ -67,26 +79,26 @@ export function createRollback(
     await update((known) => ({ settled: { ...known.settled, [area]: times } }));
   };
 
-  async function hear(timesWhenSent: number, answer: string): Promise<void> {
-    const wentBack = answer === stamps.wentBack;
-    await update(({ stamp, times }) => {
-      // Calls that were under way together all bring the same news.
-      if (times !== timesWhenSent) return false;
-      if (wentBack) return { stamp: stamps.none, times: times + 1 };
-      return isLater(answer, stamp) && { stamp: answer };
+  // Calls that go together, as uploads do, share their turns at the device's storage.
+  const readTogether = coalesce(read);
+  const hear = inBatches(async (replies: Heard[]) => {
+    await update((known) => {
+      const next = replies.reduce(afterHearing, known);
+      return next !== known && next;
     });
-    if (wentBack) for (const recover of recoveries) recover();
-  }
+    if (replies.some(({ answer }) => answer === stamps.wentBack))
+      for (const recover of recoveries) recover();
+  });
 
   return {
     settle,
     async present() {
-      const { stamp, times } = await read();
+      const { stamp, times } = await readTogether();
       return {
         stamp,
         async hear(answer) {
           // What a full device cannot note now, the next reply says again.
-          if (answer !== stamp) await hear(times, answer).catch(() => undefined);
+          if (answer !== stamp) await hear({ timesWhenSent: times, answer }).catch(() => undefined);
         },
       };
     },

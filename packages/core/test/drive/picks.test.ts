@@ -1,7 +1,13 @@
 import { expect, test, vi } from 'vitest';
 
 import { createPhone, phoneAndServer } from './phone';
-import { openVersions, uploadsIn, uploadsNamed, type ClashChoice } from '../../src/drive';
+import {
+  mostTelling,
+  openVersions,
+  uploadsIn,
+  uploadsNamed,
+  type ClashChoice,
+} from '../../src/drive';
 
 type Phone = Awaited<ReturnType<typeof createPhone>>;
 
@@ -43,6 +49,13 @@ test.each([
   const outcome = await pick(phone, { a: 'A2', B: 'B2', same: 'S', new: 'N' }, choice);
   expect(outcome).toMatchObject({ asked: [['a', 'b']], unchanged: 1 });
   expect(await contents(phone)).toEqual({ ...expected, same: 'S', new: 'N' });
+});
+
+test('pending files are listed as synced ones are, with 2 before 10', async () => {
+  const { phone } = await phoneAndServer();
+  phone.device.setNetwork({ online: false });
+  await pick(phone, { 'file 10': '', 'file 2': '' });
+  expect(mostTelling(phone.uploads)).toMatchObject([{ name: 'file 2' }, { name: 'file 10' }]);
 });
 
 test('a question that gets no answer uploads nothing', async () => {

@@ -1,6 +1,6 @@
 import type { QueuedUpload } from './records';
 import { fold } from '../../basics/text';
-import { hasWords } from '../basics/names';
+import { hasWords, sortKey } from '../basics/names';
 import type { DriveTree } from '../listing/tree';
 
 const SHOWN = 30;
@@ -8,8 +8,11 @@ const URGENCY = ['failed', 'uploading', 'preparing', 'pending'] as const;
 
 /** The few that a list shows of a long queue: those that need the user, then those that are moving. */
 export function mostTelling(uploads: QueuedUpload[]): QueuedUpload[] {
-  if (uploads.length <= SHOWN) return uploads;
-  return URGENCY.flatMap((state) => uploads.filter((each) => each.state === state)).slice(0, SHOWN);
+  const orderOf = ({ state, name }: QueuedUpload): string =>
+    (state === 'failed' ? '0' : '1') + sortKey(fold(name));
+  return URGENCY.flatMap((state) => uploads.filter((each) => each.state === state).slice(0, SHOWN))
+    .slice(0, SHOWN)
+    .sort((a, b) => (orderOf(a) < orderOf(b) ? -1 : 1));
 }
 
 /** The uploads that show in a folder. One whose own folder is not made yet shows in the nearest that is. */

@@ -2,6 +2,7 @@ import { Failure, hasCode, type FailureCode } from '@docvault/protocol';
 
 import { createCopier } from './copies';
 import type { Arrival, Deliver } from './delivery';
+import { createGathering } from './gathering';
 import type { QueuedUpload, QueueKind, Records } from './records';
 import { reasonOf, restAfter } from './setbacks';
 import { withdraw } from './transfer';
@@ -41,6 +42,7 @@ export function createRunner(
 ): Runner {
   const copier = createCopier(outbox, ended);
   const turns = new Turns(platform.clock, (id) => (id ? advance(id) : pump()));
+  const arrived = createGathering(platform.clock);
   const working = new Map<string, Promise<void>>();
   const sending = new Map<string, AbortController>();
   const attempts = new Map<string, number>();
@@ -91,9 +93,10 @@ export function createRunner(
       .catch((error: unknown) =>
         hasCode(error, 'sourceMissing') ? withoutCopy(id) : Promise.reject(error)
       );
-    // What is left needs no connection of its own, and is shared with the uploads that end meanwhile.
+    const gathered = arrived.join();
     sending.delete(id);
     pump();
+    await gathered;
     await rules.onSynced(upload, arrival);
     await finish(upload, arrival !== undefined);
   }
@@ -141,11 +144,13 @@ export function createRunner(
   function pump(): void {
     while (isOnline() && sending.size < rules.transfersAtOnce) {
       const id = turns.next(isHeld());
-      if (!id) return;
+      if (!id) break;
       const upload = records.get(id);
       const isDue = upload?.state === 'pending' || upload?.state === 'cancelled';
       if (isDue && !working.has(id) && !turns.isResting(id)) start(upload);
     }
+    // With none in line, there is nothing to wait for.
+    if (sending.size < rules.transfersAtOnce) arrived.release();
   }
 
   async function advance(id: string): Promise<void> {
