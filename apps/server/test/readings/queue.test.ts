@@ -1,11 +1,12 @@
 import { HOUR, MINUTE, SECOND } from '@docvault/protocol';
+import { PDFDocument } from 'pdf-lib';
 import { expect, test, vi } from 'vitest';
 
 import { ReadingQueue } from '../../src/features/readings/queue';
 import { contentRead } from '../../src/features/readings/store';
 import { replaceFile, startWithUser, uploadFile } from '../support/drive';
-import { lockedPdf, numberedInvoice } from '../support/pdfs';
-import { photographed, scanned } from '../support/pictures';
+import { lockedPdf, numberedInvoice, textPdf } from '../support/pdfs';
+import { photo, photographed, scanned } from '../support/pictures';
 
 test('scans and papers get OCR, which fills what the user has not typed; a camera backup gets none', async () => {
   const { server, user } = await startWithUser();
@@ -29,6 +30,16 @@ test('scans and papers get OCR, which fills what the user has not typed; a camer
   });
   const { items } = (await user.get('/search?q=vauclair')).body;
   expect(items.map(({ file }) => file.name).sort()).toEqual(['paper.jpg', 'scan.pdf']);
+});
+
+test('a PDF whose text lacks a field gives the others at once, and is then read closer', async () => {
+  const { user } = await startWithUser();
+  const pdf = await PDFDocument.load(await textPdf(['Facture', ['Total TTC', '12,50 €']]));
+  const logo = await pdf.embedJpg(new Uint8Array(await photo()));
+  pdf.getPage(0).drawImage(logo, { x: 400, y: 780, width: 120, height: 50 });
+  const file = await uploadFile(user, 'bill.pdf', Buffer.from(await pdf.save()));
+  const paper = (await user.post('/papers', { fileId: file.id })).body;
+  expect(paper).toMatchObject({ type: 'invoice', amountCents: 1250, issuer: null, reading: true });
 });
 
 test("a paper follows its file's new content, and says when that needs a password", async () => {

@@ -148,8 +148,9 @@ export async function createPaper(
       throw new ApiError('conflict', 'id: already names another paper');
     const paperId = await insertPaper(context, { id, ownerId, fileId });
     await writeFields(context, ownerId, paperId, given);
-    if (reading.needsOcr || contentId !== file.contentId) await readSoon(context, contentId);
-    else await saveReading(context, file, reading);
+    const wasReplaced = contentId !== file.contentId;
+    if (!wasReplaced) await saveReading(context, file, reading);
+    if (wasReplaced || reading.needsOcr) await readSoon(context, contentId);
     return { id: paperId, formerCents: null };
   });
 }

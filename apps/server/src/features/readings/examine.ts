@@ -62,8 +62,10 @@ export async function examine(
   const bytes = await joined(readContent(context, file));
   const options = { hints: { fileName: file.name }, backlog: effort?.backlog };
   let reading = isPicture ? unreadPicture : await readDocument(context, bytes, options);
-  if (reading.needsOcr && effort?.ocr.includes(format.kind))
-    reading = await readDocument(context, bytes, { ...options, ocr: true });
+  if (reading.needsOcr && effort?.ocr.includes(format.kind)) {
+    const closer = await readDocument(context, bytes, { ...options, ocr: true });
+    if (!closer.problem || !reading.text) reading = closer;
+  }
   if (!isPicture) return reading;
   const takenAt = await context.readers
     .run('takenAt', { bytes }, options)

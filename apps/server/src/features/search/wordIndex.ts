@@ -2,8 +2,8 @@ import { MiB } from '@docvault/protocol';
 
 import { wordsOf } from './words';
 
-/** Past this, further files are found by their names and papers only. */
-const LARGEST_WITH_TEXT = 96 * MiB;
+/** How large an index may be, and still take in each part of another file. */
+const ROOM_FOR = { name: 256 * MiB, paper: 256 * MiB, text: 96 * MiB };
 // What V8 takes to hold one, besides its letters or its words.
 const WORD_BYTES = 80;
 const ENTRY_BYTES = 450;
@@ -18,11 +18,17 @@ export interface Searchable {
   text: string;
 }
 
+// A word in a file is one number. From its high bits down: the shelf of its initial, its place on that
+// shelf, and the part of the file that has it. Sorted, a file's words with one initial lie together.
+const SHELF_SHIFT = 24;
+const PLACE_SHIFT = 2;
+const PART_MASK = 0b11;
+const PARTS = { name: 0, paper: 1, text: 2 };
+
+const shelfOf = (word: string): number => word.charCodeAt(0) % 128;
+
 interface Entry extends Pick<Searchable, 'id' | 'folderId' | 'createdAt'> {
-  /** The numbers of the paper's words, then of the name's, then of the text's. */
-  words: Uint32Array;
-  nameStart: number;
-  textStart: number;
+  words: Int32Array;
 }
 
 export interface Hit {
@@ -31,22 +37,47 @@ export interface Hit {
   inText: number;
 }
 
+function firstAtLeast(sorted: Int32Array, value: number): number {
+  let [low, high] = [0, sorted.length];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (sorted[middle]! < value) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+/** A bit for each part of a file that has one of the shelf's fitting words. */
+function partsWith(words: Int32Array, shelf: number, fits: boolean[]): number {
+  const first = shelf << SHELF_SHIFT;
+  let parts = 0;
+  for (let at = firstAtLeast(words, first); at < words.length; at++) {
+    const word = words[at]!;
+    if (word >> SHELF_SHIFT !== shelf) break;
+    if (fits[(word - first) >> PLACE_SHIFT]) parts |= 1 << (word & PART_MASK);
+  }
+  return parts;
+}
+
 /**
- * The words of one owner's files. A search scans them all, as numbers. An inverted index would take
- * several times the memory, which decides how many users stay warm.
+ * The words of one owner's files, at four bytes each. A search library's inverted index takes
+ * several times that, and memory decides how many users stay warm.
  */
 export class WordIndex {
   sizeBytes = 1;
   readonly #numbers = new Map<string, number>();
+  readonly #shelves: string[][] = [];
   readonly #entries = new Map<string, Entry>();
 
   set({ id, folderId, createdAt, ...file }: Searchable): void {
     this.delete(id);
-    const [paper, name] = [this.#number(file.paper), this.#number(file.name)];
-    const text = this.sizeBytes < LARGEST_WITH_TEXT ? this.#number(file.text) : [];
-    const words = new Uint32Array([...paper, ...name, ...text]);
-    const [nameStart, textStart] = [paper.length, paper.length + name.length];
-    this.#entries.set(id, { id, folderId, createdAt, words, nameStart, textStart });
+    const numbers = new Set<number>();
+    for (const part of ['name', 'paper', 'text'] as const)
+      if (this.sizeBytes < ROOM_FOR[part])
+        for (const word of wordsOf(file[part]))
+          numbers.add((this.#numbers.get(word) ?? this.#learn(word)) | PARTS[part]);
+    const words = new Int32Array([...numbers]).sort();
+    this.#entries.set(id, { id, folderId, createdAt, words });
     this.sizeBytes += ENTRY_BYTES + words.byteLength;
   }
 
@@ -58,36 +89,27 @@ export class WordIndex {
 
   /** The files in which each of `sought` starts a word. */
   find(sought: string[], { withPapers }: { withPapers: boolean }): Hit[] {
+    const hidden = withPapers ? 0 : 1 << PARTS.paper;
     let hits = Array.from(this.#entries.values(), (entry) => ({ entry, inText: 0 }));
     for (const start of sought) {
-      if (hits.length === 0) break;
-      const fits = this.#wordsStarting(start);
+      const shelf = shelfOf(start);
+      const fits = this.#shelves[shelf]?.map((word) => word.startsWith(start)) ?? [];
       hits = hits.filter((hit) => {
-        const { words, nameStart, textStart } = hit.entry;
-        let at = withPapers ? 0 : nameStart;
-        while (at < words.length && !fits[words[at]!]) at++;
-        if (at >= textStart) hit.inText++;
-        return at < words.length;
+        const parts = partsWith(hit.entry.words, shelf, fits) & ~hidden;
+        if (parts === 1 << PARTS.text) hit.inText++;
+        return parts !== 0;
       });
     }
     return hits;
   }
 
-  /** 1 at the number of each such word. */
-  #wordsStarting(start: string): Uint8Array {
-    const fits = new Uint8Array(this.#numbers.size);
-    this.#numbers.forEach((number, word) => (fits[number] = Number(word.startsWith(start))));
-    return fits;
-  }
-
-  #number(text: string): number[] {
-    return [...new Set(wordsOf(text).map((word) => this.#numbers.get(word) ?? this.#learn(word)))];
-  }
-
-  #learn(word: string): number {
-    const number = this.#numbers.size;
+  #learn(slice: string): number {
     // A copy, because V8 keeps the whole text for as long as a slice of it lives.
-    this.#numbers.set(Buffer.from(word).toString(), number);
+    const word = Buffer.from(slice).toString();
+    const shelf = shelfOf(word);
+    const place = (this.#shelves[shelf] ??= []).push(word) - 1;
+    const number = (shelf << SHELF_SHIFT) | (place << PLACE_SHIFT);
+    this.#numbers.set(word, number);
     this.sizeBytes += WORD_BYTES + word.length;
     return number;
   }
