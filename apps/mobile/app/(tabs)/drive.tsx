@@ -56,7 +56,7 @@ export default function DriveScreen(): ReactElement {
         renderItem={renderRow}
         header={
           <>
-            <Title lines={2} title={path.at(-1)?.name ?? t('common.areas.drive')}>
+            <Title cut title={path.at(-1)?.name ?? t('common.areas.drive')}>
               <RoundButton
                 variant="grey"
                 icon={searching ? 'x' : 'search'}

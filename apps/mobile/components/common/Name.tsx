@@ -5,6 +5,7 @@ import { Text } from './Text';
 
 import { unspoken } from '~/utils/accessibility';
 
+/** Those of `Text`. */
 const lineHeights = { title: 34, heading: 24, strong: 22 };
 /** Of an average line, since digits and capitals are wider than most letters. */
 const ENDING_SHARE = 0.85;

@@ -8,17 +8,17 @@ interface TitleProps {
   title: string;
   subtitle?: string;
   /** Cuts a title that the user wrote. */
-  lines?: 2;
+  cut?: boolean;
   /** Round buttons beside the title. */
   children?: ReactNode;
 }
 
-export function Title({ title, subtitle, lines, children }: TitleProps): ReactElement {
+export function Title({ title, subtitle, cut, children }: TitleProps): ReactElement {
   return (
     <View className="gap-1">
       <View className="min-h-11 flex-row items-center gap-2">
         <View className="flex-1">
-          {lines ? <Name variant="title">{title}</Name> : <Text variant="title">{title}</Text>}
+          {cut ? <Name variant="title">{title}</Name> : <Text variant="title">{title}</Text>}
         </View>
         {children}
       </View>

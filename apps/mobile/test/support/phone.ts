@@ -19,6 +19,14 @@ jest.mock(
   'expo-secure-store/build/ExpoSecureStore',
   () => require('./secureStore').ExpoSecureStore
 );
+// Phones have no `Buffer`. Where there is one, this library takes Expo's `TextDecoder` for Node's.
+jest.mock('@exodus/bytes/encoding-lite.js', () => {
+  const { Buffer } = globalThis;
+  Object.assign(globalThis, { Buffer: undefined });
+  const library = jest.requireActual('@exodus/bytes/encoding-lite.js');
+  Object.assign(globalThis, { Buffer });
+  return library;
+});
 // The shared components import these. No test here draws them, and they are slow to compile.
 jest.mock('@react-native-community/datetimepicker', () => () => null);
 jest.mock('@shopify/flash-list', () => ({}));

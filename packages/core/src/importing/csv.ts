@@ -9,6 +9,7 @@ const DELIMITERS = [',', ';', '\t', '|'];
 /** The header is looked for in this much of the file, since a title may stand above it. */
 const OPENING_CHARACTERS = 8 * KiB;
 const TITLE_CELLS = 3;
+const MAX_COLUMNS = 500;
 /** What a spreadsheet makes of a long number, or of text that starts like a formula. */
 const SPOILT =
   /^(-?\d([.,]\d+)?E\+\d{2,3}|#(NAME|NOM)\?|#(VALUE|VALEUR|REF|ERROR|DIV\/0)!|Err ?:\d{3})$/;
@@ -50,7 +51,7 @@ function headerAmong(rows: Row[]): Row | undefined {
   const top = rows.find(
     ({ cells }) => isHeader(cells) || cells.filter(isFilled).length > TITLE_CELLS
   );
-  return top && isHeader(top.cells) ? top : undefined;
+  return top && top.cells.length <= MAX_COLUMNS && isHeader(top.cells) ? top : undefined;
 }
 
 /** For a file with a space after each delimiter. One between quotes is part of its value. */

@@ -16,6 +16,14 @@ function unsentOf({ copy: { saved } }: Parts): number {
   return new Set([...queue.map(({ id }) => id), ...doubts.lacking]).size;
 }
 
+/** What signing out could lose. While the server's vault is in doubt, this copy may be the only good one. */
+export function atStakeOf(parts: Parts): number {
+  const { copy, findings } = parts;
+  const onlyGoodCopies = Object.keys(copy.saved?.vault.damage ?? {}).length;
+  const inDoubt = findings.problem !== undefined && findings.problem !== 'keyChanged';
+  return Math.max(unsentOf(parts), onlyGoodCopies, Number(inDoubt));
+}
+
 export function stateOf(parts: Parts, entries: VaultEntry[]): VaultState {
   const { copy, kept, findings } = parts;
   return {

@@ -19,7 +19,7 @@ import { Drafts } from './device/drafts';
 import { entriesOf } from './device/entries';
 import { KeptKeys } from './device/keptKeys';
 import type { Findings, Parts } from './device/parts';
-import { stateOf } from './state';
+import { atStakeOf, stateOf } from './state';
 import { createSyncer } from './sync/syncer';
 import type { Account } from '../session/account';
 
@@ -52,9 +52,7 @@ export function createVault(account: Account, platform: VaultPlatform): Vault {
 
   account.ended.addEventListener('abort', () => copy.lock());
   account.onLeaving({
-    // While the server's vault is in doubt, this copy may be the only good one.
-    unsent: () =>
-      state.getState().unsent || Number(!!findings.problem && findings.problem !== 'keyChanged'),
+    unsent: () => atStakeOf(parts),
   });
 
   /** Once it is done, the keystore follows the vault's key and a sync starts, which nothing waits for. */

@@ -56,6 +56,7 @@ describe('damaged items', () => {
     expect(await stored()).toEqual(expect.arrayContaining(spoilt));
 
     await a.vault.enterNewPassword(NEW_PASSWORD);
+    expect(a.device.account.unsent()).toBe(3);
     await a.vault.restore();
     await fresh.vault.sync();
     expect(flagged()).toEqual([]);

@@ -25,17 +25,22 @@ export function asSettled({ conflictOf: _original, ...login }: Login): Login {
   return isConflict(login) ? { ...login, name: login.name.slice(0, -SUFFIX.length) } : login;
 }
 
+const accountOf = ({ name, username }: Login): string => `${name}\n${username}`;
+
 /** Each second version with its first. One that names none goes by its name and username. */
 export function conflictsAmong(entries: VaultEntry[]): Conflict[] {
-  return entries
-    .filter(({ conflict }) => conflict)
-    .flatMap((second) => {
-      const { name, username } = asSettled(second.login);
-      const { conflictOf } = second.login;
-      const candidates = entries.filter(({ id, login }) =>
-        conflictOf ? id === conflictOf : login.name === name
-      );
-      const first = candidates.find(({ login }) => login.username === username) ?? candidates[0];
-      return first && first.damage !== 'noCopy' ? [{ first, second }] : [];
-    });
+  const seconds = entries.filter(({ conflict }) => conflict);
+  if (seconds.length === 0) return [];
+  const readable = entries.filter(({ damage }) => damage !== 'noCopy');
+  const byId = new Map(readable.map((entry) => [entry.id, entry]));
+  const byName = new Map(readable.map((entry) => [entry.login.name, entry]));
+  const byAccount = new Map(readable.map((entry) => [accountOf(entry.login), entry]));
+  return seconds.flatMap((second) => {
+    const { conflictOf } = second.login;
+    const settled = asSettled(second.login);
+    const first = conflictOf
+      ? byId.get(conflictOf)
+      : (byAccount.get(accountOf(settled)) ?? byName.get(settled.name));
+    return first ? [{ first, second }] : [];
+  });
 }

@@ -42,7 +42,8 @@ export function applyEdits(replica: Replica, edits: Edit[], attempt: Stamp): Rep
     const current = items.get(edit.id);
     if (!mayReplace(edit, current, deviceId)) {
       if (edit.login) items.set(edit.copyId, written(asConflict(edit.login, edit.id), attempt));
-    } else if (edit.login) items.set(edit.id, written(edit.login, attempt, current));
+    } else if (edit.login)
+      items.set(edit.id, { ...written(edit.login, attempt, current), row: edit.row });
     else items.delete(edit.id);
   }
   return { ...replica, items, clocks: { ...replica.clocks, [deviceId]: value } };
