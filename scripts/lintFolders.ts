@@ -21,6 +21,8 @@ const ORDERS: Record<string, string[]> = {
     'papers',
     'search',
     'banks',
+    'bulk',
+    'archives',
     'publicLinks',
     'vault',
     'connectors',

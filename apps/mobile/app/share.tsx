@@ -6,11 +6,13 @@ import { Banner, ErrorState, Screen, Skeleton, Title } from '~/components/common
 import { InviteForm } from '~/components/sharing/InviteForm';
 import { Members } from '~/components/sharing/Members';
 import { PublicLinks } from '~/components/sharing/PublicLinks';
+import { SelectionLink } from '~/components/sharing/SelectionLink';
 import { useShares } from '~/hooks/sharing/useShares';
 import { describeError, t } from '~/services/i18n';
 
-export default function ShareScreen(): ReactElement {
-  const params = useLocalSearchParams<{ type: string; id: string; name?: string }>();
+type Params = { type: string; id: string; name?: string };
+
+function ItemShares(params: Params): ReactElement {
   const type = ItemType.catch('file').parse(params.type);
   const shares = useShares(type, params.id);
   const { value, error, refresh } = shares;
@@ -29,5 +31,14 @@ export default function ShareScreen(): ReactElement {
         waiting
       )}
     </Screen>
+  );
+}
+
+export default function ShareScreen(): ReactElement {
+  const params = useLocalSearchParams<Params>();
+  return params.type === 'selection' ? (
+    <SelectionLink id={params.id} />
+  ) : (
+    <ItemShares {...params} />
   );
 }

@@ -5,6 +5,7 @@ import { watchForAutoLock } from './autoLock';
 import { scheduleBackgroundTask } from './backgroundTask';
 import { startConnectors } from './connectors';
 import { startDrive } from './drive';
+import { dropParcels } from './files/deliveries';
 import { paperDraftsOf } from './papers';
 
 /** Starts what runs for as long as the app is open and signed in. Each part stops at `account.ended`. */
@@ -15,5 +16,6 @@ export function startAccount(account: Account): void {
   startDrive(account);
   startConnectors(account);
   paperDraftsOf(account);
+  account.onLeaving({ wipe: dropParcels });
   scheduleBackgroundTask();
 }

@@ -11,6 +11,10 @@ function show(type: 'success' | 'error', text: string): void {
 
 export const toast = {
   success: (text: string): void => show('success', text),
+  undoable(text: string, onUndo: () => unknown): void {
+    Toast.show({ type: 'undoable', text1: text, props: { onUndo }, visibilityTime: 10 * SECOND });
+    AccessibilityInfo.announceForAccessibility(text);
+  },
   hide: (): void => Toast.hide(),
   /** Says why something failed, unless the user stopped it. */
   failure(error: unknown): void {

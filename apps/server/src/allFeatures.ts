@@ -1,6 +1,8 @@
 import { account } from './features/account/routes';
+import { archives } from './features/archives/routes';
 import { auth } from './features/auth/routes';
 import { banks } from './features/banks/routes';
+import { bulk } from './features/bulk/routes';
 import { connectors } from './features/connectors/routes';
 import { drive } from './features/drive/routes';
 import { notes } from './features/notes/routes';
@@ -29,4 +31,6 @@ export const features: Feature[] = [
   papers,
   search,
   banks,
+  bulk,
+  archives,
 ];

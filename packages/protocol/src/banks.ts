@@ -52,6 +52,12 @@ export const Transaction = z.object({
 });
 export type Transaction = z.infer<typeof Transaction>;
 
+export const Payment = Transaction.extend({ currency: z.string() });
+export type Payment = z.infer<typeof Payment>;
+
+export const Payments = z.object({ linked: Payment.nullable(), candidates: z.array(Payment) });
+export type Payments = z.infer<typeof Payments>;
+
 export const MonthSpending = z.object({ month: z.string(), spentCents: z.number() });
 export type MonthSpending = z.infer<typeof MonthSpending>;
 
@@ -77,5 +83,14 @@ export const banksApi = {
     summary: 'The debits of each of the six months up to the latest transaction',
     params: ById,
     reply: z.object({ months: z.array(MonthSpending) }),
+  },
+  payments: {
+    method: 'GET',
+    path: '/papers/:id/payments',
+    summary:
+      'A paper’s payment or its likely ones; with q, those near its date that have these words',
+    params: ById,
+    query: z.object({ q: z.string().max(300).optional() }),
+    reply: Payments,
   },
 } satisfies Endpoints;

@@ -30,6 +30,7 @@ export const errorStatus = {
   tooLarge: 413,
   tooManyItems: 413,
   tooManyNotes: 413,
+  tooManySelected: 413,
   vaultFull: 413,
   noPreview: 415,
   invalidRange: 416,

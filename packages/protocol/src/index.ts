@@ -13,6 +13,7 @@ export * from './papers';
 export * from './primitives';
 export * from './reading';
 export * from './realtime';
+export * from './selections';
 export * from './sharing';
 export * from './uploads';
 export * from './takeOver';

@@ -18,6 +18,10 @@ export const limits = {
   files: 500_000,
   folders: 50_000,
   uploads: 1000,
+  /** In one archive or link, not counting what is inside its folders. */
+  selectionItems: 20_000,
+  bulkItems: 200,
+  picturesInPaper: 20,
   fetchedDocumentBytes: 50 * MiB,
   noteBytes: MiB,
   notes: 5000,

@@ -1,7 +1,9 @@
 import { z } from 'zod';
 
+import { File } from './drive';
 import type { Endpoints } from './endpoint';
 import { limits } from './limits';
+import { ItemName } from './names';
 import { ById, CalendarDate, Id, pageOf, PageQuery, Timestamp } from './primitives';
 
 export const PaperType = z.enum(['identity', 'invoice', 'tax', 'payslip', 'insurance', 'other']);
@@ -31,6 +33,7 @@ export const Paper = z.object({
   fileId: Id,
   fileName: z.string(),
   mime: z.string(),
+  sha256: z.string().default(''),
   type: PaperType,
   /** The user's own name for it. */
   title: z.string().nullable().default(null),
@@ -46,9 +49,27 @@ export const Paper = z.object({
   reading: z.boolean().default(false),
   /** Why nothing could be read in its file. */
   problem: ReadingProblem.nullable().default(null),
+  /** The payment that it is linked to, and the day of that payment. */
+  transactionId: Id.nullable().default(null),
+  paidOn: CalendarDate.nullable().default(null),
   createdAt: Timestamp,
 });
 export type Paper = z.infer<typeof Paper>;
+
+/** A file that reads as a paper, and is not one yet. */
+export const PaperOffer = Paper.pick({
+  fileId: true,
+  fileName: true,
+  mime: true,
+  sha256: true,
+  type: true,
+  issuer: true,
+  amountCents: true,
+  currency: true,
+  issuedOn: true,
+  expiresOn: true,
+});
+export type PaperOffer = z.infer<typeof PaperOffer>;
 
 /** What a person may set. `null` empties a field. */
 export const PaperFields = z
@@ -66,6 +87,10 @@ export type PaperFields = z.infer<typeof PaperFields>;
 
 export const NewPaper = PaperFields.extend({ id: Id.optional(), fileId: Id });
 export type NewPaper = z.infer<typeof NewPaper>;
+
+/** A `transactionId`, even a null one, is never changed by matching. */
+export const PaperEdit = PaperFields.extend({ transactionId: Id.nullish() });
+export type PaperEdit = z.infer<typeof PaperEdit>;
 
 export const PaperQuery = PageQuery.extend({
   type: PaperType.optional(),
@@ -97,10 +122,29 @@ export const papersApi = {
   update: {
     method: 'PATCH',
     path: '/papers/:id',
-    summary: 'Edits a paper’s fields',
+    summary: 'Edits a paper’s fields, or links it to a payment',
     params: ById,
-    body: PaperFields,
+    body: PaperEdit,
     reply: Paper,
     repeatable: true,
+  },
+  offers: {
+    method: 'GET',
+    path: '/papers/offers',
+    summary: 'The files that read as papers and were neither filed nor dismissed',
+    query: PageQuery,
+    reply: pageOf(PaperOffer),
+  },
+  combine: {
+    method: 'POST',
+    path: '/papers/pdf',
+    summary: 'Makes one PDF file of pictures, a page for each, and trashes them',
+    body: z.object({
+      id: Id.optional(),
+      name: ItemName,
+      fileIds: z.array(Id).min(1).max(limits.picturesInPaper),
+    }),
+    reply: File,
+    status: 201,
   },
 } satisfies Endpoints;

@@ -3,7 +3,15 @@ import type { ShareServerEvents } from './sharing';
 
 /** What a `changed` event asks a device to read again. */
 export type Topic =
-  'account' | 'banks' | 'connectors' | 'drive' | 'notes' | 'papers' | 'shares' | 'vault';
+  | 'account'
+  | 'banks'
+  | 'connectors'
+  | 'drive'
+  | 'notes'
+  | 'paperOffers'
+  | 'papers'
+  | 'shares'
+  | 'vault';
 
 export interface ServerEvents extends NoteServerEvents, ShareServerEvents {
   changed: (event: { topic: Topic }) => void;

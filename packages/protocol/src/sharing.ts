@@ -1,11 +1,17 @@
 import { z } from 'zod';
 
 import type { Endpoints } from './endpoint';
+import { ItemName } from './names';
 import { ById, Email, Id, pageOf, PageQuery, Timestamp } from './primitives';
 import { PreviewQuery } from './reading';
+import { Selection } from './selections';
 
 export const ItemType = z.enum(['file', 'folder', 'note']);
 export type ItemType = z.infer<typeof ItemType>;
+
+/** A selection is shared by a link only. */
+export const SharedType = z.enum([...ItemType.options, 'selection']);
+export type SharedType = z.infer<typeof SharedType>;
 
 export const ShareRole = z.enum(['viewer', 'editor']);
 export type ShareRole = z.infer<typeof ShareRole>;
@@ -16,8 +22,13 @@ export type Role = z.infer<typeof Role>;
 
 export const Share = z.object({
   id: Id,
-  itemType: ItemType,
+  itemType: SharedType,
+  /** For a selection, the share's own id. */
   itemId: Id,
+  selection: z
+    .object({ name: z.string(), itemIds: z.array(Id) })
+    .nullable()
+    .default(null),
   inviteeEmail: z.string().nullable(),
   /** Null for a link, and until the invited address first signs in. */
   inviteeUserId: Id.nullable(),
@@ -25,13 +36,16 @@ export const Share = z.object({
   url: z.string().nullable(),
   role: ShareRole,
   createdAt: Timestamp,
+  /** Past it, a link answers as a revoked one. */
+  expiresAt: Timestamp.nullable().default(null),
   revokedAt: Timestamp.nullable(),
-  /** In the list of an item's shares, the folder above it that this one was made for. */
+  /** In the list of an item's shares, the folder or the selection that this one was made for. */
   inheritedFrom: z.object({ id: Id, name: z.string() }).nullable().default(null),
 });
 export type Share = z.infer<typeof Share>;
 
 export const ReceivedShare = Share.extend({
+  itemType: ItemType,
   ownerEmail: z.string(),
   name: z.string(),
   /** Null unless the item is a file. */
@@ -40,6 +54,8 @@ export const ReceivedShare = Share.extend({
 });
 export type ReceivedShare = z.infer<typeof ReceivedShare>;
 
+const Expiry = z.iso.datetime({ offset: true }).nullable();
+
 export const NewShare = z
   .object({
     id: Id.optional(),
@@ -47,12 +63,25 @@ export const NewShare = z
     itemId: Id,
     role: ShareRole,
     inviteeEmail: Email.nullish(),
+    expiresAt: Expiry.optional(),
   })
   .refine(({ role, inviteeEmail }) => Boolean(inviteeEmail) || role === 'viewer', {
     path: ['role'],
     error: 'A link gives view access only',
+  })
+  .refine(({ expiresAt, inviteeEmail }) => !(expiresAt && inviteeEmail), {
+    path: ['expiresAt'],
+    error: 'Only a link can expire',
   });
 export type NewShare = z.infer<typeof NewShare>;
+
+export const NewSelectionLink = Selection.safeExtend({
+  id: Id.optional(),
+  /** The title of its page. */
+  name: ItemName.default('Documents'),
+  expiresAt: Expiry.optional(),
+});
+export type NewSelectionLink = z.infer<typeof NewSelectionLink>;
 
 const publicLink = {
   method: 'GET',
@@ -69,6 +98,23 @@ export const sharesApi = {
     body: NewShare,
     reply: Share,
     status: 201,
+  },
+  linkSelection: {
+    method: 'POST',
+    path: '/shares/selection',
+    summary: 'Makes one link for several files and folders',
+    body: NewSelectionLink,
+    reply: Share,
+    status: 201,
+  },
+  update: {
+    method: 'PATCH',
+    path: '/shares/:id',
+    summary: 'Changes when a link expires; null is never',
+    params: ById,
+    body: z.object({ expiresAt: Expiry }),
+    reply: Share,
+    repeatable: true,
   },
   list: {
     method: 'GET',
@@ -97,6 +143,11 @@ export const sharesApi = {
     summary: 'The page of a public link',
   },
   linkContent: { ...publicLink, path: '/s/:token/content', summary: 'The bytes of a public link' },
+  linkArchive: {
+    ...publicLink,
+    path: '/s/:token/archive',
+    summary: "A streamed ZIP of a public link's folder or selection",
+  },
   linkPreview: {
     ...publicLink,
     path: '/s/:token/preview',

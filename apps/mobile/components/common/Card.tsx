@@ -11,6 +11,8 @@ const HALF_WIDTH_CHARACTERS = 10;
 interface TouchableProps {
   onPress?(): unknown;
   onLongPress?(): unknown;
+  /** Defined during a selection, where it is a checkbox. */
+  selected?: boolean;
   className: string;
   children: ReactNode;
 }
@@ -19,13 +21,15 @@ interface TouchableProps {
 export function Touchable({
   onPress,
   onLongPress,
+  selected,
   className,
   children,
 }: TouchableProps): ReactElement {
   if (!onPress) return <View className={className}>{children}</View>;
   return (
     <Pressable
-      role="button"
+      role={selected === undefined ? 'button' : 'checkbox'}
+      aria-checked={selected}
       onPress={() => onPress()}
       onLongPress={onLongPress && (() => onLongPress())}
       className={`${className} active:opacity-60`}>

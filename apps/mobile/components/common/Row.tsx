@@ -5,6 +5,7 @@ import { Touchable } from './Card';
 import { Icon, IconTile, type IconName } from './Icon';
 import { Name } from './Name';
 import { Text } from './Text';
+import { Tick } from './Tick';
 import { Toggle, type ToggleProps } from './Toggle';
 
 import type { Tone } from '~/constants/theme';
@@ -24,6 +25,8 @@ interface RowProps {
   children?: ReactNode;
   onPress?(): unknown;
   onLongPress?(): unknown;
+  /** Defined during a selection. */
+  selected?: boolean;
 }
 
 export function Row({
@@ -37,12 +40,23 @@ export function Row({
   children,
   ...presses
 }: RowProps): ReactElement {
+  const picture = leading ?? (icon && <IconTile name={icon} tone={tone} />);
   return (
-    <View className="flex-row items-center rounded-card bg-card">
+    <View
+      className={`flex-row items-center rounded-card ${presses.selected ? 'bg-accentTint' : 'bg-card'}`}>
       <Touchable
         {...presses}
         className={`min-h-[68px] flex-1 flex-row items-center gap-3 py-3 pl-3 ${action ? '' : 'pr-4'}`}>
-        {leading ?? (icon && <IconTile name={icon} tone={tone} />)}
+        {picture ? (
+          <View>
+            {picture}
+            {presses.selected !== undefined && (
+              <View className="absolute -bottom-1.5 -right-1.5">
+                <Tick selected={presses.selected} />
+              </View>
+            )}
+          </View>
+        ) : null}
         <View className="flex-1 gap-0.5">
           <Name variant="strong">{title}</Name>
           {subtitle ? (

@@ -15,5 +15,6 @@ export { SelectField } from './SelectField';
 export { Sheet } from './Sheet';
 export { EmptyState, ErrorState, Skeleton } from './States';
 export { Text } from './Text';
+export { Tick } from './Tick';
 export { Section, Title } from './Title';
 export { Toggle } from './Toggle';

@@ -7,17 +7,18 @@ import { t } from '~/services/i18n';
 
 interface InheritedRowProps extends ComponentProps<typeof Row> {
   from: NonNullable<Share['inheritedFrom']>;
+  type?: 'folder' | 'selection';
 }
 
-/** Access that was given for a folder above, and so is changed there. */
-export function InheritedRow({ from, ...row }: InheritedRowProps): ReactElement {
+/** Access that was given for a folder above or for a selection, and so is changed there. */
+export function InheritedRow({ from, type = 'folder', ...row }: InheritedRowProps): ReactElement {
   return (
     <Row
       {...row}
       trailing={<Icon name="chevron-right" size={16} color="muted" />}
-      onPress={() => router.push({ pathname: '/share', params: { type: 'folder', ...from } })}>
+      onPress={() => router.push({ pathname: '/share', params: { type, ...from } })}>
       <Text variant="small" tone="muted" numberOfLines={2}>
-        {t('sharing.through', { name: from.name })}
+        {t(type === 'folder' ? 'sharing.through' : 'sharing.among', { name: from.name })}
       </Text>
     </Row>
   );

@@ -1,4 +1,4 @@
-import { openItemShares, shareItem, revokeShare } from '@docvault/core/sharing';
+import { expireLink, openItemShares, shareItem, revokeShare } from '@docvault/core/sharing';
 import type { ItemType, Share, ShareRole } from '@docvault/protocol';
 
 import { useAccount } from '../account/useAccount';
@@ -8,24 +8,26 @@ import { t } from '~/services/i18n';
 import { toast } from '~/services/toast';
 import { confirm } from '~/stores/overlays';
 
-export interface Shares extends ResourceView<Share[]> {
-  /** Also changes the role of an address that is already a member. */
-  invite(email: string, role: ShareRole): Promise<Share>;
-  createLink(): Promise<Share>;
+export interface Grants extends ResourceView<Share[]> {
+  /** Null is never. */
+  expire(link: Share, expiresAt: string | null): Promise<Share>;
   /** Asks first. */
   revoke(share: Share): Promise<void>;
 }
 
-export function useShares(itemType: ItemType, itemId: string): Shares {
+export interface Shares extends Grants {
+  /** Also changes the role of an address that is already a member. */
+  invite(email: string, role: ShareRole): Promise<Share>;
+  createLink(): Promise<Share>;
+}
+
+/** The shares of an item or of a selection. */
+export function useGrants(itemId: string): Grants {
   const account = useAccount();
   const shares = useOwnResource(() => openItemShares(account, itemId), [itemId]);
-  const grant = (role: ShareRole, inviteeEmail?: string): Promise<Share> =>
-    shareItem(account, { itemType, itemId, role, inviteeEmail }).finally(shares.refresh);
-
   return {
     ...shares,
-    invite: (email, role) => grant(role, email),
-    createLink: () => grant('viewer'),
+    expire: ({ id }, expiresAt) => expireLink(account, id, expiresAt).finally(shares.refresh),
     async revoke({ id, inviteeEmail: email }) {
       const kind = email ? 'members' : 'link';
       const confirmed = await confirm({
@@ -38,5 +40,17 @@ export function useShares(itemType: ItemType, itemId: string): Shares {
       await revokeShare(account, id).finally(shares.refresh);
       toast.success(t(`sharing.${kind}.revoked`));
     },
+  };
+}
+
+export function useShares(itemType: ItemType, itemId: string): Shares {
+  const account = useAccount();
+  const grants = useGrants(itemId);
+  const grant = (role: ShareRole, inviteeEmail?: string): Promise<Share> =>
+    shareItem(account, { itemType, itemId, role, inviteeEmail }).finally(grants.refresh);
+  return {
+    ...grants,
+    invite: (email, role) => grant(role, email),
+    createLink: () => grant('viewer'),
   };
 }

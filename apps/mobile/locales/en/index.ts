@@ -7,6 +7,7 @@ import errors from './errors.json';
 import home from './home.json';
 import notes from './notes.json';
 import papers from './papers.json';
+import selection from './selection.json';
 import settings from './settings.json';
 import sharing from './sharing.json';
 import sync from './sync.json';
@@ -22,6 +23,7 @@ export const en = {
   home,
   notes,
   papers,
+  selection,
   settings,
   sharing,
   sync,

@@ -7,7 +7,7 @@ function remove(folder: Directory): void {
 }
 
 /** Other apps see this name. It is safe in an address, and within a file system's 255 bytes. */
-const localName = (name: string): string =>
+export const localName = (name: string): string =>
   [...name.replace(/[^\p{L}\p{N} ().,_-]/gu, '_')].slice(-60).join('');
 
 /** Each content has a folder of its own, so that it can have its file's name. */

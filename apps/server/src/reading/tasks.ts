@@ -15,6 +15,8 @@ export const tasks = {
   readWithOcr: task(90, async () => (await import('./read')).readWithOcr),
   preview: task(20, async () => (await import('./preview')).preview),
   takenAt: task(10, async () => (await import('./pictures/takenAt')).takenAt),
+  pictureAsPage: task(20, async () => (await import('./pictures/asPdf')).pictureAsPage),
+  pagesAsPdf: task(20, async () => (await import('./pictures/asPdf')).pagesAsPdf),
   invoiceAsPdf: task(10, async () => (await import('./eInvoice/asPdf')).invoiceAsPdf),
   unpackMail: task(30, async () => (await import('./mail/unpack')).unpackMail),
 };

@@ -31,6 +31,12 @@ export const shareItem = (account: Account, share: NewShare): Promise<Share> =>
     account.api.call(sharesApi.create, { body: { ...share, id } })
   );
 
+export const expireLink = (
+  { api }: Account,
+  id: string,
+  expiresAt: string | null
+): Promise<Share> => api.call(sharesApi.update, { params: { id }, body: { expiresAt } });
+
 /** By its owner, or by its member, who thereby leaves. */
 export const revokeShare = ({ api }: Account, id: string): Promise<void> =>
   api.call(sharesApi.revoke, { params: { id } });

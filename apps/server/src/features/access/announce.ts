@@ -1,4 +1,4 @@
-import { ItemType } from '@docvault/protocol';
+import { ItemType, type SharedType } from '@docvault/protocol';
 
 import { announce } from '../../platform/announce';
 import { afterCommit, type Context } from '../../platform/context';
@@ -15,7 +15,7 @@ export const itemIdOf = ({ fileId, folderId, noteId }: OfItem): string =>
 /** Tells a member that their right has ended or changed. */
 export function announceRevoked(context: Context, share: Membership): void {
   const { inviteeUserId, itemType } = share;
-  if (!inviteeUserId) return;
+  if (!inviteeUserId || itemType === 'selection') return;
   afterCommit(context, ({ io }) =>
     io.to(userRoom(inviteeUserId)).emit('share:revoked', { itemType, itemId: itemIdOf(share) })
   );
@@ -35,7 +35,7 @@ const selectMembers = prepared((db, { ownerId }: { ownerId: string }) =>
 export async function announceToMembers(
   context: Context,
   ownerId: string,
-  types: ItemType[] = ItemType.options
+  types: SharedType[] = ItemType.options
 ): Promise<void> {
   const { rows } = await selectMembers(context.db, { ownerId });
   const concerned = rows.filter(({ itemType }) => types.includes(itemType));

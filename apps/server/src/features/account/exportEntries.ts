@@ -10,7 +10,7 @@ import { byCreation, inPage, toPage } from '../../platform/database/paging';
 import { listBankAccounts, listTransactions } from '../banks/banks';
 import { FILE_COLUMNS, presentFile, presentFolder } from '../drive/present';
 import { ownNotes } from '../notes/lists';
-import { listPapers } from '../papers/papers';
+import { listPapers } from '../papers/lists';
 import { getUser } from '../users/users';
 
 const json = (value: object): string => JSON.stringify(value, null, 2);

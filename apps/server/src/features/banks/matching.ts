@@ -49,6 +49,7 @@ function invoicesOf(db: Database, ownerId: string, amounts?: number[]): Promise<
     .select(['papers.id', 'issuer', 'amountCents', 'currency', 'issuedOn', 'files.trashedAt'])
     .where('papers.ownerId', '=', ownerId)
     .where('papers.type', '=', 'invoice')
+    .where('linkedByHand', '=', 0)
     .where('issuer', 'is not', null)
     .where('amountCents', 'is not', null)
     .where('issuedOn', 'is not', null)
@@ -71,9 +72,11 @@ function paymentsOf(db: Database, ownerId: string, amounts?: number[]): Promise<
   return db
     .selectFrom('transactions')
     .innerJoin('bankAccounts', 'bankAccounts.id', 'transactions.bankAccountId')
+    .leftJoin('papers as linked', 'linked.id', 'transactions.paperId')
     .selectAll('transactions')
     .select('bankAccounts.currency')
     .where('bankAccounts.ownerId', '=', ownerId)
+    .where(({ fn, lit }) => fn.coalesce('linked.linkedByHand', lit(0)), '=', 0)
     .where((row) =>
       amounts
         ? row('transactions.amountCents', 'in', amounts)
@@ -123,7 +126,8 @@ function pair(key: SealingKey, invoices: Invoice[], payments: Payment[]): Map<st
 
 /**
  * Works out an owner's links anew, so that they do not depend on what arrived first. Different
- * amounts never compete, so an edit needs `only` those that its paper had and has.
+ * amounts never compete, so an edit needs `only` those that its paper had and has. What was linked
+ * or unlinked by hand takes no part.
  */
 export async function matchInvoices(
   context: Context,
@@ -150,5 +154,5 @@ export async function matchInvoices(
         .execute();
     return outdated.length > 0;
   });
-  if (changed) announce(context, ownerId, 'banks');
+  if (changed) announce(context, ownerId, 'banks', 'papers');
 }

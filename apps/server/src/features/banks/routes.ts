@@ -2,8 +2,9 @@ import { banksApi } from '@docvault/protocol';
 
 import { listBankAccounts, listTransactions, spendingByMonth } from './banks';
 import { matchInvoices } from './matching';
+import { linkByHand, paymentsFor } from './payments';
 import type { Feature } from '../../platform/feature';
-import { paperChanged } from '../papers/hooks';
+import { paperChanged, paymentChosen } from '../papers/hooks';
 
 export const banks: Feature = ({ context, route }) => {
   route(banksApi.list, ({ userId, query }) => listBankAccounts(context, userId, query));
@@ -11,7 +12,12 @@ export const banks: Feature = ({ context, route }) => {
     listTransactions(context, userId, params.id, query)
   );
   route(banksApi.spending, ({ userId, params }) => spendingByMonth(context, userId, params.id));
+  route(banksApi.payments, async ({ userId, params, query, holds }) => {
+    await holds.take('lists');
+    return paymentsFor(context, userId, params.id, query.q);
+  });
 
+  context.hooks.on(paymentChosen, linkByHand);
   context.hooks.on(paperChanged, (context, { ownerId, amounts }) =>
     matchInvoices(context, ownerId, amounts)
   );

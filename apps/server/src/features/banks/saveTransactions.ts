@@ -40,18 +40,23 @@ async function formerSelves(
   db: Database,
   { bankAccountId, listed }: Statement,
   newcomers: FetchedTransaction[]
-): Promise<string[]> {
-  if (newcomers.length === 0) return [];
+): Promise<Map<FetchedTransaction, Row<'transactions'>>> {
+  const selves = new Map<FetchedTransaction, Row<'transactions'>>();
+  if (newcomers.length === 0) return selves;
   const sameDays = await db
     .selectFrom('transactions')
-    .select(['id', 'date', 'amountCents'])
+    .selectAll()
     .where('bankAccountId', '=', bankAccountId)
     .where('date', 'in', [...new Set(newcomers.map(({ date }) => date))])
     .execute();
-  const unlisted = new Map<string, string[]>();
+  const unlisted = new Map<string, Row<'transactions'>[]>();
   for (const row of sameDays.filter(({ id }) => !listed.has(id)))
-    unlisted.set(figuresOf(row), [...(unlisted.get(figuresOf(row)) ?? []), row.id]);
-  return newcomers.flatMap((item) => unlisted.get(figuresOf(item))?.pop() ?? []);
+    unlisted.set(figuresOf(row), [...(unlisted.get(figuresOf(row)) ?? []), row]);
+  for (const item of newcomers) {
+    const self = unlisted.get(figuresOf(item))?.pop();
+    if (self) selves.set(item, self);
+  }
+  return selves;
 }
 
 async function saveBatch(
@@ -65,8 +70,9 @@ async function saveBatch(
   const stored = new Map(known.map((row) => [row.id, { ...row, ...openWording(key, row) }]));
 
   const newcomers = batch.flatMap(([id, item]) => (item.unnumbered && !stored.has(id) ? item : []));
+  const former = await formerSelves(db, statement, newcomers);
   const dropped = [
-    ...(await formerSelves(db, statement, newcomers)),
+    ...Array.from(former.values(), ({ id }) => id),
     ...batch.flatMap(([id, item]) => (item.redundant ? id : [])),
   ];
   if (dropped.length > 0) await db.deleteFrom('transactions').where('id', 'in', dropped).execute();
@@ -79,7 +85,8 @@ async function saveBatch(
     if (item.redundant || (sameFigures && old.label === label && old.category === category))
       return [];
     const wording = sealWording(key, id, { label, category });
-    return [{ id, bankAccountId, date, amountCents, wording, paperId: null }];
+    const paperId = former.get(item)?.paperId ?? null;
+    return [{ id, bankAccountId, date, amountCents, wording, paperId }];
   });
   if (rows.length === 0) return;
   await db

@@ -1,91 +1,27 @@
 import {
   ApiError,
-  ReadingProblem,
   type NewPaper,
-  type Page,
   type Paper,
+  type PaperEdit,
   type PaperFields,
-  type PaperQuery,
 } from '@docvault/protocol';
-import type { SelectQueryBuilder } from 'kysely';
 
-import { openFields, sealFields, settle } from './fields';
-import { paperChanged } from './hooks';
+import { sealFields, settle } from './fields';
+import { fillPapers } from './followFiles';
+import { paperChanged, paymentChosen } from './hooks';
 import { insertPaper } from './insertPaper';
+import { getPaper } from './lists';
 import { announce } from '../../platform/announce';
-import { toTimestamp } from '../../platform/basics/clock';
 import { notFound } from '../../platform/basics/refusals';
 import { inTransaction, type Context } from '../../platform/context';
 import { lockOwner } from '../../platform/database/lockOwner';
-import { byCreation, inPage, toPage } from '../../platform/database/paging';
-import type { Database, Row, Tables } from '../../platform/database/schema';
-import type { SealingKey } from '../../platform/keys/sealingKey';
+import type { Database, Row } from '../../platform/database/schema';
+import type { Reading } from '../../reading/basics/reading';
 import { openFileDetails } from '../drive/present';
 import { examine } from '../readings/examine';
-import { markDescribed, readSoon, saveReading } from '../readings/store';
+import { markDescribed, paperFieldsOf, readSoon, saveReading } from '../readings/store';
 
-type PaperRow = Row<'papers'> &
-  Pick<Row<'files'>, 'details'> &
-  Pick<Row<'contents'>, 'queuedAs'> &
-  Pick<Row<'readings'>, 'problem'>;
-
-/** A paper whose file is in the trash is hidden with it. */
-function visiblePapers(
-  db: Database,
-  ownerId: string
-): SelectQueryBuilder<Tables, 'papers' | 'files' | 'contents', PaperRow> {
-  return db
-    .selectFrom('papers')
-    .innerJoin('files', 'files.id', 'papers.fileId')
-    .innerJoin('contents', 'contents.id', 'files.contentId')
-    .selectAll('papers')
-    .select(['files.details', 'queuedAs'])
-    .select(({ selectFrom }) =>
-      selectFrom('readings')
-        .select('problem')
-        .whereRef('readings.contentId', '=', 'contents.id')
-        .as('problem')
-    )
-    .where('papers.ownerId', '=', ownerId)
-    .where('files.trashedAt', 'is', null);
-}
-
-function presentPaper(
-  key: SealingKey,
-  { details, queuedAs, problem, settled: _, ...row }: PaperRow
-): Paper {
-  const { name, mime } = openFileDetails(key, { id: row.fileId, details });
-  return {
-    ...row,
-    fileName: name,
-    mime,
-    ...openFields(key, row),
-    reading: queuedAs !== null,
-    problem: ReadingProblem.options.find((shown) => shown === problem) ?? null,
-    createdAt: toTimestamp(row.createdAt),
-  };
-}
-
-export async function listPapers(
-  { db, keys }: Context,
-  ownerId: string,
-  { type, slug, cursor, limit }: PaperQuery
-): Promise<Page<Paper>> {
-  let query = visiblePapers(db, ownerId);
-  if (type) query = query.where('papers.type', '=', type);
-  if (slug) query = query.where('papers.slug', '=', slug);
-  const rows = await query.$call(inPage('papers.createdAt', { cursor, limit }, 'desc')).execute();
-  const key = await keys.of(db, ownerId);
-  return toPage(rows, limit, byCreation, (row) => presentPaper(key, row));
-}
-
-export async function getPaper({ db, keys }: Context, ownerId: string, id: string): Promise<Paper> {
-  const row = await visiblePapers(db, ownerId).where('papers.id', '=', id).executeTakeFirst();
-  if (!row) throw notFound();
-  return presentPaper(await keys.of(db, ownerId), row);
-}
-
-function ownFile(db: Database, ownerId: string, id: string): Promise<Row<'files'>> {
+export function ownFile(db: Database, ownerId: string, id: string): Promise<Row<'files'>> {
   return db
     .selectFrom('files')
     .selectAll()
@@ -126,20 +62,33 @@ async function changePaper(
   });
   await paperChanged(context, { ownerId, amounts: [formerCents, paper.amountCents] });
   announce(context, ownerId, 'papers');
-  return paper;
+  return getPaper(context, ownerId, paper.id);
+}
+
+/** Fills a new paper from what its file is known to say, or has the file read. */
+async function describePaper(
+  context: Context,
+  file: Row<'files'>,
+  reading: (Reading & { contentId: string }) | undefined
+): Promise<void> {
+  const { ownerId, contentId } = file;
+  if (reading?.contentId === contentId && !reading.needsOcr)
+    return saveReading(context, file, reading);
+  const fields = await paperFieldsOf(context, file);
+  await (fields
+    ? fillPapers(context, { ownerId, contentId, fields })
+    : readSoon(context, contentId));
 }
 
 /** A file is one paper: filing it again edits that paper, unless the same request is repeated. */
-export async function createPaper(
+export function filePaper(
   context: Context,
   ownerId: string,
-  { id, fileId, ...given }: NewPaper
+  { id, fileId, ...given }: NewPaper,
+  reading?: Reading & { contentId: string }
 ): Promise<Paper> {
-  const file = await ownFile(context.db, ownerId, fileId);
-  const details = openFileDetails(await context.keys.of(context.db, ownerId), file);
-  const reading = await examine(context, { ...file, ...details });
   return changePaper(context, ownerId, async (context) => {
-    const { contentId } = await ownFile(context.db, ownerId, fileId);
+    const file = await ownFile(context.db, ownerId, fileId);
     const papers = context.db.selectFrom('papers').select(['id', 'amountCents as formerCents']);
     const filed = await papers.where('fileId', '=', fileId).executeTakeFirst();
     if (filed && filed.id !== id) await writeFields(context, ownerId, filed.id, given);
@@ -148,22 +97,33 @@ export async function createPaper(
       throw new ApiError('conflict', 'id: already names another paper');
     const paperId = await insertPaper(context, { id, ownerId, fileId });
     await writeFields(context, ownerId, paperId, given);
-    const wasReplaced = contentId !== file.contentId;
-    if (!wasReplaced) await saveReading(context, file, reading);
-    if (wasReplaced || reading.needsOcr) await readSoon(context, contentId);
+    await describePaper(context, file, reading);
     return { id: paperId, formerCents: null };
   });
+}
+
+/** Files a paper, having first read all that needs no OCR. */
+export async function createPaper(
+  context: Context,
+  ownerId: string,
+  paper: NewPaper
+): Promise<Paper> {
+  const file = await ownFile(context.db, ownerId, paper.fileId);
+  const details = openFileDetails(await context.keys.of(context.db, ownerId), file);
+  const reading = await examine(context, { ...file, ...details });
+  return filePaper(context, ownerId, paper, { ...reading, contentId: file.contentId });
 }
 
 export function updatePaper(
   context: Context,
   ownerId: string,
   id: string,
-  fields: PaperFields
+  { transactionId, ...fields }: PaperEdit
 ): Promise<Paper> {
   return changePaper(context, ownerId, async (context) => {
     const { amountCents } = await getPaper(context, ownerId, id);
     await writeFields(context, ownerId, id, fields);
+    if (transactionId !== undefined) await paymentChosen(context, { ownerId, id, transactionId });
     return { id, formerCents: amountCents };
   });
 }

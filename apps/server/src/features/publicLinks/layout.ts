@@ -24,6 +24,11 @@ small { display: block; font-weight: 400 }
 svg { flex: none; width: 44px; height: 44px; padding: 11px; border-radius: 50%; background: var(--tint);
   fill: none; stroke: var(--accent); stroke-width: 2; stroke-linecap: round; stroke-linejoin: round }
 img, video, audio { display: block; max-width: 100%; max-height: 65vh; margin: 24px auto; border-radius: 12px }
+.thumbnail { position: relative; display: flex; flex: none }
+.thumbnail img { position: absolute; width: 44px; height: 44px; margin: 0; border-radius: 8px;
+  object-fit: cover; object-position: top }
+main img { outline: 1px solid var(--line); outline-offset: -1px }
+p + .button { margin-top: 24px }
 pre, figure { margin: 24px 0; padding: 16px; border-radius: 12px; background: var(--card);
   font: inherit; white-space: pre-wrap }
 figure, .notice { padding: 56px 0; text-align: center }

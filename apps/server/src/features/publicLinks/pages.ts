@@ -3,13 +3,24 @@ import type { File } from '@docvault/protocol';
 import { markup, type Html } from './html';
 import { icon, layout } from './layout';
 import type { LinkedItem } from './links';
-import { formatSize, type Words } from './words';
+import { formatMoment, formatSize, type Words } from './words';
 import type { Context } from '../../platform/context';
-import { readFolderContent, type FolderContent } from '../sharing/sharedItems';
+import { LARGEST_READ } from '../../reading/basics/limits';
+import {
+  readFolderContent,
+  readSelectionContent,
+  type FolderContent,
+} from '../sharing/sharedItems';
 
-function previewOf({ mime, name }: File, content: string): Html {
+const hasPreview = ({ mime, sizeBytes }: File): boolean =>
+  sizeBytes <= LARGEST_READ &&
+  /^(image\/(png|jpeg|gif|webp|avif|hei[cf]|tiff)|application\/pdf)$/.test(mime);
+
+function previewOf(base: string, file: File, content: string): Html {
+  const { id, mime, name } = file;
   if (/^image\/(png|jpeg|gif|webp|avif)$/.test(mime))
     return markup`<img src="${content}" alt="${name}">`;
+  if (hasPreview(file)) return markup`<img src="${base}/preview?id=${id}&amp;size=large" alt="">`;
   if (mime.startsWith('video/')) return markup`<video src="${content}" controls></video>`;
   if (mime.startsWith('audio/')) return markup`<audio src="${content}" controls></audio>`;
   return markup`<figure>${icon('file')}</figure>`;
@@ -19,28 +30,35 @@ function fileView(words: Words, base: string, file: File): Html {
   const content = `${base}/content?id=${file.id}`;
   const open = markup`<a class="button" href="${content}">${words.open}</a>`;
   return markup`<p>${formatSize(words, file.sizeBytes)}</p>
-${previewOf(file, content)}
+${previewOf(base, file, content)}
 <a class="button" href="${content}&amp;download=1">${words.download}</a>
 ${file.mime === 'application/pdf' && open}`;
 }
 
-function folderView(
+/** The picture covers the icon, which is what shows if there is none after all. */
+function thumbnailOf(base: string, file: File): Html {
+  if (!hasPreview(file)) return icon('file');
+  return markup`<span class="thumbnail">${icon('file')}<img src="${base}/preview?id=${file.id}" alt="" loading="lazy"></span>`;
+}
+
+function listView(
   words: Words,
   base: string,
-  folderId: string,
+  listId: string,
   { folders, files, nextCursor }: FolderContent
 ): Html {
   if (folders.length + files.length === 0)
     return markup`<div class="notice">${icon('folder')}<p>${words.emptyFolder}</p></div>`;
   const { compare } = new Intl.Collator(words.language, { numeric: true });
   const byName = (a: { name: string }, b: { name: string }): number => compare(a.name, b.name);
-  const row = (kind: 'file' | 'folder', id: string, name: string, detail: string): Html =>
-    markup`<li><a href="${base}?id=${id}">${icon(kind)}<span><bdi>${name}</bdi><small>${detail}</small></span></a></li>`;
-  return markup`<ul>
-${folders.sort(byName).map(({ id, name }) => row('folder', id, name, words.folder))}
-${files.sort(byName).map((file) => row('file', file.id, file.name, formatSize(words, file.sizeBytes)))}
+  const row = (picture: Html, { id, name }: Pick<File, 'id' | 'name'>, detail: string): Html =>
+    markup`<li><a href="${base}?id=${id}">${picture}<span><bdi>${name}</bdi><small>${detail}</small></span></a></li>`;
+  return markup`<a class="button" href="${base}/archive?id=${listId}">${words.downloadAll}</a>
+<ul>
+${folders.sort(byName).map((folder) => row(icon('folder'), folder, words.folder))}
+${files.sort(byName).map((file) => row(thumbnailOf(base, file), file, formatSize(words, file.sizeBytes)))}
 </ul>
-${nextCursor !== null && markup`<a class="button" href="${base}?id=${folderId}&amp;cursor=${nextCursor}">${words.moreFiles}</a>`}`;
+${nextCursor !== null && markup`<a class="button" href="${base}?id=${listId}&amp;cursor=${nextCursor}">${words.moreFiles}</a>`}`;
 }
 
 async function viewOf(
@@ -49,23 +67,22 @@ async function viewOf(
   base: string,
   item: LinkedItem,
   cursor: string | undefined
-): Promise<{ view: Html; parentId: string | null }> {
+): Promise<Html> {
   switch (item.type) {
     case 'file':
-      return { view: fileView(words, base, item.file), parentId: item.file.folderId };
+      return fileView(words, base, item.file);
     case 'folder': {
-      const content = await readFolderContent(context, item.folder, cursor);
-      return {
-        view: folderView(words, base, item.folder.id, content),
-        parentId: item.folder.parentId,
-      };
+      const { folder } = item;
+      return listView(words, base, folder.id, await readFolderContent(context, folder, cursor));
     }
-    case 'note': {
+    case 'selection': {
+      const { share } = item;
+      return listView(words, base, share.id, await readSelectionContent(context, share, cursor));
+    }
+    case 'note':
       // A browser drops the first line break of a `pre`.
-      const view = markup`<pre dir="auto">\n${item.note.content}</pre>
+      return markup`<pre dir="auto">\n${item.note.content}</pre>
 <a class="button" href="${base}/content">${words.downloadText}</a>`;
-      return { view, parentId: null };
-    }
   }
 }
 
@@ -78,12 +95,18 @@ export async function itemPage(
 ): Promise<string> {
   const base = `/s/${token}`;
   const title = item.name || words.untitled;
-  const { view, parentId } = await viewOf(context, words, base, item, cursor);
-  const back = markup`<a class="back" href="${base}?id=${parentId ?? ''}">← ${words.back}</a>`;
+  const { parentId, share } = item;
+  const back =
+    parentId !== undefined &&
+    markup`<a class="back" href="${base}?id=${parentId}">← ${words.back}</a>`;
+  const until =
+    share.expiresAt !== null &&
+    markup`<p>${words.until} ${formatMoment(words, share.expiresAt)}</p>`;
+  const view = await viewOf(context, words, base, item, cursor);
   return layout(
     words,
     title,
-    markup`${!item.isRoot && back}<p>${words.viewOnly}</p><h1 dir="auto">${title}</h1>${view}`
+    markup`${back}<p>${words.viewOnly}</p><h1 dir="auto">${title}</h1>${until}${view}`
   );
 }
 

@@ -2,11 +2,14 @@ import { ApiError, errorStatus, hasCode, MINUTE, sharesApi } from '@docvault/pro
 import contentDisposition from 'content-disposition';
 import type { FastifyReply, FastifyRequest, RouteShorthandOptions } from 'fastify';
 
-import { openLink } from './links';
+import { openLink, selectedBy } from './links';
 import { itemPage, refusalPage } from './pages';
-import { wordsFor, type Words } from './words';
+import { WORDS, type Words } from './words';
+import { sendArchive } from '../../platform/archive/sendArchive';
 import type { Feature } from '../../platform/feature';
 import { sendError } from '../../platform/http/errors';
+import { languageOf } from '../../platform/http/language';
+import { entriesOf } from '../archives/entries';
 import { downloadOf } from '../drive/downloads';
 import { sendContent } from '../drive/sendFile';
 import { sendPreview } from '../previews/previews';
@@ -15,7 +18,9 @@ import { sendPreview } from '../previews/previews';
 const PAGE_POLICY =
   "default-src 'none'; style-src 'unsafe-inline'; img-src 'self'; media-src 'self'; base-uri 'none'; form-action 'none'; frame-ancestors 'none'";
 
-const wordsOf = (request: FastifyRequest): Words => wordsFor(request.headers['accept-language']);
+const wordsOf = (request: FastifyRequest): Words => WORDS[languageOf(request)];
+const acceptsPage = ({ headers }: FastifyRequest): boolean =>
+  headers.accept?.includes('text/html') ?? false;
 
 function sendPage(reply: FastifyReply, page: string): FastifyReply {
   return reply
@@ -54,7 +59,7 @@ export const publicLinks: Feature = ({ context, route }) => {
     sharesApi.linkContent,
     async ({ params: { token }, query, request, reply }) => {
       const item = await openLink(context, token, query.id);
-      if (item.type === 'folder')
+      if (item.type === 'folder' || item.type === 'selection')
         throw new ApiError('notFound', 'A folder has no bytes; name one of its files with ?id=');
       if (item.type === 'file')
         return sendContent(context, request, reply, await downloadOf(context, item.row), {
@@ -66,7 +71,19 @@ export const publicLinks: Feature = ({ context, route }) => {
         .header('content-disposition', contentDisposition(`${name}.txt`))
         .send(item.note.content);
     },
-    linkOptions(({ headers }) => headers.accept?.includes('text/html') ?? false)
+    linkOptions(acceptsPage)
+  );
+
+  route(
+    sharesApi.linkArchive,
+    async (call) => {
+      const item = await openLink(context, call.params.token, call.query.id);
+      await call.holds.take('lists');
+      const entries = entriesOf(context, await selectedBy(context, item));
+      // Apart from the owner's own share, so that a link's holders cannot use that up.
+      return sendArchive(call, `links of ${item.share.ownerId}`, `${item.name}.zip`, entries);
+    },
+    linkOptions(acceptsPage)
   );
 
   route(

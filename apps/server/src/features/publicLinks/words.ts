@@ -1,7 +1,11 @@
+import type { Language } from '@docvault/protocol';
+
 const en = {
   language: 'en',
   viewOnly: 'Shared with you, view only',
   download: 'Download',
+  downloadAll: 'Download all as a ZIP',
+  until: 'Available until',
   downloadText: 'Download as text',
   open: 'Open',
   back: 'Back',
@@ -10,7 +14,7 @@ const en = {
   emptyFolder: 'This folder is empty.',
   untitled: 'Untitled note',
   gone: 'This link is no longer available',
-  goneHint: 'Its owner revoked it or removed the item. Ask them for a new link.',
+  goneHint: 'It has expired, or its owner revoked it or removed the item. Ask for a new link.',
   unknown: 'There is nothing at this address',
   unknownHint: 'Check that the whole link was copied, or ask for a new one.',
   units: ['B', 'KB', 'MB', 'GB'],
@@ -21,6 +25,8 @@ const fr: Words = {
   language: 'fr',
   viewOnly: 'Partagé avec vous, en lecture seule',
   download: 'Télécharger',
+  downloadAll: 'Tout télécharger en ZIP',
+  until: 'Disponible jusqu’au',
   downloadText: 'Télécharger le texte',
   open: 'Ouvrir',
   back: 'Retour',
@@ -29,18 +35,23 @@ const fr: Words = {
   emptyFolder: 'Ce dossier est vide.',
   untitled: 'Note sans titre',
   gone: 'Ce lien n’est plus disponible',
-  goneHint: 'Son propriétaire l’a révoqué ou a supprimé l’élément. Demandez-lui un nouveau lien.',
+  goneHint:
+    'Il a expiré, ou son propriétaire l’a révoqué ou a supprimé l’élément. Demandez un nouveau lien.',
   unknown: 'Il n’y a rien à cette adresse',
   unknownHint: 'Vérifiez que le lien a été copié en entier, ou demandez-en un nouveau.',
   units: ['o', 'Ko', 'Mo', 'Go'],
 };
 
-/** Browsers list languages by preference, so the first of our two wins. */
-export const wordsFor = (acceptLanguage = ''): Words =>
-  /(?:^|,)\s*(en|fr)\b/.exec(acceptLanguage.toLowerCase())?.[1] === 'fr' ? fr : en;
+export const WORDS: Record<Language, Words> = { en, fr };
 
 export function formatSize({ language, units }: Words, bytes: number): string {
   const power = Math.floor(Math.log2(Math.max(bytes, 1)) / 10);
   const amount = (bytes / 1024 ** power).toLocaleString(language, { maximumFractionDigits: 1 });
   return `${amount}\u00a0${units[power]}`;
+}
+
+/** A page with no script cannot know its reader's time zone. */
+export function formatMoment({ language }: Words, time: number): string {
+  const options = { dateStyle: 'long', timeStyle: 'short', timeZone: 'UTC' } as const;
+  return `${new Date(time).toLocaleString(language, options)}\u00a0UTC`;
 }

@@ -1,3 +1,4 @@
+import { announce } from '../../platform/announce';
 import type { Context } from '../../platform/context';
 import { lockOwner } from '../../platform/database/lockOwner';
 import { defineHook } from '../../platform/hooks';
@@ -15,6 +16,19 @@ export const contentRead = defineHook<OwnedContent & { fields: Fields }>();
 
 export const openText = (key: SealingKey, contentId: string, text: Buffer): string =>
   key.openText('readings.text', contentId, text);
+
+export const openPaperFields = (key: SealingKey, contentId: string, sealed: Buffer): Fields =>
+  JSON.parse(key.openText('readings.paperFields', contentId, sealed)) as Fields;
+
+/** Undefined unless the content has been read, and as a paper. */
+export async function paperFieldsOf(
+  { db, keys }: Context,
+  { ownerId, contentId }: OwnedContent
+): Promise<Fields | undefined> {
+  const reading = db.selectFrom('readings').select('paperFields');
+  const sealed = (await reading.where('contentId', '=', contentId).executeTakeFirst())?.paperFields;
+  return sealed ? openPaperFields(await keys.of(db, ownerId), contentId, sealed) : undefined;
+}
 
 /** Notes that the text or the paper of some files has changed, for every node's search. */
 export async function markDescribed(
@@ -35,18 +49,27 @@ export async function markDescribed(
 export async function saveReading(
   context: Context,
   { ownerId, contentId }: OwnedContent,
-  { text, fields, problem }: Reading
+  { kind, text, fields, problem }: Reading
 ): Promise<void> {
   const { db, keys } = context;
   await db.updateTable('contents').set({ queuedAs: null }).where('id', '=', contentId).execute();
   if (text || problem) {
-    const sealed = (await keys.of(db, ownerId)).seal('readings.text', contentId, text);
+    const key = await keys.of(db, ownerId);
+    const isPaper = kind === 'document' && fields.type !== 'other';
+    const row = {
+      problem,
+      text: key.seal('readings.text', contentId, text),
+      paperFields: isPaper
+        ? key.seal('readings.paperFields', contentId, JSON.stringify(fields))
+        : null,
+    };
     await db
       .insertInto('readings')
-      .values({ contentId, problem, text: sealed })
-      .onConflict((conflict) => conflict.column('contentId').doUpdateSet({ problem, text: sealed }))
+      .values({ contentId, ...row })
+      .onConflict((conflict) => conflict.column('contentId').doUpdateSet(row))
       .execute();
     await markDescribed(context, ownerId, 'contentId', contentId);
+    if (isPaper) announce(context, ownerId, 'paperOffers');
   }
   await contentRead(context, { ownerId, contentId, fields });
 }

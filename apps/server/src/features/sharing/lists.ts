@@ -5,12 +5,14 @@ import {
   type ReceivedShare,
   type Share,
 } from '@docvault/protocol';
+import { expressionBuilder, type Expression, type SqlBool } from 'kysely';
 
+import { isInForce } from './expiry';
 import { presentShare } from './present';
 import { notFound } from '../../platform/basics/refusals';
 import type { Context } from '../../platform/context';
 import { byCreation, inPage, toPage } from '../../platform/database/paging';
-import type { Row } from '../../platform/database/schema';
+import type { Row, Tables } from '../../platform/database/schema';
 import { lineageOf, locate, requireAccess } from '../access/access';
 import { itemIdOf } from '../access/announce';
 import { openFileDetails } from '../drive/present';
@@ -28,6 +30,34 @@ async function foldersOver(context: Context, userId: string, id: string): Promis
   throw notFound();
 }
 
+/** For a query on `shares`: those that give access to an item, or are the selection of that id. */
+async function covering(
+  context: Context,
+  userId: string,
+  id: string
+): Promise<Expression<SqlBool>> {
+  const { db } = context;
+  const share = expressionBuilder<Tables, 'shares'>();
+  const isSelection = share.and({
+    'shares.id': id,
+    'shares.ownerId': userId,
+    itemType: 'selection',
+  });
+  if (await db.selectFrom('shares').select('id').where(isSelection).executeTakeFirst())
+    return isSelection;
+  const ids = [id, ...(await foldersOver(context, userId, id))];
+  return share.or([
+    share('fileId', '=', id),
+    share('noteId', '=', id),
+    share('folderId', 'in', ids),
+    share(
+      'shares.id',
+      'in',
+      db.selectFrom('selectedItems').select('shareId').where('itemId', 'in', ids)
+    ),
+  ]);
+}
+
 export async function listShares(
   context: Context,
   userId: string,
@@ -41,34 +71,27 @@ export async function listShares(
     .selectAll('shares')
     .select('folders.name as folderName')
     .where('shares.ownerId', '=', userId)
-    .where('revokedAt', 'is', null);
-  if (itemId) {
-    const folderIds = await foldersOver(context, userId, itemId);
-    shares = shares.where((share) =>
-      share.or([
-        share('fileId', '=', itemId),
-        share('noteId', '=', itemId),
-        share('folderId', 'in', [itemId, ...folderIds]),
-      ])
-    );
-  }
+    .where(isInForce(context));
+  if (itemId) shares = shares.where(await covering(context, userId, itemId));
   const rows = await shares.$call(inPage('shares.createdAt', { cursor, limit })).execute();
   const key = await keys.of(db, userId);
-  return toPage(rows, limit, byCreation, (row) => {
-    const share = presentShare(key, origin, row);
-    const { itemId: id } = share;
+  const page = toPage(rows, limit, byCreation, async (row) => {
+    const share = await presentShare(context, origin, row);
+    const { itemId: id, selection } = share;
     if (!itemId || id === itemId) return share;
-    const name = key.openText('folders.name', id, row.folderName!);
+    const name = selection?.name ?? key.openText('folders.name', id, row.folderName!);
     return { ...share, inheritedFrom: { id, name } };
   });
+  return { ...page, items: await Promise.all(page.items) };
 }
 
 export async function listReceivedShares(
-  { db, keys }: Context,
+  context: Context,
   userId: string,
   origin: string,
   { cursor, limit }: PageQuery
 ): Promise<Page<ReceivedShare>> {
+  const { db, keys } = context;
   const rows = await db
     .selectFrom('shares')
     .innerJoin('users', 'users.id', 'shares.ownerId')
@@ -95,8 +118,13 @@ export async function listReceivedShares(
       (row.name
         ? key.openText('folders.name', id, row.name)
         : key.openText('notes.title', id, row.title!));
-    const facts = { name, mime: file?.mime ?? null, sizeBytes: row.sizeBytes };
-    const share = { ...presentShare(key, origin, row), ...facts, ownerEmail: row.email };
+    const itemType = ItemType.parse(row.itemType);
+    const facts = { itemType, name, mime: file?.mime ?? null, sizeBytes: row.sizeBytes };
+    const share = {
+      ...(await presentShare(context, origin, row)),
+      ...facts,
+      ownerEmail: row.email,
+    };
     received.push({ ...row, share });
   }
   return toPage(received, limit, byCreation, ({ share }) => share);

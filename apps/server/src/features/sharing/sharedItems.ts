@@ -1,7 +1,9 @@
 import type { File, Folder, Note } from '@docvault/protocol';
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
 
 import { notFound } from '../../platform/basics/refusals';
 import type { Context } from '../../platform/context';
+import { byCreation, inPage, toPage } from '../../platform/database/paging';
 import type { Row } from '../../platform/database/schema';
 import type { Item } from '../access/access';
 import { pageOfFiles } from '../drive/files';
@@ -74,4 +76,31 @@ export async function readFolderContent(
     limit: FILES_PER_PAGE,
   });
   return { folders: folders.map((row) => presentFolder(key, row)), files: items, nextCursor };
+}
+
+/** For a query on files or folders: those of a selection that are not in the trash. */
+export const selectedIn = (shareId: string): RawBuilder<SqlBool> =>
+  sql`("trashedAt" is null and id in (select "itemId" from "selectedItems" where "shareId" = ${shareId}))`;
+
+export async function readSelectionContent(
+  { db, keys }: Context,
+  { id, ownerId }: Row<'shares'>,
+  cursor: string | undefined
+): Promise<FolderContent> {
+  const key = await keys.of(db, ownerId);
+  const folders = cursor
+    ? []
+    : await db.selectFrom('folders').selectAll().where(selectedIn(id)).execute();
+  const rows = await db
+    .selectFrom('files')
+    .selectAll()
+    .where(selectedIn(id))
+    .$call(inPage('createdAt', { cursor, limit: FILES_PER_PAGE }))
+    .execute();
+  const page = toPage(rows, FILES_PER_PAGE, byCreation, (row) => presentFile(key, row));
+  return {
+    folders: folders.map((row) => presentFolder(key, row)),
+    files: page.items,
+    nextCursor: page.nextCursor,
+  };
 }

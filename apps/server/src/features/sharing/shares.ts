@@ -1,8 +1,9 @@
 import { ApiError, type NewShare, type Share } from '@docvault/protocol';
 import { randomUUID } from 'node:crypto';
 
+import { expiryOf, isInForce } from './expiry';
 import { mailInvitation } from './invitations';
-import { drawLinkToken, linkHashOf } from './linkTokens';
+import { newLinkColumns } from './linkTokens';
 import { presentShare } from './present';
 import { readItem } from './sharedItems';
 import { announce } from '../../platform/announce';
@@ -24,11 +25,10 @@ interface Granted {
 async function insertShare(
   context: Context,
   ownerId: string,
-  { id = randomUUID(), itemType, itemId, role, inviteeEmail }: NewShare
+  { id = randomUUID(), itemType, itemId, role, inviteeEmail, expiresAt }: NewShare
 ): Promise<Row<'shares'>> {
   const { db, keys, clock } = context;
   const key = await keys.of(db, ownerId);
-  const token = inviteeEmail ? null : drawLinkToken(context);
   const row = await db
     .insertInto('shares')
     .values({
@@ -40,8 +40,8 @@ async function insertShare(
       inviteeEmail,
       inviteeUserId:
         inviteeEmail && db.selectFrom('users').select('id').where('email', '=', inviteeEmail),
-      linkHash: token && linkHashOf(context, token),
-      linkToken: token === null ? null : key.seal('shares.linkToken', id, token),
+      ...(!inviteeEmail && newLinkColumns(context, key, id)),
+      expiresAt: expiryOf(context, expiresAt),
       createdAt: clock.now(),
     })
     .onConflict((conflict) => conflict.doNothing())
@@ -65,7 +65,7 @@ async function grant(context: Context, ownerId: string, wanted: NewShare): Promi
     .selectFrom('shares')
     .selectAll()
     .where(`${itemType}Id`, '=', itemId)
-    .where((share) => share.or([share('revokedAt', 'is', null), share('id', '=', wanted.id ?? '')]))
+    .where((share) => share.or([isInForce(context), share('id', '=', wanted.id ?? '')]))
     .execute();
   const repeated = shares.find(({ id }) => id === wanted.id);
   if (repeated) return { row: repeated, outcome: 'repeated' };
@@ -88,7 +88,7 @@ export async function createShare(
   origin: string,
   wanted: NewShare
 ): Promise<Share> {
-  const { db, keys } = context;
+  const { db } = context;
   const item = { type: wanted.itemType, id: wanted.itemId };
   const { row, outcome, from } = await inTransaction(context, async (transaction) => {
     const { email } = await lockOwner(transaction.db, userId);
@@ -117,7 +117,27 @@ export async function createShare(
   }
   if (row.inviteeUserId) announce(context, row.inviteeUserId, 'shares');
   announce(context, userId, 'shares');
-  return presentShare(await keys.of(db, userId), origin, row);
+  return presentShare(context, origin, row);
+}
+
+/** One that has expired stays so, as a revoked one does. */
+export async function changeExpiry(
+  context: Context,
+  userId: string,
+  origin: string,
+  { id, expiresAt }: Pick<Share, 'id' | 'expiresAt'>
+): Promise<Share> {
+  const row = await context.db
+    .updateTable('shares')
+    .set({ expiresAt: expiryOf(context, expiresAt) })
+    .where('id', '=', id)
+    .where('ownerId', '=', userId)
+    .where('linkHash', 'is not', null)
+    .where(isInForce(context))
+    .returningAll()
+    .executeTakeFirstOrThrow(notFound);
+  announce(context, userId, 'shares');
+  return presentShare(context, origin, row);
 }
 
 /** The owner revokes a share, or its member leaves it. */

@@ -4,6 +4,7 @@ import * as accounts from './migrations/accounts';
 import * as connectors from './migrations/connectors';
 import * as contents from './migrations/contents';
 import * as drive from './migrations/drive';
+import * as errands from './migrations/errands';
 import * as holdings from './migrations/holdings';
 import * as noPurgeLease from './migrations/noPurgeLease';
 import * as notes from './migrations/notes';
@@ -28,6 +29,7 @@ export const migrations: Record<string, Migration> = {
   '010-holdings': holdings,
   '011-stamps-and-notes-bytes': stampsAndNotesBytes,
   '012-no-purge-lease': noPurgeLease,
+  '013-errands': errands,
 };
 
 export async function migrate(db: Database): Promise<void> {

@@ -12,7 +12,7 @@ export interface Grant {
 }
 
 type Dated = Grant & { exp: number; nbf?: number };
-type Purpose = 'access' | 'claim' | 'export' | 'file' | 'previews';
+type Purpose = 'access' | 'archive' | 'claim' | 'export' | 'file' | 'previews';
 
 /** Short-lived tokens that the server checks without storing them. */
 export class SignedTokens {

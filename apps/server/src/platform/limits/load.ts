@@ -17,6 +17,8 @@ export const capacities = {
   uploads: { each: 32, all: 96 },
   downloads: { each: 64, all: 256 },
   archives: { each: 2, all: 6 },
+  /** Requests that change many items. */
+  bulks: { each: 1, all: 3 },
   /** Requests that wait for a document to be read. */
   readings: { each: 2, all: 4 },
   /** Search indexes that are being built. */

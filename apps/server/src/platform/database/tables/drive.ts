@@ -92,7 +92,13 @@ export interface DriveTables {
     readAfter: Generated<number>;
   };
   /** What a content says, sealed, or why that is not known. */
-  readings: { contentId: string; problem: string | null; text: Buffer };
+  readings: {
+    contentId: string;
+    problem: string | null;
+    text: Buffer;
+    /** Null unless it reads as a paper. */
+    paperFields: Buffer | null;
+  };
   previews: PreviewQuery & {
     sourceId: string;
     /** How many its source has. */

@@ -1,0 +1,98 @@
+import {
+  bulkApi,
+  Failure,
+  limits,
+  numberedName,
+  SECOND,
+  type BulkAction,
+  type FailureCode,
+} from '@docvault/protocol';
+
+import { entriesOf, readFolder, type Drive, type DriveEntry } from '../drive';
+import type { Account } from '../session/account';
+
+// A copy from someone else's drive is encrypted anew, and a folder may be deleted with all it holds.
+const TIMEOUT = 600 * SECOND;
+
+export type Chosen = Pick<DriveEntry, 'type' | 'id' | 'name'>;
+
+export interface Outcome {
+  done: Chosen[];
+  /** Of a folder that was copied in part, what was left inside it. */
+  left: (Chosen & { reason: FailureCode })[];
+}
+
+const reasonOf = (error: unknown): FailureCode =>
+  error instanceof Failure ? error.code : 'unknown';
+
+/**
+ * Does one thing to any number of items, and resolves once the listing shows it. It never rejects:
+ * what was refused, or not reached before the connection broke, is in `left`.
+ */
+export async function runInBulk(
+  { api, platform }: Account,
+  drive: Drive,
+  action: BulkAction,
+  chosen: Chosen[],
+  onProgress?: (share: number) => void
+): Promise<Outcome> {
+  const outcome: Outcome = { done: [], left: [] };
+  let total = chosen.length;
+  let fault: FailureCode | undefined;
+
+  function note(item: Chosen, reason: FailureCode | undefined): void {
+    // An earlier try may have done it, and lost its reply.
+    if (!reason || (action.kind === 'deleteForGood' && reason === 'notFound'))
+      outcome.done.push(item);
+    else outcome.left.push({ ...item, reason });
+  }
+
+  async function refusalsOf(
+    action: BulkAction,
+    batch: Chosen[]
+  ): Promise<Map<string, FailureCode>> {
+    const items = batch.map(({ type, id }) =>
+      action.kind === 'copy' ? { type, id, copyId: platform.randomId() } : { type, id }
+    );
+    const body = { action, items };
+    const { refusals } = await api.call(bulkApi.run, { body }, { timeout: TIMEOUT });
+    return new Map(refusals.map(({ id, code }) => [id, code]));
+  }
+
+  async function send(action: BulkAction, items: Chosen[]): Promise<void> {
+    for (let start = 0; start < items.length; start += limits.bulkItems) {
+      const batch = items.slice(start, start + limits.bulkItems);
+      const refusals = fault
+        ? undefined
+        : await refusalsOf(action, batch).catch((error: unknown) => {
+            fault = reasonOf(error);
+          });
+      for (const item of batch) note(item, fault ?? refusals?.get(item.id));
+      onProgress?.((outcome.done.length + outcome.left.length) / total);
+    }
+  }
+
+  async function copyFolder({ id, name }: Chosen, parentId: string | null): Promise<void> {
+    const { tree } = drive.listing.state.getState();
+    if (fault) throw new Failure(fault);
+    if (tree.path(parentId).some((above) => above.id === id)) throw new Failure('folderCycle');
+    const inside = entriesOf(await readFolder(api, id));
+    let number = 1;
+    while (tree.named(parentId, numberedName(name, number))) number++;
+    total += inside.length;
+    await copy(inside, await drive.createFolder(numberedName(name, number), parentId));
+  }
+
+  async function copy(items: Chosen[], folderId: string | null): Promise<void> {
+    const ofType = (wanted: Chosen['type']): Chosen[] =>
+      items.filter(({ type }) => type === wanted);
+    await send({ kind: 'copy', folderId }, ofType('file'));
+    for (const folder of ofType('folder'))
+      note(folder, await copyFolder(folder, folderId).then(() => undefined, reasonOf));
+  }
+
+  await (action.kind === 'copy' ? copy(chosen, action.folderId) : send(action, chosen));
+  // The change is made; a listing that lags says so itself.
+  await drive.listing.refresh().catch(() => undefined);
+  return outcome;
+}
