@@ -1,3 +1,5 @@
+import { Mutex } from 'async-mutex';
+
 import { mailboxes } from './mailbox/mailboxes';
 import { outlook } from './outlook';
 import { ovh } from './ovh';
@@ -12,9 +14,10 @@ import { woobSource } from '../woob/source';
 /** Fills the catalogue with the services that this server has code for. */
 export function addProviders({ catalogue, settings, clock }: Context): void {
   const guard = createAddressGuard(settings);
+  const network = { guard, largeMails: new Mutex() };
   const builtIn = [
-    ...mailboxes({ guard }),
-    ...outlook(settings, { guard }),
+    ...mailboxes(network),
+    ...outlook(settings, network),
     ...[ovh, qonto, scaleway].map((provider) => provider({ clock, settings, guard })),
     ...(settings.mode === 'local' ? [demoTelecom(clock), demoBank(clock)] : []),
   ];

@@ -1,6 +1,5 @@
 import { MiB } from '@docvault/protocol';
 import type { FetchMessageObject, ImapFlow } from 'imapflow';
-import { buffer } from 'node:stream/consumers';
 import { z } from 'zod';
 
 import type { Session } from './session';
@@ -9,6 +8,7 @@ import { LARGEST_MAIL } from '../../../../reading/mail/parts';
 import { RunFailure, type Found, type Run } from '../../kit/connector';
 
 const MAILS_AT_ONCE = 250;
+const LARGE_MAIL = 8 * MiB;
 /** A server that withholds more than this in one folder and run is having an outage. */
 const MOST_NEWLY_WITHHELD = 50;
 const MOST_WITHHELD = 1000;
@@ -63,7 +63,7 @@ async function download(client: ImapFlow, uid: number): Promise<Buffer> {
   const options = { uid: true, chunkSize: MiB, maxBytes: LARGEST_MAIL };
   const { content } = await client.download(String(uid), undefined, options);
   // It may have been deleted since it was listed.
-  return content ? buffer(content) : Buffer.alloc(0);
+  return Buffer.concat((await content?.toArray()) ?? []);
 }
 
 async function newUids(session: Session, { uidNext, bookmark }: OpenFolder): Promise<number[]> {
@@ -93,9 +93,14 @@ export async function* readFolder(
       yield { ...mail, download: () => Promise.reject(new RunFailure('documentTooLarge')) };
       return true;
     }
-    const bytes = await session.attempt((client) => download(client, uid));
-    if (bytes) yield { ...mail, download: async () => bytes };
-    return bytes !== undefined;
+    const endTurn = size > LARGE_MAIL ? await session.network.largeMails?.acquire() : undefined;
+    try {
+      const bytes = await session.attempt((client) => download(client, uid));
+      if (bytes) yield { ...mail, download: async () => bytes };
+      return bytes !== undefined;
+    } finally {
+      endTurn?.();
+    }
   }
 
   function withhold(uid: number): void {

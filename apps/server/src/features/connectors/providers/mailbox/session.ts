@@ -1,3 +1,4 @@
+import type { Mutex } from 'async-mutex';
 import type { ImapFlow, MailboxObject } from 'imapflow';
 import type { ConnectionOptions } from 'node:tls';
 
@@ -14,6 +15,8 @@ export interface MailboxLogin {
 
 export interface MailboxNetwork {
   guard: AddressGuard;
+  /** A mail takes several times its size in memory, so runs take turns with large ones. */
+  largeMails?: Mutex;
   /** Replaces the system's certificate authorities, and the port. Verification stays on. */
   tls?: Pick<ConnectionOptions, 'ca' | 'port'>;
 }
@@ -83,7 +86,7 @@ export class Session {
 
   constructor(
     private readonly account: MailboxLogin,
-    private readonly network: MailboxNetwork,
+    readonly network: MailboxNetwork,
     private readonly signal: AbortSignal
   ) {
     signal.addEventListener('abort', () => this.close(), { once: true });
