@@ -3,7 +3,7 @@ import type { DrivePlatform } from '@docvault/core/drive';
 import { Failure, KiB, MiB } from '@docvault/protocol';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
-import { clear, createStore, delMany, get, setMany } from 'idb-keyval';
+import { clear, createStore, delMany, getMany, setMany } from 'idb-keyval';
 
 /** A browser gives each stored Blob a file of its own, which costs more than so few bytes do. */
 const KEPT_AS_BYTES = 64 * KiB;
@@ -24,10 +24,11 @@ async function hashOf(blob: Blob): Promise<string> {
 export function drivePlatform(userId: string): DrivePlatform {
   const store = createStore(`outbox-${userId}`, 'files');
   // A transaction costs far more than a small file in it does.
+  const get = inBatches((ids: string[]) => getMany<Copy>(ids, store));
   const put = inBatches((copies: [string, Copy][]) => setMany(copies, store));
 
   async function stored(id: string, otherwise: 'notCopied' | 'sourceMissing'): Promise<Copy> {
-    return (await get<Copy>(id, store)) ?? Promise.reject(new Failure(otherwise));
+    return (await get(id)) ?? Promise.reject(new Failure(otherwise));
   }
 
   return {

@@ -17,14 +17,17 @@ export function coalesce<Result>(task: () => Promise<Result>): () => Promise<Res
   };
 }
 
-/** The same for a task with an argument: each run takes those of all the calls that share it. */
-export function inBatches<Item>(
-  task: (items: Item[]) => Promise<void>
-): (item: Item) => Promise<void> {
+/**
+ * The same for a task with an argument: each run takes those of all the calls that share it, and may
+ * give a result for each.
+ */
+export function inBatches<Item, Result = undefined>(
+  task: (items: Item[]) => Promise<Result[] | void>
+): (item: Item) => Promise<Result | undefined> {
   const items: Item[] = [];
   const run = coalesce(() => task(items.splice(0)));
-  return (item) => {
-    items.push(item);
-    return run();
+  return async (item) => {
+    const position = items.push(item) - 1;
+    return (await run())?.[position];
   };
 }

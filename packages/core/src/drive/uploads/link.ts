@@ -1,4 +1,4 @@
-import { Failure, MiB, MINUTE, SECOND } from '@docvault/protocol';
+import { Failure, KiB, MiB, MINUTE, SECOND } from '@docvault/protocol';
 import { Semaphore } from 'async-mutex';
 
 import type { CallOptions } from '../../api/transport';
@@ -10,6 +10,11 @@ export const STALLED_AFTER = 2 * MINUTE;
 export const REQUESTS_AT_ONCE = 5;
 /** Below this, one chunk fills the link, and more at once would only lose more to an interruption. */
 const FAST_BYTES_A_MS = (2 * MiB) / SECOND;
+
+/** A tiny request spends its time waiting, not sending, so as many take the place of one other. */
+export const TINY_A_PLACE = 3;
+
+export const isTiny = (bytes: number | null): boolean => bytes !== null && bytes <= 32 * KiB;
 
 export interface Sending {
   id: string;
@@ -28,7 +33,7 @@ export interface Link {
 }
 
 export function createLink(clock: Clock, outbox: Outbox): Link {
-  const connections = new Semaphore(REQUESTS_AT_ONCE);
+  const connections = new Semaphore(REQUESTS_AT_ONCE * TINY_A_PLACE);
   let isFast = false;
 
   const send: Link['send'] = async ({ id, start, length, signal, onProgress }, call) => {
@@ -37,24 +42,25 @@ export function createLink(clock: Clock, outbox: Outbox): Link {
     const watch = (): (() => void) => clock.after(STALLED_AFTER, () => request.abort());
     const startedAt = clock.now();
     let stopWatching = watch();
-    let sent = 0;
+    let sent = isTiny(length) ? length : 0;
     let settled = false;
     // Once the last byte has left, only the reply can tell whether the server kept it.
     const stop = (): unknown => sent < length && request.abort();
     signal.addEventListener('abort', stop);
-    if (signal.aborted) stop();
+    if (signal.aborted) request.abort();
+    const onUploadProgress: CallOptions['onUploadProgress'] = ({ loaded }) => {
+      if (settled) return;
+      stopWatching();
+      stopWatching = watch();
+      onProgress((sent = loaded));
+    };
     try {
       const reply = await call({
         ...body,
         headers: { 'Content-Type': 'application/octet-stream' },
         timeout: 0,
         signal: request.signal,
-        onUploadProgress({ loaded }) {
-          if (settled) return;
-          stopWatching();
-          stopWatching = watch();
-          onProgress((sent = loaded));
-        },
+        ...(sent < length && { onUploadProgress }),
       });
       if (length >= MiB) isFast = length >= (clock.now() - startedAt) * FAST_BYTES_A_MS;
       return reply;
@@ -70,7 +76,7 @@ export function createLink(clock: Clock, outbox: Outbox): Link {
   };
 
   return {
-    send: (sending, call) => connections.runExclusive(() => send(sending, call)),
+    send: (sending, call) => connections.runExclusive(() => send(sending, call), isTiny(sending.length) ? 1 : TINY_A_PLACE),
     isFast: () => isFast,
   };
 }

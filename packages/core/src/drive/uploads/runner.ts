@@ -3,6 +3,7 @@ import { Failure, hasCode, type FailureCode } from '@docvault/protocol';
 import { createCopier } from './copies';
 import type { Arrival, Deliver } from './delivery';
 import { createGathering } from './gathering';
+import { isTiny, TINY_A_PLACE } from './link';
 import type { QueuedUpload, QueueKind, Records } from './records';
 import { reasonOf, restAfter } from './setbacks';
 import { withdraw } from './transfer';
@@ -50,6 +51,11 @@ export function createRunner(
   const stateOf = (id: string): QueuedUpload['state'] | undefined => records.get(id)?.state;
   const isOnline = (): boolean => !ended.aborted && platform.network.current().online;
   const isHeld = (): boolean => records.state.getState().paused || Boolean(rules.isHeld?.());
+
+  function hasPlace(): boolean {
+    const tiny = [...sending.keys()].filter((id) => isTiny(records.get(id)?.sizeBytes ?? null));
+    return sending.size - tiny.length + tiny.length / TINY_A_PLACE < rules.transfersAtOnce;
+  }
 
   async function copy(upload: QueuedUpload): Promise<QueuedUpload> {
     const change = { sizeBytes: await copier(upload), blob: undefined };
@@ -137,12 +143,16 @@ export function createRunner(
     const attempt = (): Promise<void> =>
       state === 'cancelled' ? giveUp(upload) : send(upload, stop.signal);
     sending.set(id, stop);
-    work(id, platform.exclusive(`upload/${id}`, attempt));
+    // The lock only saves two tabs from sending the same bytes, and costs more than a few do.
+    const inTurn = isTiny(upload.sizeBytes)
+      ? Promise.resolve().then(attempt)
+      : platform.exclusive(`upload/${id}`, attempt);
+    work(id, inTurn);
     if (state === 'pending') records.show(id, { state: 'uploading', reason: undefined });
   }
 
   function pump(): void {
-    while (isOnline() && sending.size < rules.transfersAtOnce) {
+    while (isOnline() && hasPlace()) {
       const id = turns.next(isHeld());
       if (!id) break;
       const upload = records.get(id);
@@ -150,7 +160,7 @@ export function createRunner(
       if (isDue && !working.has(id) && !turns.isResting(id)) start(upload);
     }
     // With none in line, there is nothing to wait for.
-    if (sending.size < rules.transfersAtOnce) arrived.release();
+    if (hasPlace()) arrived.release();
   }
 
   async function advance(id: string): Promise<void> {
