@@ -3,7 +3,7 @@ import type { DrivePlatform } from '@docvault/core/drive';
 import { Failure, KiB, MiB } from '@docvault/protocol';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
-import { clear, createStore, delMany, getMany, setMany } from 'idb-keyval';
+import { clear, createStore, delMany, getMany, set, setMany } from 'idb-keyval';
 
 /** A browser gives each stored Blob a file of its own, which costs more than so few bytes do. */
 const KEPT_AS_BYTES = 64 * KiB;
@@ -36,7 +36,8 @@ export function drivePlatform(userId: string): DrivePlatform {
       async keep(id, { blob }) {
         if (!blob) return asBlob(await stored(id, 'notCopied')).size;
         try {
-          await put([id, blob.size <= KEPT_AS_BYTES ? await blob.arrayBuffer() : blob]);
+          if (blob.size <= KEPT_AS_BYTES) await put([id, await blob.arrayBuffer()]);
+          else await set(id, blob, store);
           return blob.size;
         } catch (error) {
           const isFull = error instanceof DOMException && error.name === 'QuotaExceededError';

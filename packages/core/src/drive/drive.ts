@@ -82,6 +82,7 @@ export function createDrive(account: Account, device: DrivePlatform): Drive {
     if (await rollback.isPending('drive'))
       await rescue({ api, queue, opened, backup, notices }, reset);
   });
+  const viewer = createViewer(api, listing, opened);
   const folders = createFolders(account, listing);
   const deliver = createDelivery(api, createLink(platform.clock, outbox), folders);
   const queue: UploadQueue = createUploadQueue(account, outbox, {
@@ -116,13 +117,13 @@ export function createDrive(account: Account, device: DrivePlatform): Drive {
 
   return {
     ...createActions(account, listing),
-    ...createPicks({ clock: platform.clock, outbox, pickerCopies, folders, queue }),
+    ...createPicks({ clock: platform.clock, outbox, pickerCopies, folders, queue, viewer }),
     ...createControls({ queue, backup, notices }),
     listing,
     queue,
     backup,
     notices,
-    viewer: createViewer(api, listing, opened),
+    viewer,
     async sync() {
       queue.wake();
       const sending = queue.loaded.then(room.probe).then(queue.idle);

@@ -199,3 +199,14 @@ test('an editor uploads a folder into a shared one, and replaces what is in it',
   expect(await contents(phone)).toEqual({ a: '1', b: '2' });
   expect(phone.paths()).toEqual(['Shared/', 'Shared/Trip/', 'Shared/Trip/a', 'Shared/Trip/b']);
 });
+
+test('the editor of one file gives it a new version, though its folder is not theirs to see', async () => {
+  const { phone, server, owner } = await phoneAndServer();
+  const inviteeEmail = 'editor@example.org';
+  const editor = await createPhone(server.url, inviteeEmail);
+  const file = await phone.upload('a', undefined, await phone.drive.createFolder('Private', null));
+  await owner.post('/shares', { itemType: 'file', itemId: file.id, role: 'editor', inviteeEmail });
+  const listed = { ...file, parentId: null, sha256: '' };
+  await editor.drive.uploadVersion(listed, editor.file('b', Buffer.from('edited')));
+  expect([await contents(editor), await contents(phone)]).toEqual([{}, { a: 'edited' }]);
+});

@@ -8,6 +8,7 @@ import type { DrivePlatform, LocalFile } from '../basics/platform';
 import type { Folders } from '../editing/folders';
 import type { DriveEntry } from '../listing/entry';
 import type { NewUpload, UploadQueue } from '../uploads/queue';
+import type { Viewer } from '../viewing/viewer';
 
 /** Nothing of a pick is safe yet, so a slow server is not waited for. */
 const WAIT_FOR_LISTING = 2 * SECOND;
@@ -33,9 +34,11 @@ interface PickParts extends Pick<DrivePlatform, 'outbox' | 'pickerCopies'> {
   clock: Clock;
   folders: Folders;
   queue: UploadQueue;
+  viewer: Viewer;
 }
 
-export function createPicks({ clock, outbox, pickerCopies, folders, queue }: PickParts): Picks {
+export function createPicks(parts: PickParts): Picks {
+  const { clock, outbox, pickerCopies, folders, queue, viewer } = parts;
   const preparing = createStore(() => 0);
   const hashes = new WeakMap<object, Promise<string | undefined>>();
 
@@ -109,8 +112,10 @@ export function createPicks({ clock, outbox, pickerCopies, folders, queue }: Pic
         const { uploads } = queue.state.getState();
         return queueAll(await placeAll(withoutClutter(picked), folderId, folders, uploads), ask);
       }),
-    uploadVersion: (entry, picked) =>
-      counted(() => {
+    uploadVersion: (listed, picked) =>
+      counted(async () => {
+        // The list of what is shared with the user does not tell which bytes a file has.
+        const entry = listed.sha256 ? listed : await viewer.describe(listed.id);
         const { uploads } = queue.state.getState();
         const earlier = uploads.filter(
           ({ state, replaces }) => state !== 'failed' && replaces?.fileId === entry.id

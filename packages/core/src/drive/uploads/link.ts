@@ -76,7 +76,11 @@ export function createLink(clock: Clock, outbox: Outbox): Link {
   };
 
   return {
-    send: (sending, call) => connections.runExclusive(() => send(sending, call), isTiny(sending.length) ? 1 : TINY_A_PLACE),
+    send: (sending, call) =>
+      connections.runExclusive(
+        () => send(sending, call),
+        isTiny(sending.length) ? 1 : TINY_A_PLACE
+      ),
     isFast: () => isFast,
   };
 }
