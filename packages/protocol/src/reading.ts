@@ -11,19 +11,23 @@ export const PreviewQuery = z.object({
 });
 export type PreviewQuery = z.infer<typeof PreviewQuery>;
 
+/** With `sha256`, the answer is about those bytes, the file's or a version's, and can be cached by it. */
+const OfContent = z.object({ sha256: z.string().max(64).optional() });
+
 export const previewsApi = {
   get: {
     method: 'GET',
     path: '/files/:id/preview',
     summary: 'An upright JPEG of a picture, or of a page of a PDF or an e-invoice',
     params: ById,
-    query: PreviewQuery,
+    query: PreviewQuery.extend(OfContent.shape),
   },
   pages: {
     method: 'GET',
     path: '/files/:id/pages',
     summary: 'How many pages of a file have a preview',
     params: ById,
+    query: OfContent,
     reply: z.object({ pages: z.number() }),
   },
   ticket: {

@@ -22,7 +22,14 @@ const LONGEST_WAIT = 5 * SECOND;
 /** Passed on to axios. `data` is a raw body, for endpoints that take no JSON. */
 export type CallOptions = Pick<
   AxiosRequestConfig,
-  'adapter' | 'data' | 'headers' | 'onUploadProgress' | 'signal' | 'timeout'
+  | 'adapter'
+  | 'data'
+  | 'headers'
+  | 'onUploadProgress'
+  | 'responseType'
+  | 'signal'
+  | 'timeout'
+  | 'transformResponse'
 >;
 
 export type Call = <E extends Endpoint>(

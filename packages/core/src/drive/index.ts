@@ -1,4 +1,5 @@
 export type { Backup, BackupScope, BackupState } from './backup/backup';
+export * from './basics/kinds';
 export type * from './basics/platform';
 export { createDrive, type Drive } from './drive';
 export { entryOf, type DriveEntry } from './listing/entry';
@@ -13,4 +14,5 @@ export { mostTelling, uploadsIn, uploadsNamed } from './uploads/arriving';
 export { createTimeLeft, progressOf } from './uploads/progress';
 export type { QueuedUpload, QueueState } from './uploads/records';
 export { canRetry } from './uploads/setbacks';
+export { createPreviews, isUndrawable, type Content } from './viewing/previews';
 export { openVersions, type Viewable } from './viewing/versions';

@@ -1,6 +1,7 @@
 import { HOUR, previewsApi } from '@docvault/protocol';
 
 import { previewOf, sendPreview } from './previews';
+import { requireSource } from './source';
 import type { Feature } from '../../platform/feature';
 import { publicOrigin } from '../../platform/http/origin';
 import { callerOf } from '../auth/sessions';
@@ -9,10 +10,14 @@ import { requireFile } from '../drive/files';
 export const previews: Feature = ({ context, route }) => {
   const { settings, tokens } = context;
   route(previewsApi.get, async (call) =>
-    sendPreview(context, call, await requireFile(context, call.userId, call.params.id, 'read'))
+    sendPreview(
+      context,
+      call,
+      await requireSource(context, call.userId, call.params.id, call.query)
+    )
   );
   route(previewsApi.pages, async (call) => {
-    const file = await requireFile(context, call.userId, call.params.id, 'read');
+    const file = await requireSource(context, call.userId, call.params.id, call.query);
     const { pages } = await previewOf(context, call, file, { size: 'small', page: 1 });
     return { pages };
   });
