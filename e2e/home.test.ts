@@ -5,7 +5,7 @@ import { hasBrowser, openPhone, startApp } from './support/app';
 import { connectService, papersOf } from '../apps/server/test/support/connectors';
 
 describe.skipIf(!hasBrowser)('Home', () => {
-  test('shows the total balance, and invoices for 7 days after they arrive', async () => {
+  test('shows the total balance, and recent invoices for 7 days after they arrive', async () => {
     const server = await startApp();
     const user = await server.signIn();
     const phone = await (await openPhone(server)).signIn();
@@ -15,7 +15,9 @@ describe.skipIf(!hasBrowser)('Home', () => {
     const accounts = (await user.get('/banks')).body.items;
     const cents = accounts.reduce((sum, { balanceCents }) => sum + balanceCents, 0);
     await phone.see((cents / 100).toLocaleString('en-GB', { style: 'currency', currency: 'EUR' }));
-    const { length } = await papersOf(user);
+    const { length } = (await papersOf(user)).filter(
+      ({ issuedOn }) => Date.parse(issuedOn) >= server.clock.now() - 35 * DAY
+    );
     await phone.page.getByRole('button', { name: `New invoices ${length} In the last` }).waitFor();
     await phone.expectAccessible();
     await phone.screenshot('home');

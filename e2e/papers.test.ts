@@ -106,7 +106,7 @@ describe.skipIf(!hasBrowser)('papers and banks', () => {
     await phone.see('Demo Telecom');
     await phone.expectAccessible();
     await phone.screenshot('papers');
-    await phone.press(papers.filter.service);
+    await phone.press(papers.filter.title);
     await phone.page.getByRole('dialog').getByText('Demo Telecom').click();
     await phone.gone('Nuance Mobile');
     await phone.press(papers.types.identity);
@@ -118,7 +118,7 @@ describe.skipIf(!hasBrowser)('papers and banks', () => {
     await phone.press(common.delete);
     await phone.see(papers.delete.title);
     await phone.press(common.delete);
-    await phone.see(papers.delete.done);
+    await phone.see(phone.text.selection.undo);
     await phone.gone('Passport');
 
     const bill = await photographed(await plainInvoice('Eau Vive', '17/04/2026', '42,10'));

@@ -1,5 +1,5 @@
-import { expiryOf, type Expiry } from '@docvault/core/papers';
-import { PaperType, type Paper } from '@docvault/protocol';
+import type { Chosen } from '@docvault/core/selections';
+import { PaperType, type Paper, type PaperOffer } from '@docvault/protocol';
 import { formatISO } from 'date-fns/formatISO';
 
 import { formatMoney } from './format';
@@ -19,11 +19,16 @@ export const paperIcons: Record<PaperType, IconName> = {
 export const typeOptions = (): { value: PaperType; label: string }[] =>
   PaperType.options.map((value) => ({ value, label: t(`papers.types.${value}`) }));
 
-export const titleOf = ({ title, issuer, fileName }: Paper): string =>
+export const titleOf = ({ title, issuer, fileName }: PaperOffer & Partial<Paper>): string =>
   title ?? issuer ?? fileName.replace(/(.)\.\w{2,4}$/, '$1');
 
-export const amountOf = ({ amountCents, currency }: Paper): string | undefined =>
+export const amountOf = ({ amountCents, currency }: PaperOffer): string | undefined =>
   amountCents === null ? undefined : formatMoney(amountCents, currency);
 
-export const expiryToday = (paper: Paper): Expiry | undefined =>
-  expiryOf(paper, formatISO(new Date(), { representation: 'date' }));
+export const fileOf = ({ fileId, fileName }: PaperOffer): Chosen => ({
+  type: 'file',
+  id: fileId,
+  name: fileName,
+});
+
+export const today = (): string => formatISO(new Date(), { representation: 'date' });

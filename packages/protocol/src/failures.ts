@@ -36,6 +36,7 @@ export const deviceErrors = [
   'noScreenLock',
   'noViewer',
   'notCopied',
+  'notPages',
   'noteTooLarge',
   'offline',
   'oldPasswordNeeded',

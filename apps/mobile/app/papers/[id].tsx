@@ -7,16 +7,17 @@ import { Banner, Card, RoundButton, Screen, SummaryCard, Text, Title } from '~/c
 import { ExpiryBadge } from '~/components/papers/ExpiryBadge';
 import { PaperDocument } from '~/components/papers/PaperDocument';
 import { PaperLoading } from '~/components/papers/PaperLoading';
+import { PaymentState } from '~/components/papers/PaymentState';
 import { ReadingNotice } from '~/components/papers/ReadingNotice';
 import { useAction } from '~/hooks/common/useAction';
-import { useDrive } from '~/hooks/drive/useDrive';
 import { usePaper, useServices } from '~/hooks/papers/usePapers';
+import { useBulkRun } from '~/hooks/selection/useBulkRun';
+import { useHandOver } from '~/hooks/selection/useHandOver';
 import { t } from '~/services/i18n';
-import { toast } from '~/services/toast';
 import { confirm } from '~/stores/overlays';
 import { formatDate } from '~/utils/format';
 import { goBack } from '~/utils/navigation';
-import { amountOf, paperIcons, titleOf } from '~/utils/paperLooks';
+import { amountOf, fileOf, paperIcons, titleOf } from '~/utils/paperLooks';
 
 function Facts({ paper }: { paper: Paper }): ReactElement {
   const service = useServices().find(({ slug }) => slug === paper.slug);
@@ -50,8 +51,9 @@ function Facts({ paper }: { paper: Paper }): ReactElement {
 export default function PaperScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { value: paper, ...loading } = usePaper(id);
-  const drive = useDrive();
-  const trash = useAction(async (fileId: string) => {
+  const run = useBulkRun();
+  const handOver = useHandOver();
+  const trash = useAction(async (paper: Paper) => {
     const confirmed = await confirm({
       title: t('papers.delete.title'),
       message: t('papers.delete.message'),
@@ -59,9 +61,7 @@ export default function PaperScreen(): ReactElement {
       destructive: true,
     });
     if (!confirmed) return;
-    await drive.trash({ type: 'file', id: fileId });
-    goBack();
-    toast.success(t('papers.delete.done'));
+    await run({ kind: 'trash' }, [fileOf(paper)], (left) => left.length === 0 && goBack());
     await loading.refresh();
   });
   if (!paper) return <PaperLoading {...loading} />;
@@ -74,12 +74,13 @@ export default function PaperScreen(): ReactElement {
       scroll
       actions={
         <>
-          <RoundButton
-            icon="trash"
-            label={t('common.delete')}
-            onPress={() => trash.run(paper.fileId)}
-          />
+          <RoundButton icon="trash" label={t('common.delete')} onPress={() => trash.run(paper)} />
           <RoundButton icon="pencil" label={t('common.edit')} onPress={edit} />
+          <RoundButton
+            icon="paper-airplane"
+            label={t('selection.send.action')}
+            onPress={() => handOver([fileOf(paper)])}
+          />
         </>
       }>
       <View>
@@ -103,6 +104,7 @@ export default function PaperScreen(): ReactElement {
       )}
       <PaperDocument paper={paper} />
       <Facts paper={paper} />
+      {(paper.type === 'invoice' || paper.transactionId !== null) && <PaymentState paper={paper} />}
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { limits } from '@docvault/protocol';
 import type { ReactElement } from 'react';
 import { Image, View } from 'react-native';
 
@@ -5,6 +6,7 @@ import {
   DateField,
   FormScreen,
   IconTile,
+  Input,
   RoundButton,
   Row,
   Text,
@@ -13,25 +15,27 @@ import {
 import { AccessNotice } from '~/components/drive/AccessNotice';
 import { TypeField } from '~/components/papers/TypeField';
 import { useNewPaper } from '~/hooks/papers/useNewPaper';
-import { pickFiles, takePhoto } from '~/services/files/pickers';
+import { pickFiles, pickPhotos, takePhoto } from '~/services/files/pickers';
 import { t } from '~/services/i18n';
 
 const SOURCES = [
   { name: 'photo', icon: 'device-camera', picker: takePhoto },
-  { name: 'file', icon: 'file', picker: () => pickFiles({ multiple: false }) },
+  { name: 'gallery', icon: 'image', picker: pickPhotos },
+  { name: 'file', icon: 'file', picker: pickFiles },
 ] as const;
 
 export default function NewPaperScreen(): ReactElement {
-  const { file, cameraDenied, pick, clearFile, fields, change, save } = useNewPaper();
+  const { files, takesMore, cameraDenied, pick, remove, fields, change, save } = useNewPaper();
   return (
     <FormScreen
       title={t('papers.add.title')}
       subtitle={t('papers.add.subtitle')}
-      dirty={file !== undefined}
+      dirty={files.length > 0 || Boolean(fields.title)}
       error={save.message}
       submit={{ label: t('common.save'), busy: save.busy, onPress: save.run }}>
-      {file ? (
+      {files.map((file, index) => (
         <Row
+          key={index}
           icon="file"
           leading={
             file.mime.startsWith('image/') ? (
@@ -39,15 +43,24 @@ export default function NewPaperScreen(): ReactElement {
             ) : undefined
           }
           title={file.name}
-          action={<RoundButton icon="x" label={t('papers.add.remove')} onPress={clearFile} />}
+          subtitle={files.length > 1 ? t('papers.add.page', { number: index + 1 }) : undefined}
+          action={
+            <RoundButton icon="x" label={t('papers.add.remove')} onPress={() => remove(file)} />
+          }
         />
-      ) : (
+      ))}
+      {takesMore && files.length > 0 && (
+        <Text variant="small" tone="muted">
+          {t('papers.add.morePages')}
+        </Text>
+      )}
+      {takesMore && (
         <View className="flex-row gap-2">
           {SOURCES.map(({ name, icon, picker }) => (
             <Touchable
               key={name}
               onPress={() => pick(picker)}
-              className="flex-1 items-center gap-2 rounded-card bg-card px-3 py-5">
+              className="flex-1 items-center gap-2 rounded-card bg-card px-2 py-4">
               <IconTile name={icon} />
               <Text variant="label" className="text-center">
                 {t(`papers.add.${name}`)}
@@ -57,6 +70,14 @@ export default function NewPaperScreen(): ReactElement {
         </View>
       )}
       {cameraDenied && <AccessNotice kind="camera" />}
+      <Input
+        icon="tag"
+        label={t('papers.fields.title')}
+        hint={t('papers.add.titleHint')}
+        maxLength={limits.nameCharacters}
+        value={fields.title ?? ''}
+        onChangeText={(title) => change({ title })}
+      />
       <TypeField
         value={fields.type}
         onChange={(type) => change({ type })}

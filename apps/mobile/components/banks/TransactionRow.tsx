@@ -1,3 +1,4 @@
+import { dateOf } from '@docvault/core/papers';
 import { Category, type Paper, type Transaction } from '@docvault/protocol';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -61,12 +62,12 @@ export function TransactionRow({
             {formatMoney(amountCents, currency, { signed: true })}
           </Text>
         </View>
-        {invoice?.issuedOn && (
+        {invoice && (
           <View className="flex-row">
             <Badge
               tone="accent"
               icon="paperclip"
-              label={t('banks.invoice', { date: formatDate(invoice.issuedOn, 'd MMM') })}
+              label={t('banks.invoice', { date: formatDate(dateOf(invoice), 'd MMM') })}
             />
           </View>
         )}

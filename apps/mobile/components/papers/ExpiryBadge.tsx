@@ -1,3 +1,4 @@
+import { expiryOf } from '@docvault/core/papers';
 import type { Paper } from '@docvault/protocol';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -5,10 +6,10 @@ import { View } from 'react-native';
 import { Badge } from '~/components/common';
 import { t } from '~/services/i18n';
 import { formatDate } from '~/utils/format';
-import { expiryToday } from '~/utils/paperLooks';
+import { today } from '~/utils/paperLooks';
 
-export function ExpiryBadge({ paper }: { paper: Paper }): ReactElement | null {
-  const expiry = expiryToday(paper);
+export function ExpiryBadge({ paper }: { paper: Pick<Paper, 'expiresOn'> }): ReactElement | null {
+  const expiry = expiryOf(paper, today());
   if (!expiry || !paper.expiresOn) return null;
   return (
     <View className="mt-1 flex-row">

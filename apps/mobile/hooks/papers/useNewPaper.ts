@@ -1,5 +1,5 @@
 import type { LocalFile } from '@docvault/core/drive';
-import type { Draft } from '@docvault/core/papers';
+import { isPicture, type DraftFields } from '@docvault/core/papers';
 import { Failure, hasCode } from '@docvault/protocol';
 import { useState } from 'react';
 
@@ -10,28 +10,31 @@ import { t } from '~/services/i18n';
 import { paperDraftsOf } from '~/services/papers';
 import { goBack } from '~/utils/navigation';
 
-type Fields = Pick<Draft, 'type' | 'expiresOn'>;
-
 interface NewPaper {
-  file: LocalFile | undefined;
+  /** One file, or the pictures of its pages. */
+  files: LocalFile[];
+  takesMore: boolean;
   cameraDenied: boolean;
   pick(picker: () => Promise<LocalFile[]>): Promise<void>;
-  clearFile(): void;
-  fields: Fields;
-  change(fields: Partial<Fields>): void;
+  remove(file: LocalFile): void;
+  fields: DraftFields;
+  change(fields: Partial<DraftFields>): void;
   save: Action<[]>;
 }
 
 export function useNewPaper(): NewPaper {
   const paperDrafts = paperDraftsOf(useAccount());
-  const [file, setFile] = useState<LocalFile>();
+  const [files, setFiles] = useState<LocalFile[]>([]);
   const [cameraDenied, setCameraDenied] = useState(false);
-  const [fields, setFields] = useState<Fields>({ expiresOn: null });
+  const [fields, setFields] = useState<DraftFields>({ expiresOn: null });
 
   const save = useAction(
     async () => {
-      if (!file) throw new Failure('paperNeedsFile');
-      await paperDrafts.add(file, fields, t('common.areas.papers'));
+      const [first, second] = files;
+      if (!first) throw new Failure('paperNeedsFile');
+      const folderName = t('common.areas.papers');
+      if (second) await paperDrafts.addPages(files, fields, folderName);
+      else await paperDrafts.add(first, fields, folderName);
       goBack();
     },
     { inline: true }
@@ -39,8 +42,8 @@ export function useNewPaper(): NewPaper {
 
   const pick = useAction(async (picker: () => Promise<LocalFile[]>) => {
     try {
-      const [picked] = await picker();
-      setFile(picked);
+      const picked = await picker();
+      setFiles((before) => [...before, ...picked]);
       setCameraDenied(false);
       save.clearError();
     } catch (error) {
@@ -50,10 +53,14 @@ export function useNewPaper(): NewPaper {
   });
 
   return {
-    file,
+    files,
+    takesMore: files.every(isPicture),
     cameraDenied,
     pick: pick.run,
-    clearFile: () => setFile(undefined),
+    remove(file) {
+      setFiles(files.filter((each) => each !== file));
+      save.clearError();
+    },
     fields,
     change: (change) => setFields({ ...fields, ...change }),
     save,

@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { readFileSync, writeFileSync } from 'node:fs';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { scratchFolder } from './server';
@@ -12,5 +12,6 @@ export async function unzipped(bytes: Buffer) {
     env: { ...process.env, LC_ALL: 'C.UTF-8' },
   });
   const read = (entry: string) => readFileSync(path.join(folder, 'out', entry));
-  return { folder, read, json: (entry: string) => JSON.parse(read(entry).toString()) };
+  const names = () => readdirSync(path.join(folder, 'out'), { recursive: true }).sort();
+  return { folder, read, names, json: (entry: string) => JSON.parse(read(entry).toString()) };
 }

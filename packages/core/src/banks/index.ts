@@ -9,6 +9,7 @@ import {
 import { z } from 'zod';
 
 import { createResource, type Resource } from '../api/resource';
+import { totalsOf, type Total } from '../basics/totals';
 import type { Account } from '../session/account';
 
 const FIRST_TRANSACTIONS = 100;
@@ -29,23 +30,18 @@ export function createBankAccounts(account: Account): Resource<BankAccount[]> {
   });
 }
 
-export interface Total {
-  currency: string;
-  amountCents: number;
-}
+export type { Total };
 
 export const openAccounts = (accounts: BankAccount[]): BankAccount[] =>
   accounts.filter(({ closed }) => !closed);
 
-/** One total for each currency, the largest first: nothing is converted. */
-export function totalBalances(accounts: BankAccount[]): Total[] {
-  const totals = new Map<string, number>();
-  for (const { currency, balanceCents } of openAccounts(accounts))
-    totals.set(currency, (totals.get(currency) ?? 0) + balanceCents);
-  return [...totals]
-    .map(([currency, amountCents]) => ({ currency, amountCents }))
-    .sort((a, b) => b.amountCents - a.amountCents);
-}
+export const totalBalances = (accounts: BankAccount[]): Total[] =>
+  totalsOf(
+    openAccounts(accounts).map(({ currency, balanceCents }) => ({
+      currency,
+      amountCents: balanceCents,
+    }))
+  );
 
 const Statement = z.object({
   months: z.array(MonthSpending),

@@ -1,21 +1,23 @@
 import {
   allPages,
-  DAY,
+  banksApi,
   Paper,
+  PaperOffer,
   papersApi,
-  type PaperFields,
-  type PaperType,
+  Payments,
+  searchApi,
+  type PaperEdit,
+  type Payment,
 } from '@docvault/protocol';
 import { z } from 'zod';
 
 import { createResource, type Resource } from '../api/resource';
 import type { Account } from '../session/account';
 
-const NEW_FOR = 7 * DAY;
-const EXPIRES_SOON_DAYS = 60;
+const MOST_TEXT_MATCHES = 500;
 
 export interface Papers extends Resource<Paper[]> {
-  update(id: string, fields: PaperFields): Promise<void>;
+  update(id: string, fields: PaperEdit): Promise<void>;
   /** Shows a paper that the server has just answered with, ahead of the next read. */
   adopt(paper: Paper): void;
 }
@@ -43,36 +45,32 @@ export function createPapers(account: Account): Papers {
   };
 }
 
-/** The invoices that arrived in the last 7 days, whatever their own dates, latest first. */
-export function newInvoices(papers: Paper[], now: number): Paper[] {
-  return selectPapers(papers, { type: 'invoice' }).filter(
-    ({ createdAt }) => now - Date.parse(createdAt) <= NEW_FOR
-  );
+/** The files of the drive that read as papers. */
+export function createPaperOffers(account: Account): Resource<PaperOffer[]> {
+  return createResource(account, {
+    cacheKey: 'paperOffers',
+    schema: z.array(PaperOffer),
+    topics: ['paperOffers', 'papers'],
+    load: () => allPages((cursor) => account.api.call(papersApi.offers, { query: { cursor } })),
+  });
 }
 
-export interface PaperFilter {
-  type?: PaperType;
-  slug?: string;
+/** A paper's payment, or its likely ones. Close it when it leaves the screen. */
+export function openPayments(account: Account, id: string): Resource<Payments> {
+  return createResource(account, {
+    cacheKey: `payments/${id}`,
+    schema: Payments,
+    topics: ['banks', 'papers'],
+    load: () => account.api.call(banksApi.payments, { params: { id }, query: {} }),
+  });
 }
 
-const dateOf = ({ issuedOn, createdAt }: Paper): string => issuedOn ?? createdAt;
-
-/** The papers that pass a filter, latest first. */
-export function selectPapers(papers: Paper[], { type, slug }: PaperFilter): Paper[] {
-  return papers
-    .filter((paper) => (!type || paper.type === type) && (!slug || paper.slug === slug))
-    .sort((a, b) => Number(dateOf(a) < dateOf(b)) - Number(dateOf(a) > dateOf(b)));
+export async function searchPayments({ api }: Account, id: string, q: string): Promise<Payment[]> {
+  return (await api.call(banksApi.payments, { params: { id }, query: { q } })).candidates;
 }
 
-export type Expiry = 'expired' | 'soon';
-
-/** `today` is the device's calendar date. A paper is still good on its last day. */
-export function expiryOf(
-  { expiresOn }: Pick<Paper, 'expiresOn'>,
-  today: string
-): Expiry | undefined {
-  if (!expiresOn) return undefined;
-  const daysLeft = (Date.parse(expiresOn) - Date.parse(today)) / DAY;
-  if (daysLeft < 0) return 'expired';
-  return daysLeft <= EXPIRES_SOON_DAYS ? 'soon' : undefined;
+/** The ids of the files that have these words, which only the server knows. */
+export async function filesSaying({ api }: Account, q: string): Promise<Set<string>> {
+  const { items } = await api.call(searchApi.list, { query: { q, limit: MOST_TEXT_MATCHES } });
+  return new Set(items.map(({ file }) => file.id));
 }

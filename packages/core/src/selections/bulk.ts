@@ -8,7 +8,7 @@ import {
   type FailureCode,
 } from '@docvault/protocol';
 
-import { entriesOf, readFolder, type Drive, type DriveEntry } from '../drive';
+import { entriesOf, readFolder, type Drive, type DriveEntry, type DriveTree } from '../drive';
 import type { Account } from '../session/account';
 
 // A copy from someone else's drive is encrypted anew, and a folder may be deleted with all it holds.
@@ -25,6 +25,14 @@ export interface Outcome {
 const reasonOf = (error: unknown): FailureCode =>
   error instanceof Failure ? error.code : 'unknown';
 
+/** What is inside a chosen folder goes with that folder, and must not be taken out of it first. */
+function outermost(tree: DriveTree, chosen: Chosen[]): Chosen[] {
+  const ids = new Set(chosen.map(({ id }) => id));
+  return chosen.filter(
+    ({ id }) => !tree.path(tree.get(id)?.parentId ?? null).some((above) => ids.has(above.id))
+  );
+}
+
 /**
  * Does one thing to any number of items, and resolves once the listing shows it. It never rejects:
  * what was refused, or not reached before the connection broke, is in `left`.
@@ -37,7 +45,8 @@ export async function runInBulk(
   onProgress?: (share: number) => void
 ): Promise<Outcome> {
   const outcome: Outcome = { done: [], left: [] };
-  let total = chosen.length;
+  const items = outermost(drive.listing.state.getState().tree, chosen);
+  let total = items.length;
   let fault: FailureCode | undefined;
 
   function note(item: Chosen, reason: FailureCode | undefined): void {
@@ -91,7 +100,7 @@ export async function runInBulk(
       note(folder, await copyFolder(folder, folderId).then(() => undefined, reasonOf));
   }
 
-  await (action.kind === 'copy' ? copy(chosen, action.folderId) : send(action, chosen));
+  await (action.kind === 'copy' ? copy(items, action.folderId) : send(action, items));
   // The change is made; a listing that lags says so itself.
   await drive.listing.refresh().catch(() => undefined);
   return outcome;

@@ -1,7 +1,10 @@
 import { MINUTE } from '@docvault/protocol';
+import { PDFDocument } from 'pdf-lib';
 import { expect, test } from 'vitest';
 
 import { connectBank } from '../../../../apps/server/test/support/banks';
+import { namesAt } from '../../../../apps/server/test/support/drive';
+import { photo } from '../../../../apps/server/test/support/pictures';
 import { openStatement } from '../../src/banks';
 import { createPaperDrafts, createPapers } from '../../src/papers';
 import { phoneAndServer } from '../drive/phone';
@@ -71,6 +74,40 @@ test('a paper whose replies are lost is tried again, and not doubled', async () 
   phone.device.clock.advance(MINUTE);
   await expect.poll(drafts).toEqual([]);
   expect(await onServer()).toHaveLength(1);
+});
+
+test('photos added offline become one upright PDF, once, even if a reply is lost', async () => {
+  const { phone, owner, proxy, drafts, paperDrafts, onServer } = await setUp();
+  const bytes = await photo();
+  phone.device.setNetwork({ online: false });
+  const sides = ['front.jpg', 'back.jpg', 'blurred.jpg'].map((name) => phone.file(name, bytes));
+  await paperDrafts().addPages(sides, { ...PASSPORT, title: 'Card 1/2' }, 'Papers');
+  await phone.drive.queue.cancel(drafts()[0].pictureIds[2]);
+  await phone.device.relaunch();
+  await phone.drive.sync();
+  await paperDrafts().flush();
+  proxy.handle = async ({ path, forward }) => {
+    const answer = await forward();
+    return path === '/papers/pdf' ? 'drop' : answer;
+  };
+  phone.device.setNetwork({ online: true });
+  await expect.poll(() => namesAt(owner, '/trash')).toEqual(['back.jpg', 'front.jpg']);
+  await paperDrafts().flush();
+
+  const papers = await onServer();
+  expect(papers).toMatchObject([{ ...PASSPORT, title: 'Card 1/2', fileName: 'Card 1_2.pdf' }]);
+  const pdf = await PDFDocument.load((await owner.get(`/files/${papers[0].fileId}/content`)).bytes);
+  expect(pdf.getPages().map((page) => page.getHeight() / page.getWidth())).toEqual([2, 2]);
+});
+
+test('pictures that cannot be pages are each kept as a paper, and other files are refused', async () => {
+  const { phone, drafts, paperDrafts, onServer } = await setUp();
+  const damaged = [phone.file('front.jpg'), phone.file('back.jpg')];
+  const mixed = [damaged[0], { ...phone.file('lease.pdf'), mime: 'application/pdf' }];
+  await expect(paperDrafts().addPages(mixed, PASSPORT, 'Papers')).rejects.toThrow('notPages');
+  await paperDrafts().addPages(damaged, PASSPORT, 'Papers');
+  await expect.poll(drafts).toEqual([]);
+  expect(await onServer()).toMatchObject([PASSPORT, PASSPORT]);
 });
 
 test('a statement shows its latest transactions, then more on demand', async () => {

@@ -3,7 +3,15 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { totalBalances, withDays } from '../../src/banks';
-import { expiryOf, newInvoices, parseAmount, readForm, selectPapers } from '../../src/papers';
+import {
+  createPaperFinder,
+  expiryOf,
+  newInvoices,
+  parseAmount,
+  readForm,
+  totalsOf,
+  withMonths,
+} from '../../src/papers';
 
 test.each([
   ['1 234,56', 123456],
@@ -77,14 +85,54 @@ test('a paper expires soon within 60 days, and is good on its last day', () => {
   ]);
 });
 
-test('new invoices go by arrival, and lists by the papers’ own dates', () => {
+test('new invoices are the recent ones that arrived this week, and not a first run’s history', () => {
   const createdAt = '2027-01-06T09:00:00.000Z';
-  const old = { type: 'invoice', issuedOn: '2019-01-01', slug: 'imap', createdAt };
-  const card = { type: 'identity', issuedOn: null, slug: null, createdAt };
-  expect(newInvoices([old, card], Date.parse(createdAt) + 7 * DAY)).toEqual([old]);
-  expect(newInvoices([old, card], Date.parse(createdAt) + 7 * DAY + 1)).toEqual([]);
-  expect(selectPapers([old, card], {})).toEqual([card, old]);
-  expect(selectPapers([old, card], { slug: 'imap' })).toEqual([old]);
+  const [old, recent] = ['2026-11-20', '2026-12-20'].map((issuedOn) => ({
+    type: 'invoice',
+    issuedOn,
+    createdAt,
+  }));
+  const papers = [old, recent, { type: 'identity', issuedOn: null, createdAt }];
+  expect(newInvoices(papers, Date.parse(createdAt) + 7 * DAY)).toEqual([recent]);
+  expect(newInvoices(papers, Date.parse(createdAt) + 7 * DAY + 1)).toEqual([]);
+});
+
+const [card, march, refund, cloud] = [
+  { type: 'identity', title: 'Carte d’identité', issuedOn: null, expiresOn: '2027-02-01' },
+  { issuer: 'Électricité Sud', amountCents: 1999, issuedOn: '2026-03-05', slug: 'imap' },
+  { issuer: 'ELECTRICITE SUD', amountCents: -500, issuedOn: '2026-03-01' },
+  { issuer: 'Nimbus', amountCents: 9919, currency: 'USD', issuedOn: '2025-12-31' },
+].map((fields) => ({
+  ...{ type: 'invoice', fileName: 'scan_01.pdf', amountCents: null, currency: 'EUR' },
+  createdAt: '2027-01-06T09:00:00.000Z',
+  ...fields,
+}));
+const finder = createPaperFinder([cloud, refund, card, march], ({ type }) => [type]);
+
+test.each([
+  [{}, [card, march, refund, cloud]],
+  [{ text: ' sud, ÉLEC ' }, [march, refund]],
+  [{ text: "d'identite" }, [card]],
+  [{ text: '19,99 €' }, [march]],
+  [{ text: 'invoice 2025' }, [cloud]],
+  [{ text: 'lectricite' }, []],
+  [{ text: '(.*' }, [card, march, refund, cloud]],
+  [{ issuer: 'Électricité Sud', year: '2026' }, [march, refund]],
+  [{ type: 'invoice', slug: 'imap' }, [march]],
+])('the search %j finds its papers, latest first', (search, found) => {
+  expect(finder.find(search)).toEqual(found);
+});
+
+test('a list has its months, its totals, and only the filters that would find something', () => {
+  const all = finder.find({});
+  const rows = ['soon', card, '2026-03', march, refund, '2025-12', cloud];
+  expect(withMonths(all, '2027-01-06')).toEqual(rows);
+  expect(totalsOf(all)).toEqual([
+    { currency: 'USD', amountCents: 9919 },
+    { currency: 'EUR', amountCents: 1499 },
+  ]);
+  expect(finder.valuesOf('issuer', { issuer: 'Nimbus' })).toEqual(['Électricité Sud', 'Nimbus']);
+  expect(finder.valuesOf('year', { issuer: 'Nimbus' })).toEqual(['2025']);
 });
 
 test('open accounts add up within each currency, and transactions group by day', () => {
