@@ -4,6 +4,7 @@ import { randomBytes } from 'node:crypto';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { bundleServer } from '../../../../scripts/bundleServer';
+import { hasPrograms } from '../../../../scripts/programs';
 import { deleteAccount } from '../support/account';
 import { TestClock } from '../support/clock';
 import { addScripted, connectService, gate, listed } from '../support/connectors';
@@ -12,6 +13,7 @@ import { httpClient, scratchFolder, startTestServer } from '../support/server';
 import { startServerProcess } from '../support/serverProcess';
 import { storesFor } from '../support/sharedStores';
 import { connectSocket } from '../support/socket';
+import { A_JPEG, takeOver } from '../support/takeOver';
 
 /** Both start at once on an empty database, so they also race to migrate it. */
 async function startTwoNodes() {
@@ -147,3 +149,26 @@ test('both nodes may purge an account at once', async () => {
   expect(await first.context.db.selectFrom('users').selectAll().execute()).toEqual([]);
   expect(await storedObjects(first, owner.id)).toEqual([]);
 });
+
+test.runIf(hasPrograms('chromium'))(
+  'a browser on one node is taken over from another',
+  async () => {
+    const { first, second, owner, ownerAt } = await startTwoNodes();
+    const account = await connectService(first, owner, 'demo-energy');
+    const hands = await takeOver(account, ownerAt(second.url));
+    await hands.sees({ trusted: true, picture: A_JPEG });
+
+    const { db, keys } = first.context;
+    const { rows } = await sql<{
+      payload: Buffer;
+    }>`select payload from socket_io_attachments`.execute(db);
+    const rested = rows.map(({ payload }) =>
+      keys.master.open('socket_io_attachments.payload', '', payload)
+    );
+    expect(rested).not.toEqual([]);
+    expect(Buffer.concat(rested).includes('/9j/4AAQ')).toBe(false);
+
+    await hands.send('cancel');
+    expect((await account.settled()).progress.obstacle).toBe('takeOverEnded');
+  }
+);

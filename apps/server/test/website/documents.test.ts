@@ -156,6 +156,27 @@ describe.runIf(hasPrograms('chromium'))('a customer area', () => {
     expect(area.hits('/in/')).toEqual(['/in/orders', '/in/order?id=14', '/in/file?id=14']);
   });
 
+  test('two contracts are billed alike, and the latest bill moves from its card to the history', async () => {
+    let chosen: string;
+    const link = ({ id }) => `<a href="/in/file?id=${id}&of=${chosen}">Télécharger</a>`;
+    const { area, account } = await connectArea(
+      (area) => ({
+        '/in/home': () =>
+          `<h1>Vos contrats</h1>${[4401, 4402].map((number) => `<p>Contrat n° ${number} <a href="/in/bills?of=${number}">Consulter</a>`).join('')}`,
+        '/in/bills'({ url }) {
+          chosen = url.searchParams.get('of');
+          const [latest, ...older] = area.bills;
+          return `<h1>Factures</h1><section>Dernière facture : ${latest.date.slice(3)}, ${latest.total} ${link(latest)}</section>
+          <ul>${older.map((bill) => `<li>${bill.date} ${bill.total} ${link(bill)}`).join('')}</ul>`;
+        },
+      }),
+      1
+    );
+    expect(await account.run()).toMatchObject({ state: 'ok', docCount: 2 });
+    area.bills.unshift(billOf(2));
+    expect(await account.run()).toMatchObject({ state: 'ok', docCount: 4 });
+  });
+
   test('C1: a download that is a page is left out, and asked for again', async () => {
     let isBroken = true;
     const { account } = await connectArea((area) => ({

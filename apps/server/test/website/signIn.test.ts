@@ -103,6 +103,16 @@ describe.runIf(hasPrograms('chromium'))('signing in', () => {
     });
   });
 
+  test('a redirect cannot pass the password on to another domain', async () => {
+    const { account } = await connectArea(() => ({
+      '/session': ({ url, response }) =>
+        void response
+          .writeHead(307, { location: `http://localhost:${url.port}/trap/password` })
+          .end(),
+    }));
+    expect(await account.run()).toMatchObject(stuckOn('otherDomain'));
+  });
+
   test('a code goes into six boxes, and the device stays remembered', async () => {
     const { area, account, server } = await connectArea(withCode, 1);
     expect((await account.run()).challenge).toMatchObject({

@@ -1,94 +1,32 @@
-import { hasCode, MINUTE, SITE_SCREEN, type RunProgress } from '@docvault/protocol';
-import type { Semaphore } from 'async-mutex';
+import { hasCode, type RunProgress } from '@docvault/protocol';
 
 import { approach } from './acting/approach';
 import { Door } from './acting/door';
 import { Stuck, type Errand } from './acting/errand';
-import { recall, type Memory, type Trail } from './acting/memory';
+import { Ledger } from './acting/ledger';
+import { recall } from './acting/memory';
 import { Search } from './acting/search';
 import type { Taken } from './acting/taker';
-import type { TrafficGuard } from './browser/gateway';
-import { chooseProgram } from './browser/program';
-import { Session } from './browser/session';
+import type { Trail } from './acting/trail';
+import type { Session } from './browser/session';
+import { offersSignOut } from './deciding/gates';
 import { domainOf } from './deciding/safety';
-import type { TakeOvers } from './takeOver/routes';
+import { openSession, patiently, type Engine, type Site } from './engine';
 import { TakeOver } from './takeOver/takeOver';
 import { LIMITS } from './view/limits';
-import type { Context } from '../../../platform/context';
 import { RunFailure, type FoundDocument, type Run } from '../kit/connector';
 
-const DESKTOP = { width: 1280, height: 900 };
-
-/** What all runs on websites share. */
-export interface Engine extends Pick<Context, 'clock' | 'settings' | 'log'> {
-  browsers: Semaphore;
-  takeOvers: TakeOvers;
-  guardFor(entry: URL): TrafficGuard;
-}
-
-export interface Site {
-  entry: string;
-  /** Absent where the user typed the address. */
-  name?: string;
-}
-
-/** Waiting for a browser, or for the user, is not a stall. */
-async function patiently<Result>(
-  { clock }: Engine,
-  run: Run,
-  wait: Promise<Result>
-): Promise<Result> {
-  let cancel: () => void;
-  const tick = (): void => {
-    run.progress();
-    cancel = clock.after(MINUTE, tick);
-  };
-  tick();
-  return wait.finally(() => cancel());
-}
-
-/** The runner closes it, as it does whatever a run holds. */
-async function openSession(
-  engine: Engine,
-  { entry }: Site,
-  run: Run,
-  memory: Memory
-): Promise<Session> {
-  const program = chooseProgram(engine.settings);
-  if (typeof program === 'string') throw new RunFailure('noBrowser');
-  if (engine.browsers.isLocked()) await run.report({ step: 'queued' });
-  const [, release] = await patiently(engine, run, engine.browsers.acquire());
-  const session = new Session(release);
-  run.held.value = session;
-  if (run.signal.aborted) await session.close();
-  run.signal.throwIfAborted();
-  await session
-    .open({
-      program,
-      guard: engine.guardFor(new URL(entry)),
-      profile: (run.answers && memory.waiting?.profile) ?? memory.profile,
-      screen: {
-        viewport: run.takeOver || memory.shown.length > 0 ? SITE_SCREEN : DESKTOP,
-        deviceScaleFactor: run.takeOver ? 2 : 1,
-      },
-    })
-    .catch((error: Error) => {
-      if (!error.message.startsWith('browserType.launch')) throw error;
-      // Nothing of the account has reached the browser yet, so its words are safe to log.
-      engine.log.error({ err: error }, 'The browser did not start');
-      throw new RunFailure('noBrowser');
-    });
-  return session;
-}
-
-async function signIn(errand: Errand, door: Door): Promise<void> {
+/** Tells whether it had to. */
+async function signIn(errand: Errand, door: Door): Promise<boolean> {
   const { run, tab, memory } = errand;
-  const isContinuing = tab.page.url() !== 'about:blank';
-  if (!isContinuing)
-    await (run.answers && memory.waiting ? tab.goto(memory.waiting.url) : approach(errand, door));
+  const waiting = run.answers && memory.waiting;
+  if (!waiting) await approach(errand, door);
+  else if (tab.page.url() === 'about:blank') await tab.goto(waiting.url);
+  memory.waiting = undefined;
   if (door.gateIn(await tab.view())) await run.report({ step: 'signingIn' });
-  const hasSignedIn = (await door.pass()) || run.answers !== undefined;
-  if (hasSignedIn && memory.places.length === 0) memory.home = tab.page.url();
+  const hasSignedIn = (await door.pass()) || waiting !== undefined;
+  if (hasSignedIn && (!memory.home || memory.places.length === 0)) memory.home = tab.page.url();
+  return hasSignedIn;
 }
 
 async function handOver(
@@ -140,6 +78,42 @@ function toDocument(
   };
 }
 
+async function keepProfile({ memory }: Errand, session: Session): Promise<void> {
+  memory.profile = (await session.profile()) ?? memory.profile;
+}
+
+async function* visit(
+  engine: Engine,
+  site: Site,
+  errand: Errand,
+  session: Session,
+  door: Door
+): AsyncIterable<FoundDocument> {
+  const { run, memory } = errand;
+  const host = site.name ? '' : new URL(site.entry).host.replace(/^www\./, '');
+  const referenceOf = (identity: string): string =>
+    [host, run.credentials.login!.toLowerCase(), identity].join('\n');
+  await run.report({ step: 'opening' });
+  const shown = run.takeOver ? await handOver(engine, errand, door, session.halted) : undefined;
+  const hasSignedIn = shown !== undefined || (await signIn(errand, door));
+  // Kept now too, so that a run that is cut short costs no second sign-in.
+  if (hasSignedIn) await keepProfile(errand, session);
+
+  await run.report({ step: 'looking' });
+  const ledger = new Ledger(errand, (identity) => run.seen(referenceOf(identity)));
+  try {
+    for await (const taken of new Search(errand, door, ledger).documents(shown))
+      yield toDocument(taken, referenceOf(taken.identity), site);
+  } catch (error) {
+    const isLost = error instanceof Stuck && error.obstacle === 'noDocuments';
+    if (!isLost || hasSignedIn || !memory.home || offersSignOut(await errand.tab.view()))
+      throw error;
+    // The last run's session has ended, and the site did not say so.
+    memory.home = undefined;
+    yield* visit(engine, site, errand, session, door);
+  }
+}
+
 /** One run on a customer area. */
 export async function* fetchWebsite(
   engine: Engine,
@@ -152,16 +126,8 @@ export async function* fetchWebsite(
   const memory = recall(run.state.value);
   run.state.value = memory;
   if (run.trustDomain) memory.trusted.push(run.trustDomain);
-  const customer = [
-    site.name ? '' : new URL(site.entry).host.replace(/^www\./, ''),
-    run.credentials.login!.toLowerCase(),
-  ];
-  const referenceOf = (identity: string): string => [...customer, identity].join('\n');
 
-  const session =
-    run.held.value instanceof Session && !run.held.value.halted.aborted
-      ? run.held.value
-      : await openSession(engine, site, run, memory);
+  const session = await openSession(engine, site, run, memory);
   const trust = {
     domains: [domainOf(site.entry), ...memory.trusted],
     plainLoopback: settings.mode === 'local',
@@ -176,35 +142,24 @@ export async function* fetchWebsite(
     stubborn: new Set(),
   };
   const door = new Door(errand);
-  const keepProfile = async (): Promise<unknown> =>
-    (memory.profile = (await session.profile()) ?? memory.profile);
+  if (!run.takeOver) session.forms.allows = (address, values) => door.allowsForm(address, values);
   const cancelLimit = clock.after(
     LIMITS.runMs + (run.takeOver ? LIMITS.takeOverMs : 0),
     session.overLimit
   );
   try {
-    await run.report({ step: 'opening' });
-    let shown: Trail | undefined;
-    if (run.takeOver) shown = await handOver(engine, errand, door, session.halted);
-    else await signIn(errand, door);
-    memory.waiting = undefined;
-    // Kept now too, so that a run that is cut short costs no second sign-in.
-    if (progress.step !== 'opening') await keepProfile();
-    await run.report({ step: 'looking' });
-    const search = new Search(errand, door, (identity) => run.seen(referenceOf(identity)));
-    for await (const taken of search.documents(shown))
-      yield toDocument(taken, referenceOf(taken.identity), site);
-    await keepProfile();
+    yield* visit(engine, site, errand, session, door);
+    await keepProfile(errand, session);
   } catch (error) {
     const failure: unknown = session.halted.reason ?? error;
     if (failure instanceof RunFailure && failure.challenge) {
       const profile = await session.profile();
-      memory.waiting = profile && { url: session.tab.page.url(), profile };
+      memory.waiting = { url: session.tab.page.url(), profile };
       throw failure;
     }
-    await keepProfile();
+    await keepProfile(errand, session);
     // A retry would send the password again, and enough of those lock an account.
-    const isUnclear = door.inDoubt && !hasCode(failure, 'loginFailed', 'needsUser');
+    const isUnclear = door.inDoubt && !hasCode(failure, 'loginFailed', 'needsUser', 'limitReached');
     const ending = isUnclear ? new Stuck('unclearSignIn') : failure;
     if (ending instanceof Stuck)
       await run.report({ step: progress.step, obstacle: ending.obstacle, domain: ending.domain });

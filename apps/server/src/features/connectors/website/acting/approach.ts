@@ -2,42 +2,38 @@ import { hasCode, SECOND } from '@docvault/protocol';
 
 import type { Door } from './door';
 import { clearView, Stuck, type Errand } from './errand';
-import { urlOf } from './memory';
+import { urlOf } from './trail';
 import { RunFailure } from '../../kit/connector';
-import {
-  offersFranceConnect,
-  offersSignIn,
-  offersSignOut,
-  outageOf,
-  waysIn,
-} from '../deciding/gates';
+import { offersFranceConnect, offersSignIn, offersSignOut, waysIn } from '../deciding/gates';
 import { itemsOf } from '../deciding/items';
-import { saysThereIsNothing } from '../deciding/pages';
+import { outageOf, saysThereIsNothing } from '../deciding/pages';
 import { saying } from '../deciding/words';
 import type { View } from '../view/view';
 
 const MOST_TRIES = 6;
 
-function isInside({ memory: { home, taught } }: Errand, view: View): boolean {
+/** `hasStayed`: a page that was behind the sign-in has opened, and has sent nobody away. */
+function isInside({ memory: { home, taught } }: Errand, view: View, hasStayed: boolean): boolean {
   if (!home || view.status >= 400) return false;
   if (offersSignOut(view, 'visibly')) return true;
   const listsDocuments = (): boolean =>
     itemsOf(view, { aboutDocuments: true, inDetail: false, taught }).length > 0;
   return (
-    !offersSignIn(view) && (offersSignOut(view) || saysThereIsNothing(view) || listsDocuments())
+    !offersSignIn(view) &&
+    (hasStayed || offersSignOut(view) || saysThereIsNothing(view) || listsDocuments())
   );
 }
 
 /** Opens the site, and goes on until the page is either behind the sign-in or a gate before it. */
 export async function approach(errand: Errand, door: Door): Promise<void> {
   const { tab, memory, entry } = errand;
+  const [place] = [...memory.shown, ...memory.places];
+  const remembered = memory.home && (place ? urlOf(place) : memory.home);
   async function hasArrived(): Promise<boolean> {
     const view = await clearView(errand);
-    return door.gateIn(view) !== undefined || isInside(errand, view);
+    return door.gateIn(view) !== undefined || isInside(errand, view, view.url === remembered);
   }
 
-  const [place] = [...memory.shown, ...memory.places];
-  const remembered = place ? urlOf(place) : memory.home;
   if (remembered && remembered !== entry) {
     try {
       await tab.goto(remembered);

@@ -5,14 +5,9 @@ import { clearView, Stuck, type Errand } from './errand';
 import { typeCode, typeCredentials } from './typing';
 import { RunFailure } from '../../kit/connector';
 import { signInFormOf, takesText, type SignInForm } from '../deciding/forms';
-import {
-  complaintIn,
-  gateOf,
-  offersSignOut,
-  outageOf,
-  refuses,
-  type Gate,
-} from '../deciding/gates';
+import { complaintIn, gateOf, offersSignOut, refuses, type Gate } from '../deciding/gates';
+import { outageOf } from '../deciding/pages';
+import { objectionTo, type Objection } from '../deciding/safety';
 import { linesOf, newLines } from '../deciding/words';
 import type { View } from '../view/view';
 
@@ -33,6 +28,7 @@ const ask = (kind: Challenge['kind'], message: string | undefined): RunFailure =
 export class Door {
   /** The password has been sent, and nothing has shown yet that it was accepted. */
   inDoubt = false;
+  #objection: Objection | undefined;
   #answers: Errand['run']['answers'];
   readonly #done = new Set<'login' | 'password' | Gate['kind']>();
 
@@ -41,7 +37,20 @@ export class Door {
   }
 
   gateIn(view: View): Gate | undefined {
-    return gateOf(view, this.inDoubt || this.#answers !== undefined);
+    const gate = gateOf(view, this.inDoubt || this.#answers !== undefined);
+    // Some sites keep their sign-in box on every page.
+    const isLeftOver = gate?.kind === 'signIn' && gate.form.login && offersSignOut(view, 'visibly');
+    return isLeftOver && (this.#done.has('password') || this.errand.memory.home) ? undefined : gate;
+  }
+
+  /** Holds back a form that would carry the password to an address that may not have it. */
+  allowsForm(address: string, values: string[]): boolean {
+    const { run, trust } = this.errand;
+    const objection = values.includes(run.credentials.password!)
+      ? objectionTo([address], trust)
+      : undefined;
+    this.#objection ??= objection;
+    return !objection;
   }
 
   /** Goes through whatever stands on the page in use. Tells whether anything did. */
@@ -49,11 +58,7 @@ export class Door {
     for (let count = 0; count < MOST_GATES; count++) {
       const view = await this.#look();
       const gate = this.gateIn(view);
-      // Some sites keep their sign-in box on every page.
-      if (
-        !gate ||
-        (gate.kind === 'signIn' && this.#done.has('password') && offersSignOut(view, 'visibly'))
-      ) {
+      if (!gate) {
         if (offersSignOut(view)) this.inDoubt = false;
         if (this.inDoubt && (view.status >= 400 || outageOf(view)))
           throw new Stuck('unclearSignIn');
@@ -101,7 +106,10 @@ export class Door {
         field.required &&
         !field.filled
     );
-    if (wantsMore || !(await typeCredentials(this.errand, view, form)))
+    // Typing the login again would take some pages back to their first step.
+    const unfilled =
+      this.#done.has('login') && form.login?.filled ? { ...form, login: undefined } : form;
+    if (wantsMore || !(await typeCredentials(this.errand, view, unfilled)))
       throw new Stuck('notUnderstood');
     // Typing may have enabled the button, or drawn it anew.
     const before = await tab.view();
@@ -115,6 +123,7 @@ export class Door {
     const sending =
       submit && !submit.disabled ? tab.press(submit) : tab.pressEnter((password ?? login)!);
     const seen = await this.#watch(sending);
+    if (this.#objection) throw new Stuck(this.#objection.obstacle, this.#objection.domain);
     const after = await tab.view();
     const isOutside = signInFormOf(after) !== undefined || !offersSignOut(after);
     if (isOutside && [...seen, after].some((each) => refuses(before, each)))

@@ -1,27 +1,12 @@
+import type { Trail } from './trail';
 import type { Profile } from '../browser/session';
-import type { Step } from '../deciding/steps';
-
-export interface Leg {
-  step: Step;
-  /** `lead`: to another part of the site. `branch`: to another contract or tab. */
-  kind: 'lead' | 'branch' | 'period' | 'page' | 'detail';
-  /** Where it ended. */
-  url: string;
-}
-
-/** The way to a view. An address alone will not do: many views have none of their own. */
-export interface Trail {
-  start: string;
-  legs: Leg[];
-}
-
-export const urlOf = ({ start, legs }: Trail): string => legs.at(-1)?.url ?? start;
+import type { Likeness } from '../deciding/sameness';
 
 /** What one run leaves for the next, sealed. */
 export interface Memory {
   profile?: Profile;
   /** The page that waits for a code, for an answer that comes to another node or after a restart. */
-  waiting?: { url: string; profile: Profile };
+  waiting?: { url: string; profile?: Profile };
   /** Where signing in leads. */
   home?: string;
   neededCode?: boolean;
@@ -37,6 +22,8 @@ export interface Memory {
   surveyedAt?: number;
   /** Digests of the rows that need not be opened again. */
   settled: string[];
+  /** The newest documents, which a site may yet move to another list. */
+  recent: Likeness[];
 }
 
 export const recall = (saved: unknown): Memory => ({
@@ -45,5 +32,6 @@ export const recall = (saved: unknown): Memory => ({
   shown: [],
   taught: [],
   settled: [],
+  recent: [],
   ...(saved as Partial<Memory> | undefined),
 });

@@ -1,23 +1,29 @@
 import { DAY, SECOND } from '@docvault/protocol';
-import { hash } from 'node:crypto';
 
 import { clearView, type Errand } from './errand';
-import type { Trail } from './memory';
+import type { Ledger } from './ledger';
+import type { Trail } from './trail';
 import type { Walker } from './walker';
 import { RunFailure } from '../../kit/connector';
-import type { Caught } from '../browser/catcher';
-import { gateOf, outageOf } from '../deciding/gates';
-import { itemsOf, repeats, type Item } from '../deciding/items';
-import { WAYS } from '../deciding/offers';
+import { isDocument, isErrorPage, type Caught } from '../browser/catcher';
+import {
+  isBeingPrepared,
+  isDocumentItself,
+  isListOfItsOwn,
+  itemsBroughtUp,
+} from '../deciding/details';
+import { gateOf } from '../deciding/gates';
+import type { Item } from '../deciding/items';
+import { isMarked } from '../deciding/marks';
 import { dialogCloser } from '../deciding/overlays';
-import { isDocumentItself } from '../deciding/pages';
+import { outageOf } from '../deciding/pages';
 import { stepTo } from '../deciding/steps';
 import { LIMITS } from '../view/limits';
 import type { View } from '../view/view';
 
 export interface Taken {
   identity: string;
-  item: Item;
+  item: Pick<Item, 'name' | 'type'>;
   file: Caught;
 }
 
@@ -28,196 +34,7 @@ export interface Spot {
 
 /** `list`: the row led to a list of its own. */
 type Outcome = 'taken' | 'nothing' | 'missed' | { list: Trail };
-
-/** An order's page, the invoice's page, and then its file. */
-const DEEPEST = 2;
-const MOST_SETTLED = 5000;
-/** After this, an order that has no invoice will get none. */
-const SETTLES_AFTER = 90 * DAY;
-const SLOW_FILE_SECONDS = 4;
-
-const digest = (text: string): string => hash('sha256', text, 'base64url').slice(0, 12);
-const startOf = ({ content }: Caught): string => content.toString('latin1', 0, 1024);
-export const isDocument = (file: Caught): boolean =>
-  file.content === 'tooLarge' || startOf(file).includes('%PDF-');
-const isErrorPage = (file: Caught): boolean => /^\s*($|<!doctype|<html|\{)/i.test(startOf(file));
-
-/** Takes the document behind each row, once. */
-export class Taker {
-  readonly #met: { item: Item; place: string }[] = [];
-  readonly #served = new Map<string, string>();
-  #presses = 0;
-
-  constructor(
-    private readonly errand: Errand,
-    private readonly walker: Walker,
-    private readonly isFetched: (identity: string) => Promise<boolean>
-  ) {}
-
-  /** Those that this run has not met before, in these words or others. */
-  meet(items: Item[], place: string): Item[] {
-    return items.filter(
-      (item) =>
-        !this.#met.some((met) => repeats(item, met.item, met.place === place)) &&
-        this.#met.push({ item, place })
-    );
-  }
-
-  async isKnown(item: Item): Promise<boolean> {
-    if (this.errand.memory.settled.includes(this.#digestOf(item))) return true;
-    // Behind any other row there may by now be a second document.
-    return (item.way === 'file' || item.way === 'named') && this.isFetched(this.#identityOf(item));
-  }
-
-  async *take(spot: Spot, item: Item, place: string): AsyncGenerator<Taken, Outcome> {
-    if (++this.#presses > LIMITS.documents) throw new RunFailure('limitReached');
-    const outcome = yield* this.#open(spot, item, {
-      place,
-      list: spot.view,
-      row: item,
-      identity: this.#identityOf(item),
-      depth: 0,
-    });
-    const { memory, clock, tab } = this.errand;
-    const closer =
-      item.way !== 'file' && typeof outcome === 'string' && dialogCloser(await tab.view());
-    if (closer) await tab.press(closer);
-    const isOld = Date.parse(item.marks.date ?? '') < clock.now() - SETTLES_AFTER;
-    if (
-      outcome === 'taken' ||
-      (outcome === 'nothing' && isOld && item.way === 'view' && this.#served.size > 0)
-    )
-      memory.settled = [...memory.settled.slice(1 - MOST_SETTLED), this.#digestOf(item)];
-    return outcome;
-  }
-
-  /** "Your latest bill", with no date, is another document each month. */
-  #identityOf({ identity, isTeaser, marks }: Item): string {
-    const month = new Date(this.errand.clock.now()).toISOString().slice(0, 7);
-    return isTeaser && !marks.date && !marks.number ? `${identity}|${month}` : identity;
-  }
-
-  #digestOf(item: Item): string {
-    return digest(`${this.#identityOf(item)} ${item.way === 'file' ? '' : item.wording}`);
-  }
-
-  async *#open(
-    { trail, view }: Spot,
-    item: Item,
-    descent: Descent
-  ): AsyncGenerator<Taken, Outcome> {
-    const { tab } = this.errand;
-    const { identity, list, row, depth } = descent;
-    const step = stepTo(item, view);
-    const target = (await tab.stillHas(item.control))
-      ? item
-      : await this.walker.find(trail, step, 'detail');
-    if (!target || 'list' in target) return 'missed';
-    const before = target === item ? view : await tab.view();
-    let files = await tab.press(target.control, true);
-    for (
-      let waited = 0;
-      files.length === 0 && item.way === 'file' && waited < SLOW_FILE_SECONDS;
-      waited++
-    ) {
-      if (
-        this.#offeredIn(await tab.view(), before, descent).length > 0 ||
-        (await tab.view()).status >= 400
-      )
-        break;
-      files = await tab.linger(SECOND, true);
-    }
-    const described = {
-      ...row,
-      type: item.type ?? row.type,
-      name: item.kind === row.kind ? row.name : item.name,
-    };
-    const file = files.find(isDocument);
-    if (file) {
-      if (!this.#wasServed(file, descent.place)) yield { identity, item: described, file };
-      return 'taken';
-    }
-    if (files.length > 0) return files.some(isErrorPage) ? 'missed' : 'nothing';
-
-    const opened = {
-      trail: this.walker.extend(trail, step, 'detail'),
-      view: await clearView(this.errand),
-    };
-    if (opened.view.status >= 400 || gateOf(opened.view, false)?.kind === 'signIn') return 'missed';
-    const inner = depth < DEEPEST ? this.#offeredIn(opened.view, before, descent) : [];
-    const dates = new Set(
-      inner.filter(({ kind }) => kind === inner[0]!.kind).map(({ marks }) => marks.date)
-    );
-    if (depth === 0 && dates.size > 2) return { list: opened.trail };
-    if (inner.length > 0) return yield* this.#openEach(opened, inner, descent);
-    if (
-      isDocumentItself(list, opened.view) &&
-      (item.way !== 'file' || opened.view.url !== before.url)
-    ) {
-      yield { identity, item: described, file: { content: await tab.print() } };
-      return 'taken';
-    }
-    return item.way === 'file' || outageOf(opened.view) ? 'missed' : 'nothing';
-  }
-
-  /** The row's own document has the row's identity, whichever way it is reached. */
-  async *#openEach(opened: Spot, items: Item[], descent: Descent): AsyncGenerator<Taken, Outcome> {
-    const own =
-      items.find(({ kind }) => kind === descent.row.kind) ??
-      (descent.depth > 0 ? items[0] : undefined);
-    const outcomes: Outcome[] = [];
-    for (const item of items) {
-      const identity = item === own ? descent.identity : `${descent.identity}>${item.identity}`;
-      const deeper = { ...descent, identity, depth: descent.depth + 1 };
-      const { href } = item.control;
-      const isElsewhere =
-        href &&
-        this.#met.some((met) => met.place !== descent.place && met.item.control.href === href);
-      outcomes.push(
-        isElsewhere || (await this.isFetched(identity))
-          ? 'taken'
-          : yield* this.#open(opened, item, deeper)
-      );
-    }
-    return (['missed', 'taken'] as const).find((each) => outcomes.includes(each)) ?? 'nothing';
-  }
-
-  /** What a press has brought up, without the other documents that the page goes on listing. */
-  #offeredIn(view: View, before: View, { row }: Descent): Item[] {
-    const { taught } = this.errand.memory;
-    const shownBefore = new Map(before.controls.map((each) => [each.id, each]));
-    const controls = view.controls.filter(({ id, visible, around, href }) => {
-      const old = shownBefore.get(id);
-      // One dialog often serves every row.
-      return !old || (visible && (!old.visible || old.around !== around || old.href !== href));
-    });
-    const isListed = (item: Item): boolean =>
-      this.#met.some(({ item: met }) =>
-        met === row
-          ? view.url === before.url &&
-            item.identity === met.identity &&
-            item.control.text === met.control.text
-          : item.identity === met.identity && item.control.row?.shape === met.control.row?.shape
-      );
-    const items = itemsOf(
-      { ...view, controls },
-      { aboutDocuments: true, inDetail: true, taught }
-    ).filter((item) => !isListed(item) && !item.isTeaser);
-    const rank = ({ way }: Item): number => WAYS.indexOf(way);
-    return items.filter(
-      (item) => !items.some((other) => other.kind === item.kind && rank(other) < rank(item))
-    );
-  }
-
-  /** An order and the list of invoices may each give the same file, made anew each time. */
-  #wasServed({ name = '' }: Caught, place: string): boolean {
-    const servedAt = this.#served.get(name) ?? place;
-    this.#served.set(name, servedAt);
-    return (
-      servedAt !== place && /\d{3}/.test(name.replace(/20\d\d[-_]?\d\d([-_]?\d\d)?(?!\d)/, ''))
-    );
-  }
-}
+type Taking = AsyncGenerator<Taken, Outcome>;
 
 /** The way down from one row of a list. */
 interface Descent {
@@ -226,4 +43,130 @@ interface Descent {
   row: Item;
   identity: string;
   depth: number;
+}
+
+/** An order's page, the invoice's page, and then its file. */
+const DEEPEST = 2;
+/** After this, an order that has no invoice will get none. */
+const SETTLES_AFTER = 90 * DAY;
+const SECONDS_FOR_A_FILE = { silent: 3, announced: 20 };
+
+/** Takes what is behind a row: a file, the files on its page, or that page itself. */
+export class Taker {
+  #rows = 0;
+  #hasTaken = false;
+
+  constructor(
+    private readonly errand: Errand,
+    private readonly walker: Walker,
+    private readonly ledger: Ledger
+  ) {}
+
+  async *take(spot: Spot, row: Item, place: string): Taking {
+    if (++this.#rows > LIMITS.documents) throw new RunFailure('limitReached');
+    const { clock, tab } = this.errand;
+    const identity = this.ledger.identityOf(row);
+    const outcome = yield* this.#open(spot, row, {
+      place,
+      list: spot.view,
+      row,
+      identity,
+      depth: 0,
+    });
+    if (typeof outcome === 'object') return outcome;
+    const closer = row.way !== 'file' && dialogCloser(await tab.view());
+    if (closer) await tab.press(closer);
+
+    this.#hasTaken ||= outcome === 'taken';
+    const isOld = Date.parse(row.marks.date ?? '') < clock.now() - SETTLES_AFTER;
+    const isFinal =
+      outcome === 'taken'
+        ? row.way === 'file' || isMarked(row.marks)
+        : outcome === 'nothing' && isOld && this.#hasTaken;
+    if (isFinal) this.ledger.settle(row, outcome === 'taken');
+    return outcome;
+  }
+
+  async *#open({ trail, view }: Spot, item: Item, descent: Descent): Taking {
+    const { tab } = this.errand;
+    const { identity, list, row, place, depth } = descent;
+    const step = stepTo(item, view);
+    const target = (await tab.stillHas(item.control))
+      ? item
+      : await this.walker.find(trail, step, 'detail');
+    if (!target || 'list' in target) return 'missed';
+    const before = target === item ? view : await tab.view();
+    let files = await tab.press(target.control, true);
+    if (files.length === 0 && item.way === 'file') files = await this.#awaitFile(before, descent);
+
+    const described = {
+      type: item.type ?? row.type,
+      name: item.kind === row.kind && !item.marks.number ? row.name : item.name,
+    };
+    const file = files.find(isDocument);
+    if (file) {
+      if (!this.ledger.wasServedElsewhere(file.name, row, place))
+        yield { identity, item: described, file };
+      return 'taken';
+    }
+    if (files.length > 0) return files.some(isErrorPage) ? 'missed' : 'nothing';
+
+    const opened = await clearView(this.errand);
+    if (opened.status >= 400 || gateOf(opened, false)?.kind === 'signIn') return 'missed';
+    const onward = this.walker.extend(trail, step, 'detail');
+    const inner = depth < DEEPEST ? this.#broughtUp(before, opened, descent) : [];
+    if (depth === 0 && isListOfItsOwn(before, opened, inner)) return { list: onward };
+    if (inner.length > 0)
+      return yield* this.#openEach({ trail: onward, view: opened }, inner, descent);
+    if (
+      isDocumentItself(list, opened) &&
+      (item.way !== 'file' || opened.url !== before.url || item.prints)
+    ) {
+      yield { identity, item: described, file: { content: await tab.print() } };
+      return 'taken';
+    }
+    return (item.way === 'file' && isMarked(row.marks)) || outageOf(opened) ? 'missed' : 'nothing';
+  }
+
+  async #awaitFile(before: View, descent: Descent): Promise<Caught[]> {
+    const { tab } = this.errand;
+    for (let waited = 0; ; waited++) {
+      const view = await tab.view();
+      const isOver =
+        waited >= SECONDS_FOR_A_FILE[isBeingPrepared(before, view) ? 'announced' : 'silent'];
+      if (isOver || view.status >= 400 || this.#broughtUp(before, view, descent).length > 0)
+        return [];
+      const files = await tab.linger(SECOND, true);
+      if (files.length > 0) return files;
+    }
+  }
+
+  /** The row's own document has the row's identity, whichever way it is reached. */
+  async *#openEach(opened: Spot, items: Item[], descent: Descent): Taking {
+    const { row, place, depth } = descent;
+    const own = items.find(({ kind }) => kind === row.kind) ?? (depth > 0 ? items[0] : undefined);
+    const outcomes: Outcome[] = [];
+    for (const item of items) {
+      const inherits = item === own && (isMarked(row.marks) || !isMarked(item.marks));
+      const identity = inherits ? descent.identity : `${descent.identity}>${item.identity}`;
+      const isElsewhere = (this.ledger.whereMet(item, place)?.place ?? place) !== place;
+      const isHad = isElsewhere || (await this.ledger.isFetched(identity));
+      outcomes.push(
+        isHad
+          ? 'taken'
+          : yield* this.#open(opened, item, { ...descent, identity, depth: depth + 1 })
+      );
+    }
+    return (['missed', 'taken'] as const).find((each) => outcomes.includes(each)) ?? 'nothing';
+  }
+
+  /** Without the list's other documents, which a page may go on showing, or show again. */
+  #broughtUp(before: View, after: View, { row, place }: Descent): Item[] {
+    return itemsBroughtUp(before, after, this.errand.memory.taught).filter((item) => {
+      const met = this.ledger.whereMet(item, place);
+      if (met?.item === row)
+        return after.url !== before.url || item.control.text !== row.control.text;
+      return met?.place !== place;
+    });
+  }
 }

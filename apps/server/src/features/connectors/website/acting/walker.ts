@@ -1,26 +1,64 @@
 import { clearView, type Errand } from './errand';
-import { urlOf, type Leg, type Trail } from './memory';
+import { tailOf, urlOf, type Leg, type Trail } from './trail';
+import { RunFailure } from '../../kit/connector';
 import type { Caught } from '../browser/catcher';
 import { dialogCloser, wayBack } from '../deciding/overlays';
-import { filterButton, targetOf, type Step, type Target } from '../deciding/steps';
-import { fieldWords } from '../deciding/words';
+import { countDates } from '../deciding/pages';
+import { filterButton, stepTo, targetOf, type Step, type Target } from '../deciding/steps';
+import { fieldWords, newLines, saying } from '../deciding/words';
+import { LIMITS } from '../view/limits';
+import type { View } from '../view/view';
 
 const MOST_SCROLLS = 30;
 
-/** Finds its way back to views that it has left. */
+/** Moves between a site's views, and finds its way back to those that it has left. */
 export class Walker {
+  pages = 0;
+  readonly #followed = new Set<string>();
+
   constructor(private readonly errand: Errand) {}
 
-  /** Takes a step from the end of a trail. Undefined if the way there, or the step, is gone. */
-  async step(
-    trail: Trail,
-    step: Step,
-    kind: Leg['kind']
+  /** Undefined if the target is gone, or has been followed within `scope`. */
+  async followOnce(
+    { trail, view }: { trail: Trail; view: View },
+    wanted: Target,
+    kind: Leg['kind'],
+    scope: string
   ): Promise<{ trail: Trail; files: Caught[] } | undefined> {
+    const step = stepTo(wanted, view);
+    const control = 'control' in wanted ? wanted.control : undefined;
+    // By its words too, since an address may hold a token that is new on each page.
+    const words = control && kind === 'period' ? [saying(control), control.opensMenu] : step;
+    const names = [words, control?.href ?? words].map((name) =>
+      JSON.stringify([kind, scope, name])
+    );
+    if (names.some((name) => this.#followed.has(name))) return undefined;
+    for (const name of names) this.#followed.add(name);
+    this.#countPage();
     const target = await this.find(trail, step, kind);
-    if (!target) return undefined;
-    const files = await this.#use(target);
-    return { files, trail: this.extend(trail, step, kind) };
+    return target && { files: await this.#use(target), trail: this.extend(trail, step, kind) };
+  }
+
+  /** Whether a list gets longer when it is scrolled to its end. */
+  async scrollsForMore(view: View): Promise<boolean> {
+    const { url } = view;
+    const { tab } = this.errand;
+    await tab.goBackTo(url);
+    if (tab.page.url() !== url) return false;
+    await tab.scrollToEnd();
+    const hasGrown = countDates(await tab.view()) > countDates(view);
+    if (hasGrown) this.#countPage();
+    return hasGrown;
+  }
+
+  #countPage(): void {
+    if (++this.pages > LIMITS.pages) throw new RunFailure('limitReached');
+  }
+
+  async firstThatOpens(addresses: string[]): Promise<Trail | undefined> {
+    for (const start of addresses)
+      if (await this.revisit({ start, legs: [] })) return { start, legs: [] };
+    return undefined;
   }
 
   /** The trail with a step that has just been taken. */
@@ -86,7 +124,7 @@ export class Walker {
   async #replayFromMenu({ legs }: Trail): Promise<boolean> {
     const view = await this.errand.tab.view();
     const from = legs.findLastIndex(
-      ({ step, kind }) => (kind === 'lead' || kind === 'branch') && targetOf(step, view)
+      ({ step, kind }) => (kind === 'lead' || kind === 'contract') && targetOf(step, view)
     );
     return from >= 0 && this.#replay(legs.slice(from));
   }
@@ -116,15 +154,10 @@ export class Walker {
     await tab.choose(target.list, target.option);
     const after = await tab.view();
     const list = after.fields.find((field) => fieldWords(field) === fieldWords(target.list));
-    const button = list && after.text === before.text && filterButton(list, after);
+    const button =
+      list &&
+      newLines(before, after).every((line) => line === target.option) &&
+      filterButton(list, after);
     return button ? tab.press(button) : [];
   }
-}
-
-/** The steps that were taken after the address last changed. */
-function tailOf(trail: Trail): Leg[] {
-  const { start, legs } = trail;
-  return legs.slice(
-    legs.findLastIndex(({ url }, index) => url !== (legs[index - 1]?.url ?? start)) + 1
-  );
 }

@@ -2,7 +2,7 @@ import { MiB, SECOND } from '@docvault/protocol';
 import type { ElementHandle, Frame, Page } from 'playwright-core';
 
 import { within } from './within';
-import type { PageAgent } from '../view/view';
+import { FrameView, type PageAgent } from '../view/view';
 
 import { agentSource } from '#pageAgent';
 
@@ -21,7 +21,7 @@ export async function ask<Name extends keyof PageAgent>(
   frame: Frame,
   name: Name,
   args: Parameters<PageAgent[Name]>,
-  { ms = 15 * SECOND, mostBytes = 16 * MiB }: Patience = {}
+  { ms = 15 * SECOND, mostBytes = 8 * MiB }: Patience = {}
 ): Promise<Awaited<ReturnType<PageAgent[Name]>> | undefined> {
   const call = `(async () => {
     const answer = JSON.stringify(await ${AGENT}.${name}(...${JSON.stringify(args)}));
@@ -49,4 +49,20 @@ export const framesOf = (page: Page): Frame[] =>
 export function addressOf(frame: Frame): string {
   const parent = frame.parentFrame();
   return parent && frame.url().startsWith('about:') ? addressOf(parent) : frame.url();
+}
+
+/** Leaves out the frames that are hidden, or do not answer. */
+export async function readFrames(frames: Frame[]): Promise<FrameView[]> {
+  const answers = await Promise.all(
+    frames.map((frame, index) => ask(frame, 'read', [index], index > 0 ? { ms: 5 * SECOND } : {}))
+  );
+  return answers.flatMap((answer, frame) => {
+    const view = FrameView.safeParse(answer).data;
+    if (!view) return [];
+    // Set here, so that a frame cannot pass its fields off as another's.
+    for (const part of [...view.controls, ...view.fields]) part.frame = frame;
+    const rows = new Map(view.controls.map(({ row }) => [row?.id, row]));
+    for (const control of view.controls) control.row = rows.get(control.row?.id);
+    return view;
+  });
 }

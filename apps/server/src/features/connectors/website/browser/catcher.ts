@@ -11,6 +11,11 @@ export interface Caught {
   name?: string;
 }
 
+const startOf = ({ content }: Caught): string => content.toString('latin1', 0, 1024);
+export const isDocument = (file: Caught): boolean =>
+  file.content === 'tooLarge' || startOf(file).includes('%PDF-');
+export const isErrorPage = (file: Caught): boolean => /^\s*($|<(?!\?xml)|\{)/.test(startOf(file));
+
 interface Paused {
   requestId: string;
   request: { url: string };

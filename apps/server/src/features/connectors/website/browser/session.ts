@@ -6,6 +6,7 @@ import type { BrowserContext, BrowserContextOptions } from 'playwright-core';
 
 import { agentScript, ask } from './agent';
 import { Catcher } from './catcher';
+import { FormWatch } from './formWatch';
 import { openGateway, type TrafficGuard } from './gateway';
 import type { Program } from './program';
 import { Tab } from './tab';
@@ -51,6 +52,7 @@ const SWITCHES = [
 
 /** One browser, with a profile that lives in its memory. */
 export class Session implements Held {
+  readonly forms = new FormWatch();
   tab!: Tab;
   #context!: BrowserContext;
   readonly #halt = new AbortController();
@@ -108,6 +110,7 @@ export class Session implements Held {
     this.#context = context;
     context.setDefaultTimeout(15 * SECOND);
     await context.addInitScript(agentScript);
+    await this.forms.start(await browser.newBrowserCDPSession());
     const devtools = await browser.newBrowserCDPSession();
     const catcher = new Catcher(devtools, this.overLimit);
     await catcher.start();

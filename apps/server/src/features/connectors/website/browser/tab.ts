@@ -2,7 +2,7 @@ import { SECOND } from '@docvault/protocol';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { BrowserContext, ElementHandle, Frame, Page } from 'playwright-core';
 
-import { addressOf, ask, elementOf, framesOf } from './agent';
+import { addressOf, ask, elementOf, framesOf, readFrames } from './agent';
 import type { Catcher, Caught } from './catcher';
 import type { Gateway } from './gateway';
 import { Settling } from './settling';
@@ -11,6 +11,8 @@ import { within } from './within';
 import { connectionFailure, RunFailure } from '../../kit/connector';
 import { LIMITS } from '../view/limits';
 import type { Control, Field, View } from '../view/view';
+
+const MOST_CONTROLS = 3000;
 
 /** A person's hands and eyes on a website. It decides nothing. */
 export class Tab {
@@ -57,17 +59,11 @@ export class Tab {
   async glance(): Promise<View> {
     const { page } = this;
     const frames = framesOf(page);
-    const read = await Promise.all(
-      frames.map((frame, index) => ask(frame, 'read', [index], index > 0 ? { ms: 5 * SECOND } : {}))
-    );
+    const parts = await readFrames(frames);
     this.halted.throwIfAborted();
-    read.forEach((each, frame) => {
-      for (const part of each ? [...each.controls, ...each.fields] : [])
-        // Set here, so that a frame cannot pass its fields off as another's.
-        this.#frames.set(Object.assign(part, { frame }), frames[frame]!);
-    });
-    const parts = read.flatMap((each) => each ?? []);
-    this.#lastRead = parts.flatMap(({ controls }) => controls);
+    for (const part of parts.flatMap(({ controls, fields }) => [...controls, ...fields]))
+      this.#frames.set(part, frames[part.frame]!);
+    this.#lastRead = parts.flatMap(({ controls }) => controls).slice(0, MOST_CONTROLS);
     return {
       url: page.url(),
       status: page.url().startsWith('chrome-error:')

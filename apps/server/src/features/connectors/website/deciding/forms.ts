@@ -1,5 +1,6 @@
 import { addressWords, best, fieldWords, groupBy, isUsable, saying, weigh } from './words';
 import type { Control, Field, View } from '../view/view';
+import { ACTS } from '../wording/danger';
 import { plain, plainMarkup } from '../wording/phrases';
 import * as words from '../wording/signIn';
 
@@ -59,7 +60,8 @@ export function submitOf({ controls }: Group, last: Field): Control | undefined 
       [words.CONTINUE.test(said), 3],
       [control.role === 'submit', 2],
       [/submit|log ?in|sign ?in/.test(plainMarkup(control.hints)), 1],
-      [control.role === 'link', -4],
+      [said && !ACTS.test(said), 0.5],
+      [control.role === 'link', -5],
       [
         words.SIDE_DOOR.test(all) ||
           (!signsIn && (words.SIGN_UP.test(all) || words.OTHER_FORM.test(all))),
@@ -96,7 +98,7 @@ type Candidate = SignInForm & { score: number };
 
 function withPassword(group: Group, password: Field): Candidate {
   const typed = group.fields.filter((field) => takesText(field) && field !== password);
-  const open = typed.filter((field) => isUsable(field) && !field.readOnly);
+  const open = typed.filter((field) => isUsable(field) && !(field.readOnly && field.filled));
   const before = open.filter(({ position }) => position < password.position).reverse();
   const login = best(before, (field) => loginScore(field) + 1) ?? best(open, loginScore);
   const submit = submitOf(group, password);
@@ -127,12 +129,15 @@ function withLoginAlone(group: Group, view: View): Candidate | undefined {
   const score = weigh(
     [true, purposeOf(login, submit) - 1],
     [login.autocomplete.includes('username'), 2],
-    [words.SIGN_IN.test(page), 2],
-    [/^(continuer?|suivant|next)$/.test(saying(submit)) && login.type !== 'email', 2],
+    [words.SIGN_IN.test(page) || words.CUSTOMER_AREA.test(page), 1],
+    [words.ONLY_A_LOGIN.test(plain(login.label)), 2],
+    [words.OTHER_FORM.test(fieldWords(login)), -6],
+    [words.NEXT_STEP.test(saying(submit)), 2],
     [submit.zone === 'footer' || words.PASSWORD.test(`${saying(submit)} ${page}`), -6],
-    [/newsletter/i.test(submit.around), -1]
+    [/newsletter/i.test(submit.around), -2]
   );
-  return { ...group, login, submit, score: Math.min(score, 3) };
+  // Any form that takes a password comes first.
+  return { ...group, login, submit, score: score / 100 };
 }
 
 export function signInFormOf(view: View): SignInForm | undefined {

@@ -1,7 +1,9 @@
 import type { Obstacle } from '@docvault/protocol';
 
 import { groupsOf, signInFormOf, submitOf, takesText, type Group, type SignInForm } from './forms';
+import { isShort } from './pages';
 import { onlyReads } from './safety';
+import { namesDocuments } from './subjects';
 import {
   addressWords,
   fieldWords,
@@ -34,8 +36,6 @@ export type Gate =
   | { kind: 'obstacle'; obstacle: Obstacle };
 
 const FEWEST_BOXES = 4;
-/** A page that only asks one thing of the visitor is no longer than this. */
-const SHORT_PAGE = 1500;
 
 /** An app's hidden frame may hold the control before anyone has signed in. */
 export const offersSignOut = ({ controls }: View, how?: 'visibly'): boolean =>
@@ -106,14 +106,8 @@ export function gateOf(view: View, afterPassword: boolean): Gate | undefined {
   const found = signInFormOf(view);
   const isInside = offersSignOut(view);
   const form = found?.password || !isInside ? found : undefined;
-  const hasSections = view.controls.some(
-    (each) =>
-      each.visible &&
-      [SECTIONS.invoices, SECTIONS.documents, SECTIONS.orders].some((section) =>
-        section.test(saying(each))
-      )
-  );
-  const isBare = view.text.length < SHORT_PAGE && !(isInside && hasSections);
+  const hasSections = view.controls.some((each) => each.visible && namesDocuments(saying(each)));
+  const isBare = isShort(view) && !(isInside && hasSections);
   if ((!form?.password || form.password.readOnly) && showsKeypad(view))
     return { kind: 'obstacle', obstacle: 'keypad' };
   if ((form || (isBare && waysIn(view).length === 0)) && showsCaptcha(view))
@@ -173,15 +167,6 @@ export function refuses(before: View, after: View): boolean {
 
 export const complaintIn = (lines: string[]): string | undefined =>
   lineWith(lines, words.WRONG_CODE);
-
-/** Why a page that offers nothing else is of no use for now. */
-export function outageOf(view: View): 'rateLimited' | 'unreachable' | undefined {
-  if (view.status === 429) return 'rateLimited';
-  const prominent = view.text.length < SHORT_PAGE ? linesOf(view) : view.headings;
-  return view.status >= 500 || lineWith([view.title, ...prominent], words.OUTAGE)
-    ? 'unreachable'
-    : undefined;
-}
 
 export const offersSignIn = ({ controls }: View): boolean =>
   controls.some(

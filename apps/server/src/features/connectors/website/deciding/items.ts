@@ -1,16 +1,19 @@
 import { isMarked, linesIn, NAMES_A_MONTH, type Marks } from './marks';
-import { kindIn, offerOf, particulars, WAYS, type Offer, type Setting } from './offers';
-import { fieldWords, groupBy } from './words';
+import { offerOf, WAYS, type Offer, type Setting } from './offers';
+import { kindIn, particulars } from './subjects';
+import { best, fieldWords, groupBy } from './words';
 import type { DocumentFacts } from '../../kit/connector';
 import type { Control, View } from '../view/view';
-import { LATEST } from '../wording/documents';
-import { CONTRACT } from '../wording/navigation';
+import { LATEST, ORDER, PRINT, SECTIONS } from '../wording/documents';
+import { CONTRACT, YEAR } from '../wording/navigation';
 import { plain, without } from '../wording/phrases';
 
 /** One document that a page lists, or one row that may hold some. */
 export interface Item {
   control: Control;
   way: Offer['way'];
+  /** "Print or save as PDF" may leave the printing to the browser. */
+  prints: boolean;
   kind: string;
   type: DocumentFacts['type'];
   marks: Marks;
@@ -21,6 +24,8 @@ export interface Item {
   /** Changes with the row's status, which may mean that there is now more behind it. */
   wording: string;
   name: string;
+  /** Its marks are those of an order, and not of its invoice. */
+  isOrder: boolean;
   /** "Your latest bill", which a list probably has too. */
   isTeaser: boolean;
 }
@@ -42,31 +47,40 @@ function contractOn({ fields, headings, controls }: View): string {
   );
 }
 
+const kindOf = ({ title, control, rowTitle }: Offer): ReturnType<typeof kindIn> =>
+  kindIn(title) ?? kindIn(plain(control.column)) ?? kindIn(rowTitle);
+
 function toItem(offer: Offer, amongSeveral: boolean, contract: string): Item {
   const { control, way, title, rowTitle, own, ofRow } = offer;
   const [first, second] = amongSeveral && isMarked(own) ? [own, {}] : [ofRow, own];
   const marks: Marks = {
     number: first.number ?? second.number,
-    date: first.date ?? second.date ?? /\b20\d\d\b/.exec(control.heading)?.[0],
+    date: best(
+      [first.date, second.date, YEAR.exec(control.heading)?.[0]],
+      (date) => date?.length ?? 0
+    ),
     amount: first.amount ?? second.amount,
   };
   const heading = plain(control.heading);
-  const named = kindIn(title) ?? kindIn(plain(control.column)) ?? kindIn(rowTitle);
+  const named = kindOf(offer);
   const kind = named?.name ?? 'invoice';
-  const isSpecific = marks.date && (marks.number ?? marks.amount);
+  const singular = heading.replace(/s\b/g, '');
+  const typed = named ?? kindIn(singular);
+  const isSpecific = Object.values(marks).filter(Boolean).length > 1;
   const words = particulars(amongSeveral ? title : isSpecific ? '' : `${rowTitle} ${title}`);
   const distinction = [...new Set(words.split(' '))].join(' ');
   const lines = [...control.text.split('\n'), ...linesIn(control.row?.cells ?? [])];
   const caption =
     lines.find((line) => plain(line) === rowTitle && kindIn(rowTitle) === named) ??
-    named?.one.exec(`${title} ${rowTitle}`)?.[0] ??
+    typed?.one.exec(`${title} ${rowTitle} ${singular}`)?.[0] ??
     'Document';
   const details = /\d/.test(caption) ? [] : [marks.number?.toUpperCase(), marks.date];
   return {
     control,
     way,
+    prints: PRINT.test(`${title} ${control.hints}`),
     kind,
-    type: (named ?? kindIn(heading.replace(/s\b/g, '')))?.type,
+    type: typed?.type,
     marks,
     contract,
     identity: [
@@ -79,6 +93,9 @@ function toItem(offer: Offer, amongSeveral: boolean, contract: string): Item {
     name: [caption.replace(/^./, (letter) => letter.toUpperCase()), ...details]
       .filter(Boolean)
       .join(' '),
+    isOrder:
+      !SECTIONS.invoices.test(heading) &&
+      (SECTIONS.orders.test(heading) || ORDER.test(`${heading} ${rowTitle}`)),
     isTeaser: [title, rowTitle, heading].some((text) => LATEST.test(text) && kindIn(text)),
   };
 }
@@ -88,19 +105,23 @@ function itemsOfRow(offers: Offer[], contract: string): Item[] {
   const rank = ({ way, control }: Offer): number =>
     WAYS.indexOf(way) * 2 + (control.visible ? 0 : 1) + (control.opensMenu ? 1.5 : 0);
   const [surest, ...rest] = offers.sort((a, b) => rank(a) - rank(b)) as [Offer, ...Offer[]];
-  const kindOf = ({ title, rowTitle, control }: Offer): string =>
-    (kindIn(title) ?? kindIn(plain(control.column)) ?? kindIn(rowTitle))?.name ?? 'invoice';
-  const others = rest.filter(({ way }) => way === 'file' || way === 'named');
-  return groupBy([surest, ...others], kindOf).flatMap((ofKind) => {
-    const equals = ofKind.filter(({ way, title }) => way === ofKind[0]!.way && particulars(title));
-    const isOwn = ({ own, ofRow, title }: Offer): boolean =>
-      isMarked(own)
-        ? (own.number ?? ofRow.number) !== ofRow.number || !ofRow.date?.startsWith(own.date ?? '')
-        : NAMES_A_MONTH.test(title) || kindIn(title) !== undefined;
-    const distinct = groupBy(equals, ({ title }) => particulars(title)).map(([first]) => first!);
-    const several = distinct.length > 1 && distinct.some(isOwn);
-    return (several ? distinct : [ofKind[0]!]).map((offer) => toItem(offer, several, contract));
-  });
+  const others = rest.filter(
+    ({ way, own }) => way === 'file' || way === 'named' || (way === surest.way && own.date)
+  );
+  return groupBy([surest, ...others], (offer) => kindOf(offer)?.name ?? 'invoice').flatMap(
+    (ofKind) => {
+      const equals = ofKind.filter(
+        ({ way, title }) => way === ofKind[0]!.way && particulars(title)
+      );
+      const isOwn = ({ own, ofRow, title }: Offer): boolean =>
+        isMarked(own)
+          ? (own.number ?? ofRow.number) !== ofRow.number || !ofRow.date?.startsWith(own.date ?? '')
+          : NAMES_A_MONTH.test(title) || kindIn(title) !== undefined;
+      const distinct = groupBy(equals, ({ title }) => particulars(title)).map(([first]) => first!);
+      const several = distinct.length > 1 && distinct.some(isOwn);
+      return (several ? distinct : [ofKind[0]!]).map((offer) => toItem(offer, several, contract));
+    }
+  );
 }
 
 /** The dates of a list's first and last rows. */
@@ -112,31 +133,6 @@ function endsOf(items: Item[]): [first: string, last: string] {
 export function isNewestFirst(items: Item[]): boolean {
   const [first, last] = endsOf(items);
   return first > last;
-}
-
-/** Whether `item` seems to be a document that was met before in other words. */
-export function repeats(item: Item, met: Item, inOnePlace: boolean): boolean {
-  if (item.identity === met.identity) return true;
-  const inOneList = inOnePlace && item.control.row?.shape === met.control.row?.shape;
-  const ofAnotherContract = item.contract && met.contract && item.contract !== met.contract;
-  if ((inOneList && !item.isTeaser) || ofAnotherContract || item.kind !== met.kind) return false;
-  const [a, b] = [item.marks, met.marks];
-  const both = (mark: keyof Marks): boolean => Boolean(a[mark] && b[mark]);
-  if (both('amount') && a.amount !== b.amount) return false;
-  if (item.control.href && item.control.href === met.control.href) return true;
-  // An invoice's row often names its order.
-  if (
-    both('amount') &&
-    !inOnePlace &&
-    a.number &&
-    a.number !== b.number &&
-    met.wording.includes(plain(a.number))
-  )
-    return true;
-  const datesAgree = both('date') && (a.date!.startsWith(b.date!) || b.date!.startsWith(a.date!));
-  if (both('date') && !datesAgree) return false;
-  if (both('number')) return a.number === b.number;
-  return item.isTeaser || (datesAgree && (met.isTeaser || both('amount')));
 }
 
 /** Rows that read alike are numbered from the oldest, so that a new one does not rename the others. */
@@ -157,7 +153,7 @@ function tellTwinsApart(twins: Item[], oldestFirst: boolean): Item[] {
 
 /** In the page's order, with teasers last. */
 export function itemsOf(view: View, setting: Setting): Item[] {
-  const contract = contractOn(view);
+  const contract = contractOn(view) || (setting.contract ?? '');
   const offers = view.controls
     .flatMap((control) => offerOf(control, setting) ?? [])
     // A hidden control with no record of its own belongs to a dialog that is not open.
@@ -171,6 +167,12 @@ export function itemsOf(view: View, setting: Setting): Item[] {
     ({ control }) => `${control.frame} ${control.row?.id ?? control.id}`
   );
   const items = rows.flatMap((row) => itemsOfRow(row, contract));
+  const teasers = groupBy(
+    items.filter(({ isTeaser }) => isTeaser),
+    ({ kind }) => kind
+  );
+  // Only one of a kind can be the latest.
+  for (const item of teasers.flatMap((ofKind) => ofKind.slice(1))) item.isTeaser = false;
   const [first, last] = endsOf(items);
   return groupBy(items, ({ identity }) => identity)
     .flatMap((twins) => tellTwinsApart(twins, first < last))

@@ -1,5 +1,6 @@
+import { remembering } from './words';
 import { fold } from '../../../../reading/basics/text';
-import type { Row } from '../view/view';
+import type { Control, Row } from '../view/view';
 import { CHANGING_COLUMN, STATUS } from '../wording/documents';
 import { plain } from '../wording/phrases';
 
@@ -51,9 +52,10 @@ const AMOUNT = new RegExp(
 );
 const PASSING = /\d[\d.,]* ?[km][ob]\b|\d\d?[:h]\d\d(:\d\d)?|(il y a|dans|in) \d+ \w+|\d+ \w+ ago/g;
 const NUMBER =
-  /(?<=#|\bn[°o] ?|\bno\. ?)[a-z_/-]*\d[\w/-]*|(?<![\w/-])(?=(?:[a-z_/-]*\d){3})[\w/-]+/;
+  /(?<=#|\bn[°o] ?|\bno\. ?)[a-z_/-]*\d[\w/-]*|(?<![\w/-])(?=(?:[a-z_/-]*\d){3}|[a-z]+-\d)[\w/-]+/;
 const AFTER_STATUS = new RegExp(`${STATUS.source}[ :]*(?:(?:avant |depuis )?le |on |by |au )?$`);
 
+const ENDS_WITH_MONTH = new RegExp(`${MONTH}$`);
 export const NAMES_A_MONTH = new RegExp(`${MONTH}(?![a-z])`);
 
 function toDate({ year = '', month, day }: Record<string, string | undefined>): string {
@@ -68,13 +70,17 @@ export function marksIn(lines: string[]): Marks {
   const dates: { date: string; passing: boolean }[] = [];
   for (const pattern of DATES) {
     for (const { groups = {}, index } of rest.matchAll(pattern))
-      dates.push({ date: toDate(groups), passing: AFTER_STATUS.test(rest.slice(0, index)) });
+      dates.push({
+        date: toDate(groups),
+        passing: AFTER_STATUS.test(rest.slice(Math.max(0, index - 50), index)),
+      });
     rest = rest.replace(pattern, '|');
   }
+  const number = NUMBER.exec(rest.replace(AMOUNT, '|'))?.[0];
   return {
-    date: (dates.find(({ passing }) => !passing) ?? dates[0])?.date,
+    number,
+    date: (dates.find(({ passing }) => !passing) ?? (number ? undefined : dates[0]))?.date,
     amount: rest.match(AMOUNT)?.[0].replace(/\D/g, ''),
-    number: NUMBER.exec(rest.replace(AMOUNT, '|'))?.[0],
   };
 }
 
@@ -88,8 +94,17 @@ export const lastingLines = ({ cells }: Row): string[] =>
 export const isMarked = ({ number, date, amount }: Marks): boolean =>
   Boolean(number ?? date ?? amount);
 
-export function marksOfRow(row: Row | undefined): Marks {
-  if (!row) return {};
+const readRow = remembering((row: Row): Marks => {
   const lasting = marksIn(lastingLines(row));
   return lasting.number || lasting.date ? lasting : marksIn(linesIn(row.cells));
+});
+
+export const marksOfRow = (row: Row | undefined): Marks => (row ? readRow(row) : {});
+
+/** A month alone takes its year from the row or the heading that it stands under. */
+export function marksOfControl({ text, label, row, heading }: Control): Marks {
+  const year = new RegExp(YEAR).exec(`${marksOfRow(row).date ?? ''} ${heading}`)?.[0] ?? '';
+  const dated = (line: string): string =>
+    ENDS_WITH_MONTH.test(fold(line)) ? `${line} ${year}` : line;
+  return marksIn([...text.split('\n'), label].map(dated));
 }

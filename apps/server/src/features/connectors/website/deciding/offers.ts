@@ -1,24 +1,28 @@
-import { isMarked, lastingLines, marksIn, marksOfRow, NAMES_A_MONTH, type Marks } from './marks';
-import { onlyReads } from './safety';
+import { isMarked, lastingLines, marksOfControl, marksOfRow, type Marks } from './marks';
+import { onlyReads, targetAddress } from './safety';
+import { kindIn, lookOf, namesDocuments, saysMore, saysMoreThanItsKind } from './subjects';
 import { addressWords, saying } from './words';
-import type { Control, View } from '../view/view';
+import type { Control } from '../view/view';
 import { ACTS } from '../wording/danger';
 import * as words from '../wording/documents';
-import { CONTRACT } from '../wording/navigation';
+import { CONTRACT, NEIGHBOUR } from '../wording/navigation';
 import { plain, plainMarkup, without } from '../wording/phrases';
 
 /** How a control gives a document, the surest way first. */
 export const WAYS = ['file', 'named', 'print', 'view', 'menu'] as const;
 
-/** A control that may give one document. */
-export interface Offer {
+interface Wording {
   control: Control;
-  way: (typeof WAYS)[number];
   /** Its own words, and then its row's, as far as they say what the document is. */
   title: string;
   rowTitle: string;
   own: Marks;
   ofRow: Marks;
+}
+
+/** A control that may give one document. */
+export interface Offer extends Wording {
+  way: (typeof WAYS)[number];
 }
 
 export interface Setting {
@@ -28,130 +32,138 @@ export interface Setting {
   inDetail: boolean;
   /** The looks of the controls that gave a document when the user pressed them. */
   taught: string[];
+  /** The contract that was chosen on the way, for a page that names none. */
+  contract?: string;
 }
 
-export const kindIn = (text: string): (typeof words.KINDS)[number] | undefined =>
-  words.KINDS.find(({ one }) => one.test(text));
-
-export function namesDocuments(text: string): boolean {
-  const { invoices, documents, orders } = words.SECTIONS;
-  return [invoices, documents, orders].some((section) => section.test(text));
+interface Clues extends Wording, Setting {
+  address: string;
+  markup: string;
+  column: string;
+  /** It is, or stands in, the record of one thing. */
+  inRecord: boolean;
+  /** Its surroundings speak of documents. */
+  isExpected: boolean;
 }
 
-export function isAboutDocuments({ title, headings, frames }: View): boolean {
-  const signs = [...[title, ...headings.slice(0, 3)].map(plain), ...frames.map(addressWords)];
-  return signs.some((sign) => namesDocuments(sign) || kindIn(sign));
-}
+const isRecord = ({ number, date = '', amount }: Marks): boolean =>
+  Boolean(number ?? (date.length > 4 || (date && amount)));
+const namesOne = (text: string): boolean => kindIn(text) !== undefined && !namesDocuments(text);
 
-/** What the controls of one column have in common. */
-export const lookOf = (control: Control): string =>
-  without(saying(control) || plainMarkup(control.hints), /\d+/, NAMES_A_MONTH);
-
-const ACTION_WORDS = [words.DOWNLOAD, words.PRINT, words.VIEW, words.FILLER];
-
-function titleOfRow({ row }: Control): string {
-  const lines = (row ? lastingLines(row) : []).map((line) => without(plain(line), words.STATUS));
-  const titles = lines.filter(
-    (line) => !ACTS.test(line) && !/^(telecharger|download|voir|view) /.test(line)
-  );
-  const worded = titles.filter((line) =>
-    /[a-z]{3}/.test(without(line, NAMES_A_MONTH, ...ACTION_WORDS))
-  );
-  return worded.find(kindIn) ?? worded[0] ?? '';
-}
-
-function wayOf(offer: Omit<Offer, 'way'>, setting: Setting): Offer['way'] | undefined {
-  const { control, title, rowTitle, own, ofRow } = offer;
-  const address = addressWords(control.role === 'submit' ? control.form?.action : control.href);
-  const markup = plainMarkup(control.hints);
-  const column = plain(control.column);
-  const heading = plain(control.heading);
-  const isWordless = !/[a-z]{3}/.test(without(title, NAMES_A_MONTH, words.FILLER));
-  const isRecord = [own, ofRow].some(
-    ({ number, date = '', amount }) => number ?? (date.length > 4 || (date && amount))
-  );
-  const named = kindIn(title) && !namesDocuments(title.replace(/avis d \w+/, ''));
-  const isExpected =
-    setting.aboutDocuments || namesDocuments(heading) || kindIn(`${heading} ${rowTitle} ${column}`);
-
+function isFile(clues: Clues): boolean {
+  const { control, title, rowTitle, own, ofRow, address, markup, column, inRecord } = clues;
+  if (clues.taught.includes(lookOf(control))) return true;
+  const isWordless = !saysMore(title);
+  const isBelievable = inRecord || isWordless || namesOne(title) || address.endsWith('pdf');
   const delivers =
     control.saves ||
-    words.DOWNLOAD.test(title) ||
-    words.DOWNLOAD_SIGN.test(control.text) ||
+    words.DOWNLOAD.test(isWordless ? `${title} ${column}` : title) ||
     control.href?.startsWith('data:application/pdf') ||
-    (words.DOWNLOAD_IN_MARKUP.test(`${markup} ${address}`) &&
-      (isRecord || named || isWordless || /\.pdf\b/i.test(control.href ?? ''))) ||
-    (isWordless && words.DOWNLOAD.test(column));
-  if (delivers && (isRecord || !namesDocuments(title) || named)) {
-    const isPersonal = named || kindIn(`${rowTitle} ${address}`) || (ofRow.date && ofRow.amount);
-    const isListed =
-      isMarked(own) ||
-      isMarked(ofRow) ||
-      setting.inDetail ||
-      kindIn(heading) ||
-      words.ANY_DOCUMENT.test(`${title} ${rowTitle}`);
-    return isPersonal || (isExpected && isListed) ? 'file' : undefined;
-  }
-  if (setting.taught.includes(lookOf(control))) return 'file';
-  if (!setting.inDetail && !isRecord && !(named && (own.date ?? ofRow.date))) return undefined;
+    (isBelievable && words.DOWNLOAD_IN_MARKUP.test(`${markup} ${address}`)) ||
+    ((inRecord || isWordless) && words.DOWNLOAD_SIGN.test(control.text));
+  // "Download my invoices" leads to their list.
+  if (!delivers || (!inRecord && namesDocuments(title))) return false;
+  if (kindIn(`${title} ${rowTitle} ${address}`) ?? (ofRow.date && ofRow.amount)) return true;
+  const isNamed = kindIn(plain(control.heading)) ?? words.ANY_DOCUMENT.test(`${title} ${rowTitle}`);
+  return clues.isExpected && Boolean(clues.inDetail || isMarked(own) || isMarked(ofRow) || isNamed);
+}
 
-  // What posts a form is used only if it says nothing but "see the invoice".
-  const saysMore = /[a-z]{3}/.test(
-    without(title, ...words.KINDS.map(({ one }) => one), NAMES_A_MONTH, ...ACTION_WORDS)
+/** A word that is not known may be a verb, so a control that has one must be dated. */
+function isNamed({ control, title, own, column, markup, inDetail }: Clues): boolean {
+  if (namesOne(title)) return !saysMoreThanItsKind(title) || (isMarked(own) && !control.posts);
+  if (control.role === 'tab') return inDetail && namesDocuments(title);
+  return control.role === 'link' && !saysMore(title) && kindIn(`${column} ${markup}`) !== undefined;
+}
+
+/** A contract's row leads to a list, which grows. */
+function holdsOneDocument({ title, rowTitle, own, ofRow, isExpected, inDetail }: Clues): boolean {
+  const said = `${title} ${rowTitle}`;
+  const isBilled = (own.date ?? ofRow.date) && (own.amount ?? ofRow.amount ?? kindIn(said));
+  return (
+    !inDetail && (isExpected || words.ORDER.test(said)) && Boolean(isBilled ?? !CONTRACT.test(said))
   );
-  if (control.posts && (saysMore || !title)) return undefined;
-  if (named || (isWordless && kindIn(`${column} ${markup}`) && control.href)) return 'named';
-  if (words.PRINT.test(title || markup)) return isExpected ? 'print' : undefined;
-  if (setting.inDetail)
-    return words.SECTIONS.invoices.test(title) && control.role === 'tab' ? 'named' : undefined;
-  if (
-    !(isExpected || words.ORDER.test(`${title} ${rowTitle}`)) ||
-    (namesDocuments(title) && title !== 'documents')
-  )
-    return undefined;
-  // A contract's row leads to a list, which grows.
-  if (
-    CONTRACT.test(`${title} ${rowTitle}`) &&
-    !((own.date ?? ofRow.date) && (own.amount ?? ofRow.amount))
-  )
-    return undefined;
-  const isOwnRecord = (own.number ?? (own.date ?? '').length > 4) && !control.opensMenu;
-  const onlyViews =
-    words.VIEW.test(title) &&
-    !/[a-z]{3}/.test(without(title, words.ORDER, /plus|more/, ...ACTION_WORDS));
-  if (
-    onlyViews ||
-    isOwnRecord ||
-    (!title && (words.VIEW_IN_MARKUP.test(markup) || /[👁🔍›→]/u.test(control.text)))
-  )
-    return 'view';
+}
+
+function opensItsRow(clues: Clues): boolean {
+  const { control, title, own, address, markup } = clues;
+  if (!holdsOneDocument(clues) || namesDocuments(title) || control.opensMenu) return false;
+  const isPlain = !saysMoreThanItsKind(title);
+  if (control.posts) return isPlain && words.VIEW.test(title);
+  if ((own.date ?? '').length > 4 || (isPlain && (words.VIEW.test(title) || own.number)))
+    return true;
+  const leadsToOne =
+    /\d/.test(address) &&
+    (namesDocuments(address) || words.ORDER.test(address) || namesOne(address));
+  const isReference = /^[#\dA-Z/-]*$/.test(control.text);
+  return (
+    (isReference && leadsToOne) ||
+    (!title && (words.VIEW_IN_MARKUP.test(markup) || words.VIEW_SIGN.test(control.text)))
+  );
+}
+
+function opensItsMenu(clues: Clues): boolean {
+  const { control, title, markup } = clues;
+  const looksLikeOne = control.opensMenu || words.MENU_IN_MARKUP.test(markup);
   const isMenu =
-    words.ROW_MENU.test(title) ||
-    words.MENU_SIGN.test(control.text) ||
-    (!title && (control.opensMenu || words.MENU_IN_MARKUP.test(markup)));
-  return isMenu ? 'menu' : undefined;
+    words.ROW_MENU.test(title) || words.MENU_SIGN.test(control.text) || (!title && looksLikeOne);
+  return isMenu && !control.posts && holdsOneDocument(clues);
+}
+
+function wayOf(clues: Clues): Offer['way'] | undefined {
+  const { title, markup } = clues;
+  if (isFile(clues)) return 'file';
+  if (!clues.inDetail && !clues.inRecord) return undefined;
+  if (isNamed(clues)) return 'named';
+  if (clues.isExpected && words.PRINT.test(title || markup) && !saysMoreThanItsKind(title))
+    return 'print';
+  if (opensItsRow(clues)) return 'view';
+  return opensItsMenu(clues) ? 'menu' : undefined;
+}
+
+function titleOfRow({ row }: Control): string {
+  const titles = (row ? lastingLines(row) : [])
+    .map((line) => without(plain(line), words.STATUS))
+    .filter((line) => saysMore(line) && !ACTS.test(line) && !words.STARTS_AS_A_BUTTON.test(line));
+  return titles.find(kindIn) ?? titles[0] ?? '';
+}
+
+/** Terms, leaflets and spreadsheets. */
+function isUnwanted({ control, title, rowTitle, own, ofRow }: Wording): boolean {
+  const fileName = addressWords(
+    /(?<=[^/]\/)[^/?#]*\.(pdf|csv|xlsx?|xml|zip)(?=$|[?#])/i.exec(control.href ?? '')?.[0]
+  );
+  // An order may well be for a guide or an app.
+  const isOfRow = !kindIn(title) && !(ofRow.date && ofRow.amount);
+  const subject = [own.amount ? '' : title, isOfRow ? rowTitle : '', fileName].join(' ');
+  return (
+    words.NOT_PERSONAL.test(subject) ||
+    words.OTHER_FORMAT.test(`${title || plainMarkup(control.hints)} ${fileName}`)
+  );
 }
 
 export function offerOf(control: Control, setting: Setting): Offer | undefined {
   if (control.zone === 'footer' || (control.role === 'tab' && !setting.inDetail)) return undefined;
-  const title = saying(control);
-  const rowTitle = titleOfRow(control);
-  const fileName = addressWords(
-    /[^/]*\.\w{3,4}(?=$|[?#])/.exec(control.href?.replace(/^\w+:\/\/[^/]*/, '') ?? '')?.[0]
-  );
-  const own = marksIn([...control.text.split('\n'), control.label]);
-  const ofRow = marksOfRow(control.row);
-  // An order may well be for a guide or an app.
-  const isPurchase = Boolean((own.date && own.amount) ?? (ofRow.date && ofRow.amount));
-  const subject = `${own.amount ? '' : title} ${kindIn(title) || isPurchase ? '' : rowTitle} ${fileName.endsWith('pdf') ? fileName : ''}`;
-  if (words.NOT_PERSONAL.test(subject)) return undefined;
-  if (words.OTHER_FORMAT.test(`${title || plainMarkup(control.hints)} ${fileName}`))
-    return undefined;
-  const offer = { control, title, rowTitle, own, ofRow };
-  const way = wayOf(offer, setting);
-  return way && onlyReads(control) ? { ...offer, way } : undefined;
+  const [title, rowTitle] = [saying(control), titleOfRow(control)];
+  const [own, ofRow] = [marksOfControl(control), marksOfRow(control.row)];
+  const wording = { control, title, rowTitle, own, ofRow };
+  const [heading, column] = [plain(control.heading), plain(control.column)];
+  const way = wayOf({
+    ...wording,
+    ...setting,
+    address: addressWords(targetAddress(control)),
+    markup: plainMarkup(control.hints),
+    column,
+    inRecord:
+      isRecord(own) ||
+      isRecord(ofRow) ||
+      (namesOne(title)
+        ? Boolean(own.date ?? ofRow.date)
+        : namesOne(rowTitle) && setting.aboutDocuments),
+    isExpected:
+      setting.aboutDocuments ||
+      namesDocuments(heading) ||
+      kindIn(`${heading} ${rowTitle} ${column}`) !== undefined,
+  });
+  if (setting.inDetail && NEIGHBOUR.test(title)) return undefined;
+  return way && !isUnwanted(wording) && onlyReads(control) ? { ...wording, way } : undefined;
 }
-
-/** The words that tell an offer from others of its kind. */
-export const particulars = (text: string): string =>
-  without(text, ...words.KINDS.map(({ one }) => one), words.STATUS, words.LATEST, ...ACTION_WORDS);

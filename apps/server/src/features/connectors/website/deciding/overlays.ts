@@ -5,10 +5,11 @@ import { plain, plainMarkup } from '../wording/phrases';
 
 const LONGEST_LABEL = 70;
 
-function cookieControl({ controls }: View, pattern: RegExp): Control | undefined {
+function cookieControl({ controls, text }: View, pattern: RegExp): Control | undefined {
   return controls.find((control) => {
     const said = saying(control);
     if (!isUsable(control) || said.length > LONGEST_LABEL || !pattern.test(said)) return false;
+    if (words.REFUSE_ALL.test(said)) return words.COOKIES.test(plain(text));
     // "Refuser" beside a quote is another matter.
     return words.COOKIES.test(
       `${said} ${plain(`${control.around} ${control.heading}`)} ${plainMarkup(control.hints)}`

@@ -1,30 +1,46 @@
 import { isLoopback } from '@docvault/protocol';
 import { getDomain } from 'tldts';
 
-import { addressWords, saying } from './words';
+import { namesDocuments } from './subjects';
+import { addressWords } from './words';
 import type { Control } from '../view/view';
 import { ACTS, ACTS_IN_MARKUP, CHANGES, HARMLESS_START, STARTS_WITH_VERB } from '../wording/danger';
-import { DOWNLOAD, STATUS } from '../wording/documents';
+import { DOWNLOAD, STATUS, VIEW } from '../wording/documents';
 import { plain, plainMarkup, without } from '../wording/phrases';
 
+/** A whole row can be one control, and "à payer" in it is a state. */
+const withoutState = (words: string): string => (/\d/.test(words) ? without(words, STATUS) : words);
+
 function announcesAnAct(words: string): boolean {
-  // A whole row can be one control, and "à payer" in it is a state.
-  const rest = /\d/.test(words) ? without(words, STATUS) : words;
+  const rest = withoutState(words);
   return ACTS.test(rest) || (STARTS_WITH_VERB.test(rest) && !HARMLESS_START.test(rest));
 }
 
+export const targetAddress = ({ role, form, href }: Control): string | undefined =>
+  role === 'submit' ? form?.action : href;
+
 /** Nothing about the control suggests that it changes anything. It still needs a reason to be used. */
 export function onlyReads(control: Control): boolean {
-  const { text, label, hints, href, role, form, disabled } = control;
+  const { text, label, hints, href, disabled } = control;
   if (disabled || (href && !/^(https?|blob|data):/.test(href))) return false;
-  if ([text, label].map(plain).some(announcesAnAct)) return false;
-  const target = role === 'submit' ? form?.action : href;
+  const [title = '', ...blurb] = text.split('\n').map(plain);
+  // A card that is titled "Mes factures" may go on to say all that can be done there.
+  const isCard =
+    href &&
+    !control.posts &&
+    blurb.length > 0 &&
+    namesDocuments(title) &&
+    !/\d/.test(title) &&
+    blurb.every((line) => VIEW.test(line) || DOWNLOAD.test(line));
+  const said = [isCard ? title : plain(text), plain(label)];
+  if (said.some(announcesAnAct)) return false;
+  const target = targetAddress(control);
   if (/\.pdf($|[?#])/i.test(target ?? '')) return true;
   if (ACTS_IN_MARKUP.test(addressWords(target))) return false;
-  const words = saying(control);
+  const words = said.join(' ');
   return (
     DOWNLOAD.test(words) ||
-    !(CHANGES.test(without(words, STATUS)) || ACTS_IN_MARKUP.test(plainMarkup(hints)))
+    !(CHANGES.test(withoutState(words)) || ACTS_IN_MARKUP.test(plainMarkup(hints)))
   );
 }
 

@@ -1,6 +1,6 @@
 import { marksOfRow } from './marks';
-import { lookOf } from './offers';
 import { onlyReads } from './safety';
+import { lookOf } from './subjects';
 import { fieldWords, saying } from './words';
 import type { Control, Field, View } from '../view/view';
 import { APPLY_FILTER } from '../wording/navigation';
@@ -58,29 +58,17 @@ export function targetOf(step: Step, view: View, exact = false): Target | undefi
   return control && { control };
 }
 
-/** The buttons of the form that a list is in. */
-export const buttonsBeside = ({ form, frame }: Field, { controls }: View): Control[] =>
-  controls.filter(
-    (each) =>
-      form &&
-      each.form?.id === form.id &&
-      each.frame === frame &&
-      each.role === 'submit' &&
-      each.visible
+/** The button that comes straight after a list, and so belongs to it. */
+export function buttonAfter(list: Field, { controls }: View): Control | undefined {
+  const next = controls.find(
+    (each) => each.frame === list.frame && each.position > list.position && each.visible
   );
+  const isOfARecord = next?.role !== 'submit' && (marksOfRow(next?.row).date ?? '').length > 4;
+  return next && !next.href && next.form?.id === list.form?.id && !isOfARecord ? next : undefined;
+}
 
 /** The button that applies a choice, where making it is not enough. */
 export function filterButton(list: Field, view: View): Control | undefined {
-  const next = view.controls.find(
-    (each) =>
-      each.frame === list.frame && each.position > list.position && each.visible && !each.href
-  );
-  const candidates = list.form
-    ? buttonsBeside(list, view)
-    : next && !marksOfRow(next.row).date
-      ? [next]
-      : [];
-  return candidates.find(
-    (each) => each.position > list.position && APPLY_FILTER.test(saying(each))
-  );
+  const button = buttonAfter(list, view);
+  return button && APPLY_FILTER.test(saying(button)) ? button : undefined;
 }

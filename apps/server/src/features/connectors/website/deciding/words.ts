@@ -1,11 +1,19 @@
 import type { Control, Field, View } from '../view/view';
 import { plain, plainMarkup } from '../wording/phrases';
 
+/** Works each answer out once. Many rules ask the same of one control. */
+export function remembering<Part extends object, Answer>(
+  work: (part: Part) => Answer
+): (part: Part) => Answer {
+  const answers = new WeakMap<Part, Answer>();
+  return (part) => answers.get(part) ?? answers.set(part, work(part)).get(part)!;
+}
+
 /** What a control says to a person. */
-export function saying({ text, label }: Control): string {
+export const saying = remembering(({ text, label }: Control): string => {
   const [shown, named] = [plain(text), plain(label)];
   return named.includes(shown) ? named : `${shown} ${shown.includes(named) ? '' : named}`.trim();
-}
+});
 
 /** The words of an address, without its host. */
 export const addressWords = (address = ''): string =>

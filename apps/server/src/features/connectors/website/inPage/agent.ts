@@ -12,6 +12,8 @@ export function createAgent(
 ): PageAgent & Pick<Dom, 'elementOf'> {
   const SPINNER =
     '[aria-busy=true],[role=progressbar]:not([aria-valuenow]),[class*=spinner i],[class*=skeleton i],.loader,.loading';
+  const WAITING =
+    /^(chargement|loading|redirect|(veuillez )?patiente|please wait|connexion en cours|signing (you )?in).{0,40}$/im;
   const INLINE_PDF = '[src^="data:application/pdf"],[data^="data:application/pdf"]';
 
   let lastText = '';
@@ -36,6 +38,7 @@ export function createAgent(
     activity: () => ({
       loading:
         document.readyState === 'loading' ||
+        WAITING.test(document.body?.innerText ?? '') ||
         [...document.querySelectorAll(SPINNER)].some(isSpinning),
       stirring:
         watch.isStirring() ||
@@ -62,7 +65,8 @@ export function createAgent(
     },
     click(id) {
       const how = { bubbles: true, cancelable: true, composed: true, view: window };
-      dom.elementOf(id)?.dispatchEvent(new MouseEvent('click', how));
+      for (const type of ['pointerdown', 'mousedown', 'pointerup', 'mouseup', 'click'])
+        dom.elementOf(id)?.dispatchEvent(new PointerEvent(type, how));
     },
     idsAt(x, y) {
       const hit = dom.elementAt(x, y);
@@ -96,7 +100,7 @@ export function createAgent(
       const viewer = inlinePdf();
       if (viewer) return taken.set(viewer, sourceOf(viewer)).get(viewer)!;
       const blob = watch.blobs.shift();
-      if (!blob) return null;
+      if (!blob || !(await blob.slice(0, 1024).text()).includes('%PDF-')) return null;
       if (blob.size > mostBytes) return 'tooLarge';
       const reader = new FileReader();
       reader.readAsDataURL(blob);

@@ -12,10 +12,11 @@ export interface ControlReader {
 export function createControlReader(dom: Dom, watch: Watch): ControlReader {
   const DECLARED = `a[href],area[href],button,summary,input:is([type=submit],[type=button],[type=image]),
     [role=button],[role=link],[role=tab],[role^=menuitem],[role=option],[role=treeitem],[role=combobox]:not(input,select)`;
-  const NEVER = 'body,main,form,table,tbody,ul,nav,input,select,textarea,iframe';
+  const NEVER =
+    'body,main,form,table,tbody,ul,nav,input,select,textarea,iframe,:has(h1,nav,table,form)';
   const ZONES: [Control['zone'], string][] = [
-    ['dialog', 'dialog,[role$=dialog],[aria-modal=true],.modal'],
-    ['main', 'main,article,tr,[role=main]'],
+    ['dialog', 'dialog,[role$=dialog],[aria-modal=true],.modal,.drawer,.overlay'],
+    ['main', 'main,article,tr,[role=main],:is(section,li,[class*=card]) > :is(header,footer)'],
     ['footer', 'footer,[role=contentinfo],#footer'],
     ['menu', 'nav,header,aside,[role=navigation],[role=banner]'],
   ];
@@ -25,22 +26,28 @@ export function createControlReader(dom: Dom, watch: Watch): ControlReader {
   const hasHandCursor = (element: Element | null): boolean =>
     element !== null && getComputedStyle(element).cursor === 'pointer';
 
+  function ownText(element: Element): string {
+    if (element instanceof HTMLInputElement) return element.value;
+    const inner = [...element.querySelectorAll(DECLARED)].map(dom.textOf);
+    return inner.reduce((rest, each) => rest.replace(each, ''), dom.textOf(element)).trim();
+  }
+
   function isControl(element: Element): boolean {
+    // A column's header only sorts.
+    if (element.closest('thead,[role=columnheader],tr:not(:has(td))')) return false;
     if (element.matches(DECLARED)) return true;
     if (element instanceof HTMLLabelElement)
       return element.control?.matches('[type=radio]') ?? false;
-    if (element.matches(NEVER)) return false;
     const scripted =
       watch.listensForClicks(element) ||
       element.hasAttribute('onclick') ||
       Boolean((element as HTMLElement).onclick) ||
       (hasHandCursor(element) && !hasHandCursor(dom.lineage(element)[1] ?? null));
-    // What holds much, or several controls, only listens on their behalf.
-    return (
-      scripted &&
-      dom.textOf(element).length <= LONGEST_TEXT &&
-      (element.matches('tr,[role=row]') || element.querySelectorAll(DECLARED).length < 2)
-    );
+    if (!scripted || element.matches(NEVER) || element.parentElement?.closest('a[href],button'))
+      return false;
+    // What has nothing to say beside the controls in it only listens on their behalf.
+    const { length } = ownText(element);
+    return length <= LONGEST_TEXT && (length > 0 || !element.querySelector(DECLARED));
   }
 
   function hrefOf(element: Element): string | undefined {
@@ -50,7 +57,12 @@ export function createControlReader(dom: Dom, watch: Watch): ControlReader {
   }
 
   function roleOf(element: Element): Control['role'] {
-    if (element.matches('[role=tab],[data-toggle=tab],[data-bs-toggle=tab]')) return 'tab';
+    if (
+      element.matches(
+        '[role=tab],[data-toggle=tab],[data-bs-toggle=tab],.tab,.tabs > *,.nav-tabs a'
+      )
+    )
+      return 'tab';
     if (hrefOf(element)) return 'link';
     const { form, type } = element as HTMLInputElement;
     return form && (type === 'submit' || type === 'image') ? 'submit' : 'button';
@@ -82,6 +94,12 @@ export function createControlReader(dom: Dom, watch: Watch): ControlReader {
     return element.ariaExpanded ? element.ariaExpanded === 'true' : undefined;
   }
 
+  function zoneOf(lineage: Element[]): Control['zone'] {
+    const marked = ZONES.find(([, mark]) => lineage.some((each) => each.matches(mark)));
+    const floats = (each: Element): boolean => getComputedStyle(each).position === 'fixed';
+    return marked?.[0] ?? (lineage.some(floats) ? 'dialog' : 'main');
+  }
+
   return {
     isControl,
     describe(element) {
@@ -89,10 +107,11 @@ export function createControlReader(dom: Dom, watch: Watch): ControlReader {
       const host = (element.getRootNode() as Partial<ShadowRoot>).host;
       // A design system's button is often named on the custom element that wraps it.
       const wrapper = host && dom.textOf(host) === dom.textOf(element) ? [host] : [];
-      const parts = [element, ...wrapper, ...[...element.querySelectorAll('*')].slice(0, 6)].filter(
-        (part) => part === element || !part.matches(DECLARED)
+      const inner = element.querySelectorAll(
+        `:not(:scope :is(${DECLARED}), :scope :is(${DECLARED}) *)`
       );
-      const text = element instanceof HTMLInputElement ? element.value : dom.textOf(element);
+      const parts = [element, ...wrapper, ...[...inner].slice(0, 6)];
+      const text = ownText(element);
       const setting = lineage.find((each) => dom.textOf(each).length > text.length + 60);
       return {
         role: roleOf(element),
@@ -109,7 +128,7 @@ export function createControlReader(dom: Dom, watch: Watch): ControlReader {
         current: element.matches('[aria-current]:not([aria-current=false]),[aria-selected=true]'),
         visible: dom.isShown(element),
         disabled: element.matches(':disabled,[aria-disabled=true],.disabled,.disabled > *'),
-        zone: ZONES.find(([, mark]) => lineage.some((each) => each.matches(mark)))?.[0] ?? 'main',
+        zone: zoneOf(lineage),
         around: dom.textOf(setting ?? document.body).slice(0, LONGEST_TEXT),
       };
     },

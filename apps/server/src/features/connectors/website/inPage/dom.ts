@@ -47,6 +47,7 @@ export function createDom(): Dom {
     const shown = isShown(element);
     const pieces = childrenOf(element).map((child) => {
       if (child instanceof Text) return child.data.replace(/\s+/g, ' ');
+      if (child instanceof HTMLSelectElement) return `\n${child.selectedOptions[0]?.label ?? ''}\n`;
       if (!(child instanceof Element) || child.matches(`${UNREAD},${ICON}`)) return '';
       if (shown && !isShown(child)) return '';
       const inline = child.localName !== 'br' && getComputedStyle(child).display === 'inline';

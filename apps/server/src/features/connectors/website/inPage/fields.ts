@@ -44,9 +44,12 @@ export function createFieldReader(dom: Dom): DescribeField {
   }
 
   return (input) => {
+    // A label that wraps its list would change with each choice.
+    const chosen =
+      input instanceof HTMLSelectElement ? (input.selectedOptions[0]?.label ?? '') : '';
     const labels = [...(input.labels ?? [])];
     const own = [
-      ...labels.map(dom.textOf),
+      ...labels.map((label) => dom.textOf(label).replace(chosen, '')),
       dom.labelOf(input),
       dom.attributes(input, 'placeholder'),
     ];

@@ -28,7 +28,6 @@ export function createFrameReader(
     return {
       id: dom.idOf(form),
       action: (action && URL.parse(action, document.baseURI)?.href.slice(0, 2000)) || '',
-      posts: /post/i.test(dom.attributes(form, 'method')),
       hints: dom.attributes(form, 'id', 'name', 'class', 'role', 'aria-label'),
     };
   }
@@ -56,9 +55,9 @@ export function createFrameReader(
     const controls = elements.filter(isControl).slice(0, MOST_CONTROLS);
     const rowOf = rowFinder(dom, controls);
     return {
-      title: document.title.slice(0, 200),
+      title: document.title,
       text: dom.textOf(document.body),
-      headings: headings.slice(0, MOST_OF_THE_REST),
+      headings,
       controls: controls.map((each) => ({ ...placeOf(each), ...describe(each), ...rowOf(each) })),
       fields: matching(FIELD).map((each) => ({
         ...placeOf(each),

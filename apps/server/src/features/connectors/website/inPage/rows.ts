@@ -7,6 +7,7 @@ export type FindRow = (control: Element) => Pick<Control, 'row' | 'column'>;
 export function createRowFinder(dom: Dom, controls: Element[]): FindRow {
   const LONGEST_ROW = 1500;
   const LONGEST_LONE_ROW = 400;
+  const MOST_ALIKE = 4;
   const TABLE_ROW = 'tr,[role=row]';
   const TOO_WIDE = 'body,main,nav,dialog,table,[role=main],[role=dialog],:has(h1,table,nav)';
 
@@ -50,6 +51,9 @@ export function createRowFinder(dom: Dom, controls: Element[]): FindRow {
       if (saysSomething(element) && hasLookAlike(element, control) && !element.matches(':has(h1)'))
         return element;
       if (element.matches(TOO_WIDE)) break;
+      // Several controls like this one make a list, and not a row.
+      const alike = controlsIn.get(element)!.filter((each) => shapeOf(each) === shapeOf(control));
+      if (alike.length > MOST_ALIKE) break;
       const isDated = lone && /\b20\d\d\b/.test(dom.textOf(lone));
       if (!isDated && length <= LONGEST_LONE_ROW && saysSomething(element)) lone = element;
     }

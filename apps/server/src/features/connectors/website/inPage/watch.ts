@@ -37,7 +37,7 @@ export function startWatch(): Watch {
 
   const { addEventListener } = EventTarget.prototype;
   EventTarget.prototype.addEventListener = function (type, ...rest) {
-    if (type === 'click' && this instanceof Element) clickable.add(this);
+    if (/^(click|mouseenter)$/.test(type) && this instanceof Element) clickable.add(this);
     addEventListener.call(this, type, ...rest);
   };
 

@@ -1,10 +1,10 @@
 import type { Errand } from '../acting/errand';
-import type { Trail } from '../acting/memory';
-import { isDocument } from '../acting/taker';
+import type { Trail } from '../acting/trail';
+import { isDocument, type Caught } from '../browser/catcher';
 import { gateOf } from '../deciding/gates';
-import { lookOf } from '../deciding/offers';
 import { onlyReads } from '../deciding/safety';
 import { stepTo } from '../deciding/steps';
+import { lookOf } from '../deciding/subjects';
 import type { Control, View } from '../view/view';
 
 const MOST_LEGS = 12;
@@ -19,7 +19,7 @@ export class Lesson {
 
   /** Call it before the tap. */
   noteTap(view: View, control: Control | undefined): void {
-    this.#endLeg();
+    this.#endLeg(this.errand.tab.catcher.take());
     const gate = gateOf(view, false);
     if (gate?.kind === 'code') this.errand.memory.neededCode = true;
     // Presses on a keypad spell a password.
@@ -32,8 +32,8 @@ export class Lesson {
   }
 
   /** Remembers the page in use, and gives the way there. */
-  conclude(): Trail {
-    this.#endLeg();
+  conclude(files: Caught[]): Trail {
+    this.#endLeg(files);
     const { memory, tab } = this.errand;
     const url = tab.page.url();
     const trail = this.#trail ?? { start: url, legs: [] };
@@ -43,9 +43,9 @@ export class Lesson {
     return trail;
   }
 
-  #endLeg(): void {
+  #endLeg(files: Caught[]): void {
     const { memory, tab } = this.errand;
-    const gaveDocument = tab.catcher.take().some(isDocument);
+    const gaveDocument = files.some(isDocument);
     const [trail, pressed] = [this.#trail, this.#lastPressed];
     this.#lastPressed = undefined;
     if (!trail || !pressed) return;

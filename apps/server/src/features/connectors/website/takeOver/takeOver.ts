@@ -4,7 +4,7 @@ import { hash } from 'node:crypto';
 
 import { Lesson } from './lesson';
 import { Stuck, type Errand } from '../acting/errand';
-import type { Trail } from '../acting/memory';
+import type { Trail } from '../acting/trail';
 import { typeCredentials } from '../acting/typing';
 import { ask, framesOf } from '../browser/agent';
 import { within } from '../browser/within';
@@ -20,6 +20,8 @@ export class TakeOver {
   readonly #lesson: Lesson;
   readonly #turns = new Mutex();
   #shot: Promise<Buffer | undefined> | undefined;
+  /** Until then, a keyboard would only hide the page. */
+  #hasTapped = false;
   #cancelIdleLimit: (() => void) | undefined;
   #end: (isDone: boolean) => void = () => undefined;
 
@@ -38,9 +40,8 @@ export class TakeOver {
     cancelLimit();
     this.#cancelIdleLimit?.();
     if (!isDone) throw new Stuck('takeOverEnded');
-    const trail = this.#lesson.conclude();
-    await this.errand.tab.linger(0);
-    return trail;
+    // The last tap may still be at work.
+    return this.#lesson.conclude(await this.errand.tab.linger(LIMITS.paceMs));
   }
 
   async look(knownTag = ''): Promise<SiteScreen> {
@@ -60,7 +61,9 @@ export class TakeOver {
     return {
       address: page.url().slice(0, 2000),
       trusted: objectionTo([page.url()], trust) === undefined,
-      focus: (['password', 'text'] as const).find((kind) => focuses.includes(kind)) ?? null,
+      focus:
+        (['password', 'text'] as const).find((kind) => this.#hasTapped && focuses.includes(kind)) ??
+        null,
       tag,
       picture: shot && tag !== knownTag ? shot.toString('base64') : null,
     };
@@ -84,6 +87,7 @@ export class TakeOver {
     const { page } = tab;
     switch (input.kind) {
       case 'tap':
+        this.#hasTapped = true;
         await this.#noteTap(input.x, input.y);
         return page.mouse.click(input.x, input.y);
       case 'scroll':
@@ -100,7 +104,6 @@ export class TakeOver {
       case 'fill':
         return this.#fill();
       case 'done':
-        await tab.collectFiles();
         return this.#end(true);
     }
   }

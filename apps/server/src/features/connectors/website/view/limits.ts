@@ -14,5 +14,5 @@ export const LIMITS = {
   takeOverIdleMs: 10 * MINUTE,
   takeOverMs: 30 * MINUTE,
   /** Between one press and the next. */
-  paceMs: 400,
+  paceMs: 300,
 };

@@ -1,74 +1,87 @@
-/** What the script in the page reports, and all that decisions are made from. */
+import { z } from 'zod';
 
-interface Part {
+// What the script in the page reports, and all that decisions are made from. A page can forge it, so
+// each text and list is cut to a length that costs the server little.
+
+const text = (most = 300): z.ZodType<string> =>
+  z.string().transform((given) => given.slice(0, most));
+const listOf = <Item>(item: z.ZodType<Item>, most: number): z.ZodType<Item[]> =>
+  z.preprocess((given) => (Array.isArray(given) ? given.slice(0, most) : given), z.array(item));
+
+const Part = z.object({
   /** Lasts as long as the element. */
-  id: number;
+  id: z.number(),
   /** Its frame's place in the view. */
-  frame: number;
+  frame: z.number(),
   /** Its place in that frame's reading order. */
-  position: number;
+  position: z.number(),
   /** What a screen reader or a tooltip would say of it. */
-  label: string;
+  label: text(),
   /** What only its markup says: names, classes and icons. */
-  hints: string;
-  visible: boolean;
-  disabled: boolean;
+  hints: text(500),
+  visible: z.boolean(),
+  disabled: z.boolean(),
   /** The nearest heading before it. */
-  heading: string;
-  form?: { id: number; action: string; posts: boolean; hints: string };
-}
+  heading: text(),
+  form: z.object({ id: z.number(), action: text(2000), hints: text() }).optional(),
+});
 
 /** One record of a list: a table's row, a card or an item. */
-export interface Row {
-  id: number;
+const Row = z.object({
+  id: z.number(),
   /** The same for the rows of one list. */
-  shape: string;
-  cells: { text: string; header: string }[];
-}
+  shape: text(),
+  cells: listOf(z.object({ text: text(), header: text(100) }), 24),
+});
+export type Row = z.infer<typeof Row>;
 
-export interface Control extends Part {
-  role: 'link' | 'submit' | 'tab' | 'button';
-  text: string;
+const Control = Part.extend({
+  role: z.enum(['link', 'submit', 'tab', 'button']),
+  /** Without that of the controls inside it. */
+  text: text(),
   /** Only where it leads somewhere. */
-  href?: string;
+  href: text(2000).optional(),
   /** It has a `download` attribute. */
-  saves: boolean;
+  saves: z.boolean(),
   /** It sends a request that is not a GET, as far as the markup tells. */
-  posts: boolean;
-  opensMenu: boolean;
-  expanded?: boolean;
+  posts: z.boolean(),
+  opensMenu: z.boolean(),
+  expanded: z.boolean().optional(),
   /** It is the tab or the page that is on show. */
-  current: boolean;
-  zone: 'main' | 'menu' | 'footer' | 'dialog';
+  current: z.boolean(),
+  zone: z.enum(['main', 'menu', 'footer', 'dialog']),
   /** The header above it, in a table. */
-  column: string;
+  column: text(),
   /** The start of the text that it stands in. */
-  around: string;
-  row?: Row;
-}
+  around: text(),
+  row: Row.optional(),
+});
+export type Control = z.infer<typeof Control>;
 
-export interface Field extends Part {
+const Field = Part.extend({
   /** An input's type, or `select` or `textarea`. */
-  type: string;
-  autocomplete: string;
-  maxLength?: number;
-  required: boolean;
-  readOnly: boolean;
+  type: text(),
+  autocomplete: text(),
+  maxLength: z.number().optional(),
+  required: z.boolean(),
+  readOnly: z.boolean(),
   /** It holds a value, or is ticked. */
-  filled: boolean;
-  options: { text: string; selected: boolean }[];
-}
+  filled: z.boolean(),
+  options: listOf(z.object({ text: text(), selected: z.boolean() }), 60),
+});
+export type Field = z.infer<typeof Field>;
 
-export interface FrameView {
-  title: string;
+export const FrameView = z.object({
+  title: text(),
   /** What is visible, a line for each block. */
-  text: string;
-  headings: string[];
-  controls: Control[];
-  fields: Field[];
-  /** The addresses, titles and classes of visible frames, pictures and other embedded things. */
-  widgets: string[];
-}
+  text: text(30_000),
+  headings: listOf(text(), 200),
+  controls: listOf(Control, 3000),
+  fields: listOf(Field, 200),
+  /** The addresses, titles and classes of visible frames, and of what may be a captcha. */
+  widgets: listOf(text(600), 200),
+});
+export type FrameView = z.infer<typeof FrameView>;
 
 export interface View extends FrameView {
   url: string;
@@ -104,7 +117,7 @@ export interface PageAgent {
   goBack(): void;
   /** The kind of field that has the focus. */
   focus(): 'text' | 'password' | null;
-  /** A file that the page made by itself, as a `data:` address, or `tooLarge`. */
+  /** A PDF that the page made by itself, as a `data:` address, or `tooLarge`. */
   takeFile(mostBytes: number): Promise<string | null>;
   sessionItems(): [string, string][];
 }

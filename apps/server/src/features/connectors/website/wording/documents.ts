@@ -51,7 +51,7 @@ export const KINDS: Kind[] = [
 ];
 
 export const ANY_DOCUMENT = among(
-  'document, courrier, lettre, contrat, avenant, avis, letter, contract, policy'
+  'document, courrier, lettre, contrat, conditions particulieres, avenant, avis, letter, contract, policy'
 );
 export const ORDER = among(
   'commande, achat, reservation, trajet, voyage, order, purchase, booking, trip'
@@ -64,18 +64,21 @@ export const SECTIONS = {
   ),
   documents: among(`
     documents, attestations, certificate?s, justificatifs, recus, quittances, avoirs, releves, decomptes, courriers,
-    bulletins, fiches de pa[iy]e, avis d (impots?|imposition|echeances?), appels de (fonds|cotisations?), coffre fort, ma paie,
+    bulletins, fiches de pa[iy]e, (mes|vos) avis, appels de (fonds|cotisations?), coffre fort, ma paie,
     receipts, statements, pay ?(slips|stubs), credit (notes|slips), letters, tax forms, paperwork, correspond[ae]nces?
   `),
   orders: among(
     'commandes, achats, reservations, (mes|vos) (voyages|trajets), orders, purchases, bookings, trips, (order|purchase) history'
   ),
+  contracts: among(
+    'contrats, (mes|vos) (lignes|logements), contracts, (my|your) (policies|properties|lines)'
+  ),
   payments: among(
     'paiements, reglements, remboursements, cotisations, echeances, loyers, historique, archives?, telechargements, comptabilite, finances?, payments, transactions, history, downloads, payroll'
   ),
   account: among(`
-    compte, espace, tableau de bord, contrats?, abonnements?, conso, consommations?, (mon|ma|mes) (offres?|forfaits?|lignes?|logements?|dossiers?|demarches|services),
-    account, dashboard, overview, (client|customer|member) (area|portal), subscriptions?, membership, plan, contracts?, policies
+    compte, espace, tableau de bord, contrat, abonnements?, conso, consommations?, (mon|ma|mes) (offres?|forfaits?|lignes?|logements?|dossiers?|demarches|services),
+    account, dashboard, overview, (client|customer|member) (area|portal), subscriptions?, membership, plan, contract, policy
   `),
   profile: among('profile?, parametres, reglages, settings, ^accueil$, ^home$'),
 };
@@ -93,28 +96,30 @@ export const VIEW = among(
 export const VIEW_IN_MARKUP = among(
   'eye, view, visibility, details?, preview, (chevron|arrow|angle) (right|down)'
 );
+export const VIEW_SIGN = /[👁🔍›→]/u;
+export const STARTS_AS_A_BUTTON = /^(telecharger|download|voir|view) /;
 export const ROW_MENU = exactly(
   '(plus d |autres |more |open |row |menu )?(actions?|options|menu)( .*)?, plus, more, documents'
 );
 export const MENU_IN_MARKUP = among(
-  'more (vert|horiz), ellipsis, kebab, dots, burger, hamburger, menu, avatar, navbar toggler?'
+  'more (vert|horiz), ellipsis, kebab, three dots, dots (vertical|horizontal), burger, hamburger, menu, avatar, navbar toggler?'
 );
 export const MENU_SIGN = /^([⋮⋯…☰≡]|\.{3}|[•·]{3})$/;
 
 /** What any visitor is offered, and help about documents. */
 export const NOT_PERSONAL = among(`
   cg[vusa]{1,2}, conditions (generales|d utilisation|de vente|tarifaires), mentions legales, legaux, reglementaires, confidentialite,
-  brochures?, plaquettes?, catalogues?, depliants?, tarifs, tarifaires?, guides?, notices? d, mode d emploi, manuels?, formulaires?,
+  brochures?, plaquettes?, catalogues?, depliants?, tarifs, tarifaires?, guides?, notices? d, document d information, ipid, mode d emploi, manuels?, formulaires?,
   fiches? (produit|technique|d information|standardisee|pratique), rapport annuel, magazine, charte, lettre d information, newsletter,
   comprendre, comment, pourquoi, exemples?, modeles?, specimen, aide, faq, application, appli, devis, (bon|etiquette) de (livraison|retour),
   terms, legal, privacy, cookies?, leaflets?, flyers?, catalogs?, price (list|guide), pricing, tariffs, manuals?, handbook, data ?sheet, white ?paper, annual report,
-  understand(ing)?, explained, how, why, samples?, examples?, templates?, help, app, quotes?, quotations?, pro ?forma, (delivery|packing) (note|slip), (return|shipping) label
+  understand(ing)?, explained, how, why, samples?, examples?, templates?, help, app, quotes?, quotations?, pro ?forma, order confirmation, confirmation de commande, (delivery|packing) (note|slip), (return|shipping) label
 `);
 export const OTHER_FORMAT = among(
   'csv, xlsx?, excel, xml, ubl, json, ofx, qif, zip, ics, tout telecharger, telecharger (tout|toutes|tous|la selection), download (all|selected|selection)'
 );
 export const LATEST = among(
-  'derniere?, en cours, du mois, actuelle, latest, last, current, most recent'
+  'derniere?, en cours, du mois(?! d), actuelle, latest, last, current, most recent'
 );
 
 /** What changes in a row while its document stays the same. */
@@ -142,6 +147,14 @@ export const FILLER = among(`
 
 export const TOTAL = among('total, montant, net a payer, amount');
 export const NOT_READY = among(`
-  indisponible, (pas encore|sera|bientot|non) disponible, en cours de generation, introuvable, erreur est survenue,
+  indisponible, (pas encore|sera|bientot|non) disponible, introuvable, erreur est survenue,
   unavailable, (not( yet)?|will be) (available|ready), not found, error (has )?occurred, went wrong
+`);
+export const PREPARING = among(
+  'preparation, generation, patiente[rz], va (commencer|demarrer), prepar(ing|ed), generat(ing|ed), please wait, will (start|begin)'
+);
+/** Harmless words around the name of a document. */
+export const QUALIFIER = among(`
+  plus, complete?, originale?, mensuel(le)?, annuel(le)?, finale?, acquittee, associee, correspondante, recuperer, editer, generer, ligne, html, page,
+  more, full, monthly, annual, sales, online, export
 `);

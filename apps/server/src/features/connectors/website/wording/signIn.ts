@@ -33,6 +33,10 @@ export const LOGIN = among(`
   (numero|n|no|code|reference) (de |d )?(client|abonne|adherent|assure|allocataire|societaire|contrat|fiscal|securite sociale|ligne|dossier),
   log ?in, user ?(name|id)?, identifier, account, customer, member(ship)?, phone, id
 `);
+export const ONLY_A_LOGIN = among(
+  'identifiant, utilisateur, (numero|n|reference) (de )?client, user ?(name|id), log ?in, (account|customer) (number|id)'
+);
+export const NEXT_STEP = exactly('continuer?, (etape )?suivante?, next');
 export const LOGIN_IN_MARKUP =
   /user|log|mail|ident|account|member|client|customer|nick|pseudo|name/;
 export const NOT_LOGIN = among(
@@ -52,14 +56,14 @@ export const REMEMBER = among(`
 const SECRET =
   '(identifiants?|mot de passe|code (secret|confidentiel|personnel|d acces)|e ?mail|utilisateur|informations (d identification|de connexion|saisies)|password|credentials|user ?name|login|details|combination|combinaison)';
 export const REFUSAL = among(`
-  ${SECRET} [a-z ]{0,45}(incorrecte?s?|invalides?|erronee?s?|inconnue?s?|(non|pas) (valides?|valables?|reconnue?s?|correcte?s?|(le )?bon)|ne correspond(ent)? (pas|a aucun)|invalid|wrong|(not|t) (match|correct|valid|right|recogni[sz]ed|found)),
-  (mauvaise?|erreur d|erreur de|verifie[rz] (vos|votre)|incorrect|invalid|wrong|bad|unknown|unrecogni[sz]ed|(not|t) recogni[sz]e|check your(?! e ?mail (for|inbox)| e ?mail$)|enter a correct) [a-z ]{0,25}${SECRET.replace('e ?mail|', '')},
+  ${SECRET} [a-z ]{0,45}(incorrecte?s?|invalides?|erronee?s?|inconnue?s?|(non|pas) (valides?|valables?|reconnue?s?|correcte?s?|(les? )?bons?)|ne correspond(ent)? (pas|a aucun)|invalid|wrong|(not|t) (match|correct|valid|right|recogni[sz]ed|found)),
+  (mauvaise?|erreur d|erreur de|verifie[rz] (vos|votre)|incorrect|invalid|wrong|bad|unknown|unrecogni[sz]ed|(not|t) recogni[sz]e|reconnaissons pas|check your(?= [a-z ]*(password|credentials))|enter a correct) [a-z ]{0,25}${SECRET.replace('e ?mail|', '')},
   aucun compte, compte (inconnu|introuvable), (no|t find an) account (found|with|matches|for), unknown (user|e ?mail),
-  (authentication|login|sign in) failed, echec de l (authentification|identification)
+  (authentication|login|sign in) failed, echec de l (authentification|identification), (pas pu|pas de|impossible de) vous (identifier|authentifier)
 `);
 /** With one of these, a failure says nothing of the password. */
 export const OTHER_CAUSE = among(
-  'captcha, robot, technique, indisponible, plus tard, expiree?, technical, unavailable, later, expired, csrf'
+  'captcha, robot, technique, indisponible, plus tard, expiree?, technical, unavailable, later, expired, csrf, (login|security|verification) code'
 );
 
 export const CODE = among(`

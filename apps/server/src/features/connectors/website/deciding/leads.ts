@@ -1,0 +1,85 @@
+import { linesIn } from './marks';
+import { kindIn, saysMore, saysMoreThanItsKind } from './subjects';
+import { addressWords, saying } from './words';
+import type { Control } from '../view/view';
+import * as words from '../wording/documents';
+import { BACK, CARRY_ON, ENTER } from '../wording/navigation';
+import { plain, plainMarkup } from '../wording/phrases';
+
+const { SECTIONS } = words;
+const LONGEST_LABEL = 70;
+const NAMES = Object.keys(SECTIONS) as words.Section[];
+const RANKS = [...NAMES, 'menu', 'elsewhere'] as const;
+
+/** A way to another part of the site. A lower rank is likelier to hold documents. */
+export interface Lead {
+  control: Control;
+  rank: number;
+}
+
+/** Up to this rank, a lead is followed even when documents have been found elsewhere. */
+export const LAST_SURE_RANK = RANKS.indexOf('contracts');
+
+const sectionIn = (text: string): words.Section | undefined =>
+  NAMES.find((name) => SECTIONS[name].test(text));
+
+function unfolds(control: Control): boolean {
+  const { opensMenu, expanded, text, hints, visible, href } = control;
+  const said = saying(control);
+  const looksLikeMenu =
+    words.MENU_SIGN.test(text) ||
+    words.MENU_IN_MARKUP.test(said || plainMarkup(hints)) ||
+    /^(plus|more)$/.test(said) ||
+    /[▾▼⌄]/.test(text);
+  return (
+    visible && !href && expanded !== true && (opensMenu || expanded === false || looksLikeMenu)
+  );
+}
+
+function sectionOf(control: Control): (typeof RANKS)[number] | undefined {
+  const said = saying(control);
+  // A card's first line is its title.
+  const title = said.length > LONGEST_LABEL ? plain(control.text.split('\n')[0]!) : said;
+  if (
+    title.length > LONGEST_LABEL ||
+    words.NOT_PERSONAL.test(title) ||
+    words.OTHER_FORMAT.test(title)
+  )
+    return undefined;
+  const worded = sectionIn(title);
+  // What posts a form is used only if it says nothing but the section's name.
+  if (control.posts)
+    return worded && !saysMore(title, SECTIONS[worded], ENTER) ? worded : undefined;
+  if (worded === 'invoices') return worded;
+  if (kindIn(title))
+    return control.role === 'link' || !saysMoreThanItsKind(title) ? 'documents' : undefined;
+  if (worded) return worded;
+
+  // "See all" takes its meaning from what it stands under.
+  const above = plain(`${linesIn(control.row?.cells ?? [])[0] ?? ''} ${control.heading}`);
+  const inherited =
+    ENTER.test(title) &&
+    !saysMore(title, ENTER) &&
+    (sectionIn(above) ?? (kindIn(above) && 'documents'));
+  if (inherited) return inherited;
+  if (CARRY_ON.test(title) && control.href) return 'account';
+  const lastPart = control.href?.split('?')[0]?.replace(/.*\/(?=.)/, '');
+  const unworded = sectionIn(`${said || plainMarkup(control.hints)} ${addressWords(lastPart)}`);
+  if (unworded === 'invoices' || unworded === 'documents') return title ? 'payments' : unworded;
+  return unfolds(control) ? 'menu' : undefined;
+}
+
+/** Likeliest first. `isHome` tells the site's own addresses from those of others. */
+export function leadsOf(controls: Control[], isHome: (address: string) => boolean): Lead[] {
+  return controls
+    .flatMap((control) => {
+      const section = sectionOf(control);
+      if (!section || (control.role === 'tab' && control.current) || BACK.test(saying(control)))
+        return [];
+      const rank = RANKS.indexOf(section);
+      if (control.zone !== 'footer' && (!control.href || isHome(control.href)))
+        return { control, rank };
+      return rank <= LAST_SURE_RANK ? { control, rank: RANKS.indexOf('elsewhere') } : [];
+    })
+    .sort((a, b) => a.rank - b.rank || Number(b.control.visible) - Number(a.control.visible));
+}
