@@ -31,7 +31,7 @@ const LABELS = [
   ),
   ending(
     '(?:paid|charged|billed|donated|refunded|renewed)(?: for)?|(?:payment|charge|amount|donation|refund)(?: of)?',
-    '(?:amount|balance) due|paye|regle|(?:paiement|montant|somme|reglement|debitee?|remboursement)(?: de)?|a payer'
+    'amounting to|(?:amount|balance) due|paye|regle|(?:paiement|montant|somme|reglement|debitee?|remboursement)(?: de)?|a payer'
   ),
   /^(?:visa|master ?card|amex|american express|discover|(?:apple|google) pay|paypal|venmo|carte|cb)\b[^.]*$/,
   /^(?:price|prix)$/,
