@@ -113,7 +113,7 @@ describe.skipIf(!hasBrowser)('papers and banks', () => {
     await phone.press(papers.filter.clear);
 
     await phone.press(/^\W*Passport/);
-    await phone.page.getByRole('img', { name: 'Passport.png' }).first().waitFor();
+    await phone.page.getByRole('button', { name: papers.openFile }).locator('img').waitFor();
     await phone.screenshot('paper');
     await phone.press(common.delete);
     await phone.see(papers.delete.title);

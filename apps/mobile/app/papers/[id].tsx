@@ -3,50 +3,20 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Banner, Card, RoundButton, Screen, SummaryCard, Text, Title } from '~/components/common';
+import { Banner, RoundButton, Screen, SummaryCard, Title } from '~/components/common';
 import { ExpiryBadge } from '~/components/papers/ExpiryBadge';
 import { PaperDocument } from '~/components/papers/PaperDocument';
 import { PaperLoading } from '~/components/papers/PaperLoading';
 import { PaymentState } from '~/components/papers/PaymentState';
 import { ReadingNotice } from '~/components/papers/ReadingNotice';
 import { useAction } from '~/hooks/common/useAction';
-import { usePaper, useServices } from '~/hooks/papers/usePapers';
+import { usePaper } from '~/hooks/papers/usePapers';
 import { useBulkRun } from '~/hooks/selection/useBulkRun';
 import { useHandOver } from '~/hooks/selection/useHandOver';
 import { t } from '~/services/i18n';
 import { confirm } from '~/stores/overlays';
-import { formatDate } from '~/utils/format';
 import { goBack } from '~/utils/navigation';
 import { amountOf, fileOf, paperIcons, titleOf } from '~/utils/paperLooks';
-
-function Facts({ paper }: { paper: Paper }): ReactElement {
-  const service = useServices().find(({ slug }) => slug === paper.slug);
-  const facts = [
-    ['type', t(`papers.types.${paper.type}`)],
-    // Without a title, the issuer is the heading.
-    ['issuer', paper.title && paper.issuer],
-    ['issuedOn', paper.issuedOn && formatDate(paper.issuedOn)],
-    ['expiresOn', paper.expiresOn && formatDate(paper.expiresOn)],
-    ['source', service?.name ?? paper.slug],
-    ['createdAt', formatDate(paper.createdAt)],
-  ] as const;
-  return (
-    <Card>
-      {facts.map(([name, value]) =>
-        value ? (
-          <View key={name} className="flex-row gap-4">
-            <Text variant="small" tone="muted">
-              {t(`papers.fields.${name}`)}
-            </Text>
-            <Text variant="label" className="flex-1 text-right">
-              {value}
-            </Text>
-          </View>
-        ) : null
-      )}
-    </Card>
-  );
-}
 
 export default function PaperScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -103,7 +73,6 @@ export default function PaperScreen(): ReactElement {
         />
       )}
       <PaperDocument paper={paper} />
-      <Facts paper={paper} />
       {(paper.type === 'invoice' || paper.transactionId !== null) && <PaymentState paper={paper} />}
     </Screen>
   );

@@ -36,7 +36,13 @@ export function Thumbnail({
       className={`items-center justify-center overflow-hidden border-hairline ${className}`}
       style={{ backgroundColor: useColors()[`${tone}Tint`], borderWidth: uri ? 1 : 0 }}>
       {uri ? (
-        <Image key={file.id} source={{ uri }} fadeDuration={0} style={StyleSheet.absoluteFill} />
+        <Image
+          key={file.id}
+          source={{ uri }}
+          resizeMode={size === 'large' ? 'contain' : 'cover'}
+          fadeDuration={0}
+          style={StyleSheet.absoluteFill}
+        />
       ) : (
         <Icon name={icon} color={`${tone}Text`} />
       )}

@@ -1,44 +1,54 @@
 import type { Paper } from '@docvault/protocol';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Image } from 'react-native';
+import { View } from 'react-native';
 
-import { SettingsRow, Touchable } from '~/components/common';
-import { usePreview } from '~/hooks/drive/usePreview';
+import { PaperPicture } from './PaperPicture';
+
+import { Card, Text, Touchable } from '~/components/common';
+import { useServices } from '~/hooks/papers/usePapers';
 import { t } from '~/services/i18n';
-import { inlineKind } from '~/utils/fileKinds';
+import { formatDate } from '~/utils/format';
 
-function Photo({ paper, onPress }: { paper: Paper; onPress(): void }): ReactElement | null {
-  const { uri, error } = usePreview(paper.fileId);
-  // The row below it opens the file's own screen, which explains and offers to try again.
-  if (error) return null;
-  return (
-    <Touchable
-      onPress={uri ? onPress : undefined}
-      className="h-52 overflow-hidden rounded-card bg-card">
-      {uri ? (
-        <Image
-          accessibilityLabel={paper.fileName}
-          source={{ uri }}
-          resizeMode="contain"
-          style={{ flex: 1 }}
-        />
-      ) : null}
-    </Touchable>
-  );
-}
-
+/** The first page beside the fields, so that one can be checked against the other. */
 export function PaperDocument({ paper }: { paper: Paper }): ReactElement {
-  const open = (): void => router.push(`/files/${paper.fileId}`);
+  const service = useServices().find(({ slug }) => slug === paper.slug);
+  const facts = [
+    ['type', t(`papers.types.${paper.type}`)],
+    // Without a title, the issuer is the heading.
+    ['issuer', paper.title && paper.issuer],
+    ['issuedOn', paper.issuedOn && formatDate(paper.issuedOn)],
+    ['expiresOn', paper.expiresOn && formatDate(paper.expiresOn)],
+    ['source', service?.name ?? paper.slug],
+    ['createdAt', formatDate(paper.createdAt)],
+  ] as const;
   return (
-    <>
-      {inlineKind(paper.mime) === 'image' && <Photo paper={paper} onPress={open} />}
-      <SettingsRow
-        icon="file"
-        title={t('papers.openFile')}
-        subtitle={paper.fileName}
-        onPress={open}
-      />
-    </>
+    <Card>
+      <View className="flex-row items-start gap-4">
+        <Touchable onPress={() => router.push(`/files/${paper.fileId}`)} className="w-[55%] gap-2">
+          <PaperPicture paper={paper} size="large" className="aspect-[5/7] w-full rounded-lg" />
+          <Text variant="label" tone="accent" className="text-center">
+            {t('papers.openFile')}
+          </Text>
+        </Touchable>
+        <View className="flex-1 gap-3">
+          {facts.map(([name, value]) =>
+            value ? (
+              <View key={name}>
+                <Text variant="caption" tone="muted">
+                  {t(`papers.fields.${name}`)}
+                </Text>
+                <Text variant="label">{value}</Text>
+              </View>
+            ) : null
+          )}
+        </View>
+      </View>
+      <View className="border-t border-hairline pt-3">
+        <Text variant="small" tone="muted">
+          {paper.fileName}
+        </Text>
+      </View>
+    </Card>
   );
 }

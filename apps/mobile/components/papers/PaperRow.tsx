@@ -4,12 +4,13 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ExpiryBadge } from './ExpiryBadge';
+import { PaperPicture } from './PaperPicture';
 
 import { RoundButton, Row, Text } from '~/components/common';
 import type { Selectable } from '~/hooks/selection/useSelection';
 import { t } from '~/services/i18n';
 import { formatDate } from '~/utils/format';
-import { amountOf, paperIcons, titleOf } from '~/utils/paperLooks';
+import { amountOf, titleOf } from '~/utils/paperLooks';
 
 type Shown = PaperOffer & Partial<Paper>;
 
@@ -24,14 +25,14 @@ export function PaperRow({
   const { type, issuedOn } = paper;
   const title = titleOf(paper);
   const amount = amountOf(paper);
-  // Beside an amount there is room for the date only; the picture tells the type.
+  // Beside an amount there is room for the date only.
   const details = [
     !(amount && issuedOn) && t(`papers.types.${type}`),
     issuedOn && formatDate(issuedOn),
   ];
   return (
     <Row
-      icon={paperIcons[type]}
+      leading={<PaperPicture paper={paper} />}
       title={title}
       subtitle={
         paper.reading && !issuedOn ? t('papers.reading.title') : details.filter(Boolean).join(' · ')
