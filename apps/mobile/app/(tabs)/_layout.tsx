@@ -1,9 +1,8 @@
 import { Tabs } from 'expo-router';
 import type { ReactElement } from 'react';
-import { KeyboardAvoidingView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Icon } from '~/components/common';
+import { AboveKeyboard, Icon } from '~/components/common';
 import { TabHeader } from '~/components/shell/TabHeader';
 import { areaIcons } from '~/constants/areas';
 import { fonts } from '~/constants/theme';
@@ -16,7 +15,7 @@ export default function TabsLayout(): ReactElement {
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+    <AboveKeyboard>
       <TabHeader />
       <Tabs
         screenOptions={{
@@ -48,6 +47,6 @@ export default function TabsLayout(): ReactElement {
           />
         ))}
       </Tabs>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }

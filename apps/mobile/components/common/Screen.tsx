@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
+import { Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { AboveKeyboard } from './AboveKeyboard';
 import { RoundButton } from './Button';
 import { Name } from './Name';
 
@@ -44,10 +45,9 @@ export function SafeFrame({ children }: { children: ReactNode }): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   return (
     <View className="flex-1 bg-page" style={{ paddingTop: top, paddingBottom: bottom }}>
-      {/* Android draws edge to edge, so there too the window no longer shrinks for the keyboard. */}
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+      <AboveKeyboard>
         {children}
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </View>
   );
 }

@@ -1,3 +1,4 @@
+export { AboveKeyboard } from './AboveKeyboard';
 export { Badge } from './Badge';
 export { Banner } from './Banner';
 export { Button, RoundButton } from './Button';

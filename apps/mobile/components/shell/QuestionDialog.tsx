@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 
-import { Button, Input, Text } from '~/components/common';
+import { AboveKeyboard, Button, Input, Text } from '~/components/common';
 import { radii } from '~/constants/theme';
 import { useAction } from '~/hooks/common/useAction';
 import { t } from '~/services/i18n';
@@ -68,7 +68,7 @@ function QuestionForm({ question }: { question: Question }): ReactElement {
 export function QuestionDialog({ question }: { question: Question }): ReactElement {
   return (
     <Portal>
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+      <AboveKeyboard>
         <View className="flex-1">
           <Dialog
             visible
@@ -82,7 +82,7 @@ export function QuestionDialog({ question }: { question: Question }): ReactEleme
             </View>
           </Dialog>
         </View>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </Portal>
   );
 }
