@@ -6,6 +6,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { afterFirstUnlock, deviceStorage } from './deviceStorage';
 import { t } from './i18n';
+import { networkCost } from './networkCost';
 import { backoffMs, clock, createLocks, uuidFrom } from './platformParts';
 import { sodium } from './sodium';
 
@@ -33,11 +34,13 @@ function watchNetwork(): Network {
   NetInfo.addEventListener(({ isConnected, type, details }) => {
     const online = isConnected !== false;
     // Another phone's hotspot is Wi-Fi too.
-    const unmetered = ['wifi', 'ethernet'].includes(type) && !details?.isConnectionExpensive;
+    const isExpensive = details?.isConnectionExpensive || networkCost?.isExpensive();
+    const unmetered = ['wifi', 'ethernet'].includes(type) && !isExpensive;
     const last = state.getState();
     if (online !== last.online || unmetered !== last.unmetered)
       state.setState({ online, unmetered });
   });
+  networkCost?.addListener('onChange', () => NetInfo.refresh());
   return { current: state.getState, subscribe: state.subscribe };
 }
 

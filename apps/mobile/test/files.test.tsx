@@ -1,16 +1,17 @@
 import type { LocalFile } from '@docvault/core/drive';
-import { filesApi, GiB, MiB, uploadsApi } from '@docvault/protocol';
-import NetInfo from '@react-native-community/netinfo';
+import { filesApi, MiB, uploadsApi } from '@docvault/protocol';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { startActivityAsync } from 'expo-intent-launcher';
 import { defineTask } from 'expo-task-manager';
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
-import { fileURLToPath, pathToFileURL } from 'node:url';
+import { fileURLToPath } from 'node:url';
 import { Linking, Platform } from 'react-native';
 
-import { disk } from './support/fileSystem';
+import { signUp } from './support/account';
+import { setNetwork } from './support/network';
+import { disk, picked, write } from './support/withFiles';
 
 import '~/services/backgroundTask';
 import { BackupSettings } from '~/components/drive/BackupSettings';
@@ -22,31 +23,14 @@ import { pickPhotos } from '~/services/files/pickers';
 import { requireAccount, session } from '~/services/session';
 
 let mockAssets: object[] = [];
-let mockPicked: object[] = [];
 const mockScreen: string[] = [];
 let mockPrivileges = 'all';
 const mockWatchers = new Set<() => void>();
 
-jest.mock('@react-native-community/datetimepicker', () => () => null);
-jest.unmock('expo-file-system');
-jest.mock('expo-file-system/src/ExpoFileSystem', () => ({
-  __esModule: true,
-  default: require('./support/fileSystem').FileSystem,
-}));
-jest.mock('expo-file-system/src/legacy/ExponentFileSystem', () => ({
-  __esModule: true,
-  default: require('./support/fileSystem').ExponentFileSystem,
-}));
-jest.mock('~/services/files/localFiles', () => ({
-  localFiles: () => ({
-    ...require('./support/fileSystem').LocalFiles,
-    pickOriginals: require('react-native').Platform.select({ ios: async () => mockPicked }),
-  }),
-}));
 jest.mock('expo-image-picker', () => ({
   // On iOS it rejects the whole pick for one video that is only in iCloud.
   launchImageLibraryAsync: async () =>
-    require('react-native').Platform.select({ android: { assets: mockPicked } }),
+    require('react-native').Platform.select({ android: { assets: require('./support/fileSystem').disk.pickedMedia } }),
 }));
 jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: async () => mockScreen.push('on'),
@@ -80,27 +64,11 @@ const sha256 = (bytes: Buffer) => createHash('sha256').update(bytes).digest('hex
 const drive = () => driveOf(requireAccount());
 const stored = async () => (await requireAccount().api.call(filesApi.recent, { query: {} })).items;
 const runBackgroundTask = jest.mocked(defineTask).mock.calls[0]![1] as () => Promise<unknown>;
-const onNetwork = jest.mocked(NetInfo.addEventListener).mock.calls[0]![0] as (
-  state: object
-) => void;
-
-function picked(name: string, bytes: Buffer) {
-  const uri = `content://documents/${randomUUID()}`;
-  disk.provided.set(uri, bytes);
-  return { name, mime: 'application/pdf', uri };
-}
 
 async function upload(file: LocalFile) {
   const [id] = await drive().queue.add([file], null);
   await drive().queue.idle();
   return drive().viewer.describe(id!);
-}
-
-function write(name: string, text: string) {
-  const file = path.join(disk.root, name);
-  fs.mkdirSync(path.dirname(file), { recursive: true });
-  fs.writeFileSync(file, text);
-  return pathToFileURL(file).href;
 }
 
 function film(filename: string, bytes: Buffer) {
@@ -123,15 +91,10 @@ function film(filename: string, bytes: Buffer) {
 beforeEach(async () => {
   mockAssets = [];
   mockPrivileges = 'all';
-  disk.freeBytes = 50 * GiB;
-  onNetwork({ isConnected: true, type: 'wifi' });
-  const [url, email] = [process.env.TEST_SERVER_URL!, `${randomUUID()}@example.org`];
-  await session.restore();
-  await session.sendCode(url, email);
-  await session.signIn(url, { email, code: '123456' });
+  setNetwork('wifi');
+  await signUp();
 });
 afterEach(() => session.signOut());
-afterAll(() => fs.rmSync(disk.root, { recursive: true }));
 
 test('a picked file goes up natively, a chunk at a time, and leaves no copy', async () => {
   const bytes = randomBytes(9 * MiB);
@@ -189,7 +152,7 @@ test("the pickers' own copies go once uploaded or skipped, at a launch, and on s
   const exif = { DateTimeOriginal: '2019:07:14 18:30:00' };
   for (const name of ['uploaded', 'skipped']) {
     await drive().sync();
-    mockPicked = [{ uri: write(`cache/ImagePicker/${name}`, 'photo'), fileName: 'a.jpg', exif }];
+    disk.pickedMedia = [{ uri: write(`cache/ImagePicker/${name}`, 'photo'), fileName: 'a.jpg', exif }];
     await drive().upload(await pickPhotos(), null, async () => 'keepBoth');
     expect(disk.filesUnder('cache')).toEqual([]);
   }
@@ -239,12 +202,12 @@ test('Android offers to view a file as well as to send it', async () => {
 test('a backup waits out a hotspot, and then keeps the screen on until it is done', async () => {
   startDrive(requireAccount());
   const { backup } = drive();
-  onNetwork({ isConnected: true, type: 'wifi', details: { isConnectionExpensive: true } });
+  setNetwork('hotspot');
   for (const name of ['a.mov', 'b.mov', 'c.mov']) film(name, randomBytes(9));
   await backup!.turnOn('all').then(backup!.run);
   expect([backup!.state.getState().pause, mockScreen]).toEqual(['wifi', []]);
 
-  onNetwork({ isConnected: true, type: 'wifi', details: { isConnectionExpensive: false } });
+  setNetwork('wifi');
   await backup!.run();
   expect([(await stored()).length, mockScreen]).toEqual([3, ['on', 'may sleep']]);
 });

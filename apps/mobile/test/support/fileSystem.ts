@@ -5,6 +5,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { fileURLToPath, pathToFileURL } from 'node:url';
+import { Platform } from 'react-native';
 
 // The native halves of expo-file-system, over a real folder. They refuse what the real ones refuse.
 
@@ -20,6 +21,8 @@ export const disk = {
   outOfBackups: new Set<string>(),
   /** What the user chooses in the system's picker of folders. */
   pickedFolder: undefined as string | undefined,
+  /** And in its picker of photos. */
+  pickedMedia: [] as object[],
   filesUnder: (folder: string) =>
     fs
       .readdirSync(path.join(root, folder), { recursive: true, withFileTypes: true })
@@ -86,6 +89,9 @@ class FileSystemFile extends NativePath {
   }
   write(bytes: Uint8Array) {
     write(this.uri, bytes);
+  }
+  textSync() {
+    return String(read(this.uri));
   }
   move(to: FileSystemFile) {
     if (to.exists) throw new Error('It already exists');
@@ -164,6 +170,7 @@ export const ExponentFileSystem = {
 /** The app's own module. */
 export const LocalFiles = {
   sha256: async (uri: string) => createHash('sha256').update(read(uri)).digest('hex'),
+  pickOriginals: Platform.select({ ios: async () => disk.pickedMedia }),
   excludeFromBackup: (uri: string) =>
     void disk.outOfBackups.add(fs.realpathSync(fileURLToPath(uri))),
 };

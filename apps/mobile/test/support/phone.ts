@@ -27,6 +27,7 @@ jest.mock('@exodus/bytes/encoding-lite.js', () => {
   Object.assign(globalThis, { Buffer });
   return library;
 });
+jest.mock('~/services/networkCost', () => require('./network'));
 // The shared components import these. No test here draws them, and they are slow to compile.
 jest.mock('@react-native-community/datetimepicker', () => () => null);
 jest.mock('@shopify/flash-list', () => ({}));
