@@ -4,6 +4,7 @@ import english from './locales/system/en.json';
 
 const APP_ID = 'org.docvault.app';
 const BRAND = '#fc8019';
+const MOST_SHARED = 100;
 const asks = english.ios;
 
 const config: ExpoConfig = {
@@ -75,6 +76,19 @@ const config: ExpoConfig = {
         imageWidth: 112,
         backgroundColor: '#ffffff',
         dark: { backgroundColor: '#121212' },
+      },
+    ],
+    [
+      'expo-share-intent',
+      {
+        // `ReceiveActivity` in modules/local-files does this on Android, and says why.
+        disableAndroid: true,
+        iosShareExtensionName: 'Save to Document Vault',
+        iosActivationRules: {
+          NSExtensionActivationSupportsFileWithMaxCount: MOST_SHARED,
+          NSExtensionActivationSupportsImageWithMaxCount: MOST_SHARED,
+          NSExtensionActivationSupportsMovieWithMaxCount: MOST_SHARED,
+        },
       },
     ],
     './plugins/withLargeStorage',

@@ -51,6 +51,7 @@ export async function prepareTour(server: TestServer, phone: Phone): Promise<Sto
     ['files/move', `/files/move?id=${file.id}`, drive.move.here],
     // With no selection, it leads to the drive.
     ['files/place', '/files/place', 'Housing'],
+    ['files/receive', '/files/receive', phone.text.inbox.emptyTitle],
     ['files/trash', '/files/trash', 'Blurred scan.png'],
     ['files/versions', `/files/versions?id=${file.id}`, drive.versions.noneTitle],
     ['notes/[id]', `/notes/${note.id}`, phone.text.notes.status.saved],

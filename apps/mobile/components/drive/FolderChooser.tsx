@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Breadcrumbs } from './Breadcrumbs';
@@ -18,6 +18,8 @@ interface FolderChooserProps {
   mustLeave?: boolean;
   /** Folders that cannot be opened, such as those being moved. */
   barredIds?: string[];
+  /** Above the folders. */
+  header?: ReactNode;
   onChosen(folderId: string | null): unknown;
 }
 
@@ -28,6 +30,7 @@ export function FolderChooser({
   startId,
   mustLeave,
   barredIds,
+  header,
   onChosen,
 }: FolderChooserProps): ReactElement {
   const drive = useDrive();
@@ -66,7 +69,7 @@ export function FolderChooser({
         onRefresh={drive.listing.refresh}
         keyOf={(folder) => folder.id}
         renderItem={(folder) => <FileRow entry={folder} onPress={() => setTarget(folder.id)} />}
-        header={<Breadcrumbs path={tree.path(target)} onOpen={setTarget} />}
+        header={<>{header}<Breadcrumbs path={tree.path(target)} onOpen={setTarget} /></>}
         empty={{
           icon: 'file-directory',
           title: t('drive.move.emptyTitle'),

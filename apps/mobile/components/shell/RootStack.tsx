@@ -3,6 +3,7 @@ import { Fragment, useEffect, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { AskedPage } from './AskedPage';
+import { Inbox } from './Inbox';
 import { presentation, StackLayer } from './StackLayer';
 
 import { useColors } from '~/hooks/common/useColors';
@@ -31,6 +32,7 @@ export function RootStack(): ReactElement {
   return (
     <>
       <AskedPage signedIn={signedIn} />
+      <Inbox signedIn={signedIn} />
       <Stack
         screenOptions={{
           headerShown: false,

@@ -5,6 +5,7 @@ import connectors from './connectors.json';
 import drive from './drive.json';
 import errors from './errors.json';
 import home from './home.json';
+import inbox from './inbox.json';
 import notes from './notes.json';
 import papers from './papers.json';
 import selection from './selection.json';
@@ -21,6 +22,7 @@ export const fr = {
   drive,
   errors,
   home,
+  inbox,
   notes,
   papers,
   selection,
