@@ -58,7 +58,7 @@ describe.skipIf(!hasBrowser)('errands', () => {
       await phone.press('2024');
       await phone.see(/^12 papers€242.10$/);
       await phone.press(/Eau Vive 5 Dec/);
-      await phone.press(papers.payment.link);
+      await phone.press(`${papers.payment.link} PRLV SEPA EAU VIVE`);
       await phone.see('Paid on 27 Dec 2024');
       await phone.press(common.back);
       await phone.press(selection.start);

@@ -16,6 +16,8 @@ const buttonColors = {
 
 export interface ButtonProps {
   label: string;
+  /** For a screen reader, where the label alone does not say what it acts on. */
+  spokenLabel?: string;
   onPress(): unknown;
   variant?: keyof typeof buttonColors;
   icon?: IconName;
@@ -26,6 +28,7 @@ export interface ButtonProps {
 
 export function Button({
   label,
+  spokenLabel = label,
   onPress,
   variant = 'primary',
   icon,
@@ -38,7 +41,7 @@ export function Button({
   return (
     <PaperButton
       mode={fill ? 'contained' : 'text'}
-      accessibilityLabel={label}
+      accessibilityLabel={spokenLabel}
       buttonColor={fill && colors[fill]}
       textColor={colors[text]}
       icon={icon}

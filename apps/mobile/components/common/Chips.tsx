@@ -25,10 +25,12 @@ export function Chips<Value>({ options, value, onChange, wrap }: ChipsProps<Valu
         showSelectedCheck={false}
         onPress={() => onChange(option.value)}
         style={{
+          maxWidth: wrap ? '100%' : undefined,
           borderRadius: TOUCH_TARGET / 2,
           backgroundColor: selected ? colors.ink : colors.neutralTint,
         }}
         textStyle={{
+          flexShrink: 1,
           fontFamily: fonts.medium,
           marginVertical: 12,
           color: selected ? colors.page : colors.ink,

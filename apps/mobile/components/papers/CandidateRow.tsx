@@ -33,6 +33,7 @@ export function CandidateRow({ payment, onLink }: CandidateRowProps): ReactEleme
         compact
         variant="secondary"
         label={t('papers.payment.link')}
+        spokenLabel={`${t('papers.payment.link')} ${label}`}
         onPress={() => onLink(id)}
       />
     </View>

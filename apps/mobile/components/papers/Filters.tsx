@@ -51,7 +51,9 @@ export function Filters({ list }: { list: PaperList }): ReactElement {
   const services = useServices();
   const labelOf: FacetProps['labelOf'] = (facet, value) =>
     (facet === 'slug' && services.find(({ slug }) => slug === value)?.name) || value;
-  const active = IN_SHEET.filter((facet) => filter[facet]);
+  const active = IN_SHEET.flatMap((facet) =>
+    filter[facet] ? { facet, name: labelOf(facet, filter[facet]) } : []
+  );
   return (
     <View className="gap-2">
       <View className="flex-row items-center gap-2">
@@ -72,13 +74,14 @@ export function Filters({ list }: { list: PaperList }): ReactElement {
       />
       {active.length > 0 && (
         <View className="flex-row flex-wrap gap-2">
-          {active.map((facet) => (
+          {active.map(({ facet, name }) => (
             <View key={facet} className="max-w-full">
               <Button
                 compact
                 icon="x"
                 variant="secondary"
-                label={labelOf(facet, filter[facet] ?? '')}
+                label={name}
+                spokenLabel={t('papers.filter.remove', { name })}
                 onPress={() => narrow({ [facet]: undefined })}
               />
             </View>

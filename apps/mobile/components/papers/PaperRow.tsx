@@ -4,13 +4,12 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ExpiryBadge } from './ExpiryBadge';
-import { PaperPicture } from './PaperPicture';
 
 import { RoundButton, Row, Text } from '~/components/common';
 import type { Selectable } from '~/hooks/selection/useSelection';
 import { t } from '~/services/i18n';
 import { formatDate } from '~/utils/format';
-import { amountOf, titleOf } from '~/utils/paperLooks';
+import { amountOf, paperIcons, titleOf } from '~/utils/paperLooks';
 
 type Shown = PaperOffer & Partial<Paper>;
 
@@ -25,14 +24,14 @@ export function PaperRow({
   const { type, issuedOn } = paper;
   const title = titleOf(paper);
   const amount = amountOf(paper);
-  // Beside an amount there is room for the date only.
+  // Beside an amount there is room for the date only; the icon tells the type.
   const details = [
     !(amount && issuedOn) && t(`papers.types.${type}`),
     issuedOn && formatDate(issuedOn),
   ];
   return (
     <Row
-      leading={<PaperPicture paper={paper} />}
+      icon={paperIcons[type]}
       title={title}
       subtitle={
         paper.reading && !issuedOn ? t('papers.reading.title') : details.filter(Boolean).join(' · ')

@@ -8,7 +8,7 @@ import { t } from '~/services/i18n';
 export function SelectButton<Item>({ selection }: { selection: Selection<Item> }): ReactElement {
   return (
     <RoundButton
-      icon="multi-select"
+      icon="check-circle"
       variant="grey"
       label={t('selection.start')}
       disabled={selection.active}

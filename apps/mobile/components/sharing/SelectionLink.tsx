@@ -16,7 +16,7 @@ export function SelectionLink({ id }: { id: string }): ReactElement {
   const [link] = shares.value ?? [];
   const entries = (link?.selection?.itemIds ?? [])
     .flatMap((itemId) => tree.get(itemId) ?? [])
-    .sort((a, b) => b.addedAt - a.addedAt);
+    .sort((a, b) => (a.name < b.name ? -1 : 1));
   return (
     <Screen>
       <List

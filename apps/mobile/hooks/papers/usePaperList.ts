@@ -22,6 +22,7 @@ import { typeOptions } from '~/utils/paperLooks';
 const NO_FILTER = { type: undefined, year: undefined, issuer: undefined, slug: undefined };
 
 export interface PaperList extends ResourceView<Paper[]> {
+  all: Paper[] | undefined;
   hasAny: boolean;
   isNarrowed: boolean;
   /** No paper's details have the words, so these are the papers whose text has them. */
@@ -74,6 +75,7 @@ export function usePaperList(): PaperList {
   return {
     ...papers,
     value,
+    all: papers.value,
     hasAny: Boolean(papers.value?.length),
     isNarrowed: Boolean(text || type || year || issuer || slug),
     isFromText: saying !== undefined,

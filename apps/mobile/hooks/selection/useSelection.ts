@@ -24,10 +24,14 @@ export interface Selection<Item> {
   rowProps(item: Item, onOpen: () => unknown): Selectable;
 }
 
-/** For `keepOnly` to work after a bulk action, `idOf` gives the id of the file or folder. */
+/**
+ * For `keepOnly` to work after a bulk action, `idOf` gives the id of the file or folder. With
+ * `existing`, what is deleted meanwhile leaves the selection.
+ */
 export function useSelection<Item>(
   shown: readonly Item[] | undefined,
-  idOf: (item: Item) => string
+  idOf: (item: Item) => string,
+  existing?: readonly Item[]
 ): Selection<Item> {
   const [chosen, setChosen] = useState<ReadonlyMap<string, Item>>();
   const active = chosen !== undefined;
@@ -48,7 +52,10 @@ export function useSelection<Item>(
 
   return {
     active,
-    items: useMemo(() => [...(chosen?.values() ?? [])], [chosen]),
+    items: useMemo(
+      () => (chosen ? (existing?.filter(has) ?? [...chosen.values()]) : []),
+      [chosen, existing]
+    ),
     hasAll: Boolean(shown?.length && shown.every(has)),
     start: () => toggle([]),
     toggleAll: () => toggle(shown ?? []),

@@ -14,11 +14,13 @@ import type { Account } from '../session/account';
 // A copy from someone else's drive is encrypted anew, and a folder may be deleted with all it holds.
 const TIMEOUT = 600 * SECOND;
 
-export type Chosen = Pick<DriveEntry, 'type' | 'id' | 'name'>;
+export interface Chosen extends Pick<DriveEntry, 'type' | 'id' | 'name'> {
+  /** For what was left inside a folder that was copied in part: where another try puts it. */
+  copyInto?: string;
+}
 
 export interface Outcome {
   done: Chosen[];
-  /** Of a folder that was copied in part, what was left inside it. */
   left: (Chosen & { reason: FailureCode })[];
 }
 
@@ -89,18 +91,29 @@ export async function runInBulk(
     let number = 1;
     while (tree.named(parentId, numberedName(name, number))) number++;
     total += inside.length;
-    await copy(inside, await drive.createFolder(numberedName(name, number), parentId));
+    const copyInto = await drive.createFolder(numberedName(name, number), parentId);
+    await apply(
+      { kind: 'copy', folderId: copyInto },
+      inside.map((entry) => ({ ...entry, copyInto }))
+    );
   }
 
-  async function copy(items: Chosen[], folderId: string | null): Promise<void> {
+  async function apply(action: BulkAction, items: Chosen[]): Promise<void> {
     const ofType = (wanted: Chosen['type']): Chosen[] =>
       items.filter(({ type }) => type === wanted);
-    await send({ kind: 'copy', folderId }, ofType('file'));
-    for (const folder of ofType('folder'))
-      note(folder, await copyFolder(folder, folderId).then(() => undefined, reasonOf));
+    // Folders go first, so that a file is restored into its own.
+    if (action.kind !== 'copy') await send(action, ofType('folder'));
+    else
+      for (const folder of ofType('folder'))
+        note(folder, await copyFolder(folder, action.folderId).then(() => undefined, reasonOf));
+    await send(action, ofType('file'));
   }
 
-  await (action.kind === 'copy' ? copy(items, action.folderId) : send(action, items));
+  for (const into of new Set(items.map(({ copyInto }) => copyInto)))
+    await apply(
+      into ? { kind: 'copy', folderId: into } : action,
+      items.filter(({ copyInto }) => copyInto === into)
+    );
   // The change is made; a listing that lags says so itself.
   await drive.listing.refresh().catch(() => undefined);
   return outcome;

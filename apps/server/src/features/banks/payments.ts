@@ -91,11 +91,14 @@ async function searchPayments(context: Context, paper: Paper, typed: string): Pr
       .replaceAll(',', '.')
       .match(/[\p{L}\d.]+/gu) ?? [];
   const near = await around(context, paper, SEARCHED, transactionsOf(context.db, paper.ownerId));
+  const fits = ({ amountCents, paperId }: Payment): boolean =>
+    paperId === null && -amountCents === paper.amountCents;
   return near
     .filter(({ label, amountCents, paperId }) => {
       const text = `${fold(label)} ${(amountCents / 100).toFixed(2)}`;
       return paperId !== paper.id && words.every((word) => text.includes(word));
     })
+    .sort((a, b) => Number(fits(b)) - Number(fits(a)))
     .slice(0, SEARCHED.shown);
 }
 
