@@ -85,7 +85,7 @@ describe.skipIf(!hasBrowser)('Drive', () => {
     await upload(phone, 'Upload photos or videos', 'beach.png', 'image/png', bytes);
     await phone.see(/KB · Pending/);
     await phone.press('Sync status: 1 waiting');
-    await phone.see('You can still browse');
+    await phone.see(phone.text.sync.noNetwork.message);
     await phone.expectAccessible();
 
     // The page itself comes from the server, so only the API stays out of reach.
