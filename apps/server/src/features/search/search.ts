@@ -39,7 +39,6 @@ async function sharedWith(
   return byOwner;
 }
 
-/** Those found by their name or their paper come first, and then the latest. */
 async function findHits(
   context: Context,
   indexes: Indexes,
@@ -53,12 +52,19 @@ async function findHits(
       theirs.filter(({ entry }) => shared.has(entry.id) || shared.has(entry.folderId))
     );
   }
-  return hits.sort(
-    ({ inText, entry }, other) =>
-      inText - other.inText ||
-      other.entry.createdAt - entry.createdAt ||
-      (entry.id < other.entry.id ? -1 : 1)
-  );
+  return hits;
+}
+
+/** Lowest for those found by their name or their paper, and among equals for the latest. */
+const rankOf = ({ inText, entry }: Hit): number => inText * 2 ** 43 - entry.createdAt;
+
+/** Sorting bare numbers is so much quicker that it pays to find the cut first. */
+function best(hits: Hit[], count: number): Hit[] {
+  const cut = new Float64Array(hits.map(rankOf)).sort()[count] ?? Infinity;
+  return hits
+    .filter((hit) => rankOf(hit) <= cut)
+    .sort((a, b) => rankOf(a) - rankOf(b) || (a.entry.id < b.entry.id ? -1 : 1))
+    .slice(0, count);
 }
 
 const selectSearchable = prepared((db, { id }: { id: string }) =>
@@ -97,7 +103,7 @@ export async function searchFiles(
   const sought = [...new Set(wordsOf(q))];
   const hits = sought.length > 0 ? await findHits(context, indexes, userId, sought) : [];
   const items: SearchResult[] = [];
-  for (const { entry } of hits.slice(start, end)) {
+  for (const { entry } of best(hits, end).slice(start)) {
     const result = await presentHit(context, userId, entry.id, sought);
     if (result) items.push(result);
     await otherWork();
