@@ -4,39 +4,35 @@ import { formatOf } from './basics/format';
 import { Unreadable } from './basics/unreadable';
 import { invoiceAsPdf } from './eInvoice/asPdf';
 import { INVOICE_XML_NAME, parseInvoice, type EInvoice } from './eInvoice/parse';
-import type { Sheet } from './layout/sheet';
+import { hasLargePicture, type Sheet } from './layout/sheet';
 import { attachmentOf, withPdf } from './pdf/open';
-import { sheetOf } from './pdf/sheets';
+import { plainTextOf, sheetOf } from './pdf/sheets';
 
 /** What a document holds, before anything is made of it. */
 export interface Pages {
   source: 'text' | 'scan' | 'picture';
+  /** Its first and last pages, and the text of the others. */
   sheets: Sheet[];
+  textBetween?: string[];
   invoice?: EInvoice;
 }
 
-const PAGES_AT_EACH_END = 50;
-const SCANNED_PAGES_AT_EACH_END = 3;
+// What matters stands at the start or at the end; between them are only more lines of detail.
+const PAGES_AT_EACH_END = 4;
+const MOST_PAGES_BETWEEN = 100;
 const SCAN_PIXELS = 2400;
 // A scanner or a signing service may stamp a line of text on each page.
-const FEWEST_WORDS = 12;
+const FEWEST_WORDS = 20;
+const PRICE = /\d[.,]\d\d(?![.\d])/;
 
-const indexesOf = (pdf: PDFDocument): number[] => [...Array(pdf.countPages()).keys()];
+const wordsOn = ({ runs }: Sheet): string[] => runs.flatMap(({ text }) => text.match(/\p{L}{2,}|\d+/gu) ?? []);
 
-/** What matters stands at the start or at the end; between them are only more lines of detail. */
-export function bothEnds<Page>(pages: Page[], count: number): Page[] {
-  return pages.filter((_, index) => index < count || index >= pages.length - count);
-}
-
-/** False too where a font has no table of its characters, and its text comes out as noise. */
-function hasText({ runs }: Sheet): boolean {
-  const text = runs.map((run) => run.text).join(' ');
-  const words = text.match(/\p{L}{2,}|\d+/gu) ?? [];
+/** Whether a page has its words in a picture, as outlines, or in a font with no table of its characters. */
+function needsScanning(sheet: Sheet): boolean {
+  const text = sheet.runs.map((run) => run.text).join(' ');
   const noise = text.match(/[\uFFFD\p{Co}]/gu) ?? [];
-  return (
-    (words.length >= FEWEST_WORDS || /\d[.,]\d\d(?![.\d])/.test(text)) &&
-    noise.length < text.length / 3
-  );
+  if (noise.length >= text.length / 3) return true;
+  return hasLargePicture(sheet) && wordsOn(sheet).length < FEWEST_WORDS && !PRICE.test(text);
 }
 
 async function scanPage(pdf: PDFDocument, index: number): Promise<Sheet> {
@@ -48,22 +44,23 @@ async function scanPage(pdf: PDFDocument, index: number): Promise<Sheet> {
 export const scanFirstPage = (bytes: Uint8Array): Promise<Sheet> =>
   withPdf(bytes, (pdf) => scanPage(pdf, 0));
 
-async function scannedSheets(pdf: PDFDocument): Promise<Sheet[]> {
-  const sheets: Sheet[] = [];
-  for (const index of bothEnds(indexesOf(pdf), SCANNED_PAGES_AT_EACH_END)) {
-    const own = sheetOf(pdf, index);
-    sheets.push(hasText(own) ? own : await scanPage(pdf, index));
-  }
-  return sheets;
-}
-
 function pagesOfPdf(bytes: Uint8Array, ocr: boolean): Promise<Pages> {
   return withPdf(bytes, async (pdf): Promise<Pages> => {
     const xml = attachmentOf(pdf, INVOICE_XML_NAME);
     const invoice = xml && parseInvoice(xml);
-    const sheets = bothEnds(indexesOf(pdf), PAGES_AT_EACH_END).map((index) => sheetOf(pdf, index));
-    if (invoice || sheets.slice(0, 1).every(hasText)) return { source: 'text', sheets, invoice };
-    return { source: 'scan', sheets: ocr ? await scannedSheets(pdf) : sheets };
+    const ends = [...Array(pdf.countPages()).keys()];
+    const textBetween = ends
+      .splice(PAGES_AT_EACH_END, ends.length - 2 * PAGES_AT_EACH_END)
+      .slice(0, MOST_PAGES_BETWEEN)
+      .map((index) => plainTextOf(pdf, index));
+    const sheets = ends.map((index) => sheetOf(pdf, index));
+    const isScan = !invoice && sheets.slice(0, 1).some(needsScanning);
+    if (isScan && ocr)
+      for (const [at, sheet] of sheets.entries()) {
+        const scanned = needsScanning(sheet) ? await scanPage(pdf, ends[at]!) : sheet;
+        if (scanned.runs.length > 0) sheets[at] = scanned;
+      }
+    return { source: isScan ? 'scan' : 'text', sheets, textBetween, invoice };
   });
 }
 
@@ -71,10 +68,8 @@ export async function pagesOf(bytes: Uint8Array, ocr: boolean): Promise<Pages> {
   const format = await formatOf(bytes);
   if (!format) throw new Unreadable('unsupported');
   if (format.kind === 'pdf') return pagesOfPdf(bytes, ocr);
-  if (format.kind === 'xml') {
-    const { sheets } = await pagesOfPdf(invoiceAsPdf({ bytes }), false);
-    return { source: 'text', sheets, invoice: parseInvoice(bytes) };
-  }
+  if (format.kind === 'xml')
+    return { ...(await pagesOfPdf(invoiceAsPdf({ bytes }), false)), invoice: parseInvoice(bytes) };
   if (!ocr) return { source: 'picture', sheets: [] };
   const { recognize } = await import('./ocr/recognize');
   const { openPicture } = await import('./pictures/open');

@@ -2,14 +2,13 @@ import { UNREAD, type Fields, type Hints, type Reading } from './basics/reading'
 import { fieldsOfInvoice, type EInvoice } from './eInvoice/parse';
 import { readPages } from './fields/readPages';
 import { rowsOf } from './layout/lines';
-import { bothEnds, pagesOf, scanFirstPage, type Pages } from './pages';
+import { pagesOf, scanFirstPage, type Pages } from './pages';
 
 export interface ReadRequest {
   bytes: Uint8Array;
   hints?: Hints;
 }
 
-const FIELD_PAGES_AT_EACH_END = 4;
 const MOST_CHARACTERS = 200_000;
 // A shop sign or a logo's slogan has fewer.
 const WORDS_OF_A_DOCUMENT = 40;
@@ -32,12 +31,13 @@ function withInvoice(seen: Fields, invoice: EInvoice): Fields {
   };
 }
 
-export function interpret({ source, sheets, invoice }: Pages, hints: Hints = {}): Reading {
+export function interpret({ source, sheets, textBetween = [], invoice }: Pages, hints: Hints = {}): Reading {
   const text = sheets
     .flatMap(({ runs, sideways }) => [...rowsOf(runs), ...sideways])
+    .concat(textBetween)
     .join('\n')
     .slice(0, MOST_CHARACTERS);
-  const { kind, fields } = readPages(bothEnds(sheets, FIELD_PAGES_AT_EACH_END), hints);
+  const { kind, fields } = readPages(sheets, hints);
   if (invoice) return { ...UNREAD, text, fields: withInvoice(fields, invoice) };
   const isPicture =
     source === 'picture' &&

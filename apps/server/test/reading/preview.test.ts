@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { crc32 } from 'node:zlib';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
@@ -60,4 +61,12 @@ test('a damaged, huge or unknown picture is refused', async () => {
   }))
     await expect(shown(bytes)).rejects.toMatchObject({ problem });
   await expect(shown(png.subarray(0, 200))).rejects.toThrow('read error');
+});
+
+test('a HEIC photo comes upright, with its date', async () => {
+  expect(await shown(readFileSync(new URL('../fixtures/sideways.heic', import.meta.url)))).toMatchObject({
+    width: 64,
+    height: 128,
+    takenAt: Date.parse('2026-07-14T10:30:00Z'),
+  });
 });

@@ -19,7 +19,8 @@ const DIGIT = `[\\d${Object.keys(DIGITS).join('')}]`;
 const DATES = new RegExp(`(?=(${DIGIT}{7})[^\\d](${DIGIT}{7}))`, 'g');
 const FILLER = /[<«]/;
 const FILLERS = /[a-z]{2}[<«k]*[<«]{2}[<«k]*[a-z<«]|[<«]{4}/;
-const SHORTEST_LINE = 26;
+// A line has 30 characters or more, but OCR drops fillers.
+const SHORTEST_LINE = 18;
 const LAST_YEAR = 69;
 
 const linesOfZone = (document: string): string[] =>

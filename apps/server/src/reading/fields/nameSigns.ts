@@ -34,10 +34,17 @@ const BLOCK_LINES = 4;
 const LETTERHEAD_ROWS = 8;
 const LETTERHEAD_DEPTH = 0.12;
 const UNDER_THE_TOP = 0.85;
+const SHORT_WORD = 5;
+// In font sizes.
+const LABEL_REACH = 12;
 const LEGIBLE = 0.6;
 const LOGO = 1.25;
 
+const labelOf = ({ folded }: Cell): string => folded.replace(/ ?[:;].*/, '');
+const streetOf = ({ folded }: Cell): string => folded.split(/\W+/).slice(0, 3).join(' ');
 const isAddress = ({ folded }: Cell): boolean => STREET.test(folded) || POSTCODE.test(folded);
+
+const isWhereabouts = (cell: Cell): boolean => isAddress(cell) || /\w@\w/.test(cell.folded);
 
 /** The last line of an address, unlike a name with its whole address on one line. */
 const isTown = ({ folded, before }: Cell): boolean =>
@@ -61,7 +68,7 @@ function namesAfter(label: Cell): string[] {
   const rest = label.text.replace(/^[^:]*:?/, '').trim();
   const { after } = label;
   const isBeside =
-    !rest && after && after.left - label.right < 12 * label.size && nameIn(after.text);
+    !rest && after && after.left - label.right < LABEL_REACH * label.size && nameIn(after.text);
   const beside =
     isBeside && (label.text.endsWith(':') || !label.below) ? [after, ...blockUnder(after)] : [];
   const texts = [beside, blockUnder(label)].flatMap((block) => {
@@ -72,9 +79,9 @@ function namesAfter(label: Cell): string[] {
 }
 
 function* labelled(cell: Cell, isPayslip: boolean): Generator<Sighting> {
-  const label = cell.folded.replace(/ ?[:;].*/, '');
-  // A short word is a label only with its colon.
-  if (label.length < 4 && label === cell.folded && label !== 'to') return;
+  const label = labelOf(cell);
+  // A short word is a label only with its colon, or over an address.
+  if (label.length < SHORT_WORD && label === cell.folded && !blockUnder(cell).some(isWhereabouts)) return;
   if ((isPayslip ? EMPLOYER : SELLER).test(label)) yield [namesAfter(cell)[0], 'seller'];
   if (PAYEE.test(label) && !isPayslip)
     yield [namesAfter(cell).find((name) => !BANKS.test(name)), 'payee'];
@@ -115,6 +122,12 @@ function nameOverTwoLines(cell: Cell): string | undefined {
 }
 
 function* byPlace(cells: Cell[]): Generator<Sighting> {
+  const buyerStreets = new Set(
+    cells
+      .filter((cell) => labelOf(cell).length >= SHORT_WORD && BUYER.test(labelOf(cell)))
+      .flatMap((label) => blockUnder(label).find(({ folded }) => STREET.test(folded)) ?? [])
+      .map(streetOf)
+  );
   let rank = 0;
   for (const cell of cells.filter(({ page, confidence }) => page === 1 && confidence > LEGIBLE)) {
     const name = nameOverTwoLines(cell) ?? nameIn(cell.text);
@@ -126,11 +139,9 @@ function* byPlace(cells: Cell[]): Generator<Sighting> {
       yield [name, 'letterhead', (cell.row === 0 ? 1 : UNDER_THE_TOP) / ++rank];
       yield [name, 'large', Math.min(Math.max(cell.prominence - 1, 0) * 2, 1)];
     }
-    const lines = block.findIndex(isAddress);
-    if (isAddress(cell) || (lines >= 0 && lines < 2)) {
-      yield [name, 'address'];
-      if ([cell, ...block].some(({ folded }) => CONTACT.test(folded))) yield [name, 'contact'];
-    }
+    const address = [cell, ...block.slice(0, 2)].find(isAddress);
+    if (address) yield [name, buyerStreets.has(streetOf(address)) ? 'buyer' : 'address'];
+    if ([cell, ...(address ? block : [])].some(({ folded }) => CONTACT.test(folded))) yield [name, 'contact'];
   }
 }
 

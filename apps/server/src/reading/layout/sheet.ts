@@ -20,3 +20,8 @@ export interface Sheet {
   /** The share of the page that its largest picture covers. */
   pictured?: number;
 }
+
+// A receipt scanned onto a whole page covers little of it.
+const MUCH_OF_A_PAGE = 0.15;
+
+export const hasLargePicture = ({ pictured = 0 }: Sheet): boolean => pictured > MUCH_OF_A_PAGE;

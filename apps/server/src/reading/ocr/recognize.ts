@@ -10,17 +10,21 @@ import type { Sheet } from '../layout/sheet';
 const MOST_LETTERS_READ_TWICE = 900;
 const SURE = 70;
 const NOISE = 15;
+// Tesseract doubts whatever is not in its dictionary, such as figures and a passport's lines.
+const NO_WORD = /\d\d|<</;
 const POINTS_PER_PIXEL = 7 / LETTER_PIXELS;
 // Most pages come upright: another way must read clearly better.
 const UPRIGHT_BIAS = 1.5;
 const LEGIBLE_CHARACTERS = 12;
+// Not one letter three times, which is how a pattern or a column reads.
+const THREE_LETTERS = /(\w)(?!\1)\w\w/;
 
 const turned = (grey: Grey, degrees: number): Promise<Grey> =>
   greyOf(pictureOf(grey).rotate(degrees));
 
 async function legibility(sample: Grey, degrees: number): Promise<number> {
   const words = await wordsOf(await turned(sample, degrees), 'rows');
-  const sure = words.filter(({ text, confidence }) => confidence > SURE && /\w{3}/.test(text));
+  const sure = words.filter(({ text, confidence }) => confidence > SURE && THREE_LETTERS.test(text));
   return addUp(sure.map(({ text }) => text.length));
 }
 
@@ -85,7 +89,7 @@ export async function recognize(picture: Sharp): Promise<Sheet> {
       ? await readInHalves(page, degrees ? Math.round(page.height / 2) : level.middle)
       : await readTwice(page);
   const runs = words
-    .filter(({ confidence, text }) => confidence > NOISE || /\d\d/.test(text))
+    .filter(({ confidence, text }) => confidence > NOISE || NO_WORD.test(text))
     .map(({ text, confidence, x, y, width, size }) => ({
       text,
       x: x * POINTS_PER_PIXEL,

@@ -26,3 +26,8 @@ export function sheetOf(pdf: mupdf.PDFDocument, index: number): Sheet {
     };
   });
 }
+
+/** Much faster than a sheet, and enough for search. */
+export function plainTextOf(pdf: mupdf.PDFDocument, index: number): string {
+  return freeing(pdf.loadPage(index), (page) => freeing(page.toStructuredText(''), (text) => text.asText()));
+}

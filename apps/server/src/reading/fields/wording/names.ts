@@ -8,19 +8,20 @@ export const FORMS = LEGAL_FORMS.map((form) => [...form].join('\\.?')).join('|')
 export const SELLER = whole(
   'de|vendeur|vendu par|emetteur|emis par|expediteur|fournisseur|prestataire|bailleur|assureur',
   'seller|sold by|vendor|merchant|(?:bill(?:ed)? |invoice |receipt )?from|(?:bill )?issued by|billed by|.*provided by|service provider',
+  "(?:[a-z] )?(?:employer|payer|.*lender)'s name.*",
   'verkaufer|lieferant|rechnungsersteller'
 );
 export const EMPLOYER = whole(
   "employeur|entreprise|societe|etablissement|raison sociale|(?:employer|company)(?:'s)?(?: name)?"
 );
 export const PAYEE = whole(
-  '(?:please )?(?:remit|send|mail|make)(?: all| your)?(?: payments?| checks?| cheques?)?(?: payable)? to|pay(?:able)? to|payee',
+  '(?:please )?(?:remit|send|mail|make)(?: all| your)?(?: payments?| checks?| cheques?)?(?: payable)? to|pay(?:able)? to|payee|to remit payment.*',
   '(?:payment|remittance|remit)(?: mailing)? address|(?:or )?write (?:to )?us at|pour toute correspondance|beneficiaire'
 );
 export const BUYER = whole(
   '(?:bill(?:ed)?|ship(?:ped)?|sold|invoiced?|deliver(?:ed)?|issued|quoted?|service(?: provided| delivered)?) ?-?to(?: address)?|to|for|attn|attention',
   '(?:service|bill|prepared) for|(?:billing|shipping|delivery|service|mailing|supply|property) (?:address|location|information)',
-  '(?:customer|client|account|guest|patient|member|employee|buyer)(?: name| information| details)|client|customer|buyer|recipient|employee|patient',
+  '(?:customer|client|account|guest|patient|member|employee|buyer)(?: name| information| details| facility| address)|client|customer|buyer|recipient|employee|patient',
   '(?:named )?insured(?:\\(s\\))?|policyholder|property owner|(?:your )?(?:agent|agency)|your (?:electric |gas )?supplier(?: is| information)?',
   'a|pour|acheteur|destinataire|titulaire(?: du contrat)?|locataire|salarie|employe|assure|facturee?r? a|adressee? a|livree? a|nom du client',
   'adresse de (?:facturation|livraison)|lieu de consommation|kaufer.*|kunde'
@@ -34,7 +35,7 @@ export const CIVILITY =
 export const SENTENCES = {
   seller: /(?:(?:receipt|invoice|bill) from|vendu par|sold by|issued by)\s*:?\s+(.+)/i,
   payee:
-    /(?:payable to|(?:remit|send|mail|make) payments? to|remit to|[àa] l['’]ordre d[e'’]|in favou?r of)\s*:?\s*(.+)/i,
+    /(?:payable to|(?:remit|send|mail|make) payments? to|remit to|[àa] l['’]ordre d[e'’]|in favou?r of|to the account of)\s*:?\s*(.+)/i,
   thanked:
     /(?:thanks?(?: you)? for (?:choosing|shopping(?: at| with)?|dining (?:at|with)|visiting|using|being an?|(?:insuring|staying|riding|flying) with)|welcome to|bienvenue (?:chez|[àa])|merci d['’]avoir choisi|underwritten by)\s*:?\s+(.+)/i,
   copyright: /(?:©|copyright)(?:\s|©|\d{4}|[-,]|by\b)*(.+)/i,
@@ -59,7 +60,7 @@ export const TRADES = anyOf(
 
 /** A name has none of these. */
 export const NOT_A_NAME = anyOf(
-  'page|date|total|subtotal|client|customer|numero|number|no|n°|ref|reference|tel|phone|fax|e-?mail|tva|vat|iban|bic|siret|siren|rcs|au capital',
+  'page|date|total|subtotal|client|customer|numero|number|no|n°|ref|reference|tel|ph|(?:tele)?phone|cell|toll|fax|e-?mail|tva|vat|gst|hst|abn|iban|bic|siret|siren|rcs|au capital',
   'cedex|p\\.? ?o\\.? box|bonjour|hello|hi|merci|thanks?|welcome|bienvenue|please|veuillez|questions?|important|due|amount|balance|montant',
   'votre|vos|vous|nous|your|you|we|us|our|this|is|are|will|original|duplicata|copy|paid|payee?|payments?|paiement|description|designation',
   'details?|informations?|summary|account|statement|period|periode|eur|usd|gbp|address|adresse|charges?|usage|order|commande|qty|quantity',
