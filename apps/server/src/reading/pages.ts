@@ -25,7 +25,8 @@ const SCAN_PIXELS = 2400;
 const FEWEST_WORDS = 20;
 const PRICE = /\d[.,]\d\d(?![.\d])/;
 
-const wordsOn = ({ runs }: Sheet): string[] => runs.flatMap(({ text }) => text.match(/\p{L}{2,}|\d+/gu) ?? []);
+const wordsOn = ({ runs }: Sheet): string[] =>
+  runs.flatMap(({ text }) => text.match(/\p{L}{2,}|\d+/gu) ?? []);
 
 /** Whether a page has its words in a picture, as outlines, or in a font with no table of its characters. */
 function needsScanning(sheet: Sheet): boolean {

@@ -73,15 +73,27 @@ test.each(['<x:Cross', facturX('380', 'n/a')])(
   }
 );
 
-const declared = (encoding: string, xml: string) => `<?xml version="1.0" encoding="${encoding}"?>${xml}`;
+const declared = (encoding: string, xml: string) =>
+  `<?xml version="1.0" encoding="${encoding}"?>${xml}`;
 const wide = Buffer.from(`\ufeff${declared('UTF-16', ubl.replace(SELLER, 'Cœur'))}`, 'utf16le');
 
 test.each([
   ['UBL in UTF-16', wide],
   ['UBL in big-endian UTF-16', Buffer.from(wide).swap16()],
-  ['CII in ISO-8859-15', Buffer.from(declared('ISO-8859-15', facturX('380', '19.90').replace(SELLER, 'C\xbdur')), 'latin1')],
+  [
+    'CII in ISO-8859-15',
+    Buffer.from(
+      declared('ISO-8859-15', facturX('380', '19.90').replace(SELLER, 'C\xbdur')),
+      'latin1'
+    ),
+  ],
 ])('%s, with no PDF, gives its fields and a page to read', async (_, bytes) => {
   const { fields, text } = await read({ bytes });
-  expect(fields).toMatchObject({ type: 'invoice', issuer: 'Cœur', amountCents: 1990, issuedOn: '2026-03-04' });
+  expect(fields).toMatchObject({
+    type: 'invoice',
+    issuer: 'Cœur',
+    amountCents: 1990,
+    issuedOn: '2026-03-04',
+  });
   expect(text).toMatch(/Cœur[^]*19\.90 EUR/);
 });

@@ -96,13 +96,20 @@ describe.skipIf(!existsSync(SAMPLES))(`the sample invoices (skipped without ${SA
 });
 
 test('a mail backs up a page that is unclear, unless it was passed on', async () => {
-  const mail = { senderName: 'Quill Billing', senderAddress: 'no-reply@quill.example', sentOn: '2026-03-05' };
+  const mail = {
+    senderName: 'Quill Billing',
+    senderAddress: 'no-reply@quill.example',
+    sentOn: '2026-03-05',
+  };
   const fieldsOf = async (text: string, subject = '') =>
     (await readBytes({ bytes: await drawPdf(text), hints: { ...mail, subject } })).fields;
   const bare = '# Invoice\nTotal | $10.00';
   expect(await fieldsOf(bare)).toMatchObject({ issuer: 'Quill', issuedOn: '2026-03-05' });
   expect(await fieldsOf(bare, 'Fwd: this')).toMatchObject({ issuer: null, issuedOn: null });
-  expect(await fieldsOf(`${bare}\nDate: 03/04/2026\nSold by: Fern Ltd`)).toMatchObject({ issuer: 'Fern Ltd', issuedOn: '2026-03-04' });
+  expect(await fieldsOf(`${bare}\nDate: 03/04/2026\nSold by: Fern Ltd`)).toMatchObject({
+    issuer: 'Fern Ltd',
+    issuedOn: '2026-03-04',
+  });
 });
 
 test.each([

@@ -64,7 +64,9 @@ test('a damaged, huge or unknown picture is refused', async () => {
 });
 
 test('a HEIC photo comes upright, with its date', async () => {
-  expect(await shown(readFileSync(new URL('../fixtures/sideways.heic', import.meta.url)))).toMatchObject({
+  expect(
+    await shown(readFileSync(new URL('../fixtures/sideways.heic', import.meta.url)))
+  ).toMatchObject({
     width: 64,
     height: 128,
     takenAt: Date.parse('2026-07-14T10:30:00Z'),

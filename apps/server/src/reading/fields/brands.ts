@@ -4,12 +4,15 @@ import { keyOf } from './names';
 import { WELL_KNOWN, WELL_KNOWN_WORDS } from './wording/issuers';
 import { THIRD_PARTIES } from './wording/names';
 import { isWebmail } from '../basics/sender';
+import { anyOf } from '../basics/text';
 
 const HOST =
-  /(?<![\w.-])(?:www\.[a-z\d.-]+\.[a-z]{2,}|(?:[a-z\d-]+\.)+(?:com|net|org|gov|edu|coop|biz|io|co|us|fr|eu|ca|uk|au|nz|de|nl|be|ch|example))(?![\w@-]|\.\w)/g;
+  /(?<![\w.-])(?:(?:www\.|(?<=\w@|\/\/))[a-z\d.-]+\.[a-z]{2,}|(?:[a-z\d-]+\.)+(?:com|net|org|gov|edu|coop|biz|io|co|us|fr|eu|ca|uk|au|nz|de|nl|be|ch|example))(?![\w@-]|\.\w)/g;
 // At these, an address is a subscriber's.
 const PROVIDERS =
   /^(?:orange|free|sfr|neuf|bbox|laposte|comcast|verizon|att|sbcglobal|cox)\.(?:fr|net)$/;
+const AFFIXES =
+  /^(?:my|our|the|get|try|pay)-?(?=.{4})|(?<=.{4})-?(?:inc|llc|usa|hq|app|online|group|corp)$/g;
 const LONGEST_NAME = 7;
 
 const byKey = (entries: string[]): Map<string, string> =>
@@ -47,7 +50,11 @@ export function sitesIn(document: string): string[] {
         !isWebmail(host) && !(document[index - 1] === '@' && PROVIDERS.test(host))
     )
     .flatMap(([host]) => getDomainWithoutSuffix(host) ?? [])
-    .filter((site) => site.length > 2 && !THIRD_PARTIES.test(keyOf(site)));
+    .filter((site) => site.length > 1 && !THIRD_PARTIES.test(keyOf(site)))
+    .map((site) => {
+      const bare = site.replace(AFFIXES, '');
+      return anyOf(bare).test(document) && !brandOf(keyOf(site)) ? bare : site;
+    });
 }
 
 /** How the pages write the name of a site, outside addresses: "Duke Energy". */

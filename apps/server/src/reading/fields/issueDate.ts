@@ -1,7 +1,7 @@
 import { dateOrderOf, datesIn, type DateOrder, type WrittenDate } from './dates';
 import { headsItems, withHalves, withLineAbove } from './labels';
 import { heaviest, weigh, type Weighed } from './weighing';
-import { DATE_LABELS, RANGE_LINK, TIME, WEEKDAY } from './wording/dates';
+import { DATE_LABELS, RANGE_LINK, REFERENCES, TIME, WEEKDAY } from './wording/dates';
 import { walk, type Cell, type Layout } from '../layout/layout';
 
 type Label = keyof typeof DATE_LABELS | 'none' | 'unknown';
@@ -16,6 +16,7 @@ const LABEL_WEIGHTS: Record<Label, number> = {
   paid: 4.5,
   ordered: 4.4,
   printed: 3.5,
+  balance: 3,
   departure: 3,
   none: 1.5,
   someDate: 1,
@@ -30,7 +31,14 @@ const EXCEPTIONS: Record<string, Partial<typeof LABEL_WEIGHTS>> = {
   insurance: { effective: 2, none: 2.5 },
   creditNote: { ofInvoice: -10 },
 };
-const WEIGHTS = { onFirstPage: 1, height: 1, withTime: 2.5, repeated: 0.3, elsewhereAnother: -1.5 };
+const WEIGHTS = {
+  onFirstPage: 1,
+  onLaterPage: -1,
+  height: 1,
+  withTime: 2.5,
+  repeated: 0.3,
+  elsewhereAnother: -1.5,
+};
 const ENOUGH = 2.5;
 const MOST_REPEATS = 3;
 const LABEL_CHARACTERS = 28;
@@ -41,7 +49,7 @@ function tidy(label: string): string {
     .replace(WEEKDAY, '')
     .replace(/\(.*?\)/g, '')
     .replace(/\s+/g, ' ')
-    .replace(/^[^a-z\d]+|[^a-z\d]+$/g, '');
+    .replace(/^[^a-z\d]+|(?: is)?[^a-z\d]+$/g, '');
 }
 
 function labelIn(text: string | undefined): Label | undefined {
@@ -54,10 +62,16 @@ function labelIn(text: string | undefined): Label | undefined {
   return labels.includes('issued') ? 'issued' : LABELS.find((label) => labels.includes(label));
 }
 
+const headsTable = (cell: Cell): boolean =>
+  headsItems(cell) ||
+  (cell.folded === 'date' &&
+    cell.line.length > 3 &&
+    !cell.line.some(({ folded }) => REFERENCES.test(folded)));
+
 /** The label of a date that stands alone in its cell: on its left, or above. */
 function labelAround(cell: Cell, beside: Cell | undefined): Label {
   const { above } = cell;
-  const isColumn = above && (headsItems(above) || datesIn(above.folded).length > 0);
+  const isColumn = above && (headsTable(above) || datesIn(above.folded).length > 0);
   const overhead = above && !isColumn ? [labelIn(above.folded), labelIn(withLineAbove(above))] : [];
   const [own, joined] = overhead;
   const fromAbove = own === 'plain' && joined !== 'someDate' ? (joined ?? own) : own;
@@ -111,6 +125,7 @@ export function readIssueDate({ cells, text }: Layout, genre = '', sentOn?: stri
     const same = found.filter((other) => other.date === date);
     const place = weigh(WEIGHTS, {
       onFirstPage: cell.page === 1,
+      onLaterPage: cell.page > 1,
       height: 1 - cell.depth,
       withTime:
         weights[label] <= LABEL_WEIGHTS.none && cell.line.some(({ folded }) => TIME.test(folded)),

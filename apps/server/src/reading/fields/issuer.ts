@@ -22,14 +22,16 @@ const WEIGHTS = {
   large: 1.5,
   address: 1,
   contact: 1.5,
-  legalForm: 1,
+  legalForm: 1.6,
   trade: 1,
   repeated: 2,
-  onlyMail: -1,
-  onlyASite: -2.2,
+  onlyMail: -1.9,
+  onlyASite: -1.2,
   buyer: -7,
 };
 const ENOUGH = 2.5;
+const SURE = 6;
+const PRICE = /\d[.,]\d\d\W*$/;
 const MANY_MENTIONS = 8;
 
 type Signs = Partial<Record<keyof typeof WEIGHTS, number>>;
@@ -60,8 +62,12 @@ function candidatesIn(
   for (const [name, sign, strength] of sightingsIn(layout, isPayslip)) note(name, sign, strength);
   const lines = [...layout.cells.map(({ text }) => text), ...layout.margins];
   const printed = lines.join('\n');
+  // A brand beside a price is that of something bought.
+  const unpriced = layout.cells
+    .filter(({ line }) => !line.some(({ text }) => PRICE.test(text)))
+    .map(({ text }) => text);
   // A payslip names its bank, its insurers and the tax office, and none of them issued it.
-  if (!isPayslip) for (const brand of lines.flatMap(brandsIn)) note(brand, 'wellKnown');
+  if (!isPayslip) for (const brand of unpriced.flatMap(brandsIn)) note(brand, 'wellKnown');
   for (const site of new Set(sites)) {
     const brand = brandOf(keyOf(site));
     const spelt = spellingOf(site, printed);
@@ -93,7 +99,11 @@ function isSiteOf({ words }: Candidate, site: string): boolean {
 const areKin = (a: Candidate, b: Candidate): boolean =>
   a.words.every((word, index) => index >= b.words.length || word === b.words[index]);
 
-export function readIssuer(layout: Layout, hints: Hints, isPayslip: boolean): string | null {
+export function readIssuer(
+  layout: Layout,
+  hints: Hints,
+  isPayslip: boolean
+): { issuer: string | null; isIssuerSure: boolean } {
   const sites = sitesIn(layout.text);
   const candidates = candidatesIn(layout, hints, sites, isPayslip);
   const document = ` ${wordsOf(layout.text).join(' ')} `;
@@ -114,11 +124,14 @@ export function readIssuer(layout: Layout, hints: Hints, isPayslip: boolean): st
     for (const { signs } of candidates.filter((other) => areKin(candidate, other)))
       for (const [sign, strength] of Object.entries(signs) as [keyof Signs, number][])
         shared[sign] = Math.max(shared[sign] ?? 0, strength);
-    const { buyer, onlyASite } = candidate.signs;
+    const { onlyASite, site, onlyMail } = candidate.signs;
+    // The buyer's name comes back in its mail address, but only the issuer gives its web site.
+    const { buyer } = site && !onlyMail ? candidate.signs : shared;
     // The firm is chosen by all its names together, and its name by that name's own signs.
     const weight =
       0.9 * weigh(WEIGHTS, { ...shared, buyer, onlyASite }) + 0.1 * weigh(WEIGHTS, candidate.signs);
     return { value: candidate.usual, weight };
   });
-  return heaviest(weighed, { enough: ENOUGH }) ?? null;
+  const issuer = heaviest(weighed, { enough: ENOUGH }) ?? null;
+  return { issuer, isIssuerSure: weighed.some(({ weight }) => weight >= SURE) };
 }

@@ -41,7 +41,9 @@ export class Ledger {
     const received = this.of('received', 'paid');
     const isPaidOff =
       received.includes(previous.size) ||
-      this.mentions(previous.size).some(({ isNegative }) => isNegative !== previous.isNegative);
+      this.mentions(previous.size).some(
+        ({ isNegative, cell }) => isNegative !== previous.isNegative || cell === previous.cell.below
+      );
     return isPaidOff ? 0 : Math.abs(previous.size - addUp(received));
   }
 

@@ -40,7 +40,7 @@ const LABEL_REACH = 12;
 const LEGIBLE = 0.6;
 const LOGO = 1.25;
 
-const labelOf = ({ folded }: Cell): string => folded.replace(/ ?[:;].*/, '');
+const labelOf = ({ folded }: Cell): string => folded.replace(/[ .]*[:;].*/, '');
 const streetOf = ({ folded }: Cell): string => folded.split(/\W+/).slice(0, 3).join(' ');
 const isAddress = ({ folded }: Cell): boolean => STREET.test(folded) || POSTCODE.test(folded);
 
@@ -63,14 +63,17 @@ function blockUnder(cell: Cell): Cell[] {
   return end < 0 ? block : block.slice(0, end);
 }
 
+function blockBeside({ text, after, right, size }: Cell): Cell[] {
+  const reach = (text.endsWith(':') ? LABEL_REACH : LABEL_REACH / 2) * size;
+  return after && after.left - right < reach && nameIn(after.text)
+    ? [after, ...blockUnder(after)]
+    : [];
+}
+
 /** What a label such as "Bill to" introduces: the rest of its line, or the lines under it, up to the address. */
 function namesAfter(label: Cell): string[] {
   const rest = label.text.replace(/^[^:]*:?/, '').trim();
-  const { after } = label;
-  const isBeside =
-    !rest && after && after.left - label.right < LABEL_REACH * label.size && nameIn(after.text);
-  const beside =
-    isBeside && (label.text.endsWith(':') || !label.below) ? [after, ...blockUnder(after)] : [];
+  const beside = rest ? [] : blockBeside(label);
   const texts = [beside, blockUnder(label)].flatMap((block) => {
     const end = block.findIndex(isAddress);
     return block.slice(0, end < 0 ? 2 : end + 1).map(({ text }) => text);
@@ -81,7 +84,12 @@ function namesAfter(label: Cell): string[] {
 function* labelled(cell: Cell, isPayslip: boolean): Generator<Sighting> {
   const label = labelOf(cell);
   // A short word is a label only with its colon, or over an address.
-  if (label.length < SHORT_WORD && label === cell.folded && !blockUnder(cell).some(isWhereabouts)) return;
+  if (
+    label.length < SHORT_WORD &&
+    label === cell.folded &&
+    ![...blockUnder(cell), ...blockBeside(cell)].some(isWhereabouts)
+  )
+    return;
   if ((isPayslip ? EMPLOYER : SELLER).test(label)) yield [namesAfter(cell)[0], 'seller'];
   if (PAYEE.test(label) && !isPayslip)
     yield [namesAfter(cell).find((name) => !BANKS.test(name)), 'payee'];
@@ -141,7 +149,8 @@ function* byPlace(cells: Cell[]): Generator<Sighting> {
     }
     const address = [cell, ...block.slice(0, 2)].find(isAddress);
     if (address) yield [name, buyerStreets.has(streetOf(address)) ? 'buyer' : 'address'];
-    if ([cell, ...(address ? block : [])].some(({ folded }) => CONTACT.test(folded))) yield [name, 'contact'];
+    if ([cell, ...(address ? block : [])].some(({ folded }) => CONTACT.test(folded)))
+      yield [name, 'contact'];
   }
 }
 

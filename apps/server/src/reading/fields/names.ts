@@ -7,7 +7,7 @@ import { LEGAL_FORMS } from '../basics/legalForms';
 import { fold } from '../basics/text';
 
 const AFTER_THE_NAME = new RegExp(
-  `(?:,(?! ?(?:${FORMS})\\b)| [|•·–—-] | ?[(#]| P\\.? ?O\\.? Box| \\d{3}).*`,
+  `(?:,(?! ?(?:${FORMS})\\b)| [|•·–—-] | [(#]|#| P\\.? ?O\\.? Box| \\d{3}).*`,
   'i'
 );
 const NOT_PART_OF_IT =
@@ -19,7 +19,7 @@ const CAPITALISED = new RegExp(
 const SENTENCE_GOES_ON =
   /(?<=\p{L}{4})\.(?: .*|$)| (?:AND (?:MAIL|SEND|RETURN)|FOR|AT|IN|OR|TO|ON|ALL RIGHTS|All [Rr]ights|All$)\b.*/u;
 const UNTELLING = new Set([...LEGAL_FORMS, 'the', 'company', 'and', 'et', 'com', 'mon']);
-const PLAIN_WORD = /(?<!\S)\p{Ll}{4,}/gu;
+const PLAIN_WORD = /(?<!\S)(?!(?:de|du|des|la|le|les|et|en|au|aux|of|and|for|the) )\p{Ll}{2,}/gu;
 const DAY_OR_MONTH = new RegExp(`\\d\\W\\d\\d?\\W\\d|\\d\\W?${MONTH}|${MONTH}(?:\\W*\\d|$)`);
 const SITE = /\.(?:com|net|org|gov|fr)(?:$|\/)/;
 const MOST_WORDS = 8;
@@ -38,9 +38,9 @@ export const keyOf = (name: string): string => wordsOf(name).join('');
 function isName(text: string): boolean {
   const folded = fold(text);
   return (
-    /^[\p{L}\d][\p{L}\d&'’.,!+/ -]{1,69}$/u.test(text) &&
+    /^[\p{L}\d][\p{L}\d&'’.,!+/() -]{1,69}$/u.test(text) &&
     /[a-z]&?[a-z]/.test(folded.replace(COMMON_WORDS, ' ')) &&
-    !/\d{3}|^\d+,? /.test(folded) &&
+    !/\d{3}|^\d+(?:,|st|nd|rd|th)? |\(s\)/.test(folded) &&
     (/\p{Lu}/u.test(text) || /^\S{4,}$/.test(text)) &&
     (text.match(PLAIN_WORD) ?? []).length <= MOST_PLAIN_WORDS &&
     folded.split(' ').length <= MOST_WORDS &&

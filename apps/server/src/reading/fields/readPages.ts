@@ -12,6 +12,10 @@ import { NO_FIELDS, type Hints, type Reading } from '../basics/reading';
 import { layoutOf, type Layout } from '../layout/layout';
 import type { Sheet } from '../layout/sheet';
 
+export interface PageReading extends Pick<Reading, 'kind' | 'fields'> {
+  isIssuerSure?: boolean;
+}
+
 const FORWARDED = /^\s*(?:fwd?|tr|wg)\s*:/i;
 
 function totalOf(
@@ -26,7 +30,7 @@ function totalOf(
 }
 
 /** Reads a document as a person would, by what its pages say and where. */
-export function readPages(sheets: Sheet[], given: Hints): Pick<Reading, 'kind' | 'fields'> {
+export function readPages(sheets: Sheet[], given: Hints): PageReading {
   // Whoever passes a document on did not issue it.
   const hints = FORWARDED.test(given.subject ?? '') ? { fileName: given.fileName } : given;
   const layout = layoutOf(sheets);
@@ -37,14 +41,16 @@ export function readPages(sheets: Sheet[], given: Hints): Pick<Reading, 'kind' |
     return { kind: 'document', fields: { ...NO_FIELDS, type: 'identity', expiresOn } };
   const total = totalOf(layout, genre, asBill);
   const credits = genre === 'invoice' && isCreditNote(layout);
+  const { issuer, isIssuerSure } = readIssuer(layout, hints, genre === 'payslip');
   return {
+    isIssuerSure,
     kind: genre === 'boilerplate' ? genre : 'document',
     fields: {
       ...NO_FIELDS,
       ...total,
       ...(total && credits && { amountCents: -Math.abs(total.amountCents) }),
       type: PaperType.safeParse(genre).data ?? 'other',
-      issuer: readIssuer(layout, hints, genre === 'payslip'),
+      issuer,
       issuedOn:
         readIssueDate(layout, credits ? 'creditNote' : genre, hints.sentOn) ?? hints.sentOn ?? null,
     },

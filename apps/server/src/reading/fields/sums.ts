@@ -96,8 +96,9 @@ function labelsOf(
   const verb = /^(?: [a-z]{3})? (?:was |is )?(due|paid)\b/.exec(tail)?.[1];
   const own = hasWords(lead) ? [`${lead} ${suffix}`, lead] : [];
   if (verb) return [...own, `amount ${verb}`];
-  if (wordingOf(lead).length > STRAY_LETTERS || wordingOf(tail).length > 2 * STRAY_LETTERS)
-    return own;
+  if (wordingOf(lead).length > STRAY_LETTERS) return own;
+  // A label after its figure is set off by a dash, unlike the rest of a sentence.
+  if (wordingOf(tail).length > 2 * STRAY_LETTERS) return tail.startsWith(' - ') ? [tail] : own;
   const beside =
     walk(cell, 'before', LONGEST_ROW).find(({ folded }) => /[a-z]{2}/.test(wordingOf(folded))) ??
     labelOnLineBefore(cell, previous);

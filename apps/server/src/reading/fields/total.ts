@@ -61,6 +61,12 @@ function signsOf(size: number, ledger: Ledger, document: string): Signs<typeof W
   const onFirstPage = mentions.some(({ cell }) => cell.page <= (summary?.cell.page ?? 1));
   const { carried, withTax } = ledger;
   const isOnlyDue = has('due') && !OWN_TOTALS.some(has);
+  const isUntaxed =
+    ledger.of('tax').length === 0 &&
+    (NO_TAX.test(document) ||
+      (totals.length === 0 &&
+        mentions.length > 1 &&
+        ledger.mentions(0).some(({ role }) => role === 'tax')));
   const netPlusTax = withTax.includes(size);
   const addsUp = mentions.some((sum) => sum.role && ledger.addendsOf(sum).length > 0);
   return {
@@ -70,7 +76,7 @@ function signsOf(size: number, ledger: Ledger, document: string): Signs<typeof W
     total: has('total'),
     paid: has('paid'),
     someTotal: has('someTotal'),
-    netWithNoTax: has('net') && ledger.of('tax').length === 0 && NO_TAX.test(document),
+    netWithNoTax: has('net') && isUntaxed,
     dueLessCarried: carried > 0 && ledger.of('due').includes(size + carried),
     netPlusTax,
     addsUp,

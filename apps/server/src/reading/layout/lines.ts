@@ -74,7 +74,7 @@ function phraseOf(chain: Run[]): Phrase {
 
 /** OCR makes short, doubtful words out of grain, creases and the emblem of a logo. */
 const isSpeck = ({ text, confidence = 1 }: Run): boolean =>
-  confidence < SURE && /^[^\d\p{Sc}<]{1,2}$/u.test(text);
+  confidence < SURE && /^[^\d\p{Sc}<&]{1,2}$/u.test(text);
 
 function isLegible({ text, confidence }: Phrase): boolean {
   if (confidence === 1) return text !== '';

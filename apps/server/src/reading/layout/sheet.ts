@@ -25,3 +25,7 @@ export interface Sheet {
 const MUCH_OF_A_PAGE = 0.15;
 
 export const hasLargePicture = ({ pictured = 0 }: Sheet): boolean => pictured > MUCH_OF_A_PAGE;
+
+export function scaled(run: Run, by: number): Run {
+  return { ...run, x: run.x * by, y: run.y * by, width: run.width * by, size: run.size * by };
+}

@@ -4,7 +4,7 @@ import { wordsOf, type Word } from './engine';
 import { greyOf, pictureOf, type Grey } from './grey';
 import { LETTER_PIXELS, straighten } from './straighten';
 import { addUp } from '../basics/numbers';
-import type { Sheet } from '../layout/sheet';
+import { scaled, type Sheet } from '../layout/sheet';
 
 // A dense page would take too long to read twice.
 const MOST_LETTERS_READ_TWICE = 900;
@@ -24,7 +24,9 @@ const turned = (grey: Grey, degrees: number): Promise<Grey> =>
 
 async function legibility(sample: Grey, degrees: number): Promise<number> {
   const words = await wordsOf(await turned(sample, degrees), 'rows');
-  const sure = words.filter(({ text, confidence }) => confidence > SURE && THREE_LETTERS.test(text));
+  const sure = words.filter(
+    ({ text, confidence }) => confidence > SURE && THREE_LETTERS.test(text)
+  );
   return addUp(sure.map(({ text }) => text.length));
 }
 
@@ -90,14 +92,7 @@ export async function recognize(picture: Sharp): Promise<Sheet> {
       : await readTwice(page);
   const runs = words
     .filter(({ confidence, text }) => confidence > NOISE || NO_WORD.test(text))
-    .map(({ text, confidence, x, y, width, size }) => ({
-      text,
-      x: x * POINTS_PER_PIXEL,
-      y: y * POINTS_PER_PIXEL,
-      width: width * POINTS_PER_PIXEL,
-      size: size * POINTS_PER_PIXEL,
-      confidence: confidence / 100,
-    }));
+    .map((word) => ({ ...scaled(word, POINTS_PER_PIXEL), confidence: word.confidence / 100 }));
   const [width, height] = [page.width * POINTS_PER_PIXEL, page.height * POINTS_PER_PIXEL];
   return { width, height, runs, sideways: [] };
 }

@@ -29,5 +29,7 @@ export function sheetOf(pdf: mupdf.PDFDocument, index: number): Sheet {
 
 /** Much faster than a sheet, and enough for search. */
 export function plainTextOf(pdf: mupdf.PDFDocument, index: number): string {
-  return freeing(pdf.loadPage(index), (page) => freeing(page.toStructuredText(''), (text) => text.asText()));
+  return freeing(pdf.loadPage(index), (page) =>
+    freeing(page.toStructuredText(''), (text) => text.asText())
+  );
 }

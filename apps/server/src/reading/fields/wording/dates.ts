@@ -9,7 +9,7 @@ export const DATE_LABELS = {
   other: anyOf(
     'prochaine?|precedente?|derniere?|origine|initiale|acompte|echeance|limite|avant|naissance|validite|valable|expir[a-z]*',
     "jusqu'au|depuis|entree|anciennete|embauche|livraison|prelev[a-z]*|engagement|loi|decret",
-    'next|previous|prior|last|original|due|by|before|after|since|until|birth|dob|hire|valid|exp|read(?:ing)?|deliver[a-z]*|arriv[a-z]*',
+    'next|previous|prior|last|original|due|by|before|after|since|until|birth|dob|hire|valid|exp|read(?:ing)?|deliver[a-z]*|liefer[a-z]*|arriv[a-z]*',
     'deducted|debited|withdrawn?|draft(?:ed)?|(?:auto|direct) ?pay|start(?:ing|s)?|begin(?:ning|s)?'
   ),
   issued: ending(
@@ -17,7 +17,7 @@ export const DATE_LABELS = {
     '(?:emise?|etablie?|editee?|facturee?|delivree?|creee?|generee?) le',
     '(?:invoice|inv|issue|issued|bill|billing|receipt|statement|document|credit note|notice|quote|quotation|estimate|mail(?:ing)?) ?date',
     'date (?:of )?(?:this )?(?:bill )?(?:issued?|invoice|notice|mailed|prepared|billed|bill|statement)',
-    '(?:issued|invoiced|billed|prepared|mailed)(?: on)?|tax (?:point|date)(?: date)?',
+    '(?:issued|invoiced|billed|prepared|mailed)(?: on)?(?: date)?|tax (?:point|date)(?: date)?',
     '(?:rechnungs|beleg|ausstellungs|factuur ?)datum|fecha de (?:la )?(?:factura|emision)|data fattura'
   ),
   ofCreditNote: ending(
@@ -44,12 +44,17 @@ export const DATE_LABELS = {
   printed: ending(
     'print(?:ed)?(?: on| date)?|created(?: on)?|generated(?: on)?|process(?:ed)?(?: on| date)|imprimee? le'
   ),
+  balance: ending('balance (?:as of|on)'),
   departure: ending('depart(?:ure)?(?: date)?|check.?out(?: date)?'),
   effective: ending("effective(?: date)?|date d'effet"),
   periodEnd: ending('period end(?:ing)?(?: date)?'),
   someDate: ending('date'),
 };
 
+/** Beside these, a column of dates is the document's own. */
+export const REFERENCES = anyOf(
+  'invoice|facture|devis|quote|estimate|receipt|numero|n°|client|customer|page|terms|echeance|due'
+);
 export const WEEKDAY = anyOf(
   '(?:lun|mar|mercre|jeu|vendre|same)di|dimanche|(?:mon|tues|wednes|thurs|fri|satur|sun)day|mon|tue|wed|thu|fri|sat|sun'
 );

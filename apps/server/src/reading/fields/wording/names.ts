@@ -7,7 +7,7 @@ export const FORMS = LEGAL_FORMS.map((form) => [...form].join('\\.?')).join('|')
 /** Labels over folded text, up to their colon. */
 export const SELLER = whole(
   'de|vendeur|vendu par|emetteur|emis par|expediteur|fournisseur|prestataire|bailleur|assureur',
-  'seller|sold by|vendor|merchant|(?:bill(?:ed)? |invoice |receipt )?from|(?:bill )?issued by|billed by|.*provided by|service provider',
+  'seller(?:/.*)?|sold by|vendor|merchant|(?:bill(?:ed)? |invoice |receipt )?from|(?:bill )?issued by|billed by|.*provided by|service provider',
   "(?:[a-z] )?(?:employer|payer|.*lender)'s name.*",
   'verkaufer|lieferant|rechnungsersteller'
 );
@@ -65,7 +65,8 @@ export const NOT_A_NAME = anyOf(
   'votre|vos|vous|nous|your|you|we|us|our|this|is|are|will|original|duplicata|copy|paid|payee?|payments?|paiement|description|designation',
   'details?|informations?|summary|account|statement|period|periode|eur|usd|gbp|address|adresse|charges?|usage|order|commande|qty|quantity',
   'policy|declarations?|notice|cashier|server|terms|conditions|sample|specimen|confidential|signature|contact|messages?|nom|name|objet',
-  'issued|filed|application|terminal|id|loi|remise|visit|call|effective|subject|purchase|from|dept|box'
+  'issued|filed|application|terminal|id|loi|remise|visit|call|effective|subject|purchase|from|dept|box',
+  'floor|flr|etage|report|contract|contrat|member|(?:bay|unit|suite|table|room) \\d+|(?:rd|ave|blvd)(?=\\.?$)'
 );
 /** Nor is it only these. */
 export const COMMON_WORDS = new RegExp(
@@ -73,6 +74,7 @@ export const COMMON_WORDS = new RegExp(
     'the|and|of|for|de|du|des|la|le|les|et|en|in|to|by|at|on|tax|sales?|new|home|online|business|residential|commercial|monthly|annual',
     'electric(?:ity|ite)?|gas|gaz|water|eau|sewer|energy|power|utility|natural|services?|supply|delivery|mobile|internet|auto|insurance|assurance',
     'company|store|hotel|restaurant|bank|banque|office|logo|dine|take|out|item|price|prix|rate|type|code|notes?|mail|web|site|meter|current',
+    'back|help|print|state|city|country|pet|owner|enrollment|london|san francisco|los angeles|chicago|las vegas|toronto|montreal',
     `united states|usa|france|canada|united kingdom|germany|paris|${STATES}`
   ).source,
   'g'

@@ -102,7 +102,7 @@ export const BILL_RULES: Rules = [
     'due',
     ending(
       `(?:a (?:payer|regler|prelever|rembourser)|(?:montant|total|solde|reste|restant|somme) due?|(?:montant|total|somme)(?: ttc)? prelevee?|prelevement|vous devez(?: payer)?)${TAXED}`,
-      `(?:(?:amount|amt|total|balance|payment|charges|net) ?(?:now )?(?:due|payable|owing|owed)(?: now| upon receipt)?|to pay|please (?:pay|remit)|pay this amount|you owe)${TAXED}`,
+      `(?:(?:amount|amt|total|balance|payment|charges|current|net) ?(?:now )?(?:due|payable|owing|owed)(?: now| upon receipt)?|to pay|please (?:pay|remit)|pay this amount|you owe)${TAXED}`,
       '(?:to|will) be (?:paid|charged|debited|drafted|deducted)|auto ?pay amount|^new balance|^due',
       'zahlbetrag|zu zahlen(?:der betrag)?|te betalen|a pagar'
     ),
@@ -112,7 +112,7 @@ export const BILL_RULES: Rules = [
     whole(
       `(?:(?:${TOTAL}) )?(?:paid|charged|received|payee?|reglee?|debite|encaisse|refunded|rembourse)${TAXED}`,
       'you paid|paid amount|vous avez paye|(?:total )?(?:payment|paiement|reglement)(?: amount)?|(?:transaction|purchase|sale) amount|.*la somme de',
-      `(?:(?:paid|payment|paiement|paye|reglement) (?:by |with |par )?)?(?:${CARDS})(?: (?:${CARDS}|payment|tender(?:ed)?|emv|sans contact|x+))*`
+      `(?:(?!gift)[a-z]+ (?:by |with |par )?)?(?:${CARDS})(?: (?:${CARDS}|payment|tender(?:ed)?|emv|sans contact|x+))*`
     ),
   ],
   [
@@ -158,6 +158,7 @@ export const INSURANCE_RULES: Rules = [
     'gross',
     whole(
       '(?:your )?total(?: (?:policy|annual|full|term|six|twelve|month|monthly|estimated|[a-z]+ policy))* premium(?: due| and fees| for (?:this|the|your) policy(?: period)?)?',
+      '(?:policy )?premium (?:and|with|including) fees',
       '(?:montant |total )?(?:de )?(?:la |votre |vos )?(?:cotisation|prime)s?(?: annuelle| totale)*(?: ttc| annuelle| totale)'
     ),
   ],
