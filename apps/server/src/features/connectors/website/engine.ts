@@ -12,7 +12,7 @@ import { RunFailure, type Run } from '../kit/connector';
 const DESKTOP = { width: 1280, height: 900 };
 
 /** What all runs on websites share. */
-export interface Engine extends Pick<Context, 'clock' | 'settings' | 'log'> {
+export interface Engine extends Pick<Context, 'clock' | 'settings' | 'log' | 'runs'> {
   browsers: Semaphore;
   takeOvers: TakeOvers;
   guardFor(entry: URL): TrafficGuard;
@@ -24,15 +24,15 @@ export interface Site {
   name?: string;
 }
 
-/** Waiting for a browser, or for the user, is not a stall. */
+/** Calls `meanwhile` now and each minute, so that a long wait is not taken for a stall. */
 export async function patiently<Result>(
   { clock }: Engine,
-  run: Run,
-  wait: Promise<Result>
+  wait: Promise<Result>,
+  meanwhile: () => void
 ): Promise<Result> {
   let cancel: () => void;
   const tick = (): void => {
-    run.progress();
+    meanwhile();
     cancel = clock.after(MINUTE, tick);
   };
   tick();
@@ -51,7 +51,13 @@ export async function openSession(
   const program = chooseProgram(engine.settings);
   if (typeof program === 'string') throw new RunFailure('noBrowser');
   if (engine.browsers.isLocked()) await run.report({ step: 'queued' });
-  const [, release] = await patiently(engine, run, engine.browsers.acquire());
+  const isFull = engine.browsers.isLocked();
+  const [, release] = await patiently(engine, engine.browsers.acquire(), () => {
+    run.progress();
+    // The page that has waited longest for a code gives way. Its answer can still go by its cookies.
+    const [oldest] = engine.runs.holders();
+    if (isFull) engine.runs.abort((claim) => claim === oldest);
+  });
   const session = new Session(release);
   run.held.value = session;
   if (run.signal.aborted) await session.close();

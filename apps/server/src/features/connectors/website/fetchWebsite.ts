@@ -49,8 +49,8 @@ async function handOver(
   try {
     const [trail] = await patiently(
       engine,
-      run,
-      Promise.all([takeOver.untilDone(halted), run.report({ step: 'takenOver' })])
+      Promise.all([takeOver.untilDone(halted), run.report({ step: 'takenOver' })]),
+      run.progress
     );
     return trail;
   } finally {

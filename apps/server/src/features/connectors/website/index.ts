@@ -32,12 +32,13 @@ function demoConnector(engine: Engine, { app }: Host): Connector {
 
 /** Adds the services that are reached through a browser. */
 export function addWebsites(host: Host): void {
-  const { clock, settings, log, catalogue } = host.context;
+  const { clock, settings, log, runs, catalogue } = host.context;
   const ownPort = (): number => (host.app.server.address() as AddressInfo).port;
   const engine: Engine = {
     clock,
     settings,
     log,
+    runs,
     browsers: new Semaphore(LIMITS.browsers),
     takeOvers: new Map(),
     guardFor: (entry) => createTrafficGuard({ mode: settings.mode, port: ownPort() }, entry),

@@ -144,13 +144,15 @@ export class Search {
       } else fresh.push(item);
     }
     this.#count.total += fresh.length;
-    let barren = 0;
+    let [barren, missed] = [0, 0];
     for (const item of fresh) {
       this.#count.current++;
       const isWorthIt = barren < BARREN.rows || item.way === 'file';
       if (isWorthIt) await run.report({ step: 'fetching', ...this.#count });
       const outcome = isWorthIt ? yield* this.#taker.take(stop, item, place) : 'nothing';
       barren = outcome === 'nothing' ? barren + 1 : 0;
+      missed = outcome === 'missed' ? missed + 1 : 0;
+      if (missed === BARREN.rows) throw new RunFailure('incomplete');
       if (outcome === 'taken') this.#findings.noteDocument(trail);
       if (outcome === 'missed') this.#findings.noteSetback(new RunFailure('incomplete'));
       if (typeof outcome === 'object') yield* this.#visit(outcome.list, rank);

@@ -112,6 +112,7 @@ export class Taker {
     if (files.length > 0) return files.some(isErrorPage) ? 'missed' : 'nothing';
 
     const opened = await clearView(this.errand);
+    if (opened.status === 429) throw new RunFailure('rateLimited');
     if (opened.status >= 400 || gateOf(opened, false)?.kind === 'signIn') return 'missed';
     const onward = this.walker.extend(trail, step, 'detail');
     const inner = depth < DEEPEST ? this.#broughtUp(before, opened, descent) : [];

@@ -17,6 +17,9 @@ export function createTrafficGuard(
   const usual = createAddressGuard({ mode }, resolve);
   return (host, port) => {
     const isNamed = host === entry.hostname || (isLoopback(host) && isLoopback(entry.host));
-    return (isNamed && port !== ownPort ? usual : strict)(host);
+    return (isNamed && port !== ownPort ? usual : strict)(
+      // Browsers take these names for loopback, and not every resolver does.
+      host.replace(/.*\.localhost$/, 'localhost')
+    );
   };
 }

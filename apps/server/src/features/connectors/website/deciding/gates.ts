@@ -83,7 +83,8 @@ function secondStepOf(view: View): Gate | undefined {
     view.controls.find((each) => isUsable(each) && pattern.test(saying(each)));
   const approval = lines.findLast((line) => words.APPROVAL.test(plain(line)));
   if (approval) return { kind: 'approval', message: approval, done: button(words.APPROVED) };
-  const sender = button(words.SEND_CODE);
+  const offersChannels = lineWith(lines, words.CODE) && !lineWith(lines, words.SETS_UP);
+  const sender = button(words.SEND_CODE) ?? (offersChannels && button(words.SEND));
   if (sender) return { kind: 'sendCode', control: sender };
   const yes = lineWith(lines, words.TRUST_DEVICE) && button(words.YES);
   return yes ? { kind: 'trustDevice', control: yes } : undefined;
@@ -142,7 +143,8 @@ export function waysIn({ controls }: View): Control[] {
       [signsIn, 8],
       [words.CUSTOMER_AREA.test(said), 6],
       [words.SIGN_IN.test(markup) || (!said && /account|compte|user/.test(markup)), 3],
-      [SECTIONS.invoices.test(said), 2]
+      [SECTIONS.invoices.test(said) || words.CUSTOMER_AREA.test(addressWords(control.href)), 2],
+      [words.BRANDED_AREA.test(said), 1]
     );
     return reason && reason + weigh([control.visible, 1], [words.FOR_OTHERS.test(said), -5]);
   }

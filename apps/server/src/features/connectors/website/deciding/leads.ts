@@ -3,7 +3,7 @@ import { kindIn, saysMore, saysMoreThanItsKind } from './subjects';
 import { addressWords, saying } from './words';
 import type { Control } from '../view/view';
 import * as words from '../wording/documents';
-import { BACK, CARRY_ON, ENTER } from '../wording/navigation';
+import { BACK, BY_CONTINUING, CARRY_ON, ENTER } from '../wording/navigation';
 import { plain, plainMarkup } from '../wording/phrases';
 
 const { SECTIONS } = words;
@@ -62,7 +62,8 @@ function sectionOf(control: Control): (typeof RANKS)[number] | undefined {
     !saysMore(title, ENTER) &&
     (sectionIn(above) ?? (kindIn(above) && 'documents'));
   if (inherited) return inherited;
-  if (CARRY_ON.test(title) && control.href) return 'account';
+  if (CARRY_ON.test(title) && control.href && !BY_CONTINUING.test(plain(control.around)))
+    return 'account';
   const lastPart = control.href?.split('?')[0]?.replace(/.*\/(?=.)/, '');
   const unworded = sectionIn(`${said || plainMarkup(control.hints)} ${addressWords(lastPart)}`);
   if (unworded === 'invoices' || unworded === 'documents') return title ? 'payments' : unworded;

@@ -1,3 +1,4 @@
+import { marksOfRow } from './marks';
 import { isUsable, saying } from './words';
 import type { Control, View } from '../view/view';
 import * as words from '../wording/navigation';
@@ -28,9 +29,14 @@ export function cookieChoices(view: View): Control | undefined {
     : undefined;
 }
 
-/** Puts off an offer, or a request to complete a profile, without answering it. */
+/** Puts off an offer, or a request to complete a profile, without answering it. Beside a date, "Skip" means a delivery. */
 export const postponement = ({ controls }: View): Control | undefined =>
-  controls.find((control) => isUsable(control) && words.LATER.test(saying(control)));
+  controls.find(
+    (control) =>
+      isUsable(control) &&
+      words.LATER.test(saying(control)) &&
+      !(/^(skip|passer)$/.test(saying(control)) && marksOfRow(control.row).date)
+  );
 
 /** Only in a dialog: a cross elsewhere may delete its row. */
 export const dialogCloser = ({ controls }: View): Control | undefined =>

@@ -55,9 +55,9 @@ export const HARMLESS_START = new RegExp(
     among(`
       (tout )?(voir|afficher|consulter), consultez, affichez, (re)?telecharge[rz], (pre)?visualise[rz], ouvr(ir|ez), lire,
       accede[rz], aller, retrouve[rz], gere[rz], suiv(re|ez), imprime[rz], obten(ir|ez), recuperer, exporter, generer, editer,
-      enregistrer, charger, deplier, choisir, selectionner, filtrer, rechercher,
+      enregistrer, decouvr(ir|ez), parcourir, trouve[rz], lister, charger, deplier, choisir, selectionner, filtrer, rechercher,
       view, see, show, open, read, preview, download, print, get, find, access, browse, check, manage, track, export, load, select, all, about,
-      avoir, votre, autre, dernier, premier, dossier, fichier, courrier, lettre, echeancier, calendrier, loyer, janvier, fevrier,
+      avoir, centre, registre, trimestre, subscriber, meter, quarter, cover, summer, winter, votre, autre, dernier, premier, dossier, fichier, courrier, lettre, echeancier, calendrier, loyer, janvier, fevrier,
       order, older, earlier, other, customer, member, user, water, power, letter, (septem|octo|novem|decem)ber
     `).source
   }`

@@ -69,6 +69,7 @@ export const LATER = exactly(`
   continuer sans .*, continue without .*, (non merci|no thanks|plus tard|not now) (continuer|continue|acceder|take me|go) .*
 `);
 export const CARRY_ON = exactly('(continuer|poursuivre|continue|proceed)( (vers|sur|to) .*)?');
+export const BY_CONTINUING = among('accept[a-z]*, agree[a-z]*, conditions, terms');
 export const ENTER = among(
   'voir, consulter, afficher, acceder, aller, tout, toutes, tous, plus, see, view, show, open, go, all, more'
 );

@@ -15,7 +15,7 @@ export const SIGN_OUT = among(
 );
 /** Forms that also ask for an address or a name. */
 export const OTHER_FORM = among(`
-  newsletters?, lettre d information, abonne[rz], abonne, actualites, offres, recherche[rz]?, contact(er|ez)?, oublie, reinitialis[a-z]+, suivi, suivre, eligibilite,
+  newsletters?, lettre d information, abonne[rz], m abonne, actualites, offres, recherche[rz]?, contact(er|ez)?, oublie, reinitialis[a-z]+, suivi, suivre, eligibilite,
   (un)?subscribe, mailing, offers, search, forgot(ten)?, reset, recover, track, coupon, promo
 `);
 export const CONTINUE = among(
@@ -81,6 +81,8 @@ export const NOT_CODE = among(
 export const SEND_CODE = among(
   '(recevoir|envoyer|envoyez|obtenir|send|get|text|e ?mail)( [a-z]+){0,3} (code|sms)'
 );
+export const SEND = exactly('envoyer, continuer, suivant, send, continue, next');
+export const SETS_UP = among('active[rz], configure[rz], ajoute[rz], enable, set up, turn on, add');
 export const APPROVAL = among(`
   (valide[rz]|confirme[rz]|approuve[rz]|autorise[rz]|accepte[rz]) [a-z ]{0,60}(application|appli|telephone|mobile|smartphone), ouvrez (votre |l )appli[a-z]*, notification [a-z ]{0,25}envoyee, en attente de (votre )?(validation|confirmation),
   (approve|confirm|authori[sz]e) [a-z ]{0,60}(app|phone|device), check your (phone|app), sent [a-z ]{0,20}notification, waiting for (your )?(approval|confirmation)
@@ -114,3 +116,5 @@ export const CUSTOMER_AREA = among(`
 export const FOR_OTHERS = among(
   'pro, professionnels?, entreprises?, partenaires?, fournisseurs?, vendeurs?, business, partners?, sellers?, suppliers?, admin, staff'
 );
+export const BRANDED_AREA =
+  /^(mon|ma|my) (?!panier|liste|magasin|cart|basket|bag|wishlist|store)[a-z]+( [a-z]+)?$/;
