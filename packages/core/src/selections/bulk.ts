@@ -17,6 +17,8 @@ const TIMEOUT = 600 * SECOND;
 export interface Chosen extends Pick<DriveEntry, 'type' | 'id' | 'name'> {
   /** For what was left inside a folder that was copied in part: where another try puts it. */
   copyInto?: string;
+  /** For a copy that may have been made: the id that keeps another try from doubling it. */
+  copyId?: string;
 }
 
 export interface Outcome {
@@ -62,9 +64,7 @@ export async function runInBulk(
     action: BulkAction,
     batch: Chosen[]
   ): Promise<Map<string, FailureCode>> {
-    const items = batch.map(({ type, id }) =>
-      action.kind === 'copy' ? { type, id, copyId: platform.randomId() } : { type, id }
-    );
+    const items = batch.map(({ type, id, copyId }) => ({ type, id, copyId }));
     const body = { action, items };
     const { refusals } = await api.call(bulkApi.run, { body }, { timeout: TIMEOUT });
     return new Map(refusals.map(({ id, code }) => [id, code]));
@@ -72,7 +72,9 @@ export async function runInBulk(
 
   async function send(action: BulkAction, items: Chosen[]): Promise<void> {
     for (let start = 0; start < items.length; start += limits.bulkItems) {
-      const batch = items.slice(start, start + limits.bulkItems);
+      const batch = items
+        .slice(start, start + limits.bulkItems)
+        .map((item) => (action.kind === 'copy' ? { copyId: platform.randomId(), ...item } : item));
       const refusals = fault
         ? undefined
         : await refusalsOf(action, batch).catch((error: unknown) => {

@@ -67,6 +67,20 @@ test('a folder is copied with all that it holds, but not into itself', async () 
   ]);
 });
 
+test('trying a broken copy again neither doubles a file nor puts it elsewhere', async () => {
+  const { run, folder, paths, proxy } = await setUp();
+  const before = paths();
+  proxy.handle = async ({ path, forward }) => {
+    const answer = await forward();
+    return path === '/bulk' ? 'drop' : answer;
+  };
+  const { left } = await run({ kind: 'copy', folderId: null }, [folder]);
+  expect(left).toMatchObject([{ name: 'deep.txt' }, { name: 'a.txt' }]);
+  proxy.behave();
+  await run({ kind: 'copy', folderId: null }, left);
+  expect(paths()).toEqual(['Box (2)/Inner/deep.txt', 'Box (2)/a.txt', ...before]);
+});
+
 test('when the connection breaks, what was not reached is left', async () => {
   const { run, files, proxy } = await setUp();
   let calls = 0;
