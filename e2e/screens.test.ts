@@ -1,15 +1,8 @@
-import { readdir } from 'node:fs/promises';
 import { describe, expect, test } from 'vitest';
 
 import { hasBrowser, openPhone, startApp } from './support/app';
+import { routeFiles } from './support/routes';
 import { follow, prepareTour } from './support/tour';
-
-async function routeFiles() {
-  const files = await readdir('apps/mobile/app', { recursive: true });
-  return files
-    .filter((file) => file.endsWith('.tsx') && !file.endsWith('_layout.tsx'))
-    .map((file) => file.replace(/\.tsx$/, ''));
-}
 
 describe.skipIf(!hasBrowser)('every screen', () => {
   test.each([

@@ -30,7 +30,9 @@ const mockWatchers = new Set<() => void>();
 jest.mock('expo-image-picker', () => ({
   // On iOS it rejects the whole pick for one video that is only in iCloud.
   launchImageLibraryAsync: async () =>
-    require('react-native').Platform.select({ android: { assets: require('./support/fileSystem').disk.pickedMedia } }),
+    require('react-native').Platform.select({
+      android: { assets: require('./support/fileSystem').disk.pickedMedia },
+    }),
 }));
 jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: async () => mockScreen.push('on'),
@@ -152,7 +154,9 @@ test("the pickers' own copies go once uploaded or skipped, at a launch, and on s
   const exif = { DateTimeOriginal: '2019:07:14 18:30:00' };
   for (const name of ['uploaded', 'skipped']) {
     await drive().sync();
-    disk.pickedMedia = [{ uri: write(`cache/ImagePicker/${name}`, 'photo'), fileName: 'a.jpg', exif }];
+    disk.pickedMedia = [
+      { uri: write(`cache/ImagePicker/${name}`, 'photo'), fileName: 'a.jpg', exif },
+    ];
     await drive().upload(await pickPhotos(), null, async () => 'keepBoth');
     expect(disk.filesUnder('cache')).toEqual([]);
   }

@@ -45,9 +45,7 @@ export function SafeFrame({ children }: { children: ReactNode }): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   return (
     <View className="flex-1 bg-page" style={{ paddingTop: top, paddingBottom: bottom }}>
-      <AboveKeyboard>
-        {children}
-      </AboveKeyboard>
+      <AboveKeyboard>{children}</AboveKeyboard>
     </View>
   );
 }

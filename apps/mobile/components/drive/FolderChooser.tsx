@@ -69,7 +69,12 @@ export function FolderChooser({
         onRefresh={drive.listing.refresh}
         keyOf={(folder) => folder.id}
         renderItem={(folder) => <FileRow entry={folder} onPress={() => setTarget(folder.id)} />}
-        header={<>{header}<Breadcrumbs path={tree.path(target)} onOpen={setTarget} /></>}
+        header={
+          <>
+            {header}
+            <Breadcrumbs path={tree.path(target)} onOpen={setTarget} />
+          </>
+        }
         empty={{
           icon: 'file-directory',
           title: t('drive.move.emptyTitle'),
