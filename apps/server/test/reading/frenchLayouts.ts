@@ -70,6 +70,15 @@ export const frenchLayouts: Record<string, [string, unknown[]]> = {
      Assurance décennale : MAAF, contrat n° 1234, garanties valables en France`,
     ['Menuiserie Le Goff', 220000, 'EUR', '2026-02-03'],
   ],
+  'terms of payment beside a row of totals': [
+    `Imprimerie du Lac | | # Facture du 31/01/2026
+     | | Total HT | Total TTC
+     Les règlements reçus en avance ne donnent pas lieu à escompte. | | 100,00 | 120,00
+
+     | | Montant déjà payé | 20,00
+     | | Net à payer | 100,00 €`,
+    ['Imprimerie du Lac', 12000, 'EUR', '2026-01-31'],
+  ],
   'a rent receipt': [
     `# Quittance de loyer
      Bailleur : | | Locataire :

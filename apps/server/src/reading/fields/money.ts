@@ -79,6 +79,9 @@ export function currenciesIn(folded: string): string[] {
 const DECLARED = new RegExp(`(?:devise|currency|wahrung|amounts (?:are )?in)[ :|]+${CURRENCY}`);
 // Unlike these, some codes are words too.
 const PLAIN_CODES = /\b(?:eur(?:os?)?|usd|gbp|chf|cad|aud|nzd|sgd|hkd|mxn|inr)\b/g;
+// French and English are spoken where these are spent.
+const OTHER_MONEY =
+  /\b(?:dirhams?|dhs|dinars?|f?cfa|ariary|pesos?|rupiah|ringgit|naira|shillings?)\b/;
 const DOLLARS = ['USD', 'CAD', 'AUD', 'NZD', 'SGD', 'HKD', 'MXN'];
 
 function commonest(codes: string[]): string | undefined {
@@ -88,7 +91,7 @@ function commonest(codes: string[]): string | undefined {
 
 /** The currency of a total: the one beside it, or beside most amounts, or named, or the country's. */
 export function currencyOf(written: string | undefined, document: string): string | null {
-  const local = countryOf(document)?.currency;
+  const local = OTHER_MONEY.test(document) ? undefined : countryOf(document)?.currency;
   const named = currenciesIn(
     (DECLARED.exec(document) ?? document.match(PLAIN_CODES) ?? []).join(' ')
   );

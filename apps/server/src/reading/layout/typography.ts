@@ -6,8 +6,7 @@ const WHOLE_UNITS = /^(.*\d)(?<![.,]\d\d?)( ?€)?$/;
 const SMALL_CENTS = /^[.,]?(€)? ?(\d\d)( ?€)?$/;
 // How many characters may be drawn between an accent and its letter.
 const ACCENT_REACH = 200;
-// Gaps, in font sizes.
-const NARROWEST_SPACE = 0.08;
+// In font sizes.
 const WIDEST_SPACE = 0.75;
 
 /** Wide letter spacing comes out of a PDF as "T O TA L". */
@@ -84,7 +83,7 @@ function runsOfLine(glyphs: Run[]): Run[] {
       Math.abs(gap) < WIDEST_SPACE &&
       Math.abs(glyph.size - run.size) + Math.abs(glyph.y - run.y) < 0.1 * run.size;
     if (!isSpace && goesOn) {
-      run.text += (afterSpace && gap > NARROWEST_SPACE ? ' ' : '') + glyph.text;
+      run.text += (afterSpace ? ' ' : '') + glyph.text;
       run.width = glyph.x + glyph.width - run.x;
     } else if (!isSpace) runs.push({ ...glyph });
     afterSpace = isSpace;

@@ -74,7 +74,7 @@ export const COMMON_WORDS = new RegExp(
     'the|and|of|for|de|du|des|la|le|les|et|en|in|to|by|at|on|tax|sales?|new|home|online|business|residential|commercial|monthly|annual',
     'electric(?:ity|ite)?|gas|gaz|water|eau|sewer|energy|power|utility|natural|services?|supply|delivery|mobile|internet|auto|insurance|assurance',
     'company|store|hotel|restaurant|bank|banque|office|logo|dine|take|out|item|price|prix|rate|type|code|notes?|mail|web|site|meter|current',
-    'back|help|print|state|city|country|pet|owner|enrollment|london|san francisco|los angeles|chicago|las vegas|toronto|montreal',
+    'back|help|agency|history|buyer|seller|line|print|state|city|country|pet|owner|enrollment|london|san francisco|los angeles|chicago|las vegas|toronto|montreal',
     `united states|usa|france|canada|united kingdom|germany|paris|${STATES}`
   ).source,
   'g'
@@ -93,7 +93,7 @@ export const CONTACT =
 
 /** Sites that papers of any issuer point to: payment and payroll services, regulators, social networks. */
 export const THIRD_PARTIES = whole(
-  'facebook|twitter|instagram|youtube|linkedin|bit|goo|adobe|docusign|tcpdf|example|email|mail|vertex42|zoho|freshbooks|xero|waveapps',
+  'facebook|twitter|instagram|youtube|linkedin|bit|goo|adobe|docusign|tcpdf|facturx|example|email|mail|vertex42|zoho|freshbooks|xero|waveapps',
   'stripe|squareup|clover|toasttab|intuit|speedpay|paymentus|invoicecloud|westernunion|adp|gusto|paylocity|paychex|paycom|payfit|silae|workday',
   'servicepublic|energieinfo|energiemediateur|mediat.*|enedis|grdf|cnil|europa|bloctel|urssaf|powertochoose|papowerswitch|call811'
 );

@@ -157,12 +157,12 @@ export const INSURANCE_RULES: Rules = [
   [
     'gross',
     whole(
-      '(?:your )?total(?: (?:policy|annual|full|term|six|twelve|month|monthly|estimated|[a-z]+ policy))* premium(?: due| and fees| for (?:this|the|your) policy(?: period)?)?',
+      '(?:your )?total(?: (?:policy|annual|net|full|term|six|twelve|month|monthly|estimated|[a-z]+ policy))* premium(?: due| and fees| for (?:this|the|your) policy(?: period)?)?',
       '(?:policy )?premium (?:and|with|including) fees',
       '(?:montant |total )?(?:de )?(?:la |votre |vos )?(?:cotisation|prime)s?(?: annuelle| totale)*(?: ttc| annuelle| totale)'
     ),
   ],
-  ['total', ending('(?:policy|annual|month|term|total) premium(?: total)?')],
+  ['total', ending('(?:policy|annual|month|term|total|final) premium(?: total)?')],
   ...NAMED_TOTALS,
 ];
 
