@@ -11,7 +11,7 @@ const project = (platform) => ({
     '/node_modules/@?react-native.*\\.[jt]sx?$': '<rootDir>/test/support/compileOnce.js',
   },
   transformIgnorePatterns: [
-    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@shopify/flash-list|@exodus/bytes|nativewind|junk|quick-lru|@exodus))',
+    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@shopify/flash-list|@exodus/bytes|nativewind|junk|quick-lru))',
     '/node_modules/react-native-reanimated/plugin/',
     '/node_modules/react-native-paper/lib/commonjs/.*\\.js$',
   ],
