@@ -27,6 +27,8 @@ const ORDERS: Record<string, string[]> = {
     'vault',
     'connectors',
     'account',
+    'appPasswords',
+    'dav',
   ],
 };
 

@@ -12,6 +12,7 @@ const packages = {
   dovecot: { debian: 'dovecot-imapd' },
   git: { debian: 'git' },
   initdb: { debian: 'postgresql' },
+  litmus: { debian: 'litmus' },
   openssl: { debian: 'openssl' },
   postgres: { debian: 'postgresql' },
   ps: { debian: 'procps' },

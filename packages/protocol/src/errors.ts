@@ -28,6 +28,7 @@ export const errorStatus = {
   fileTooLarge: 413,
   storageFull: 413,
   tooLarge: 413,
+  tooManyAppPasswords: 413,
   tooManyItems: 413,
   tooManyNotes: 413,
   tooManySelected: 413,

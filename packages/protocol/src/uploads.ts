@@ -6,7 +6,7 @@ import { ItemName } from './names';
 import { ById, Id, pageOf, PageQuery, Timestamp } from './primitives';
 
 /** Pickers give odd types or none, which is no reason to refuse a file. */
-const Mime = z
+export const Mime = z
   .string()
   .max(255)
   .overwrite(

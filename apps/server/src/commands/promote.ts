@@ -36,7 +36,7 @@ export async function promote(given: Settings, keyFile = `${given.dataDir}.env`)
     await saveKey(target, await loadMasterKey(settings, { mayDraw: false }));
     // Whatever a trial server handed out, anyone could have had.
     await db.transaction().execute(async (transaction) => {
-      for (const table of ['sessions', 'emailCodes', 'recoveryCodes'] as const)
+      for (const table of ['sessions', 'emailCodes', 'recoveryCodes', 'appPasswords'] as const)
         await transaction.deleteFrom(table).execute();
       await transaction
         .updateTable('users')

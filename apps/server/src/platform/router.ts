@@ -25,9 +25,13 @@ export type Route = <E extends Endpoint>(
   options?: RouteShorthandOptions
 ) => void;
 
+/** The most that a request's body may hold. */
+export function bodyBytes({ headers }: FastifyRequest): number {
+  return headers['transfer-encoding'] ? Infinity : Number(headers['content-length'] ?? 0);
+}
+
 async function holdBody(endpoint: Endpoint, request: FastifyRequest, holds: Holds): Promise<void> {
-  const { 'content-length': length = 0, 'transfer-encoding': streamed } = request.headers;
-  const bytes = streamed ? Infinity : Number(length);
+  const bytes = bodyBytes(request);
   if (bytes <= SMALL_BYTES) return;
   await (endpoint.method === 'PUT' && !endpoint.body
     ? holds.take('uploads')

@@ -13,6 +13,7 @@ const ACCESS_TOKEN_LIFETIME = 15 * MINUTE;
 export const IDLE_SESSION_LIFETIME = 400 * DAY;
 
 export const sessionsEnded = defineHook<{ sessionIds: string[] }>();
+export const othersSignedOut = defineHook<{ userId: string }>();
 
 export const accountDeleted = (): ApiError =>
   new ApiError('accountDeleted', 'This account was deleted');
@@ -156,6 +157,7 @@ export async function endOtherSessions(
     context,
     all.filter((id) => id !== sessionId)
   );
+  await othersSignedOut(context, { userId });
 }
 
 export async function forgetIdleSessions({ db, trustedTime }: Context): Promise<void> {

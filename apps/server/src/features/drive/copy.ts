@@ -52,13 +52,14 @@ export async function copyFile(
   context: Context,
   userId: string,
   originalId: string,
-  { id = randomUUID(), folderId }: { id?: string; folderId?: string | null }
+  { id = randomUUID(), folderId, name }: Partial<Pick<Copy, 'id' | 'folderId' | 'name'>>
 ): Promise<File> {
   const { db, keys } = context;
   const original = await requireFile(context, userId, originalId, 'read');
   const beside = folderId === undefined && (await mayWriteIn(context, userId, original));
   const place = await requirePlace(context, userId, beside ? original.folderId : folderId, 'write');
-  const { name, sha256 } = openFileDetails(await keys.of(db, original.ownerId), original);
+  const details = openFileDetails(await keys.of(db, original.ownerId), original);
+  name ??= details.name;
   const makeCopy = place.ownerId === original.ownerId ? shareContent : rewriteContent;
   try {
     return await makeCopy(context, userId, original, { ...place, id, name, source: 'manual' });
@@ -67,7 +68,7 @@ export async function copyFile(
     const earlier = hasCode(error, 'conflict') && (await findFile(context, id));
     if (!earlier || !(await mayWriteIn(context, userId, earlier))) throw error;
     const copy = presentFile(await keys.of(db, earlier.ownerId), earlier);
-    if (copy.id === originalId || copy.sha256 !== sha256) throw error;
+    if (copy.id === originalId || copy.sha256 !== details.sha256) throw error;
     return copy;
   }
 }

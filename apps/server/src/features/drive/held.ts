@@ -7,19 +7,20 @@ import type { SealingKey } from '../../platform/keys/sealingKey';
 export interface Held extends ContentRef {
   mime: string;
   sha256: string;
+  checksum: string | undefined;
   modifiedAt: number;
   takenAt: number | null;
 }
 
-type HeldColumns = Omit<Held, 'mime' | 'sha256'> & { contentHash: string };
+type HeldColumns = Omit<Held, 'mime' | 'sha256' | 'checksum'> & { contentHash: string };
 
 export function heldBy(key: SealingKey, row: Row<'files'> | Row<'fileVersions'>): Held {
   const { id, details, contentId, sizeBytes, modifiedAt, takenAt } = row;
-  const { mime, sha256 } =
+  const { mime, sha256, checksum } =
     'fileId' in row
       ? (JSON.parse(key.openText('fileVersions.details', id, details)) as Held)
       : openFileDetails(key, row);
-  return { contentId, sizeBytes, modifiedAt, takenAt, mime, sha256 };
+  return { contentId, sizeBytes, modifiedAt, takenAt, mime, sha256, checksum };
 }
 
 /** What is stored in the clear. The rest goes in the row's sealed details. */
@@ -30,8 +31,12 @@ export function heldColumns(
   return { contentId, sizeBytes, modifiedAt, takenAt, contentHash: hashContent(key, sha256) };
 }
 
-export function sealVersionDetails(key: SealingKey, id: string, { mime, sha256 }: Held): Buffer {
-  return key.seal('fileVersions.details', id, JSON.stringify({ mime, sha256 }));
+export function sealVersionDetails(
+  key: SealingKey,
+  id: string,
+  { mime, sha256, checksum }: Held
+): Buffer {
+  return key.seal('fileVersions.details', id, JSON.stringify({ mime, sha256, checksum }));
 }
 
 export const hashContent = (key: SealingKey, sha256: string): string => key.hash('content', sha256);

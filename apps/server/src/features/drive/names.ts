@@ -14,7 +14,7 @@ export interface PlacedName {
   nameHash: string;
 }
 
-async function hashName({ db, keys }: Context, place: Place, name: string): Promise<string> {
+export async function hashName({ db, keys }: Context, place: Place, name: string): Promise<string> {
   const key = await keys.of(db, place.ownerId);
   return key.hash('name', `${place.folderId ?? ''}/${nameKey(name)}`);
 }

@@ -30,6 +30,7 @@ export interface WantedFile {
 
 export interface Placement extends WantedFile {
   mime: string;
+  checksum?: string;
   /** By default, now. */
   modifiedAt?: number;
   /** Who replaces which file. Without `sha256`, whatever it holds is replaced. */
@@ -48,7 +49,8 @@ export async function insertFile(
   const { db, ownerKey, clock } = edit;
   const place = await survivingPlace(edit, wanted.folderId);
   const { name, nameHash } = await findFreeName(edit, place, wanted.name);
-  const details = { name, mime: held.mime, sha256: held.sha256, originalName: wanted.originalName };
+  const { mime, sha256, checksum } = held;
+  const details = { name, mime, sha256, checksum, originalName: wanted.originalName };
   const now = clock.now();
   const row: Row<'files'> = Object.assign(heldColumns(ownerKey, held), place, {
     id,
@@ -134,8 +136,8 @@ export async function placeContent(
   placement: Placement
 ): Promise<File> {
   const { id, sizeBytes, sha256 } = content;
-  const { mime, modifiedAt = edit.clock.now() } = placement;
-  const held = { contentId: id, sizeBytes, sha256, mime, modifiedAt, takenAt: null };
+  const { mime, checksum, modifiedAt = edit.clock.now() } = placement;
+  const held = { contentId: id, sizeBytes, sha256, checksum, mime, modifiedAt, takenAt: null };
   const holder = await chooseHolder(edit, placement, sha256);
   await recordContent(edit, content, { arrivedIn: 'file' in holder ? holder.file.id : id });
   return 'file' in holder

@@ -7,6 +7,8 @@ import type { SealingKey } from '../../platform/keys/sealingKey';
 export interface FileDetails extends Pick<File, 'name' | 'mime' | 'sha256'> {
   /** What a fetched document was called at its source. It is only searched. */
   originalName?: string;
+  /** For sync programs, as in `SHA1:f572…`. Only what came over WebDAV has one. */
+  checksum?: string;
 }
 
 /** What differs between the files of one folder. */
@@ -36,9 +38,13 @@ export type ListedFile = Omit<
 export function sealFileDetails(
   key: SealingKey,
   id: string,
-  { name, mime, sha256, originalName }: FileDetails
+  { name, mime, sha256, originalName, checksum }: FileDetails
 ): Buffer {
-  return key.seal('files.details', id, JSON.stringify({ name, mime, sha256, originalName }));
+  return key.seal(
+    'files.details',
+    id,
+    JSON.stringify({ name, mime, sha256, originalName, checksum })
+  );
 }
 
 export function openFileDetails(

@@ -26,7 +26,7 @@ async function deleteFolders(edit: DriveEdit, ids: string[]): Promise<void> {
   await addUsage(edit, { folderCount: -ids.length });
 }
 
-async function deleteRows(
+export async function deleteRows(
   edit: DriveEdit,
   table: 'files' | 'folders',
   ids: string[]

@@ -16,7 +16,7 @@ const SANDBOX =
 
 export type Download = ContentRef & FileDetails;
 
-function namesTag(header: string, etag: string): boolean {
+export function namesTag(header: string, etag: string): boolean {
   return header.split(',').some((tag) => ['*', etag, `W/${etag}`].includes(tag.trim()));
 }
 

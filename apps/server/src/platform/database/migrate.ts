@@ -3,6 +3,7 @@ import { Migrator, type Migration } from 'kysely';
 import * as accounts from './migrations/accounts';
 import * as connectors from './migrations/connectors';
 import * as contents from './migrations/contents';
+import * as dav from './migrations/dav';
 import * as drive from './migrations/drive';
 import * as errands from './migrations/errands';
 import * as holdings from './migrations/holdings';
@@ -30,6 +31,7 @@ export const migrations: Record<string, Migration> = {
   '011-stamps-and-notes-bytes': stampsAndNotesBytes,
   '012-no-purge-lease': noPurgeLease,
   '013-errands': errands,
+  '014-dav': dav,
 };
 
 export async function migrate(db: Database): Promise<void> {

@@ -3,6 +3,7 @@ import type { Kysely, Selectable } from 'kysely';
 import type { AccountTables } from './tables/accounts';
 import type { BankTables } from './tables/banks';
 import type { ConnectorTables } from './tables/connectors';
+import type { DavTables } from './tables/dav';
 import type { DriveTables } from './tables/drive';
 import type { NoteTables } from './tables/notes';
 import type { PaperTables } from './tables/papers';
@@ -12,6 +13,7 @@ import type { VaultTables } from './tables/vault';
 export type Tables = AccountTables &
   VaultTables &
   DriveTables &
+  DavTables &
   ConnectorTables &
   PaperTables &
   BankTables &

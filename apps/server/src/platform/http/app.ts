@@ -26,6 +26,8 @@ declare module 'fastify' {
 /** However slow a request or a reply is, only silence ends it. */
 const LONGEST_SILENCE = 2 * MINUTE;
 
+const WEBDAV_METHODS = ['MKCOL', 'COPY', 'MOVE', 'PROPFIND', 'PROPPATCH', 'LOCK', 'UNLOCK'];
+
 function securityHeaders({ mode }: Settings): ReturnType<typeof helmet> {
   return helmet({
     strictTransportSecurity: mode === 'hosted',
@@ -82,6 +84,8 @@ export async function createApp(
   // Replies are typed and built field by field; checking them again would double a long list's cost.
   app.setSerializerCompiler(() => (reply) => JSON.stringify(reply));
   app.setErrorHandler(sendError);
+  // Before the handler below, which answers only the methods known by then.
+  for (const method of WEBDAV_METHODS) app.addHttpMethod(method);
   app.setNotFoundHandler(() => {
     throw notFound();
   });

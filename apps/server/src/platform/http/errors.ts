@@ -24,15 +24,16 @@ function asApiError(error: FastifyError | ApiError): ApiError {
   return internalError();
 }
 
-export function sendError(
+/** Logs a failure and sets the headers of its reply. The status and the body are the caller's. */
+export function prepareRefusal(
   error: FastifyError | ApiError,
   request: FastifyRequest,
   reply: FastifyReply
-): void {
-  const { code, message, retryAt } = asApiError(error);
-  const status = errorStatus[code];
+): ApiError {
+  const refusal = asApiError(error);
+  const { code, retryAt } = refusal;
   // The route's pattern, since the address itself may hold a ticket or a link.
-  if (status >= 500)
+  if (errorStatus[code] >= 500)
     request.log.error({ err: error, route: request.routeOptions.url }, 'A request failed');
   if (retryAt) {
     const wait = Date.parse(retryAt) - request.server.clock.now();
@@ -40,9 +41,18 @@ export function sendError(
   }
   // They describe the content that was about to be sent.
   for (const name of ['content-disposition', 'etag']) reply.removeHeader(name);
+  reply.header('cache-control', 'no-store');
+  return refusal;
+}
+
+export function sendError(
+  error: FastifyError | ApiError,
+  request: FastifyRequest,
+  reply: FastifyReply
+): void {
+  const { code, message, retryAt } = prepareRefusal(error, request, reply);
   reply
-    .code(status)
-    .header('cache-control', 'no-store')
+    .code(errorStatus[code])
     .type('application/json')
     .send({ error: { code, message, retryAt } } satisfies ErrorReply);
 }

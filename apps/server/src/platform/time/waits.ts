@@ -8,6 +8,8 @@ const WAITS: { [Table in keyof Tables]?: { [Column in keyof Tables[Table]]?: num
   blockedAddresses: { until: 30 * DAY },
   connectorAccounts: { createdAt: 0, lastRunAt: 0, aliveAt: 0, nextRetryAt: DAY },
   contents: { readAfter: HOUR },
+  davLocks: { expiresAt: HOUR },
+  davRenames: { renamedAt: 0 },
   emailCodes: { expiresAt: 10 * MINUTE, sendsResetAt: HOUR },
   invitationMails: { sentAt: 0 },
   users: { lockedUntil: 15 * MINUTE },
