@@ -1,3 +1,4 @@
+import { orders } from '@docvault/core/drive';
 import { z } from 'zod';
 import { create } from 'zustand';
 
@@ -7,6 +8,7 @@ const KEY = 'preferences';
 
 const Preferences = z.object({
   language: z.enum(['system', 'en', 'fr']).catch('system'),
+  driveOrder: z.enum(orders).catch('name'),
   appLock: z.boolean().catch(false),
 });
 export type Preferences = z.infer<typeof Preferences>;

@@ -25,12 +25,6 @@ export function lookOf({ type, mime }: Pick<DriveEntry, 'type' | 'mime'>): FileL
   return LOOKS.find(([pattern]) => pattern.test(mime))?.[1] ?? { icon: 'file', tone: 'neutral' };
 }
 
-/** SVG is left out: it can hold scripts, so the server gives it only as a download. */
-export function inlineKind(mime: string): 'image' | 'video' | undefined {
-  if (mime.startsWith('video/')) return 'video';
-  return mime.startsWith('image/') && !mime.includes('svg') ? 'image' : undefined;
-}
-
 /** "3 MB · 6 Jan", with the year if it is not this one. */
 export function sizeAndDate({ type, sizeBytes, modifiedAt }: DriveEntry): string {
   const date = new Date(modifiedAt);

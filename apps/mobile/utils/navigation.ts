@@ -1,3 +1,4 @@
+import type { DriveTree } from '@docvault/core/drive';
 import { router } from 'expo-router';
 import { BackHandler, Platform } from 'react-native';
 
@@ -5,6 +6,12 @@ import { BackHandler, Platform } from 'react-native';
 export function goBack(): void {
   if (router.canGoBack()) router.back();
   else router.replace('/');
+}
+
+/** From a screen outside the tabs. A folder that is not in the user's tree is someone else's. */
+export function openFolder(tree: DriveTree, id: string): void {
+  if (tree.get(id)) router.dismissTo({ pathname: '/drive', params: { folder: id } });
+  else router.push(`/shared/${id}`);
 }
 
 /** Gives Android's Back button another job, until the function that this returns is called. */

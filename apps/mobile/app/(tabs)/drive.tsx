@@ -6,19 +6,23 @@ import { Breadcrumbs } from '~/components/drive/Breadcrumbs';
 import { DriveNotices } from '~/components/drive/DriveNotices';
 import { DriveOverview } from '~/components/drive/DriveOverview';
 import { DropZone } from '~/components/drive/DropZone';
+import { FileActionsBar } from '~/components/drive/FileActionsBar';
 import { FileRow } from '~/components/drive/FileRow';
+import { ListTools } from '~/components/drive/ListTools';
 import { QueueSummary } from '~/components/drive/QueueSummary';
 import { UploadRow } from '~/components/drive/UploadRow';
 import { useDrive } from '~/hooks/drive/useDrive';
 import { useDriveMenus } from '~/hooks/drive/useDriveMenus';
 import { useFolder } from '~/hooks/drive/useFolder';
+import { useSelection } from '~/hooks/selection/useSelection';
 import { t } from '~/services/i18n';
 import { folderName } from '~/utils/fileKinds';
 
 export default function DriveScreen(): ReactElement {
   const drive = useDrive();
-  const { tree, path, folderId, rows, error, search, setSearch, open } = useFolder();
+  const { tree, path, folderId, entries, rows, error, search, setSearch, open } = useFolder();
   const { showAddMenu, showItemMenu } = useDriveMenus();
+  const selection = useSelection(entries, ({ id }) => id);
   const searching = search !== undefined;
   const place = search?.trim() ? 'search' : folderId ? 'folder' : 'top';
   const add = (): void => showAddMenu(folderId);
@@ -38,6 +42,8 @@ export default function DriveScreen(): ReactElement {
     ) : (
       <FileRow
         entry={row}
+        among={entries}
+        selection={selection}
         folder={where(row.parentId)}
         onPress={row.type === 'folder' ? () => open(row.id) : undefined}
         onMore={() => showItemMenu(row)}
@@ -77,6 +83,7 @@ export default function DriveScreen(): ReactElement {
               (folderId ? <Breadcrumbs path={path} onOpen={open} /> : <DriveOverview />)}
             {!searching && <DriveNotices />}
             {!searching && <QueueSummary />}
+{entries.length > 0 && <ListTools folderId={folderId} selection={selection} />}
           </>
         }
         empty={{
@@ -86,6 +93,7 @@ export default function DriveScreen(): ReactElement {
           action: place === 'search' ? undefined : { label: t('drive.addFiles'), onPress: add },
         }}
       />
+      <FileActionsBar selection={selection} />
       <DropZone folderId={folderId} />
     </>
   );

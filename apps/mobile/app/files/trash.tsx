@@ -2,15 +2,18 @@ import { entryOf, openTrash } from '@docvault/core/drive';
 import type { DriveItem } from '@docvault/protocol';
 import type { ReactElement } from 'react';
 
-import { Button, List, Screen, Title } from '~/components/common';
-import { FileRow } from '~/components/drive/FileRow';
+import { Button, List, RoundButton, Row, Screen, Title } from '~/components/common';
+import { SelectButton } from '~/components/selection/SelectButton';
+import { SelectionBar } from '~/components/selection/SelectionBar';
 import { useOwnResource } from '~/hooks/common/useResource';
 import { useDeleteForGood } from '~/hooks/drive/useDeleteForGood';
 import { useDrive } from '~/hooks/drive/useDrive';
+import { useBulkActions } from '~/hooks/selection/useBulkActions';
+import { useSelection } from '~/hooks/selection/useSelection';
 import { t } from '~/services/i18n';
 import { toast } from '~/services/toast';
 import { showMenu } from '~/stores/overlays';
-import { placeOf } from '~/utils/fileKinds';
+import { lookOf, placeOf } from '~/utils/fileKinds';
 import { formatAgo, formatSize } from '~/utils/format';
 
 function subtitleOf(item: DriveItem): string {
@@ -22,6 +25,11 @@ export default function TrashScreen(): ReactElement {
   const drive = useDrive();
   const { value: items, error, refresh } = useOwnResource(openTrash, []);
   const deleteForGood = useDeleteForGood(refresh);
+  const selection = useSelection(items, ({ id }) => id);
+  const bulk = useBulkActions(selection.items, (left) => {
+    selection.keepOnly(left);
+    refresh();
+  });
 
   async function restore(item: DriveItem): Promise<void> {
     const back = await drive.restore(item.id);
@@ -65,14 +73,19 @@ export default function TrashScreen(): ReactElement {
         onRefresh={refresh}
         keyOf={({ id }) => id}
         renderItem={(item) => (
-          <FileRow
-            entry={entryOf(item)}
+          <Row
+            {...selection.rowProps(item, () => showActions(item))}
+            {...lookOf(entryOf(item))}
+            title={item.name}
             subtitle={subtitleOf(item)}
-            onPress={() => showActions(item)}
-            onMore={() => showActions(item)}
+            action={
+              !selection.active && (
+                <RoundButton icon="kebab-horizontal" label={t('common.actionsFor', { name: item.name })} onPress={() => showActions(item)} />
+              )
+            }
           />
         )}
-        header={<Title title={t('drive.trash.title')} subtitle={t('drive.trash.subtitle')} />}
+        header={<Title title={t('drive.trash.title')} subtitle={t('drive.trash.subtitle')}>{items?.length ? <SelectButton selection={selection} /> : null}</Title>}
         empty={{
           icon: 'trash',
           tone: 'neutral',
@@ -80,6 +93,7 @@ export default function TrashScreen(): ReactElement {
           message: t('drive.trash.noneMessage'),
         }}
       />
+<SelectionBar selection={selection} actions={[bulk.restore, bulk.deleteForGood]} />
     </Screen>
   );
 }

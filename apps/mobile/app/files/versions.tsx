@@ -9,7 +9,7 @@ import { useAction } from '~/hooks/common/useAction';
 import { useOwnResource } from '~/hooks/common/useResource';
 import { useDeleteForGood } from '~/hooks/drive/useDeleteForGood';
 import { useDrive } from '~/hooks/drive/useDrive';
-import { useFile } from '~/hooks/drive/usePreview';
+import { useFile } from '~/hooks/drive/useFile';
 import { useUploading } from '~/hooks/drive/useUploading';
 import { t } from '~/services/i18n';
 import { toast } from '~/services/toast';

@@ -19,7 +19,7 @@ import { goBack } from '~/utils/navigation';
 export default function SharedFolderScreen(): ReactElement {
   const { id, within } = useLocalSearchParams<{ id: string; within?: string }>();
   const path = [...(within?.split(',') ?? []), id];
-  const { name, ownerEmail, share, isGone, canEdit, rows, error, refresh } = useSharedFolder(
+  const { name, ownerEmail, share, isGone, canEdit, entries, rows, error, refresh } = useSharedFolder(
     id,
     path
   );
@@ -34,6 +34,7 @@ export default function SharedFolderScreen(): ReactElement {
     return (
       <FileRow
         entry={row}
+        among={entries}
         subtitle={sizeAndDate(row)}
         onPress={row.type === 'folder' ? openFolder : undefined}
         onMore={canEdit || row.type === 'file' ? () => showMemberMenu(row, canEdit) : undefined}

@@ -13,7 +13,7 @@ function Place({ icon, label, href }: { icon: IconName; label: string; href: Hre
   return (
     <Touchable
       onPress={() => router.push(href)}
-      className="flex-1 items-center gap-1.5 rounded-card border border-hairline px-1 py-3">
+      className="flex-1 items-center gap-1 rounded-card border border-hairline px-1 py-2">
       <Icon name={icon} color="accentText" />
       <Text variant="caption" className="text-center">
         {label}
@@ -42,7 +42,12 @@ export function DriveOverview(): ReactElement {
         </View>
       )}
       <View className="flex-row gap-2">
+        <Place icon="image" label={t('drive.photos.all')} href="/files/photos" />
         <Place icon="people" label={t('drive.shared')} href="/shared" />
+        <Place icon="link" label={t('drive.sharedByMe.title')} href="/shared/mine" />
+      </View>
+      <View className="flex-row gap-2">
+        <Place icon="pin" label={t('drive.kept.title')} href="/files/kept" />
         <Place icon="device-camera" label={t('drive.backup.short')} href="/files/backup" />
         <Place icon="trash" label={t('drive.trash.title')} href="/files/trash" />
       </View>

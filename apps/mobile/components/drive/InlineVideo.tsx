@@ -2,11 +2,13 @@ import { Audio, ResizeMode, Video, type AVPlaybackStatusToSet } from 'expo-av';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 
-import type { InlineProps } from './InlineImage';
-
 import { useRenewedAddress } from '~/hooks/drive/useRenewedAddress';
 
-interface Props extends InlineProps {
+interface Props {
+  uri: string;
+  name: string;
+  /** This device cannot play the format. */
+  onError(): void;
   /** Gives a fresh address for the same video. */
   renew(): Promise<string>;
 }

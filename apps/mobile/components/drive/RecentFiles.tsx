@@ -33,7 +33,7 @@ export function RecentFiles(): ReactElement {
         />
       )}
       {files.map((file) => (
-        <FileRow key={file.id} entry={file} />
+        <FileRow key={file.id} entry={file} among={files} />
       ))}
     </Section>
   );

@@ -3,7 +3,10 @@ import { splitName } from '@docvault/protocol';
 import { router } from 'expo-router';
 
 import { useDrive } from './useDrive';
+import { useKeeping } from './useKeeping';
 import { useUploading } from './useUploading';
+import { useBulkRun } from '../selection/useBulkRun';
+import { useHandOver } from '../selection/useHandOver';
 
 import { pickFolder } from '~/services/files/pickFolder';
 import { pickFiles, pickPhotos } from '~/services/files/pickers';
@@ -26,6 +29,9 @@ interface DriveMenus {
 export function useDriveMenus(): DriveMenus {
   const drive = useDrive();
   const uploading = useUploading();
+  const keeping = useKeeping();
+  const handOver = useHandOver();
+  const runOn = useBulkRun();
 
   const askNewFolder: DriveMenus['askNewFolder'] = (parentId) =>
     prompt({
@@ -57,10 +63,19 @@ export function useDriveMenus(): DriveMenus {
       destructive: true,
     });
     if (!confirmed) return;
+    // Someone else's item goes to its owner's trash, from which only they restore.
+    const isOwn = drive.listing.state.getState().tree.get(entry.id);
     await drive.trash(entry);
-    toast.success(t('drive.delete.done'));
+    if (isOwn) toast.undoable(t('drive.delete.done'), () => runOn({ kind: 'restore' }, [entry]));
+    else toast.success(t('drive.delete.done'));
     onTrashed?.();
   }
+
+  const sending = (entry: DriveEntry): MenuAction => ({
+    label: t('drive.send'),
+    icon: 'paper-airplane',
+    onPress: () => handOver([entry]),
+  });
 
   const renaming = (entry: DriveEntry): MenuAction => ({
     label: t('common.rename'),
@@ -107,6 +122,7 @@ export function useDriveMenus(): DriveMenus {
       showMenu({
         title: entry.name,
         actions: [
+          keeping([entry]),
           canEdit && renaming(entry),
           ...copying(entry),
           ...(canEdit ? versioning(entry) : []),
@@ -140,6 +156,8 @@ export function useDriveMenus(): DriveMenus {
             icon: 'people',
             onPress: () => router.push({ pathname: '/share', params: { type, id, name } }),
           },
+          sending(entry),
+          keeping([entry]),
           renaming(entry),
           {
             label: t('drive.move.action'),
@@ -147,6 +165,11 @@ export function useDriveMenus(): DriveMenus {
             onPress: () => router.push({ pathname: '/files/move', params: { id } }),
           },
           ...copying(entry),
+          type === 'file' && {
+            label: t('selection.makePapers'),
+            icon: 'id-badge',
+            onPress: () => runOn({ kind: 'filePaper' }, [entry]),
+          },
           ...versioning(entry),
           trashing(entry, onTrashed),
         ],

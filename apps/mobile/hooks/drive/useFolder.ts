@@ -1,4 +1,5 @@
 import {
+  inOrder,
   mostTelling,
   uploadsIn,
   uploadsNamed,
@@ -11,6 +12,7 @@ import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 
 import { useBackupState, useListing, useUploads } from './useDrive';
 
+import { usePreferences } from '~/stores/preferences';
 import { takeBackButton } from '~/utils/navigation';
 
 interface FolderView {
@@ -18,6 +20,7 @@ interface FolderView {
   /** From the top folder down to the open one; empty at the top. */
   path: DriveEntry[];
   folderId: string | null;
+  entries: DriveEntry[];
   /** The first few uploads on their way come first. Undefined while loading. */
   rows: (QueuedUpload | DriveEntry)[] | undefined;
   error: unknown;
@@ -35,14 +38,15 @@ export function useFolder(): FolderView {
   const backupFolderId = useBackupState()?.folderId;
   const [search, setSearch] = useState<string>();
   const words = useDeferredValue(search?.trim());
+  const order = usePreferences(({ driveOrder }) => driveOrder);
 
   const { tree, known, error } = listing;
   // A folder that has gone gives way to the top.
   const path = tree.path(folder ?? null);
   const { id: folderId = null, parentId = null } = path.at(-1) ?? {};
   const entries = useMemo(
-    () => (words ? listing.tree.search(words) : listing.tree.list(folderId)),
-    [listing, words, folderId]
+    () => inOrder(words ? listing.tree.search(words) : listing.tree.list(folderId), order),
+    [listing, words, folderId, order]
   );
   // The camera's uploads learn their folder when their turn comes.
   const uploads = backupFolderId
@@ -67,5 +71,5 @@ export function useFolder(): FolderView {
   // A new array has the list lay out a whole folder again, at each step of any upload.
   const listed = known ? entries : undefined;
   const rows = arriving.length > 0 ? [...arriving, ...entries] : listed;
-  return { tree, path, folderId, rows, error, search, setSearch, open };
+  return { tree, path, folderId, entries, rows, error, search, setSearch, open };
 }

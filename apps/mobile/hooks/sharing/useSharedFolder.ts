@@ -14,6 +14,7 @@ interface SharedFolderView {
   share: ReceivedShare | undefined;
   isGone: boolean;
   canEdit: boolean;
+  entries: DriveEntry[];
   /** Uploads on their way come first. Undefined while loading. */
   rows: (QueuedUpload | DriveEntry)[] | undefined;
   error: unknown;
@@ -39,6 +40,7 @@ export function useSharedFolder(id: string, path: string[]): SharedFolderView {
     share: shares.find(({ itemId }) => itemId === id),
     isGone: value === null,
     canEdit: shares.some(({ role }) => role === 'editor'),
+    entries,
     rows: value ? [...mostTelling(arriving), ...entries] : undefined,
     error,
     refresh,

@@ -11,8 +11,7 @@ export const localName = (name: string): string =>
   [...name.replace(/[^\p{L}\p{N} ().,_-]/gu, '_')].slice(-60).join('');
 
 /** Each content has a folder of its own, so that it can have its file's name. */
-export function createDownloads(userId: string): Downloads {
-  const root = new Directory(Paths.cache, 'opened', userId);
+export function downloadsIn(root: Directory): Downloads {
   const whole = (key: string): Directory => new Directory(root, key, 'whole');
   const drop = (key: string): void => remove(new Directory(root, key));
   return {
@@ -41,3 +40,6 @@ export function createDownloads(userId: string): Downloads {
     },
   };
 }
+
+export const createDownloads = (userId: string): Downloads =>
+  downloadsIn(new Directory(Paths.cache, 'opened', userId));

@@ -5,6 +5,8 @@ import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
 import { clear, createStore, delMany, getMany, set, setMany } from 'idb-keyval';
 
+import { createKeptCopies } from './keptCopies';
+
 /** A browser gives each stored Blob a file of its own, which costs more than so few bytes do. */
 const KEPT_AS_BYTES = 64 * KiB;
 const HASHED_AT_ONCE = 2 * MiB;
@@ -32,6 +34,7 @@ export function drivePlatform(userId: string): DrivePlatform {
   }
 
   return {
+    keptCopies: createKeptCopies(userId),
     outbox: {
       async keep(id, { blob }) {
         if (!blob) return asBlob(await stored(id, 'notCopied')).size;

@@ -2,6 +2,7 @@ import { Failure } from '@docvault/protocol';
 
 /** An `img` reports a download that was cut just as it does a format that it cannot show. */
 export async function wholePicture(url: string, unwanted: AbortSignal): Promise<string> {
+  if (url.startsWith('blob:')) return url;
   const picture = await fetch(url, { signal: unwanted })
     .then((reply) => (reply.ok ? reply.blob() : undefined))
     .catch(() => undefined);

@@ -2,6 +2,7 @@ import { createBackup, type Backup } from './backup/backup';
 import type { DrivePlatform } from './basics/platform';
 import { createActions, type DriveActions } from './editing/actions';
 import { createFolders } from './editing/folders';
+import { createKept, type Kept } from './keeping/kept';
 import { createListing, type Listing } from './listing/listing';
 import { createNotices, tellSurprise, type Notices } from './notices';
 import { createPicks, type Picks } from './picks/picks';
@@ -13,6 +14,7 @@ import type { QueuedUpload } from './uploads/records';
 import { watchForRoom } from './uploads/room';
 import { canRetry } from './uploads/setbacks';
 import { createOpenedFiles } from './viewing/openedFiles';
+import { createPreviews } from './viewing/previews';
 import { createViewer, type Viewer } from './viewing/viewer';
 import type { Account } from '../session/account';
 
@@ -34,6 +36,7 @@ export interface Drive extends DriveActions, Picks, UploadControls {
   /** Absent where there is no camera roll. */
   backup: Backup | undefined;
   viewer: Viewer;
+  kept: Kept;
   notices: Notices;
   /** Reads changes and sends what it can. It waits for no timer and never rejects. */
   sync(): Promise<void>;
@@ -80,9 +83,16 @@ export function createDrive(account: Account, device: DrivePlatform): Drive {
   const listing = createListing(account, async (reset) => {
     await backup?.checkAgain();
     if (await rollback.isPending('drive'))
-      await rescue({ api, queue, opened, backup, notices }, reset);
+      await rescue({ api, queue, viewer, backup, notices }, reset);
   });
-  const viewer = createViewer(api, listing, opened);
+  const previews = createPreviews(account);
+  const kept = createKept(account, {
+    listing,
+    previews,
+    copies: device.keptCopies,
+    areCopiesInUse: () => queue.count('preparing') > 0,
+  });
+  const viewer: Viewer = createViewer({ api, listing, previews, kept, opened });
   const folders = createFolders(account, listing);
   const deliver = createDelivery(api, createLink(platform.clock, outbox), folders);
   const queue: UploadQueue = createUploadQueue(account, outbox, {
@@ -124,7 +134,9 @@ export function createDrive(account: Account, device: DrivePlatform): Drive {
     backup,
     notices,
     viewer,
+    kept,
     async sync() {
+      kept.sync();
       queue.wake();
       const sending = queue.loaded.then(room.probe).then(queue.idle);
       await Promise.allSettled([listing.refresh(), sending, backup?.run()]);

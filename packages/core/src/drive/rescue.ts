@@ -5,13 +5,13 @@ import type { DriveEntry } from './listing/entry';
 import type { Reset } from './listing/listing';
 import type { Notices } from './notices';
 import type { NewUpload, UploadQueue } from './uploads/queue';
-import type { OpenedFiles } from './viewing/openedFiles';
+import type { Viewer } from './viewing/viewer';
 import type { Api } from '../api/api';
 
 interface RescueParts {
   api: Api;
   queue: UploadQueue;
-  opened: OpenedFiles | undefined;
+  viewer: Viewer;
   backup: Backup | undefined;
   notices: Notices;
 }
@@ -24,7 +24,7 @@ export async function rescue(
   parts: RescueParts,
   { before, after, knownIds }: Reset
 ): Promise<void> {
-  const { api, queue, opened, backup, notices } = parts;
+  const { api, queue, viewer, backup, notices } = parts;
   const remade = new Set<string>();
   const homeOf = ({ parentId }: DriveEntry): string | null =>
     before
@@ -54,11 +54,11 @@ export async function rescue(
   for (const file of lost) {
     if (file.type === 'folder' || queue.get(file.id) || comesFromCamera?.(file)) continue;
     const { id, name, mime, sizeBytes, modifiedAt } = file;
-    const uri = await opened?.find(file);
+    const copy = await viewer.localCopy(file);
     const sha256 = after.get(id)?.sha256;
     const target = sha256 ? { replaces: { fileId: id, sha256 } } : { id };
-    if (!uri) missing.push(file);
-    else resent.push({ ...target, name, mime, sizeBytes, modifiedAt, uri, folderId: homeOf(file) });
+    if (!copy) missing.push(file);
+    else resent.push({ ...target, ...copy, name, mime, sizeBytes, modifiedAt, folderId: homeOf(file) });
   }
   await queue.add(resent, null);
   await notices.tell('lost', missing);

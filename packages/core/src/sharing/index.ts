@@ -15,6 +15,8 @@ import { createResource, type Resource } from '../api/resource';
 import { FolderContents, readFolder } from '../drive';
 import type { Account } from '../session/account';
 
+export * from './own';
+
 /** The members and links of an item that the user owns, and of the folders above it. */
 export function openItemShares(account: Account, itemId: string): Resource<Share[]> {
   return createResource(account, {

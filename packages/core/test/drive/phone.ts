@@ -1,6 +1,7 @@
 import { Failure, filesApi, MiB } from '@docvault/protocol';
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
 
+import { keptIn } from './keptCopies';
 import { startTestServer, type TestUser } from '../../../../apps/server/test/support/server';
 import type { Account } from '../../src';
 import { createDrive, type Asset, type DrivePlatform, type LibraryAccess } from '../../src/drive';
@@ -16,6 +17,7 @@ export async function createPhone(serverUrl: string, email?: string) {
   const disk = new Map<string, Buffer>();
   const outbox = new Map<string, Buffer>();
   const downloads = new Set<string>();
+  const kept = new Map<string, Map<string, Uint8Array>>();
   const roll: Asset[] = [];
   const system = {
     access: 'all' as LibraryAccess,
@@ -52,6 +54,7 @@ export async function createPhone(serverUrl: string, email?: string) {
         drop: (id) => alive().then(() => void outbox.delete(id)),
         clear: async () => outbox.clear(),
       },
+      keptCopies: keptIn(kept, disk, system),
       downloads: {
         find: (key) => (downloads.has(key) ? `file://${key}` : undefined),
         async save(key, _file, url) {
@@ -86,6 +89,7 @@ export async function createPhone(serverUrl: string, email?: string) {
     disk,
     outbox,
     downloads,
+    kept,
     roll,
     system,
     get drive() {

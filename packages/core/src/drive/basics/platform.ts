@@ -55,6 +55,21 @@ export interface Downloads {
   clear(): void;
 }
 
+/**
+ * Contents that the user keeps, each with the pictures of its pages. Nothing else removes them, and
+ * no backup takes them. Saving rejects with `offline` or `deviceFull`.
+ */
+export interface KeptCopies {
+  keys(): Promise<string[]>;
+  find(key: string, name: string): Promise<Original | undefined>;
+  save(key: string, file: { name: string; sizeBytes: number }, url: string): Promise<void>;
+  findPicture(key: string, name: string): Promise<string | undefined>;
+  /** For a content that has been saved. */
+  savePicture(key: string, name: string, bytes: Uint8Array): Promise<void>;
+  drop(key: string): Promise<void>;
+  clear(): Promise<void>;
+}
+
 export type LibraryAccess = 'all' | 'limited' | 'denied' | 'unasked';
 
 export interface Asset extends LocalFile {
@@ -79,9 +94,10 @@ export interface CameraRoll {
   onChange(listener: () => void): () => void;
 }
 
-/** A browser has only an outbox. */
+/** A browser has only the first two. */
 export interface DrivePlatform {
   outbox: Outbox;
+  keptCopies: KeptCopies;
   pickerCopies?: PickerCopies;
   downloads?: Downloads;
   cameraRoll?: CameraRoll;

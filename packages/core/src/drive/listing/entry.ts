@@ -13,6 +13,8 @@ export const DriveEntry = z.object({
   addedAt: z.number(),
   /** Its own date. */
   modifiedAt: z.number(),
+  /** A photo's, once the server has read it. */
+  takenAt: z.number().optional(),
   /** Empty for a folder, and for a file that was last listed by a release that did not keep it. */
   sha256: z.string(),
 });
@@ -37,7 +39,8 @@ export function entryOf(item: DriveItem): DriveEntry {
   }
   const { folderId: parentId, mime, sizeBytes, sha256 } = item;
   const modifiedAt = Date.parse(item.modifiedAt);
-  return { type, id, parentId, name, mime, sizeBytes, addedAt, modifiedAt, sha256 };
+  const takenAt = item.takenAt ? Date.parse(item.takenAt) : undefined;
+  return { type, id, parentId, name, mime, sizeBytes, addedAt, modifiedAt, takenAt, sha256 };
 }
 
 /** For reading a cache: format 1 knew only the date on which a file arrived. */

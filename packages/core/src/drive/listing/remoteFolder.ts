@@ -2,7 +2,7 @@ import { allPages, File, filesApi, Folder, foldersApi } from '@docvault/protocol
 import { z } from 'zod';
 
 import { cached, entryOf, type DriveEntry } from './entry';
-import { Slot, SortedEntries } from './sortedEntries';
+import { byName } from './sortedEntries';
 import type { Api } from '../../api/api';
 
 export const FolderContents = z.object({ folders: z.array(Folder), files: z.array(cached(File)) });
@@ -19,8 +19,8 @@ export async function readFolder(api: Api, id: string): Promise<FolderContents> 
 
 /** In the order of the user's own folders. */
 export function entriesOf({ folders, files }: FolderContents): DriveEntry[] {
-  const sorted = new SortedEntries();
-  for (const folder of folders) sorted.add(new Slot(entryOf({ ...folder, type: 'folder' })));
-  for (const file of files) sorted.add(new Slot(entryOf({ ...file, type: 'file' })));
-  return sorted.all();
+  return byName([
+    ...folders.map((folder) => entryOf({ ...folder, type: 'folder' })),
+    ...files.map((file) => entryOf({ ...file, type: 'file' })),
+  ]);
 }

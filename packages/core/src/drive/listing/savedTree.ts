@@ -8,17 +8,18 @@ const NAME = 'cache/drive-2';
 const CURSOR = 'cursor';
 
 /** Format 1 had neither a file's own date nor its hash. */
-type Row = [DriveEntry['type'], string | null, string, string, number, number, number?, string?];
+type Row = [DriveEntry['type'], string | null, string, string, number, number, number?, string?, (number | null)?];
 type Saved = [key: string, value: Row | string];
 
 function toRow(entry: DriveEntry): Row {
   const { type, parentId, name, mime, sizeBytes, addedAt, modifiedAt, sha256 } = entry;
-  return [type, parentId, name, mime, sizeBytes, addedAt, modifiedAt, sha256];
+  return [type, parentId, name, mime, sizeBytes, addedAt, modifiedAt, sha256, entry.takenAt];
 }
 
 function toEntry(id: string, row: Row): DriveEntry {
   const [type, parentId, name, mime, sizeBytes, addedAt, modifiedAt = addedAt, sha256 = ''] = row;
-  return { type, id, parentId, name, mime, sizeBytes, addedAt, modifiedAt, sha256 };
+  const takenAt = row[8] ?? undefined;
+  return { type, id, parentId, name, mime, sizeBytes, addedAt, modifiedAt, takenAt, sha256 };
 }
 
 /** Format 1 had a head with the cursor, and lists of rows whose second member was the id. */

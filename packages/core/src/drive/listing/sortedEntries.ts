@@ -60,3 +60,9 @@ export class SortedEntries {
     return this.all().filter((_, index) => matches(this.#sorted[index]?.folded ?? ''));
   }
 }
+
+export function byName(entries: DriveEntry[]): DriveEntry[] {
+  const sorted = new SortedEntries();
+  for (const entry of entries) sorted.add(new Slot(entry));
+  return sorted.all();
+}

@@ -58,6 +58,16 @@ export class DriveTree {
     return this.#childrenOf(parentId).all();
   }
 
+  /** In a folder and all those inside it, in no order. */
+  filesUnder(folderId: ParentId): DriveEntry[] {
+    const inside = new Set(
+      [...this.#children.keys()].filter(
+        (parentId) => !folderId || this.path(parentId).some(({ id }) => id === folderId)
+      )
+    );
+    return this.all().filter(({ type, parentId }) => type === 'file' && inside.has(parentId));
+  }
+
   /** From the top folder down to this one. */
   path(folderId: ParentId): DriveEntry[] {
     const path: DriveEntry[] = [];

@@ -5,17 +5,30 @@ import {
   MiB,
   versionsApi,
   type ContentTicket,
+  type PreviewQuery,
 } from '@docvault/protocol';
 
 import type { OpenedFiles } from './openedFiles';
+import type { Content, Previews } from './previews';
 import { readVersions, viewOf, type Viewable } from './versions';
 import type { Api } from '../../api/api';
+import type { Original } from '../basics/platform';
 import { entryOf, type DriveEntry } from '../listing/entry';
 import type { Listing } from '../listing/listing';
 
 const LONGEST_KEPT_VIDEO = 50 * MiB;
 
-export interface Viewer {
+/** What the user keeps on this device. Each gives nothing for a content that is not kept. */
+export interface KeptContents {
+  recall(id: string): Promise<DriveEntry | undefined>;
+  find(file: Viewable): Promise<Original | undefined>;
+  picture(file: Content, query: PreviewQuery): Promise<string | undefined>;
+  pages(file: Content): Promise<number | undefined>;
+}
+
+export interface Viewer extends Omit<Previews, 'draw'> {
+  /** A copy of this very content that is on the device, kept or only opened. */
+  localCopy(file: Viewable): Promise<Original | undefined>;
   /**
    * Any file that the user may see, shared ones included, or one of its versions. It rejects with
    * `inTrash` or `notFound` for one that has gone.
@@ -27,7 +40,15 @@ export interface Viewer {
   play(file: Viewable): Promise<string>;
 }
 
-export function createViewer(api: Api, listing: Listing, opened: OpenedFiles | undefined): Viewer {
+interface ViewerParts {
+  api: Api;
+  listing: Listing;
+  previews: Previews;
+  kept: KeptContents;
+  opened: OpenedFiles | undefined;
+}
+
+export function createViewer({ api, listing, previews, kept, opened }: ViewerParts): Viewer {
   const ticket = ({ id, versionOf }: Viewable): Promise<ContentTicket> =>
     versionOf
       ? api.call(versionsApi.ticket, { params: { id: versionOf, versionId: id } })
@@ -44,8 +65,10 @@ export function createViewer(api: Api, listing: Listing, opened: OpenedFiles | u
     return (
       listing.state.getState().tree.get(id) ??
       describeFromServer(id).catch(async (error: unknown) => {
-        if (hasCode(error, 'notFound', 'inTrash')) await opened?.forget(id);
-        return (await opened?.recall(id)) ?? Promise.reject(error);
+        if (!hasCode(error, 'notFound', 'inTrash'))
+          return (await kept.recall(id)) ?? (await opened?.recall(id)) ?? Promise.reject(error);
+        await opened?.forget(id);
+        throw error;
       })
     );
   }
@@ -59,13 +82,25 @@ export function createViewer(api: Api, listing: Listing, opened: OpenedFiles | u
       : open(await describeFromServer(file.id));
   }
 
-  const open: Viewer['open'] = async (file) => (await opened?.find(file)) ?? download(file);
+  const localCopy: Viewer['localCopy'] = async (file) =>
+    (await kept.find(file)) ?? opened?.find(file).then((uri) => (uri ? { uri } : undefined));
+
+  const open: Viewer['open'] = async (file) => (await localCopy(file))?.uri ?? download(file);
 
   return {
     open,
+    localCopy,
+    atHand: previews.atHand,
+    picture: async (file, query, unwanted) =>
+      (await kept.picture(file, query)) ?? previews.picture(file, query, unwanted),
+    async pages(file) {
+      const pages = await kept.pages(file);
+      if (pages === 0) throw new Failure('noPreview');
+      return pages ?? previews.pages(file);
+    },
     async play(file) {
       if (file.sizeBytes <= LONGEST_KEPT_VIDEO) return open(file);
-      return (await opened?.find(file)) ?? (await ticket(file)).url;
+      return (await localCopy(file))?.uri ?? (await ticket(file)).url;
     },
     async describe(id, versionId) {
       const file = await describeFile(id);
