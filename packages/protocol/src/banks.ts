@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { Endpoints } from './endpoint';
-import { ById, CalendarDate, Id, pageOf, PageQuery, Timestamp } from './primitives';
+import { ById, CalendarDate, Id, pageOf, PageQuery, Sought, Timestamp } from './primitives';
 
 export const BankAccount = z.object({
   id: Id,
@@ -77,6 +77,13 @@ export const banksApi = {
     query: PageQuery,
     reply: pageOf(Transaction),
   },
+  search: {
+    method: 'GET',
+    path: '/search/transactions',
+    summary: 'The latest transactions whose label or amount has every word of q',
+    query: Sought,
+    reply: z.object({ items: z.array(Payment) }),
+  },
   spending: {
     method: 'GET',
     path: '/banks/:id/spending',
@@ -90,7 +97,7 @@ export const banksApi = {
     summary:
       'A paper’s payment or its likely ones; with q, those near its date that have these words',
     params: ById,
-    query: z.object({ q: z.string().max(300).optional() }),
+    query: Sought.partial(),
     reply: Payments,
   },
 } satisfies Endpoints;

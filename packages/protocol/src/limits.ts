@@ -20,6 +20,9 @@ export const limits = {
   uploads: 1000,
   /** In one archive or link, not counting what is inside its folders. */
   selectionItems: 20_000,
+  searchCharacters: 300,
+  /** Notes, or transactions, in the answer to one search. */
+  foundBesideFiles: 200,
   bulkItems: 200,
   picturesInPaper: 20,
   fetchedDocumentBytes: 50 * MiB,

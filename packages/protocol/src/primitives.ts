@@ -11,6 +11,8 @@ export const Bytes = z.string().regex(/^[\w-]*$/, 'Expected base64url without pa
 export const Email = z.string().trim().toLowerCase().max(254).pipe(z.email());
 export const Ticket = z.object({ url: z.string() });
 
+export const Sought = z.object({ q: z.string().max(limits.searchCharacters) });
+
 export const PageQuery = z.object({
   cursor: z.string().max(512).optional(),
   limit: z.coerce.number<number>().int().min(1).max(limits.pageItems).default(limits.pageItems),

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { File } from './drive';
 import type { Endpoints } from './endpoint';
-import { ById, pageOf, PageQuery, Ticket } from './primitives';
+import { ById, Id, pageOf, PageQuery, Sought, Ticket } from './primitives';
 
 export const PreviewQuery = z.object({
   /** At most 256 or 1,600 pixels on its longer side. */
@@ -49,7 +49,7 @@ export const previewsApi = {
 } satisfies Endpoints;
 
 export const SearchQuery = PageQuery.extend({
-  q: z.string().max(300),
+  ...Sought.shape,
   limit: PageQuery.shape.limit.unwrap().default(50),
 });
 export type SearchQuery = z.infer<typeof SearchQuery>;
@@ -61,6 +61,9 @@ export const SearchResult = z.object({
 });
 export type SearchResult = z.infer<typeof SearchResult>;
 
+export const FoundNote = z.object({ id: Id, title: z.string(), snippet: z.string() });
+export type FoundNote = z.infer<typeof FoundNote>;
+
 export const searchApi = {
   list: {
     method: 'GET',
@@ -69,5 +72,12 @@ export const searchApi = {
       "Files where every word of q starts a word of the name, the text or the paper's fields",
     query: SearchQuery,
     reply: pageOf(SearchResult),
+  },
+  notes: {
+    method: 'GET',
+    path: '/search/notes',
+    summary: 'The latest notes where every word of q starts a word of the title or the text',
+    query: Sought,
+    reply: z.object({ items: z.array(FoundNote) }),
   },
 } satisfies Endpoints;

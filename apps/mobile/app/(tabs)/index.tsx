@@ -7,6 +7,7 @@ import { ConnectorAlerts } from '~/components/connectors/ConnectorAlerts';
 import { RecentFiles } from '~/components/drive/RecentFiles';
 import { NewInvoices } from '~/components/home/NewInvoices';
 import { Shortcuts } from '~/components/home/Shortcuts';
+import { SearchButton } from '~/components/search/SearchButton';
 import { ProblemBanner } from '~/components/vault/ProblemBanner';
 import { areaIcons } from '~/constants/areas';
 import { useHome } from '~/hooks/home/useHome';
@@ -25,6 +26,7 @@ export default function HomeScreen(): ReactElement {
         <Text tone="muted">{t(`home.greeting.${timeOfDay}`)}</Text>
         <Text variant="title">{t('home.title')}</Text>
       </View>
+      <SearchButton />
       {error ? (
         <Banner
           tone="neutral"

@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Banner } from './Banner';
@@ -21,6 +21,8 @@ interface ListProps<Item> extends Pick<FlashListProps<Item>, 'getItemType' | 'on
   header?: ReactNode;
   footer?: ReactNode;
   empty: EmptyStateProps;
+  /** The list goes back to its top when this changes. */
+  topFor?: string;
 }
 
 function Gap(): ReactElement {
@@ -36,13 +38,19 @@ export function List<Item>({
   header,
   footer,
   empty,
+  topFor,
   ...rest
 }: ListProps<Item>): ReactElement {
   const refreshControl = usePullToRefresh(onRefresh);
+  const list = useRef<FlashListRef<Item>>(null);
+  useEffect(() => {
+    if (topFor) list.current?.scrollToTop();
+  }, [topFor]);
   const waiting = error ? <ErrorState error={error} onRetry={onRefresh} /> : <Skeleton />;
   return (
     <FlashList
       {...rest}
+      ref={list}
       data={items ?? []}
       keyExtractor={keyOf}
       renderItem={({ item }) => renderItem(item)}

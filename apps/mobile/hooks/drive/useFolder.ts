@@ -8,7 +8,7 @@ import {
   type QueuedUpload,
 } from '@docvault/core/drive';
 import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useEffect, useMemo, useState } from 'react';
 
 import { useBackupState, useListing, useUploads } from './useDrive';
 
@@ -48,6 +48,10 @@ export function useFolder(): FolderView {
     () => inOrder(words ? listing.tree.search(words) : listing.tree.list(folderId), order),
     [listing, words, folderId, order]
   );
+  // The first search folds and sorts every name, which the first keystroke should not wait for.
+  useEffect(() => {
+    if (search === '') tree.search(search);
+  }, [search]);
   // The camera's uploads learn their folder when their turn comes.
   const uploads = backupFolderId
     ? [...picked, ...backedUp.map((upload) => ({ ...upload, folderId: backupFolderId }))]

@@ -35,7 +35,7 @@ export interface PaperList extends ResourceView<Paper[]> {
   valuesOf(facet: Facet): string[];
 }
 
-function useFinder(papers: Paper[] | undefined): PaperFinder | undefined {
+export function useFinder(papers: Paper[] | undefined): PaperFinder | undefined {
   const services = useServices();
   return useMemo(() => {
     const labels = new Map<string | null, string>([

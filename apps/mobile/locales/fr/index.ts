@@ -8,6 +8,7 @@ import home from './home.json';
 import inbox from './inbox.json';
 import notes from './notes.json';
 import papers from './papers.json';
+import search from './search.json';
 import selection from './selection.json';
 import settings from './settings.json';
 import sharing from './sharing.json';
@@ -25,6 +26,7 @@ export const fr = {
   inbox,
   notes,
   papers,
+  search,
   selection,
   settings,
   sharing,

@@ -98,6 +98,8 @@ export const routes: Case[] = [
   ['POST /previews/ticket', personal(200)],
   ['GET /previews/{ticket}/{id}', [415, 415, 415, 401, 404, 404, 401], async (w, actor) => ({ ticket: (await w.users[actor].post('/previews/ticket')).body.url?.split('/').pop(), id: w.file.id })],
   ['GET /search', personal(200), () => ({ query: { q: 'marker' } })],
+  ['GET /search/notes', personal(200), () => ({ query: { q: 'marker' } })],
+  ['GET /search/transactions', personal(200), () => ({ query: { q: 'marker' } })],
   ['GET /folders', personal(200)],
   ['GET /folders', readers(200), (w) => ({ query: { parentId: w.folder.id } })],
   ['GET /folders/{id}', readers(200), (w) => w.folder],

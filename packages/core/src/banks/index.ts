@@ -5,6 +5,7 @@ import {
   limits,
   MonthSpending,
   Transaction,
+  type Payment,
 } from '@docvault/protocol';
 import { z } from 'zod';
 
@@ -13,10 +14,12 @@ import { totalsOf, type Total } from '../basics/totals';
 import type { Account } from '../session/account';
 
 const FIRST_TRANSACTIONS = 100;
+const ACCOUNTS_KEY = 'banks';
+const statementKey = (id: string): string => `statement/${id}`;
 
 export function createBankAccounts(account: Account): Resource<BankAccount[]> {
   return createResource(account, {
-    cacheKey: 'banks',
+    cacheKey: ACCOUNTS_KEY,
     schema: z.array(BankAccount),
     topics: ['banks'],
     async load() {
@@ -73,7 +76,7 @@ export function openStatement(account: Account, id: string): OpenStatement {
   }
 
   const resource = createResource(account, {
-    cacheKey: `statement/${id}`,
+    cacheKey: statementKey(id),
     schema: Statement,
     // A link is hidden while its invoice is in the trash.
     topics: ['banks', 'papers'],
@@ -93,6 +96,16 @@ export function openStatement(account: Account, id: string): OpenStatement {
       await resource.refresh();
     },
   };
+}
+
+/** The transactions that this device has shown, latest first. */
+export async function savedPayments({ cache }: Account): Promise<Payment[]> {
+  const accounts = (await cache.read(ACCOUNTS_KEY, z.array(BankAccount))) ?? [];
+  const statements = accounts.map(async ({ id, currency }) => {
+    const statement = await cache.read(statementKey(id), Statement);
+    return statement?.transactions.map((each) => ({ ...each, currency })) ?? [];
+  });
+  return (await Promise.all(statements)).flat().sort((a, b) => b.date.localeCompare(a.date));
 }
 
 /** The transactions, with each day's date before the first of that day. */

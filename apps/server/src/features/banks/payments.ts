@@ -1,15 +1,12 @@
 import { DAY, type Paper, type Payment, type Payments } from '@docvault/protocol';
-import type { SelectQueryBuilder } from 'kysely';
 
 import { distanceToIssuer, wordsOf } from './issuerMatch';
 import { matchInvoices } from './matching';
-import { openWording } from './wording';
+import { read, saying, transactionsOf, type Query } from './transactions';
 import { announce } from '../../platform/announce';
 import { toTimestamp } from '../../platform/basics/clock';
 import { notFound } from '../../platform/basics/refusals';
 import type { Context } from '../../platform/context';
-import type { Database, Row, Tables } from '../../platform/database/schema';
-import { fold } from '../../reading/basics/text';
 import { getPaper } from '../papers/lists';
 
 /** Days before and after an invoice. A bill is often debited weeks later, and seldom long before. */
@@ -17,28 +14,6 @@ const LIKELY = { before: 10, after: 90, shown: 3 };
 const SEARCHED = { before: 366, after: 366, shown: 50 };
 const ROWS_EACH_WAY = 2500;
 const DAYS_AFTER_PER_DAY_BEFORE = 6;
-
-type Query = SelectQueryBuilder<
-  Tables,
-  'transactions' | 'bankAccounts',
-  Row<'transactions'> & { currency: string }
->;
-
-function transactionsOf(db: Database, ownerId: string): Query {
-  return db
-    .selectFrom('transactions')
-    .innerJoin('bankAccounts', 'bankAccounts.id', 'transactions.bankAccountId')
-    .selectAll('transactions')
-    .select('bankAccounts.currency')
-    .where('bankAccounts.ownerId', '=', ownerId);
-}
-
-async function read({ db, keys }: Context, ownerId: string, query: Query): Promise<Payment[]> {
-  const key = await keys.of(db, ownerId);
-  return (await query.execute()).map(({ wording, ...row }) =>
-    Object.assign(row, openWording(key, { id: row.id, wording }))
-  );
-}
 
 /** The transactions around a paper's date, the nearest first. */
 async function around(
@@ -86,18 +61,12 @@ async function likelyPayments(context: Context, paper: Paper): Promise<Payment[]
 }
 
 async function searchPayments(context: Context, paper: Paper, typed: string): Promise<Payment[]> {
-  const words =
-    fold(typed)
-      .replaceAll(',', '.')
-      .match(/[\p{L}\d.]+/gu) ?? [];
   const near = await around(context, paper, SEARCHED, transactionsOf(context.db, paper.ownerId));
   const fits = ({ amountCents, paperId }: Payment): boolean =>
     paperId === null && -amountCents === paper.amountCents;
   return near
-    .filter(({ label, amountCents, paperId }) => {
-      const text = `${fold(label)} ${(amountCents / 100).toFixed(2)}`;
-      return paperId !== paper.id && words.every((word) => text.includes(word));
-    })
+    .filter(({ paperId }) => paperId !== paper.id)
+    .filter(saying(typed))
     .sort((a, b) => Number(fits(b)) - Number(fits(a)))
     .slice(0, SEARCHED.shown);
 }

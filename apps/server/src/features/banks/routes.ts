@@ -3,6 +3,7 @@ import { banksApi } from '@docvault/protocol';
 import { listBankAccounts, listTransactions, spendingByMonth } from './banks';
 import { matchInvoices } from './matching';
 import { linkByHand, paymentsFor } from './payments';
+import { searchTransactions } from './search';
 import type { Feature } from '../../platform/feature';
 import { paperChanged, paymentChosen } from '../papers/hooks';
 
@@ -11,6 +12,10 @@ export const banks: Feature = ({ context, route }) => {
   route(banksApi.transactions, ({ userId, params, query }) =>
     listTransactions(context, userId, params.id, query)
   );
+  route(banksApi.search, async ({ userId, query, holds }) => {
+    await holds.take('lists');
+    return { items: await searchTransactions(context, userId, query.q) };
+  });
   route(banksApi.spending, ({ userId, params }) => spendingByMonth(context, userId, params.id));
   route(banksApi.payments, async ({ userId, params, query, holds }) => {
     await holds.take('lists');

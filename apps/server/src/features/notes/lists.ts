@@ -5,12 +5,15 @@ import {
   type NoteSummary,
   type Page,
   type PageQuery,
+  type ShareRole,
 } from '@docvault/protocol';
+import type { SelectQueryBuilder } from 'kysely';
 
 import { presentNote } from './notes';
 import { toTimestamp } from '../../platform/basics/clock';
 import type { Context } from '../../platform/context';
 import { byId, inIdPage, toPage } from '../../platform/database/paging';
+import type { Database, Tables } from '../../platform/database/schema';
 
 const PAGE_BYTES = 8 * MiB;
 
@@ -46,20 +49,17 @@ export async function* ownNotes(context: Context, ownerId: string): AsyncGenerat
   } while (cursor);
 }
 
-export async function listSummaries(
-  { db, keys }: Context,
-  userId: string,
-  { cursor, limit }: PageQuery
-): Promise<Page<NoteSummary>> {
+/** A user's own notes, whose `role` is null, and those shared with them. */
+export function notesOpenTo(db: Database, userId: string): SelectQueryBuilder<Tables, 'notes', { role: ShareRole | null }> {
   const received = db
     .selectFrom('shares')
     .where('inviteeUserId', '=', userId)
     .where('revokedAt', 'is', null);
-  const rows = await db
+  return db
     .selectFrom('notes')
     .innerJoin('users', 'users.id', 'notes.ownerId')
     .leftJoin(received.select(['noteId', 'role']).as('share'), 'share.noteId', 'notes.id')
-    .select(['notes.id', 'ownerId', 'title', 'preview', 'version', 'updatedAt', 'role'])
+    .select('role')
     .where(
       'notes.id',
       'in',
@@ -67,7 +67,16 @@ export async function listSummaries(
         .select('noteId')
         .union(db.selectFrom('notes').select('id as noteId').where('ownerId', '=', userId))
     )
-    .where('deletionRequestedAt', 'is', null)
+    .where('deletionRequestedAt', 'is', null);
+}
+
+export async function listSummaries(
+  { db, keys }: Context,
+  userId: string,
+  { cursor, limit }: PageQuery
+): Promise<Page<NoteSummary>> {
+  const rows = await notesOpenTo(db, userId)
+    .select(['notes.id', 'ownerId', 'title', 'preview', 'version', 'updatedAt'])
     .$call(inIdPage({ cursor, limit }, 'notes.id'))
     .execute();
 

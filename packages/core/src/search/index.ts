@@ -1,0 +1,3 @@
+export * from './answers';
+export * from './results';
+export { excerptOf } from './words';
