@@ -1,6 +1,7 @@
 import type { Account } from '@docvault/core';
 import { createDrive, type Drive } from '@docvault/core/drive';
 
+import { keepPageOffline } from './files/offlinePage';
 import { drivePlatform } from './files/platform';
 import { stayOpen } from './files/stayOpen';
 import { onEachReturn } from './foreground';
@@ -14,4 +15,8 @@ export function startDrive(account: Account): void {
   const drive = driveOf(account);
   onEachReturn(account, drive.sync);
   stayOpen(account, drive);
+  drive.kept.state.subscribe(({ marks }, before) => {
+    // If it fails, the next launch tries again.
+    if (marks.size > 0 && before.marks.size === 0) keepPageOffline().catch(() => undefined);
+  });
 }

@@ -11,6 +11,7 @@ import { openPaper, PaperRow } from '~/components/papers/PaperRow';
 import { Tally } from '~/components/papers/Tally';
 import { SelectButton } from '~/components/selection/SelectButton';
 import { SelectionBar } from '~/components/selection/SelectionBar';
+import { useKeeping } from '~/hooks/drive/useKeeping';
 import { usePaperList } from '~/hooks/papers/usePaperList';
 import { useBulkActions } from '~/hooks/selection/useBulkActions';
 import { useSelection } from '~/hooks/selection/useSelection';
@@ -39,6 +40,7 @@ export default function PapersScreen(): ReactElement {
   const rows = useMemo(() => papers && withMonths(papers, today()), [papers]);
   const selection = useSelection(papers, ({ fileId }) => fileId);
   const files = useMemo(() => selection.items.map(fileOf), [selection.items]);
+  const keeping = useKeeping();
   const bulk = useBulkActions(files, selection.keepOnly, { withTable: true });
 
   return (
@@ -106,7 +108,7 @@ export default function PapersScreen(): ReactElement {
       />
       <SelectionBar
         selection={selection}
-        actions={[bulk.send, bulk.setType, bulk.trash, bulk.move, bulk.copy]}
+        actions={[bulk.send, bulk.setType, bulk.trash, keeping(files, selection.clear), bulk.move, bulk.copy]}
       />
     </>
   );

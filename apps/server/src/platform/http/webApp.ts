@@ -18,6 +18,8 @@ export async function serveWebApp(app: FastifyInstance, root: string): Promise<v
         maxAge: '1y',
         immutable: true,
         preCompressed: true,
+        // A service worker's own folder would leave out the prefix itself, which is Home.
+        setHeaders: (reply) => reply.setHeader('service-worker-allowed', '/app'),
         allowedPath: (file) => /\.(?!html$)\w+$/.test(file),
       });
       // Every other address under the prefix is a screen of the one page.
