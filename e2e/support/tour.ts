@@ -48,6 +48,8 @@ export async function prepareTour(server: TestServer, phone: Phone): Promise<Sto
     ['connectors/[id]/edit', `/connectors/${service}/edit`, connectors.form.save],
     ['files/[id]', `/files/${file.id}`, file.name],
     ['files/backup', '/files/backup', drive.backup.phoneOnlyTitle],
+    ['files/kept', '/files/kept', drive.kept.noneTitle],
+    ['files/photos', '/files/photos', String(new Date(file.modifiedAt).getFullYear())],
     ['files/move', `/files/move?id=${file.id}`, drive.move.here],
     // With no selection, it leads to the drive.
     ['files/place', '/files/place', 'Housing'],
@@ -68,11 +70,13 @@ export async function prepareTour(server: TestServer, phone: Phone): Promise<Sto
     ['pass/export', '/pass/export', vault.export.warningTitle],
     ['pass/recover', '/pass/recover', vault.recover.solved],
     ['pass/reset', '/pass/reset', vault.reset.lostTitle],
+    ['search', '/search', phone.text.search.start.title],
     ['settings/index', '/settings', 'owner@example.org'],
     ['settings/two-factor', '/settings/two-factor', settings.twoFactor.offTitle],
     ['settings/delete-account', '/settings/delete-account', settings.deletion.warning],
     ['share', `/share?type=file&id=${file.id}&name=${file.name}`, 'guest@example.org'],
     ['shared/index', '/shared', received.name],
+    ['shared/mine', '/shared/mine', 'guest@example.org'],
     ['shared/[id]', `/shared/${received.id}`, 'Tickets.png'],
     ['+not-found', '/nowhere', common.noSuchScreen],
   ];

@@ -23,7 +23,7 @@ export default function PhotosScreen(): ReactElement {
   const columns = Math.ceil(useWindowDimensions().width / WIDEST_TILE);
   const photos = useMemo(() => photosUnder(listing.tree, folder), [listing, folder]);
   const rows = useMemo(() => gridOf(photos, columns), [photos, columns]);
-  const selection = useSelection(photos, ({ id }) => id);
+  const selection = useSelection(photos, ({ id }) => id, photos);
 
   const renderRow = (row: GridRow): ReactElement =>
     typeof row === 'number' ? (

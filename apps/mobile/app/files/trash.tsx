@@ -25,7 +25,7 @@ export default function TrashScreen(): ReactElement {
   const drive = useDrive();
   const { value: items, error, refresh } = useOwnResource(openTrash, []);
   const deleteForGood = useDeleteForGood(refresh);
-  const selection = useSelection(items, ({ id }) => id);
+  const selection = useSelection(items, ({ id }) => id, items);
   const bulk = useBulkActions(selection.items, (left) => {
     selection.keepOnly(left);
     refresh();

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Banner, RoundButton, Screen, SummaryCard, Title } from '~/components/common';
+import { KeepRow } from '~/components/drive/KeepRow';
 import { ExpiryBadge } from '~/components/papers/ExpiryBadge';
 import { PaperDocument } from '~/components/papers/PaperDocument';
 import { PaperLoading } from '~/components/papers/PaperLoading';
@@ -74,6 +75,7 @@ export default function PaperScreen(): ReactElement {
       )}
       <PaperDocument paper={paper} />
       {(paper.type === 'invoice' || paper.transactionId !== null) && <PaymentState paper={paper} />}
+      <KeepRow item={fileOf(paper)} />
     </Screen>
   );
 }

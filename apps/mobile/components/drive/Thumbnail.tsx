@@ -1,4 +1,4 @@
-import { hasPreview, type Content } from '@docvault/core/drive';
+import { hasPreview, kindOf, type Content } from '@docvault/core/drive';
 import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
@@ -7,6 +7,9 @@ import type { Tone } from '~/constants/theme';
 import { useColors } from '~/hooks/common/useColors';
 import { usePicture } from '~/hooks/drive/usePicture';
 import { lookOf } from '~/utils/fileKinds';
+
+/** A page is cut at its foot, since its head says what it is. */
+const FROM_THE_TOP = { ...StyleSheet.absoluteFillObject, bottom: '-42%' } as const;
 
 interface ThumbnailProps {
   file: Content & { mime: string; name?: string; type?: 'file' | 'folder' };
@@ -41,7 +44,7 @@ export function Thumbnail({
           source={{ uri }}
           resizeMode={size === 'large' ? 'contain' : 'cover'}
           fadeDuration={0}
-          style={StyleSheet.absoluteFill}
+          style={size !== 'large' && kindOf({ name, mime }) === 'pages' ? FROM_THE_TOP : StyleSheet.absoluteFill}
         />
       ) : (
         <Icon name={icon} color={`${tone}Text`} />
