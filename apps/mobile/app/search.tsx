@@ -1,7 +1,16 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Banner, Button, Chips, List, RoundButton, SafeFrame, SearchField, Spinner } from '~/components/common';
+import {
+  Banner,
+  Button,
+  Chips,
+  List,
+  RoundButton,
+  SafeFrame,
+  SearchField,
+  Spinner,
+} from '~/components/common';
 import { FileActionsBar } from '~/components/drive/FileActionsBar';
 import { Result } from '~/components/search/Result';
 import { SelectButton } from '~/components/selection/SelectButton';
@@ -18,7 +27,12 @@ export default function SearchScreen(): ReactElement {
       <View className="flex-row items-center gap-2 py-2 pl-3 pr-6">
         <RoundButton icon="arrow-left" label={t('common.back')} onPress={goBack} />
         <View className="flex-1">
-          <SearchField autoFocus label={t('search.field')} value={search.text} onChangeText={search.setText} />
+          <SearchField
+            autoFocus
+            label={t('search.field')}
+            value={search.text}
+            onChangeText={search.setText}
+          />
         </View>
         {search.documents.length > 0 && <SelectButton selection={selection} />}
       </View>
@@ -28,7 +42,9 @@ export default function SearchScreen(): ReactElement {
         onRefresh={retry}
         keyOf={(row) => (typeof row === 'string' ? row : row.id)}
         getItemType={(row) => (typeof row === 'string' ? 'heading' : String('mime' in row))}
-        renderItem={(row) => (results ? <Result row={row} results={results} search={search} /> : null)}
+        renderItem={(row) =>
+          results ? <Result row={row} results={results} search={search} /> : null
+        }
         header={
           <>
             {error ? (
@@ -44,7 +60,10 @@ export default function SearchScreen(): ReactElement {
               <Chips
                 value={search.kind}
                 onChange={search.setKind}
-                options={[undefined, ...kinds].map((value) => ({ value, label: t(`search.kinds.${value ?? 'all'}`) }))}
+                options={[undefined, ...kinds].map((value) => ({
+                  value,
+                  label: t(`search.kinds.${value ?? 'all'}`),
+                }))}
               />
             )}
           </>

@@ -1,4 +1,4 @@
-/* global self, caches */
+/* global self, caches, Response */
 // A service worker. With no network it answers from the copy that `offlinePage.web.ts` has saved.
 const { scope } = self.registration;
 

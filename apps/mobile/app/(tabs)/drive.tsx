@@ -83,7 +83,7 @@ export default function DriveScreen(): ReactElement {
               (folderId ? <Breadcrumbs path={path} onOpen={open} /> : <DriveOverview />)}
             {!searching && <DriveNotices />}
             {!searching && <QueueSummary />}
-{entries.length > 0 && <ListTools folderId={folderId} selection={selection} />}
+            {entries.length > 0 && <ListTools folderId={folderId} selection={selection} />}
           </>
         }
         empty={{

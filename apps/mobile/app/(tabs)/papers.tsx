@@ -108,7 +108,14 @@ export default function PapersScreen(): ReactElement {
       />
       <SelectionBar
         selection={selection}
-        actions={[bulk.send, bulk.setType, bulk.trash, keeping(files, selection.clear), bulk.move, bulk.copy]}
+        actions={[
+          bulk.send,
+          bulk.setType,
+          bulk.trash,
+          keeping(files, selection.clear),
+          bulk.move,
+          bulk.copy,
+        ]}
       />
     </>
   );

@@ -43,7 +43,11 @@ export default function KeptScreen(): ReactElement {
         title={name}
         onPress={type === 'folder' ? () => openFolder(tree, id) : onMore}
         action={
-          <RoundButton icon="kebab-horizontal" label={t('common.actionsFor', { name })} onPress={onMore} />
+          <RoundButton
+            icon="kebab-horizontal"
+            label={t('common.actionsFor', { name })}
+            onPress={onMore}
+          />
         }>
         <Marks id={id} />
       </Row>
@@ -63,10 +67,16 @@ export default function KeptScreen(): ReactElement {
           <>
             <Title
               title={t('drive.kept.title')}
-              subtitle={files.length > 0 ? t('drive.kept.total', { count: files.length, size }) : undefined}
+              subtitle={
+                files.length > 0 ? t('drive.kept.total', { count: files.length, size }) : undefined
+              }
             />
             {waiting > 0 && (
-              <Banner tone="neutral" icon="download" message={t('drive.kept.waiting', { count: waiting })} />
+              <Banner
+                tone="neutral"
+                icon="download"
+                message={t('drive.kept.waiting', { count: waiting })}
+              />
             )}
           </>
         }

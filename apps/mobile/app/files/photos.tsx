@@ -50,7 +50,9 @@ export default function PhotosScreen(): ReactElement {
         header={
           <Title
             title={t('drive.photos.title')}
-            subtitle={folder && listing.tree.get(folder) ? folderName(listing.tree, folder) : undefined}
+            subtitle={
+              folder && listing.tree.get(folder) ? folderName(listing.tree, folder) : undefined
+            }
           />
         }
         empty={{

@@ -80,12 +80,20 @@ export default function TrashScreen(): ReactElement {
             subtitle={subtitleOf(item)}
             action={
               !selection.active && (
-                <RoundButton icon="kebab-horizontal" label={t('common.actionsFor', { name: item.name })} onPress={() => showActions(item)} />
+                <RoundButton
+                  icon="kebab-horizontal"
+                  label={t('common.actionsFor', { name: item.name })}
+                  onPress={() => showActions(item)}
+                />
               )
             }
           />
         )}
-        header={<Title title={t('drive.trash.title')} subtitle={t('drive.trash.subtitle')}>{items?.length ? <SelectButton selection={selection} /> : null}</Title>}
+        header={
+          <Title title={t('drive.trash.title')} subtitle={t('drive.trash.subtitle')}>
+            {items?.length ? <SelectButton selection={selection} /> : null}
+          </Title>
+        }
         empty={{
           icon: 'trash',
           tone: 'neutral',
@@ -93,7 +101,7 @@ export default function TrashScreen(): ReactElement {
           message: t('drive.trash.noneMessage'),
         }}
       />
-<SelectionBar selection={selection} actions={[bulk.restore, bulk.deleteForGood]} />
+      <SelectionBar selection={selection} actions={[bulk.restore, bulk.deleteForGood]} />
     </Screen>
   );
 }

@@ -19,10 +19,8 @@ import { goBack } from '~/utils/navigation';
 export default function SharedFolderScreen(): ReactElement {
   const { id, within } = useLocalSearchParams<{ id: string; within?: string }>();
   const path = [...(within?.split(',') ?? []), id];
-  const { name, ownerEmail, share, isGone, canEdit, entries, rows, error, refresh } = useSharedFolder(
-    id,
-    path
-  );
+  const { name, ownerEmail, share, isGone, canEdit, entries, rows, error, refresh } =
+    useSharedFolder(id, path);
   const { showAddMenu, showMemberMenu } = useDriveMenus();
   const leaving = useLeaving();
   const role = t(`sharing.roles.${canEdit ? 'editor' : 'viewer'}`);

@@ -28,7 +28,8 @@ export default function SharedByMeScreen(): ReactElement {
 
   function renderRow({ type, id, name: title, shares }: SharedItem): ReactElement {
     const entry = tree.get(id);
-    const name = title ?? entry?.name ?? noteName(notes?.find((note) => note.id === id)?.title ?? '');
+    const name =
+      title ?? entry?.name ?? noteName(notes?.find((note) => note.id === id)?.title ?? '');
     const icon = type === 'note' ? 'note' : 'stack';
     return (
       <Row

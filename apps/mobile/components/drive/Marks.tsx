@@ -23,14 +23,19 @@ function Mark({ icon, tone, label }: { icon: IconName; tone: Tone; label: string
 
 /** Says whether a file or folder is shared, and whether it is kept on this device. */
 export function Marks({ id }: { id: string }): ReactElement | null {
-  const isShared = useStore(useFeature(openOwnShares).state, ({ value }) => value && sharedIds(value).has(id));
+  const isShared = useStore(
+    useFeature(openOwnShares).state,
+    ({ value }) => value && sharedIds(value).has(id)
+  );
   const keeping = useStore(useDrive().kept.state, (state) => keepingOf(state, id));
   if (!isShared && !keeping) return null;
   return (
     <View className="flex-row flex-wrap gap-x-3">
       {isShared && <Mark icon="people" tone="accent" label={t('drive.sharedByMe.mark')} />}
       {keeping === 'kept' && <Mark icon="pin" tone="success" label={t('drive.kept.title')} />}
-      {keeping === 'coming' && <Mark icon="download" tone="neutral" label={t('drive.kept.coming')} />}
+      {keeping === 'coming' && (
+        <Mark icon="download" tone="neutral" label={t('drive.kept.coming')} />
+      )}
     </View>
   );
 }

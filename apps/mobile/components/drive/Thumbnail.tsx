@@ -44,7 +44,11 @@ export function Thumbnail({
           source={{ uri }}
           resizeMode={size === 'large' ? 'contain' : 'cover'}
           fadeDuration={0}
-          style={size !== 'large' && kindOf({ name, mime }) === 'pages' ? FROM_THE_TOP : StyleSheet.absoluteFill}
+          style={
+            size !== 'large' && kindOf({ name, mime }) === 'pages'
+              ? FROM_THE_TOP
+              : StyleSheet.absoluteFill
+          }
         />
       ) : (
         <Icon name={icon} color={`${tone}Text`} />

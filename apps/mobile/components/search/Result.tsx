@@ -77,7 +77,9 @@ export function Result({ row, results, search }: ResultProps): ReactElement {
       folder={tree.get(row.id) ? folderName(tree, row.parentId) : t('drive.shared')}
       among={documents}
       selection={selection}
-      onPress={row.type === 'folder' ? () => openFolder(tree, row.id) : paper && (() => openPaper(paper))}>
+      onPress={
+        row.type === 'folder' ? () => openFolder(tree, row.id) : paper && (() => openPaper(paper))
+      }>
       <Snippet text={results.snippetOf.get(row.id)} words={words} />
     </FileRow>
   );

@@ -4,6 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   clamp,
   runOnJS,
+  useAnimatedReaction,
   useAnimatedStyle,
   useSharedValue,
   withTiming,
@@ -29,16 +30,25 @@ interface ZoomableProps {
 }
 
 /** Pinch or double-tap to zoom. A drag then looks around, and otherwise turns the page. */
-export function ZoomablePicture({ uri, name, onStep, onError, children }: ZoomableProps): ReactElement {
+export function ZoomablePicture({
+  uri,
+  name,
+  onStep,
+  onError,
+  children,
+}: ZoomableProps): ReactElement {
   const frame = useSharedValue({ width: 0, height: 0 });
   const scale = useSharedValue(1);
   const x = useSharedValue(0);
   const y = useSharedValue(0);
   const [isZoomed, setZoomed] = useState(false);
-  useEffect(() => {
-    scale.set(1);
-    setZoomed(false);
-  }, [name]);
+  useAnimatedReaction(
+    () => scale.get() > 1,
+    (now, before) => {
+      if (now !== before) runOnJS(setZoomed)(now);
+    }
+  );
+  useEffect(() => scale.set(1), [name]);
 
   function keptInFrame(offset: number, length: number): number {
     'worklet';
@@ -52,13 +62,12 @@ export function ZoomablePicture({ uri, name, onStep, onError, children }: Zoomab
     scale.set(withTiming(to));
     x.set(withTiming(right * (1 - to)));
     y.set(withTiming(down * (1 - to)));
-    setZoomed(!isZoomed);
   }
 
   const gesture = Gesture.Simultaneous(
-    Gesture.Pinch()
-      .onChange(({ scaleChange }) => scale.set(clamp(scale.get() * scaleChange, 1, MOST_ZOOM)))
-      .onEnd(() => runOnJS(setZoomed)(scale.get() > 1)),
+    Gesture.Pinch().onChange(({ scaleChange }) =>
+      scale.set(clamp(scale.get() * scaleChange, 1, MOST_ZOOM))
+    ),
     Gesture.Pan().onChange(({ changeX, changeY }) => {
       x.set(keptInFrame(x.get() + changeX, frame.get().width));
       y.set(keptInFrame(y.get() + changeY, frame.get().height));

@@ -30,7 +30,9 @@ export function useFile(id: string, versionId?: string): FileView {
       } catch (error) {
         const isGone = hasCode(error, 'notFound', 'inTrash');
         if (!wanted) return;
-        setDescribed((before) => (before.id === id && before.file && !isGone ? before : { id, error }));
+        setDescribed((before) =>
+          before.id === id && before.file && !isGone ? before : { id, error }
+        );
       }
     }
     describe();

@@ -3,7 +3,7 @@ import { createNotes } from '@docvault/core/notes';
 import { createPapers } from '@docvault/core/papers';
 import { lookInside, resultsOf, type Results } from '@docvault/core/search';
 import type { FoundNote, Payment } from '@docvault/protocol';
-import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useAccount } from '../account/useAccount';
@@ -45,18 +45,26 @@ export function useSearch(): Search {
   const notes = useStore(account.feature(createNotes).state).value;
   const [text, setText] = useState('');
   const [chosenKind, setKind] = useState<Kind>();
-  const [wish, setWish] = useState<{ words: string; toSelectAll?: boolean }>();
+  const [askedInFull, askInFull] = useState<string>();
   const words = useDeferredValue(text.trim());
 
   const first = useAnswer(words || undefined, (typed) => lookInside(account, typed));
-  const wantsAll = wish?.words === words;
-  const whole = useAnswer(wantsAll ? words : undefined, (typed) => lookInside(account, typed, true));
+  const wantsAll = askedInFull === words;
+  const whole = useAnswer(wantsAll ? words : undefined, (typed) =>
+    lookInside(account, typed, true)
+  );
   const latest = wantsAll ? whole : first;
   const error = latest.error ?? latest.value?.error;
   const answer = (error ? undefined : latest.value) ?? first.value;
 
-  const held = useMemo(() => ({ tree: listing.tree, papers, notes: notes ?? [] }), [listing, papers, notes]);
-  const results = useMemo(() => (words ? resultsOf(words, held, answer) : undefined), [words, held, answer]);
+  const held = useMemo(
+    () => ({ tree: listing.tree, papers, notes: notes ?? [] }),
+    [listing, papers, notes]
+  );
+  const results = useMemo(
+    () => (words ? resultsOf(words, held, answer) : undefined),
+    [words, held, answer]
+  );
   // The first search folds and sorts every name, which the first keystroke should not wait for.
   useEffect(() => {
     resultsOf('anything', held);
@@ -65,29 +73,44 @@ export function useSearch(): Search {
   const kinds = KINDS.filter((each) => results?.[each].length);
   const kind = kinds.find((each) => each === chosenKind);
   const rows = useMemo(
-    () => (kind ? [kind] : kinds).flatMap((each): ResultRow[] => [each, ...(results?.[each] ?? [])]),
+    () =>
+      (kind ? [kind] : kinds).flatMap((each): ResultRow[] => [each, ...(results?.[each] ?? [])]),
     [results, kind]
   );
-  const documents = useMemo(() => rows.filter((row) => typeof row === 'object' && 'mime' in row), [rows]);
+  const documents = useMemo(
+    () => rows.filter((row) => typeof row === 'object' && 'mime' in row),
+    [rows]
+  );
   const selection = useSelection(documents, ({ id }) => id);
 
   // "Select all" means all that match, and not only those that have been listed.
   const hasMore = answer?.hasMoreFiles;
+  const toSelect = useRef<string>(undefined);
   useEffect(() => {
-    if (!wish?.toSelectAll || !wantsAll || !answer || hasMore) return;
-    setWish({ words });
+    if (toSelect.current !== words || !answer || hasMore) return;
+    toSelect.current = undefined;
     if (selection.active && !selection.hasAll) selection.toggleAll();
   }, [answer]);
   const selectAll = (): void => {
-    setWish({ words, toSelectAll: true });
+    toSelect.current = words;
+    askInFull(words);
     whole.retry();
   };
 
   return {
-    text, setText, words, results, kinds, kind, setKind, rows, documents, error,
+    text,
+    setText,
+    words,
+    results,
+    kinds,
+    kind,
+    setKind,
+    rows,
+    documents,
+    error,
     selection: hasMore ? { ...selection, hasAll: false, toggleAll: selectAll } : selection,
     isWaiting: words !== '' && !latest.value && !error,
     retry: latest.retry,
-    showMore: hasMore && !wantsAll ? () => setWish({ words }) : undefined,
+    showMore: hasMore && !wantsAll ? () => askInFull(words) : undefined,
   };
 }

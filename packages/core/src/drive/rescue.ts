@@ -58,7 +58,16 @@ export async function rescue(
     const sha256 = after.get(id)?.sha256;
     const target = sha256 ? { replaces: { fileId: id, sha256 } } : { id };
     if (!copy) missing.push(file);
-    else resent.push({ ...target, ...copy, name, mime, sizeBytes, modifiedAt, folderId: homeOf(file) });
+    else
+      resent.push({
+        ...target,
+        ...copy,
+        name,
+        mime,
+        sizeBytes,
+        modifiedAt,
+        folderId: homeOf(file),
+      });
   }
   await queue.add(resent, null);
   await notices.tell('lost', missing);

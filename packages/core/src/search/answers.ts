@@ -57,7 +57,8 @@ async function askDevice(account: Account, typed: string): Promise<Answer> {
   for (const id of new Set([...drafts.keys(), ...(await shelf.cachedIds())])) {
     const note = drafts.get(id) ?? (await shelf.cached(id));
     const snippet = note ? textOf(note.replica) : '';
-    if (note && matches(`${note.title}\n${snippet}`)) notes.push({ id, title: note.title, snippet });
+    if (note && matches(`${note.title}\n${snippet}`))
+      notes.push({ id, title: note.title, snippet });
   }
   const payments = (await savedPayments(account)).filter(({ label, amountCents }) =>
     matches(`${label} ${(amountCents / 100).toFixed(2)}`)

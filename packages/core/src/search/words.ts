@@ -4,7 +4,10 @@ const WORD = /([\p{L}\p{N}\p{M}]+)/u;
 /** Words and gaps: before the first match, and in all. */
 const SHOWN = { before: 8, all: 60 };
 
-export const wordsOf = (text: string): string[] => fold(text).split(WORD).filter((_, index) => index % 2);
+export const wordsOf = (text: string): string[] =>
+  fold(text)
+    .split(WORD)
+    .filter((_, index) => index % 2);
 
 /** Tests whether every typed word starts a word of a text, as the server does. */
 export function startsWords(typed: string): (text: string) => boolean {

@@ -19,7 +19,9 @@ test('a thumbnail, or its lack, is fetched once for equal bytes, and not at all 
   const bytes = await photo();
   const [first, twin] = [await phone.upload('a.jpg', bytes), await phone.upload('b.jpg', bytes)];
   const broken = await phone.upload('c.jpg');
-  await expect(viewer.picture(first, small, AbortSignal.abort())).rejects.toMatchObject({ code: 'cancelled' });
+  await expect(viewer.picture(first, small, AbortSignal.abort())).rejects.toMatchObject({
+    code: 'cancelled',
+  });
   expect(await viewer.picture(first, small)).toMatch(/^data:image\/jpeg;base64,\/9j\//);
   expect(await viewer.picture(twin, small)).toBe(viewer.atHand(first, small));
   for (const file of [broken, broken])
@@ -44,8 +46,16 @@ test('a folder sorts by date or size, and its grid goes by month taken, across a
   const { id: folderId } = await createFolder(owner, 'Trip');
   const inner = await createFolder(owner, 'Zoo', folderId);
   await uploadFile(owner, 'a.txt', '22', { folderId, ...dated('2021-01-05') });
-  await uploadFile(owner, 'b.HEIC', '1', { folderId, ...dated('2024-03-20'), mime: 'application/octet-stream' });
-  await uploadFile(owner, 'c.mov', '333', { folderId, ...dated('2024-03-10'), mime: 'video/quicktime' });
+  await uploadFile(owner, 'b.HEIC', '1', {
+    folderId,
+    ...dated('2024-03-20'),
+    mime: 'application/octet-stream',
+  });
+  await uploadFile(owner, 'c.mov', '333', {
+    folderId,
+    ...dated('2024-03-10'),
+    mime: 'video/quicktime',
+  });
   const asPhoto = { ...dated('2024-03-15'), mime: 'image/jpeg' };
   await uploadFile(owner, 'd.jpg', '4', { folderId: inner.id, ...asPhoto });
   await uploadFile(owner, 'e.jpg', await photo(), { folderId: inner.id, ...asPhoto });
@@ -61,9 +71,9 @@ test('a folder sorts by date or size, and its grid goes by month taken, across a
   expect(['date', 'size', 'name'].map(sorted)).toEqual(['Zbca', 'Zcab', 'Zabc']);
   const photos = photosUnder(phone.tree, folderId);
   expect(dateTaken(photos.at(-1)!)).toBe(Date.parse(TAKEN_AT));
-  expect(gridOf(photos, 2).map((row) => (Array.isArray(row) ? initials(row) : new Date(row)))).toEqual(
-    [new Date(2024, 2), 'bd', 'c', new Date(2019, 6), 'e']
-  );
+  expect(
+    gridOf(photos, 2).map((row) => (Array.isArray(row) ? initials(row) : new Date(row)))
+  ).toEqual([new Date(2024, 2), 'bd', 'c', new Date(2019, 6), 'e']);
   expect(photosUnder(phone.tree, null)).toHaveLength(5);
   expect(kindOf({ name: 'logo.png', mime: 'image/svg+xml' })).toBeUndefined();
 });

@@ -39,12 +39,21 @@ test('one search covers names, text, papers, notes and transactions, and offline
   await createNote(owner, `${filler}\nPurger la chaudière`, 'House');
   const guest = await server.signIn('guest@example.org');
   await createNote(guest, 'Ma chaudière', 'Private');
-  await share(guest, 'note', await createNote(guest, `${filler}\nCHAUDIERE`, 'Theirs'), owner.email);
-  await (await connectBank(server.context, owner.id))([
+  await share(
+    guest,
+    'note',
+    await createNote(guest, `${filler}\nCHAUDIERE`, 'Theirs'),
+    owner.email
+  );
+  await (
+    await connectBank(server.context, owner.id)
+  )([
     ['2026-03-02', 'PRLV CHAUDIERES MARTIN', -12050],
     ['2026-03-03', 'CB BOULANGERIE', -120],
   ]);
-  await (await connectBank(server.context, guest.id))([['2026-03-02', 'CHAUDIERE', -1]]);
+  await (
+    await connectBank(server.context, guest.id)
+  )([['2026-03-02', 'CHAUDIERE', -1]]);
   await server.advance(SECOND);
 
   const found = await search('chaudiere');
@@ -54,11 +63,17 @@ test('one search covers names, text, papers, notes and transactions, and offline
     payments: [{ label: 'PRLV CHAUDIERES MARTIN', currency: 'EUR' }],
   });
   expect(found.snippetOf.get(letter.id)).toBe('La chaudière fuit');
-  expect(found.notes.map(({ snippet }) => snippet).sort()).toEqual(['CHAUDIERE', 'Purger la chaudière']);
+  expect(found.notes.map(({ snippet }) => snippet).sort()).toEqual([
+    'CHAUDIERE',
+    'Purger la chaudière',
+  ]);
   expect((await search('120,50')).payments).toHaveLength(1);
   for (const typed of ['%', 'z'.repeat(400)]) {
     const { error, ...lists } = await search(typed);
-    expect([error, lists]).toMatchObject([undefined, { papers: [], files: [], notes: [], payments: [] }]);
+    expect([error, lists]).toMatchObject([
+      undefined,
+      { papers: [], files: [], notes: [], payments: [] },
+    ]);
   }
 
   const banks = account.feature(createBankAccounts);
@@ -76,9 +91,13 @@ test('one search covers names, text, papers, notes and transactions, and offline
 
 test('all that match are found, past the first page of files and of transactions', async () => {
   const { server, owner, search } = await searching();
-  await Promise.all(Array.from({ length: 52 }, (_, n) => uploadFile(owner, `${n}.txt`, `Loyer ${n}`, asText)));
+  await Promise.all(
+    Array.from({ length: 52 }, (_, n) => uploadFile(owner, `${n}.txt`, `Loyer ${n}`, asText))
+  );
   const recent = Array.from({ length: 1001 }, (_, n): Payment => ['2026-03-02', 'CB', -1 - n]);
-  await (await connectBank(server.context, owner.id))([...recent, ['2025-01-05', 'LOYER', -64000]]);
+  await (
+    await connectBank(server.context, owner.id)
+  )([...recent, ['2025-01-05', 'LOYER', -64000]]);
   await server.advance(SECOND);
   expect(await search('loyer')).toMatchObject({ hasMoreFiles: true, payments: { length: 1 } });
   expect(await search('loyer', true)).toMatchObject({ hasMoreFiles: false, files: { length: 52 } });

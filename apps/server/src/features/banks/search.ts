@@ -8,7 +8,11 @@ import { inPage, toPage } from '../../platform/database/paging';
 /** Labels are sealed, so the latest 50,000 are opened, a page at a time. */
 const SEARCHED = { pages: 50, limit: 1000 };
 
-export async function searchTransactions(context: Context, ownerId: string, q: string): Promise<Payment[]> {
+export async function searchTransactions(
+  context: Context,
+  ownerId: string,
+  q: string
+): Promise<Payment[]> {
   if (!/[\p{L}\d]/u.test(q)) return [];
   const { pages, limit } = SEARCHED;
   const found: Payment[] = [];

@@ -21,7 +21,11 @@ export function transactionsOf(db: Database, ownerId: string): Query {
     .where('bankAccounts.ownerId', '=', ownerId);
 }
 
-export async function read({ db, keys }: Context, ownerId: string, query: Query): Promise<Payment[]> {
+export async function read(
+  { db, keys }: Context,
+  ownerId: string,
+  query: Query
+): Promise<Payment[]> {
   const key = await keys.of(db, ownerId);
   return (await query.execute()).map(({ wording, ...row }) =>
     Object.assign(row, openWording(key, { id: row.id, wording }))

@@ -50,7 +50,10 @@ export async function* ownNotes(context: Context, ownerId: string): AsyncGenerat
 }
 
 /** A user's own notes, whose `role` is null, and those shared with them. */
-export function notesOpenTo(db: Database, userId: string): SelectQueryBuilder<Tables, 'notes', { role: ShareRole | null }> {
+export function notesOpenTo(
+  db: Database,
+  userId: string
+): SelectQueryBuilder<Tables, 'notes', { role: ShareRole | null }> {
   const received = db
     .selectFrom('shares')
     .where('inviteeUserId', '=', userId)

@@ -14,11 +14,17 @@ const selectNote = prepared((db, { id }: { id: string }) =>
   db.selectFrom('notes').selectAll().where('id', '=', id)
 );
 
-export async function searchNotes(context: Context, userId: string, q: string): Promise<FoundNote[]> {
+export async function searchNotes(
+  context: Context,
+  userId: string,
+  q: string
+): Promise<FoundNote[]> {
   const { db, keys } = context;
   const sought = wordsOf(q);
   if (sought.length === 0) return [];
-  const latestFirst = notesOpenTo(db, userId).select(['notes.id', 'sizeBytes']).orderBy('updatedAt', 'desc');
+  const latestFirst = notesOpenTo(db, userId)
+    .select(['notes.id', 'sizeBytes'])
+    .orderBy('updatedAt', 'desc');
   const found: FoundNote[] = [];
   let room = SEARCHED_BYTES;
   for (const { id, sizeBytes } of await latestFirst.execute()) {
@@ -30,7 +36,11 @@ export async function searchNotes(context: Context, userId: string, q: string): 
     const words = [...new Set(wordsOf(`${title}\n${content}`))];
     if (!sought.every((start) => words.some((word) => word.startsWith(start)))) continue;
     const notInTitle = sought.filter((word) => !startsAWord(title, [word]));
-    found.push({ id, title, snippet: snippetOf(content, notInTitle.length > 0 ? notInTitle : sought) });
+    found.push({
+      id,
+      title,
+      snippet: snippetOf(content, notInTitle.length > 0 ? notInTitle : sought),
+    });
   }
   return found;
 }

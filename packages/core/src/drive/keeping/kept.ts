@@ -87,7 +87,10 @@ export function createKept(account: Account, parts: KeptParts): Kept {
       const files = await reachOf(account.api, listing.state.getState().tree, each);
       if (!files) await mark([[each.id, undefined]]);
       for (const file of files ?? [])
-        wanted.set(file.id, { ...file, markIds: [...(wanted.get(file.id)?.markIds ?? []), each.id] });
+        wanted.set(file.id, {
+          ...file,
+          markIds: [...(wanted.get(file.id)?.markIds ?? []), each.id],
+        });
     }
     return wanted;
   }
@@ -123,7 +126,9 @@ export function createKept(account: Account, parts: KeptParts): Kept {
   async function noteWhole(wanted: Wanted): Promise<void> {
     const { marks, files } = state.getState();
     const partial = new Set(missingFrom(files, wanted).flatMap(({ markIds }) => markIds));
-    const outdated = [...marks.values()].filter(({ id, isWhole = false }) => isWhole === partial.has(id));
+    const outdated = [...marks.values()].filter(
+      ({ id, isWhole = false }) => isWhole === partial.has(id)
+    );
     if (outdated.length > 0)
       await mark(outdated.map((each) => [each.id, { ...each, isWhole: !each.isWhole }]));
   }

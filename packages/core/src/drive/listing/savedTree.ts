@@ -8,7 +8,17 @@ const NAME = 'cache/drive-2';
 const CURSOR = 'cursor';
 
 /** Format 1 had neither a file's own date nor its hash. */
-type Row = [DriveEntry['type'], string | null, string, string, number, number, number?, string?, (number | null)?];
+type Row = [
+  DriveEntry['type'],
+  string | null,
+  string,
+  string,
+  number,
+  number,
+  number?,
+  string?,
+  (number | null)?,
+];
 type Saved = [key: string, value: Row | string];
 
 function toRow(entry: DriveEntry): Row {
