@@ -1,3 +1,4 @@
+import { MINUTE } from '@docvault/protocol';
 import { createHash, randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { setTimeout as sleep } from 'node:timers/promises';
@@ -88,25 +89,28 @@ export async function installOnAndroid(server: Pick<TestServer, 'url' | 'clock'>
     expect(faults).toEqual([]);
   });
 
+  const poll = (message: string, ask: () => Promise<unknown>) =>
+    expect.poll(ask, { message, interval: 100, timeout: MINUTE });
+  const screen = () => poll('The screen', () => app.call('read'));
+  /** A failure shows what was on the screen instead. */
   const until = (command: string, ...args: string[]) =>
-    expect
-      .poll(async () => (await app.call(command, ...args)) || app.call('read'), {
-        message: `${command} ${args[0]}`,
-        interval: 100,
-      })
-      .toBe(true);
+    poll(
+      `${command} ${args[0]}`,
+      async () => (await app.call(command, ...args)) || app.call('read')
+    ).toBe(true);
   const write = (uri: string, content: Buffer) =>
     app.call('writeFile', uri, content.toString('base64'));
   const tell = (name: string, event?: object) =>
     app.call('emit', name, event).then(() => app.call('settle'));
-  const moveKeyboard = (name: string, screenY: number) =>
-    tell(name, { endCoordinates: { screenY } }).then(() => app.call('countPaddedFrom', screenY));
-  const screen = () => expect.poll(() => app.call('read'), { interval: 100 });
+  const roomsFor = (route: string, name: string, screenY: number) =>
+    poll(`Views of ${route} that leave room after ${name}`, async () => {
+      await tell(name, { endCoordinates: { screenY } });
+      return app.call('countPaddedFrom', screenY);
+    });
 
   return {
     /** All that the app keeps on the phone. */
     tables,
-    kill,
     /** A cold start. It kills the app if it is running. */
     async launch({ online = true } = {}) {
       await start({ online, hasScreen: true });
@@ -130,10 +134,11 @@ export async function installOnAndroid(server: Pick<TestServer, 'url' | 'clock'>
       write(`content://documents/${encodeURIComponent(name)}`, content),
     follow: (route: string) => tell('url', { url: `docvault://${route}` }),
     back: () => tell('hardwareBackPress'),
-    /** Each gives how many views then leave room for a keyboard. */
-    showKeyboard: () => moveKeyboard('keyboardDidShow', 501),
-    // With no keyboard, Android reports the height between the system's bars.
-    hideKeyboard: () => moveKeyboard('keyboardDidHide', 791),
+    async expectRoomForKeyboard(route: string) {
+      await roomsFor(route, 'keyboardDidShow', 501).toBe(1);
+      // With no keyboard, Android reports the height between the system's bars.
+      await roomsFor(route, 'keyboardDidHide', 791).toBe(0);
+    },
     press: (name: string) => until('press', name),
     fill: (label: string, text: string) => until('fill', label, text),
     see: (words: string) => screen().toContain(words),

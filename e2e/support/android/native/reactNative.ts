@@ -33,12 +33,13 @@ const RNCAsyncStorage = {
 };
 
 const Networking = inert({
-  sendRequest(method, url, id, headers, { string }) {
+  sendRequest(method, url, id, headers, { string }, responseType: 'text' | 'base64') {
     const body = string && Buffer.from(string).toString('base64');
     ask('request', { url, method, headers, body }).then(
       (reply) => {
         emit('didReceiveNetworkResponse', [id, reply.status, reply.headers, url]);
-        emit('didReceiveNetworkData', [id, Buffer.from(reply.body, 'base64').toString()]);
+        const encoding = responseType === 'text' ? 'utf8' : 'base64';
+        emit('didReceiveNetworkData', [id, Buffer.from(reply.body, 'base64').toString(encoding)]);
         emit('didCompleteNetworkResponse', [id, null]);
       },
       ({ message }) => emit('didCompleteNetworkResponse', [id, message])
