@@ -1,9 +1,11 @@
 import { account } from './features/account/routes';
+import { appPasswords } from './features/appPasswords/routes';
 import { archives } from './features/archives/routes';
 import { auth } from './features/auth/routes';
 import { banks } from './features/banks/routes';
 import { bulk } from './features/bulk/routes';
 import { connectors } from './features/connectors/routes';
+import { dav } from './features/dav/routes';
 import { drive } from './features/drive/routes';
 import { notes } from './features/notes/routes';
 import { papers } from './features/papers/routes';
@@ -33,4 +35,6 @@ export const features: Feature[] = [
   banks,
   bulk,
   archives,
+  appPasswords,
+  dav,
 ];

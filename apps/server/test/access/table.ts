@@ -34,6 +34,8 @@ const freshFile = (w: World) => uploadFile(w.owner, freshName(), '', { folderId:
 const freshFolder = (w: World) => createFolder(w.owner, freshName(), w.folder.id);
 const freshUpload = async (w: World, sizeBytes = 0) =>
   (await startUpload(w.owner, freshName(), sizeBytes, { folderId: w.folder.id })).body;
+const freshAppPassword = async (w: World) =>
+  (await w.owner.post('/app-passwords', { label: PRIVATE })).body;
 
 async function freshVersion(w: World) {
   const { id } = await replaceFile(w.owner, await freshFile(w), SHARED);
@@ -69,6 +71,9 @@ export const routes: Case[] = [
   ['GET /me/export', personal(200)],
   ['POST /me/export/ticket', personal(200)],
   ['GET /exports/{ticket}', personal(200), (w, actor) => ({ ticket: w.tickets[actor].export })],
+  ['POST /app-passwords', personal(201), () => ({ body: { label: 'Laptop' } })],
+  ['GET /app-passwords', personal(200), freshAppPassword],
+  ['DELETE /app-passwords/{id}', unshared(204), freshAppPassword],
 
   ['GET /files', personal(200)],
   ['GET /files', readers(200), (w) => ({ query: { folderId: w.folder.id } })],

@@ -8,6 +8,7 @@ import { hasPrograms } from '../../../../scripts/programs';
 import { deleteAccount } from '../support/account';
 import { TestClock } from '../support/clock';
 import { addScripted, connectService, gate, listed } from '../support/connectors';
+import { connectComputer, davClient } from '../support/dav';
 import { chunkOf, sha256, startUpload, storedObjects, uploadFile } from '../support/drive';
 import { httpClient, scratchFolder, startTestServer } from '../support/server';
 import { startServerProcess } from '../support/serverProcess';
@@ -51,6 +52,21 @@ test('an upload alternates between nodes, and survives one being killed', async 
   for (const n of [3, 4]) await put(owner, n);
   expect((await owner.post(`/uploads/${id}/complete`)).body.sha256).toBe(sha256(bytes));
   expect(sha256((await owner.get(`/files/${id}/content`)).bytes)).toBe(sha256(bytes));
+});
+
+test('a WebDAV lock holds, and an app password ends, across nodes', async () => {
+  const { first, second, owner } = await startTwoNodes();
+  const here = await connectComputer(first.url, owner);
+  const there = davClient(second.url, owner.email, here.password);
+  const locks = await Promise.all([here, there, here, there].map((dav) => dav.lock('lease.odt')));
+  expect(locks.map(({ status }) => status).sort()).toEqual([201, 423, 423, 423]);
+  const { shown } = locks.find(({ token }) => token)!;
+  for (const dav of [here, there]) {
+    expect((await dav.put('lease.odt', 'theirs')).status).toBe(423);
+    expect((await dav.put('lease.odt', 'mine', shown)).status).toBe(204);
+  }
+  await owner.delete(`/app-passwords/${here.id}`);
+  expect((await there.find('')).status).toBe(401);
 });
 
 test('a note is edited, and its share revoked, across nodes', async () => {

@@ -1,0 +1,100 @@
+import { ApiError } from '@docvault/protocol';
+
+import { choiceOf, editTarget, headerOf, type DavCall, type Method } from './call';
+import { requireConditions, requireUnlocked, type LockState } from './conditions';
+import { copyProperties } from './deadProperties';
+import { dropLocks } from './locks';
+import { isHugeTree, membersOf, TREE_ITEMS, type Listed } from './members';
+import { pathInHeader } from './paths';
+import { DavError } from './refusals';
+import { moveFile, moveOver, overwrite } from './saving';
+import { requireMember, requireParent, resolve, type Item, type Target } from './target';
+import { copyFile } from '../drive/copy';
+import type { DriveEdit } from '../drive/edit';
+import { createFolder, updateFolder } from '../drive/folders';
+import { trashItem } from '../drive/trash';
+
+interface Transfer {
+  item: Item;
+  destination: Target;
+  folderId: string | null;
+  state: LockState;
+}
+
+function destinationOf(edit: DriveEdit, call: DavCall): Promise<Target> {
+  const address = headerOf(call, 'destination');
+  if (!address) throw new ApiError('invalidRequest', 'Destination: expected an address');
+  const path = pathInHeader(edit.settings, call.request, address);
+  if (!path) throw new DavError(502, 'The destination is outside this drive');
+  return resolve(edit, call.holder, path);
+}
+
+/** Checks a copy or a move, and trashes what is in its way, unless a file replaces a file. */
+async function clearWay(edit: DriveEdit, call: DavCall, source: Target): Promise<Transfer> {
+  const item = requireMember(source);
+  const destination = await destinationOf(edit, call);
+  const replaced = destination.item;
+  if (replaced && source.trail.startsWith(destination.trail))
+    throw new ApiError('forbidden', 'An item cannot replace itself, or a folder that holds it');
+  const folderId = requireParent(destination, call.request.method === 'MOVE' ? item : undefined);
+  if (destination.trail !== source.trail && destination.trail.startsWith(source.trail))
+    throw new ApiError('folderCycle', 'A folder cannot go inside itself');
+  if (choiceOf(call, 'overwrite', ['T', 'F']) === 'F' && replaced)
+    throw new DavError(412, 'The destination exists');
+  const state = await requireConditions(edit, call, source, destination);
+  requireUnlocked(state, destination, 'name');
+  if (replaced && (replaced.type === 'folder' || item.type === 'folder')) {
+    await dropLocks(edit, destination);
+    await trashItem(edit, edit.owner.id, replaced.type, replaced.id);
+  }
+  return { item, destination, folderId, state };
+}
+
+export const move: Method = async (context, call) => {
+  const replaced = await editTarget(context, call, [], async (edit, source) => {
+    const { item, destination, folderId, state } = await clearWay(edit, call, source);
+    const { name, item: original } = destination;
+    requireUnlocked(state, source, 'name');
+    await dropLocks(edit, source);
+    if (item.type === 'folder')
+      await updateFolder(edit, edit.owner.id, item.id, { name, parentId: folderId });
+    else if (original?.type === 'file') await moveOver(edit, original, item);
+    else await moveFile(edit, item, destination, folderId);
+    return original;
+  });
+  return call.reply.code(replaced ? 204 : 201).send();
+};
+
+async function copyItem(
+  edit: DriveEdit,
+  item: Listed,
+  { folderId, name }: { folderId: string | null; name: string },
+  deep: boolean
+): Promise<void> {
+  const ownerId = edit.owner.id;
+  const { id } = await (item.type === 'file'
+    ? copyFile(edit, ownerId, item.id, { folderId, name })
+    : createFolder(edit, ownerId, { parentId: folderId, name }));
+  await copyProperties(edit, item, { type: item.type, id });
+  if (item.type === 'file' || !deep) return;
+  for await (const members of membersOf(edit, { ownerId, folderId: item.id }))
+    for (const member of members)
+      await copyItem(edit, member, { folderId: id, name: member.name }, deep);
+}
+
+export const copy: Method = async (context, call) => {
+  const deep = choiceOf(call, 'depth', ['infinity', '0']) === 'infinity';
+  if (call.target.item?.type === 'folder') await call.holds.take('bulks');
+  const replaced = await editTarget(context, call, [], async (edit, source) => {
+    const { item, destination, folderId } = await clearWay(edit, call, source);
+    const { name, item: original } = destination;
+    const tree = { ownerId: edit.owner.id, folderId: item.id };
+    if (deep && item.type === 'folder' && (await isHugeTree(edit, tree)))
+      throw new ApiError('tooManySelected', `Copy at most ${TREE_ITEMS} items at once`);
+    if (item.type === 'file' && original?.type === 'file')
+      await overwrite(edit, original, item, 'kept');
+    else await copyItem(edit, item, { folderId, name }, deep);
+    return original;
+  });
+  return call.reply.code(replaced ? 204 : 201).send();
+};
