@@ -4,13 +4,14 @@ import Toast from 'react-native-toast-message';
 
 import { describeError } from './i18n';
 
-function show(type: 'success' | 'error', text: string): void {
+function show(type: 'success' | 'info' | 'error', text: string): void {
   Toast.show({ type, text1: text, visibilityTime: (type === 'error' ? 6 : 3) * SECOND });
   AccessibilityInfo.announceForAccessibility(text);
 }
 
 export const toast = {
   success: (text: string): void => show('success', text),
+  info: (text: string): void => show('info', text),
   undoable(text: string, onUndo: () => unknown): void {
     Toast.show({ type: 'undoable', text1: text, props: { onUndo }, visibilityTime: 10 * SECOND });
     AccessibilityInfo.announceForAccessibility(text);

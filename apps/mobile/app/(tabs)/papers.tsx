@@ -38,7 +38,7 @@ export default function PapersScreen(): ReactElement {
   const list = usePaperList();
   const { value: papers, hasAny, isNarrowed } = list;
   const rows = useMemo(() => papers && withMonths(papers, today()), [papers]);
-  const selection = useSelection(papers, ({ fileId }) => fileId);
+  const selection = useSelection(papers, ({ fileId }) => fileId, list.all);
   const files = useMemo(() => selection.items.map(fileOf), [selection.items]);
   const keeping = useKeeping();
   const bulk = useBulkActions(files, selection.keepOnly, { withTable: true });

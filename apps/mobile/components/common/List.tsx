@@ -3,6 +3,7 @@ import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Banner } from './Banner';
+import { ListCell } from './ListCell';
 import { EmptyState, ErrorState, Skeleton, type EmptyStateProps } from './States';
 
 import { GUTTER } from '~/constants/theme';
@@ -52,6 +53,7 @@ export function List<Item>({
       {...rest}
       ref={list}
       data={items ?? []}
+      CellRendererComponent={ListCell}
       keyExtractor={keyOf}
       renderItem={({ item }) => renderItem(item)}
       ItemSeparatorComponent={Gap}

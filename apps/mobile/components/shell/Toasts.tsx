@@ -47,6 +47,7 @@ function undoable({
 
 const config: ToastConfig = {
   success: toastIn('success'),
+  info: toastIn('accent'),
   error: toastIn('error'),
   undoable,
 };

@@ -5,6 +5,7 @@ import { useAccount } from '../account/useAccount';
 
 import { deliveries } from '~/services/files/deliveries';
 import { currentLanguage, t } from '~/services/i18n';
+import { toast } from '~/services/toast';
 import { showMenu } from '~/stores/overlays';
 import { showingWork } from '~/stores/selection';
 
@@ -27,7 +28,10 @@ export function useHandOver(): HandOver {
         ...deliveries.map(({ kind, run }) => ({
           icon: ICONS[kind],
           label: t(`selection.send.${kind}.${isZip ? (withTable ? 'table' : 'zip') : 'file'}`),
-          onPress: () => showingWork(async () => run(await parcelOf(account, items, table))),
+          onPress() {
+            toast.info(t('selection.send.preparing'));
+            return showingWork(async () => run(await parcelOf(account, items, table)));
+          },
         })),
         {
           icon: 'link',
