@@ -20,7 +20,7 @@ const WATCHDOG = `
 new Worker(WATCHDOG, { eval: true, execArgv: [], workerData: memoryBytes }).unref();
 
 // On Linux a priority is a thread's: those that the decoders start inherit it, the watchdog not.
-if (niceness > getPriority()) setPriority(niceness);
+if (niceness > Math.max(getPriority(), 0)) setPriority(niceness);
 
 process.on('message', async ({ name, input }: Request) => {
   const outcome = await tasks[name].run(input as never).then(

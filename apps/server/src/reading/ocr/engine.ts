@@ -26,7 +26,8 @@ async function startEngine(): Promise<tesseract.Scheduler> {
   return scheduler;
 }
 
-let engine: Promise<tesseract.Scheduler> | undefined;
+// It starts on its own threads while the first page is being straightened.
+const engine = startEngine();
 
 export async function wordsOf(grey: Grey, layout: keyof typeof SEGMENTING): Promise<Word[]> {
   const pgm = Buffer.concat([Buffer.from(`P5 ${grey.width} ${grey.height} 255\n`), grey.pixels]);
@@ -35,7 +36,6 @@ export async function wordsOf(grey: Grey, layout: keyof typeof SEGMENTING): Prom
     tessedit_pageseg_mode: SEGMENTING[layout],
     user_defined_dpi: '300',
   };
-  engine ??= startEngine();
   const { data } = await (await engine).addJob('recognize', pgm, options, { blocks: true });
   return (data.blocks ?? [])
     .flatMap(({ paragraphs }) => paragraphs.flatMap(({ lines }) => lines))

@@ -19,8 +19,8 @@ const LEGIBLE_CHARACTERS = 12;
 // Not one letter three times, which is how a pattern or a column reads.
 const THREE_LETTERS = /(\w)(?!\1)\w\w/;
 
-const turned = (grey: Grey, degrees: number): Promise<Grey> =>
-  greyOf(pictureOf(grey).rotate(degrees));
+const turned = async (grey: Grey, degrees: number): Promise<Grey> =>
+  degrees === 0 ? grey : greyOf(pictureOf(grey).rotate(degrees));
 
 async function legibility(sample: Grey, degrees: number): Promise<number> {
   const words = await wordsOf(await turned(sample, degrees), 'rows');
