@@ -70,7 +70,7 @@ export async function pagesOf(bytes: Uint8Array, ocr: boolean): Promise<Pages> {
   if (!format) throw new Unreadable('unsupported');
   if (format.kind === 'pdf') return pagesOfPdf(bytes, ocr);
   if (format.kind === 'xml')
-    return { ...(await pagesOfPdf(invoiceAsPdf({ bytes }), false)), invoice: parseInvoice(bytes) };
+    return { ...(await pagesOfPdf(invoiceAsPdf(bytes), false)), invoice: parseInvoice(bytes) };
   if (!ocr) return { source: 'picture', sheets: [] };
   const { recognize } = await import('./ocr/recognize');
   const { openPicture } = await import('./pictures/open');

@@ -48,7 +48,7 @@ export async function preview({ bytes, size, page = 1 }: PreviewRequest): Promis
   if (format.kind === 'pdf') return previewPdf(bytes, page, PIXELS[size]);
   if (format.kind === 'xml') {
     const { invoiceAsPdf } = await import('./eInvoice/asPdf');
-    return previewPdf(invoiceAsPdf({ bytes }), page, PIXELS[size]);
+    return previewPdf(invoiceAsPdf(bytes), page, PIXELS[size]);
   }
   if (page > 1) throw new Unreadable('noSuchPage');
   const encoded = await encode(await openPicture(bytes, format), PIXELS[size]);

@@ -11,13 +11,12 @@ const task = <Input, Output>(
  * the server never loads one. Inputs and outputs cross by structured clone.
  */
 export const tasks = {
-  read: task(10, async () => (await import('./read')).read),
-  readWithOcr: task(90, async () => (await import('./read')).readWithOcr),
-  preview: task(20, async () => (await import('./preview')).preview),
-  takenAt: task(10, async () => (await import('./pictures/takenAt')).takenAt),
+  read: task(30, async () => (await import('./read')).read),
+  readWithOcr: task(120, async () => (await import('./read')).readWithOcr),
+  preview: task(30, async () => (await import('./preview')).preview),
+  takenAt: task(30, async () => (await import('./pictures/takenAt')).takenAt),
   pictureAsPage: task(20, async () => (await import('./pictures/asPdf')).pictureAsPage),
   pagesAsPdf: task(20, async () => (await import('./pictures/asPdf')).pagesAsPdf),
-  invoiceAsPdf: task(10, async () => (await import('./eInvoice/asPdf')).invoiceAsPdf),
   unpackMail: task(30, async () => (await import('./mail/unpack')).unpackMail),
 };
 

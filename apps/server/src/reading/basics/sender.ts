@@ -19,6 +19,19 @@ const LONGEST_NAME = 80;
 export const isWebmail = (address = ''): boolean =>
   WEBMAIL.test(getDomainWithoutSuffix(address) ?? '');
 
+/** How a text writes the name of a site, outside addresses: "Duke Energy". */
+export function spellingOf(site: string, printed: string): string | undefined {
+  const letters = [...site.replace(/\W/g, '')].join("[ &'’-]{0,3}");
+  const found = printed.match(new RegExp(`(?<![\\w@./-])${letters}(?![\\w@]|\\.\\w)`, 'gi'));
+  return (
+    found?.find((spelling) => /[A-Z][a-z]/.test(spelling)) ??
+    found?.find((spelling) => /[A-Z]/.test(spelling))
+  );
+}
+
+export const nameOfSite = (site: string): string =>
+  site.replaceAll('-', ' ').replace(/\b./g, (initial) => initial.toUpperCase());
+
 /** The firm behind a mail: its sender's name without "Receipts" and the like, or else its domain. */
 export function issuerOfSender(
   { senderName = '', senderAddress = '' }: Hints,
@@ -33,10 +46,5 @@ export function issuerOfSender(
   if (name && !name.includes('@')) return name;
   const domain = getDomainWithoutSuffix(senderAddress);
   if (!domain || isWebmail(senderAddress)) return null;
-  const spelling = new RegExp(
-    String.raw`\b${[...domain.replace(/\W/g, '')].join('[ -]?')}\b`,
-    'gi'
-  );
-  const written = text.match(spelling)?.find((found) => /[A-Z]/.test(found));
-  return written ?? domain.replace(/^./, (initial) => initial.toUpperCase());
+  return spellingOf(domain, text) ?? nameOfSite(domain);
 }

@@ -52,7 +52,7 @@ function htmlOf({ head, sums, seller, buyer, items, notes, isCreditNote }: EInvo
 }
 
 /** A page that a person can read, from an e-invoice that is only XML. */
-export function invoiceAsPdf({ bytes }: { bytes: Uint8Array }): Uint8Array {
+export function invoiceAsPdf(bytes: Uint8Array): Uint8Array {
   const invoice = parseInvoice(bytes);
   if (!invoice) throw new Unreadable('unsupported');
   return pdfFromHtml(htmlOf(invoice));

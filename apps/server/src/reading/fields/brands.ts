@@ -56,10 +56,3 @@ export function sitesIn(document: string): string[] {
       return anyOf(bare).test(document) && !brandOf(keyOf(site)) ? bare : site;
     });
 }
-
-/** How the pages write the name of a site, outside addresses: "Duke Energy". */
-export function spellingOf(site: string, printed: string): string | undefined {
-  const letters = [...site.replace(/\W/g, '')].join("[ &'’-]{0,3}");
-  const found = printed.match(new RegExp(`(?<![\\w@./-])${letters}(?![\\w@]|\\.\\w)`, 'gi'));
-  return found?.find((spelling) => /[A-Z][a-z]/.test(spelling)) ?? found?.[0];
-}

@@ -1,10 +1,10 @@
-import { brandOf, brandsIn, sitesIn, spellingOf } from './brands';
+import { brandOf, brandsIn, sitesIn } from './brands';
 import { sightingsIn } from './nameSigns';
 import { keyOf, wordsOf } from './names';
 import { heaviest, weigh } from './weighing';
 import { THIRD_PARTIES, TRADES } from './wording/names';
 import type { Hints } from '../basics/reading';
-import { issuerOfSender } from '../basics/sender';
+import { issuerOfSender, isWebmail, nameOfSite, spellingOf } from '../basics/sender';
 import { fold } from '../basics/text';
 import type { Layout } from '../layout/layout';
 
@@ -73,13 +73,10 @@ function candidatesIn(
     const spelt = spellingOf(site, printed);
     if (brand) note(isPayslip ? null : brand, 'wellKnown');
     else if (spelt || candidates.has(keyOf(site))) note(spelt, 'site');
-    else
-      note(
-        site.replaceAll('-', ' ').replace(/\b./g, (initial) => initial.toUpperCase()),
-        'onlyASite'
-      );
+    else note(nameOfSite(site), 'onlyASite');
   }
-  note(issuerOfSender(hints, printed), 'sender');
+  // Someone with a webmail address may as well be a friend as a sole trader.
+  note(issuerOfSender(hints, printed), 'sender', isWebmail(hints.senderAddress) ? 0.5 : 1);
   return [...candidates.values()];
 }
 

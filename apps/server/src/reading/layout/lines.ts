@@ -11,7 +11,6 @@ export interface Phrase {
   right: number;
   y: number;
   size: number;
-  bold: boolean;
   confidence: number;
 }
 
@@ -67,7 +66,6 @@ function phraseOf(chain: Run[]): Phrase {
     right: last.x + last.width,
     y: longest.y,
     size: longest.size,
-    bold: longest.bold ?? false,
     confidence: median(chain.map(({ confidence = 1 }) => confidence)),
   };
 }

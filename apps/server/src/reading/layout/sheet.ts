@@ -5,7 +5,6 @@ export interface Run {
   y: number;
   width: number;
   size: number;
-  bold?: boolean;
   /** How sure OCR is of it, from 0 to 1. */
   confidence?: number;
 }

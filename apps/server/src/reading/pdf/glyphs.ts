@@ -20,13 +20,6 @@ export function marksOn(page: mupdf.Page): { strokes: Stroke[]; pictured: number
     if (turns === 1) return [y - top, right - x];
     return turns === 2 ? [right - x, bottom - y] : [bottom - y, x - left];
   };
-  const boldness = new Map<number, boolean>();
-  function isBold(font: mupdf.Font): boolean {
-    const bold =
-      boldness.get(font.pointer) ?? (font.isBold() || /bold|black|heavy/i.test(font.getName()));
-    boldness.set(font.pointer, bold);
-    return bold;
-  }
   const strokes: Stroke[] = [];
   let stroke: Stroke | undefined;
   let pictured = 0;
@@ -44,11 +37,11 @@ export function marksOn(page: mupdf.Page): { strokes: Stroke[]; pictured: number
         if (stroke) strokes.push(stroke);
       },
       onChar(character, origin, font, size, quad) {
-        const bold = freeing(font, isBold);
+        font.destroy();
         if (!stroke) return;
         const [x, y] = turned(origin, stroke.turns);
         const width = Math.hypot(quad[2] - quad[0], quad[3] - quad[1]);
-        stroke.glyphs.push({ text: character, x, y, width, size, bold });
+        stroke.glyphs.push({ text: character, x, y, width, size });
       },
     })
   );
