@@ -55,15 +55,12 @@ async function findHits(
   return hits;
 }
 
-/** Lowest for those found by their name or their paper, and among equals for the latest. */
-const rankOf = ({ inText, entry }: Hit): number => inText * 2 ** 43 - entry.createdAt;
-
 /** Sorting bare numbers is so much quicker that it pays to find the cut first. */
 function best(hits: Hit[], count: number): Hit[] {
-  const cut = new Float64Array(hits.map(rankOf)).sort()[count] ?? Infinity;
+  const cut = new Float64Array(hits.map(({ rank }) => rank)).sort()[count] ?? Infinity;
   return hits
-    .filter((hit) => rankOf(hit) <= cut)
-    .sort((a, b) => rankOf(a) - rankOf(b) || (a.entry.id < b.entry.id ? -1 : 1))
+    .filter(({ rank }) => rank <= cut)
+    .sort((a, b) => a.rank - b.rank || (a.entry.id < b.entry.id ? -1 : 1))
     .slice(0, count);
 }
 
