@@ -70,8 +70,10 @@ export const Changes = z.object({
   changes: z.array(Change),
   cursor: z.string(),
   hasMore: z.boolean(),
-  /** The server was restored to before the given cursor: drop the cache, then apply `changes`. */
+  /** The server cannot go on from the given cursor: drop the cache, then apply `changes`. */
   reset: z.boolean(),
+  /** With `reset`: the cursor is merely too old. Otherwise, the server was restored to before it. */
+  expired: z.literal(true).optional(),
 });
 export type Changes = z.infer<typeof Changes>;
 

@@ -1,6 +1,7 @@
 import type { Change } from '@docvault/protocol';
 import { describe, expect, test } from 'vitest';
 
+import { trimHistories } from '../../src/features/drive/history';
 import { createFolder, startWithUser, uploadFile } from '../support/drive';
 import type { TestUser } from '../support/server';
 import { connectSocket } from '../support/socket';
@@ -56,6 +57,57 @@ describe('change feed', () => {
       hasMore: false,
       reset: false,
     });
+  });
+
+  test('history is bounded, and only a device that missed some of it starts again', async () => {
+    const { server, user } = await startWithUser();
+    const { context } = server;
+    const other = await server.signIn('other@example.org');
+    await uploadFile(other, 'untouched');
+    const stale = follower(user);
+    const files = [];
+    for (const name of 'abcdefgh')
+      files.push(await uploadFile(user, name, name, { sourceRef: name }));
+    await stale();
+    const { cursor: old } = (await user.get('/changes')).body;
+    for (const { id } of files.slice(3)) {
+      await user.delete(`/files/${id}`);
+      await user.delete(`/trash/${id}`);
+    }
+    const { cursor: midway } = (await user.get('/changes?limit=2')).body;
+    const { cursor: recent } = (await user.get('/changes')).body;
+    await uploadFile(user, 'z');
+
+    await trimHistories(context, { driveVersions: 2, deletedItems: 2, sourceRefs: 2 });
+
+    const tables = ['driveVersions', 'deletedItems', 'sourceRefs'] as const;
+    const rows = await Promise.all(
+      tables.map((table) => context.db.selectFrom(table).selectAll().execute())
+    );
+    expect(rows.map(({ length }) => length)).toEqual([3, 2, 2]);
+    for (const cursor of [old, midway])
+      expect((await user.get(`/changes?cursor=${cursor}`)).body).toMatchObject({
+        reset: true,
+        expired: true,
+      });
+    expect((await user.get(`/changes?cursor=${recent}`)).body).toMatchObject({
+      reset: false,
+      changes: [{ name: 'z' }],
+    });
+    expect(await stale()).toEqual([...'abcz']);
+  });
+
+  test('a long page is compressed, and no other list is', async () => {
+    const { server, user } = await startWithUser();
+    await Promise.all(Array.from({ length: 30 }, (_, n) => uploadFile(user, `${n}`.padEnd(250, 'x'))));
+    const headers = { authorization: `Bearer ${user.tokens.accessToken}`, 'accept-encoding': 'br, gzip' };
+    const feed = await fetch(`${server.url}/changes`, { headers });
+    const folder = await fetch(`${server.url}/files`, { headers });
+
+    expect(feed.headers.get('content-encoding')).toBe('br');
+    expect(await feed.json()).toHaveProperty('changes.length', 30);
+    expect(folder.headers.get('content-encoding')).toBeNull();
+    expect(await folder.json()).toHaveProperty('items.length', 30);
   });
 
   test('nothing is missed by a device that reads while uploads commit', async () => {

@@ -66,3 +66,21 @@ test("a preview follows a file's content and its pages, or says why there is non
     expect((await preview()).code).toBe(code);
   }
 });
+
+test('previews are kept up to half the quota, drawn each time past it, and give their room back', async () => {
+  const bytes = await textPdf(['Lease'], { pages: 3 });
+  const { server, user } = await startWithUser();
+  const { db } = server.context;
+  const file = await uploadFile(user, 'lease.pdf', bytes);
+  const page = (n: number) => user.get(`/files/${file.id}/preview?size=large&page=${n}`);
+  const quotaBytes = (await page(1)).bytes.length * 5;
+  await db.updateTable('users').set({ quotaBytes }).execute();
+
+  expect([(await page(2)).status, (await page(3)).status]).toEqual([200, 200]);
+  expect(await db.selectFrom('previews').select('page').execute()).toHaveLength(2);
+  await user.delete(`/files/${file.id}`);
+  await user.delete('/trash');
+  expect(await db.selectFrom('users').select('previewBytes').execute()).toEqual([
+    { previewBytes: 0 },
+  ]);
+});

@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { createPhone, phoneAndServer } from './phone';
+import { trimHistories } from '../../../../apps/server/src/features/drive/history';
 import { openTrash } from '../../src/drive';
 import { DriveTree } from '../../src/drive/listing/tree';
 import { shareItem } from '../../src/sharing';
@@ -210,4 +211,32 @@ test('a change whose reply is lost is a success, and is made once', async () => 
     await removal();
   }
   expect(phone.names()).toEqual(['Taxes', 'a (2).txt']);
+});
+
+test('a new device shows the top folder before the rest of a long feed has come', async () => {
+  const { phone, proxy, owner } = await phoneAndServer();
+  const { id: parentId } = (await owner.post('/folders', { name: 'Old' })).body;
+  for (let n = 0; n < 200; n++) await owner.post('/folders', { name: `${n}`, parentId });
+  await phone.upload('new.jpg');
+
+  proxy.handle = ({ path, forward }) => (path.includes('cursor=') ? 'drop' : forward());
+  const tablet = await createPhone(proxy.url);
+  await expect.poll(() => tablet.names()).toEqual(['Old', 'new.jpg']);
+  proxy.behave();
+  await tablet.drive.sync();
+  expect(tablet.names(parentId)).toHaveLength(200);
+});
+
+test('a device that was away for longer than the feed remembers brings nothing deleted back', async () => {
+  const { phone, server, owner } = await phoneAndServer();
+  const id = await phone.drive.createFolder('Gone', null);
+  await phone.drive.sync();
+  await owner.delete(`/folders/${id}`);
+  await owner.delete('/trash');
+  await owner.post('/folders', { name: 'New' });
+  await trimHistories(server.context, { driveVersions: 1, deletedItems: 0, sourceRefs: 0 });
+
+  await phone.drive.sync();
+  expect(phone.names()).toEqual(['New']);
+  expect((await owner.get('/folders')).body.items).toMatchObject([{ name: 'New' }]);
 });

@@ -24,7 +24,7 @@ async function* filesIn({ db }: Context, folder: Row<'folders'>): AsyncGenerator
       .where('trashedAt', 'is', null)
       .$call(inPage('createdAt', { cursor, limit: BATCH_ROWS }))
       .execute();
-    const page = toPage(rows, BATCH_ROWS, byCreation, (row) => row);
+    const page = await toPage(rows, BATCH_ROWS, byCreation, (row) => row);
     yield* page.items;
     cursor = page.nextCursor ?? undefined;
   } while (cursor);

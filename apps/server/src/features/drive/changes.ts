@@ -5,6 +5,7 @@ import { z } from 'zod';
 
 import { presentItem, type ItemRow } from './present';
 import type { Context } from '../../platform/context';
+import { mapInBatches } from '../../platform/database/batches';
 import { readCursor, writeCursor } from '../../platform/database/paging';
 import { prepared } from '../../platform/database/prepared';
 import type { Row } from '../../platform/database/schema';
@@ -17,7 +18,8 @@ type Position = z.infer<typeof Position>;
 const Witness = z.object({ version: z.int(), mark: z.int() });
 type Witness = z.infer<typeof Witness>;
 
-const Cursor = z.tuple([Position, Witness]);
+/** Its last member is the version up to which the feed had been trimmed when it was given. */
+const Cursor = z.tuple([Position, Witness, z.int().optional()]);
 type Cursor = z.infer<typeof Cursor>;
 const [BEGINNING, NO_VERSION]: Cursor = [[0, null], { version: 0, mark: 0 }];
 
@@ -32,6 +34,10 @@ export async function recordVersion(
 ): Promise<void> {
   await insertVersion(db, { ownerId, version, mark: randomInt(2 ** 47) });
 }
+
+const selectForgotten = prepared((db, { id }: { id: string }) =>
+  db.selectFrom('users').select('forgottenUpTo').where('id', '=', id)
+);
 
 async function latestVersion(
   { db }: Context,
@@ -83,26 +89,29 @@ export async function listChanges(
   { cursor, limit }: PageQuery
 ): Promise<Changes> {
   const { db, keys } = context;
-  const [seen, witness] = readCursor(cursor, Cursor) ?? [BEGINNING, NO_VERSION];
+  const [seen, witness, forgottenBefore = 0] = readCursor(cursor, Cursor) ?? [BEGINNING, NO_VERSION];
   const latest = await latestVersion(context, ownerId);
   const quiet = latest.mark === witness.mark;
   const reset =
     !quiet && (await latestVersion(context, ownerId, witness.version)).mark !== witness.mark;
-  const rows =
-    quiet && seen[1] === null
+  const isCurrent = quiet && seen[1] === null;
+  const rows = isCurrent
       ? []
       : await rowsBetween(context, ownerId, reset ? BEGINNING : seen, latest.version, limit + 1);
+  // After the rows, so that a trim that ran meanwhile is noticed.
+  const forgotten = (await selectForgotten(db, { id: ownerId })).rows[0]?.forgottenUpTo ?? 0;
+  if (cursor && !isCurrent && forgotten > forgottenBefore && seen[0] <= forgotten)
+    return { ...(await listChanges(context, ownerId, { limit })), reset: true, expired: true };
   const last = rows.length > limit ? rows[limit - 1] : undefined;
   const key = await keys.of(db, ownerId);
   return {
-    changes: rows
-      .slice(0, limit)
-      .map((row): Change =>
+    changes: await mapInBatches(rows.slice(0, limit), (row): Change =>
         'nameHash' in row ? presentItem(key, row) : { type: 'deleted', id: row.id }
       ),
     cursor: writeCursor([
       last ? [last.version, last.id] : [latest.version, null],
       latest,
+      forgotten,
     ] satisfies Cursor),
     hasMore: last !== undefined,
     reset,

@@ -1,13 +1,12 @@
 import { ApiError, DAY } from '@docvault/protocol';
 import { sql, type Expression, type SqlBool } from 'kysely';
-import { setImmediate } from 'node:timers/promises';
 
 import { editDrive, type DriveEdit } from './edit';
 import { dropVersions, releaseContents } from './release';
 import { findRemoved } from './removed';
 import { addUsage } from './usage';
 import type { Context } from '../../platform/context';
-import { BATCH_ROWS } from '../../platform/database/batches';
+import { BATCH_ROWS, untilShortBatch } from '../../platform/database/batches';
 
 const TRASH_LIFETIME = 30 * DAY;
 
@@ -45,11 +44,10 @@ async function purgeTrash(
   ownerId: string,
   chosen: Expression<SqlBool>
 ): Promise<void> {
-  for (const table of ['files', 'folders'] as const) {
-    let purged: number;
-    do {
+  for (const table of ['files', 'folders'] as const)
+    await untilShortBatch(() =>
       // Papers and their links have been hidden since their files were trashed.
-      purged = await editDrive(context, ownerId, ['drive', 'account'], async (edit) => {
+      editDrive(context, ownerId, ['drive', 'account'], async (edit) => {
         const rows = await edit.db
           .selectFrom(table)
           .select('id')
@@ -61,10 +59,8 @@ async function purgeTrash(
         const ids = rows.map(({ id }) => id);
         if (ids.length > 0) await deleteRows(edit, table, ids);
         return ids.length;
-      });
-      await setImmediate();
-    } while (purged === BATCH_ROWS);
-  }
+      })
+    );
 }
 
 export function emptyTrash(context: Context, ownerId: string): Promise<void> {

@@ -4,6 +4,9 @@ import { deleteContents } from '../../content/cleanUp';
 import type { ContentRef } from '../../content/read';
 import { batches } from '../../platform/database/batches';
 
+const bytesOf = (items: { sizeBytes: number }[]): number =>
+  items.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
+
 /** After deleting files or versions: returns their room, and deletes what nothing else holds. */
 export async function releaseContents(
   edit: DriveEdit,
@@ -17,9 +20,17 @@ export async function releaseContents(
       const held = edit.db.selectFrom(table).select('contentId').where('contentId', 'in', ids);
       for (const { contentId } of await held.distinct().execute()) unheld.delete(contentId);
     }
+    const previews = await edit.db
+      .selectFrom('previews')
+      .select(['sourceId', 'sizeBytes'])
+      .where('sourceId', 'in', ids)
+      .execute();
     await deleteContents(edit, [...unheld]);
-    const bytes = batch.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
-    await addUsage(edit, { [countedIn]: -bytes, fileCount: -batch.length });
+    await addUsage(edit, {
+      [countedIn]: -bytesOf(batch),
+      previewBytes: -bytesOf(previews.filter(({ sourceId }) => unheld.has(sourceId))),
+      fileCount: -batch.length,
+    });
   }
 }
 

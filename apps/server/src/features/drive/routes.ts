@@ -14,6 +14,7 @@ import { copyFile } from './copy';
 import { downloadOfTicket, issueTicket, requireDownload } from './downloads';
 import { getFile, listFiles, listRecentFiles, updateFile } from './files';
 import { createFolder, getFolder, listFolders, updateFolder } from './folders';
+import { trimHistories } from './history';
 import { emptyTrash, purgeOldTrash, removeFromTrash } from './purge';
 import { sendContent } from './sendFile';
 import { listTrash, restoreItem, trashItem } from './trash';
@@ -26,6 +27,7 @@ import {
 } from './versions';
 import { removeDiscardedChunks, setOrphansAside } from '../../content/cleanUp';
 import type { Feature } from '../../platform/feature';
+import { SMALL_BYTES } from '../../platform/http/holds';
 import { publicOrigin } from '../../platform/http/origin';
 
 export const drive: Feature = ({ context, route, jobs }) => {
@@ -78,10 +80,15 @@ export const drive: Feature = ({ context, route, jobs }) => {
   route(trashApi.remove, ({ userId, params }) => removeFromTrash(context, userId, params.id));
   route(trashApi.empty, ({ userId }) => emptyTrash(context, userId));
 
-  route(changesApi.list, ({ userId, query }) => listChanges(context, userId, query));
+  // Of all lists, only this one is safe to compress. It holds no token, and sends each row once,
+  // so whoever can name a file cannot try guess after guess beside the other names.
+  route(changesApi.list, ({ userId, query }) => listChanges(context, userId, query), {
+    compress: { threshold: SMALL_BYTES, syncThreshold: 0 },
+  });
 
   jobs.add(HOUR, () => purgeOldTrash(context));
   jobs.add(HOUR, () => purgeOldVersions(context));
   jobs.add(MINUTE, () => removeDiscardedChunks(context));
+  jobs.add(DAY, () => trimHistories(context));
   jobs.add(DAY, () => setOrphansAside(context));
 };

@@ -6,6 +6,7 @@ import {
   type PageQuery,
   type Topic,
 } from '@docvault/protocol';
+import { setImmediate as otherWork } from 'node:timers/promises';
 
 import { editDrive, mayWriteIn, survivingPlace, type DriveEdit } from './edit';
 import { requireFile } from './files';
@@ -52,12 +53,16 @@ async function markTrashed(
     return;
   }
   for (const table of TABLES) {
-    await db
-      .updateTable(table)
-      .set(marks)
+    const rows = await db
+      .selectFrom(table)
+      .select('id')
       .where(table === 'files' ? 'folderId' : 'id', 'in', subtree(item.id))
       .where('trashedWith', item.trashedWith ? '=' : 'is', item.trashedWith)
       .execute();
+    for (const ids of batches(rows.map(({ id }) => id))) {
+      await db.updateTable(table).set(marks).where('id', 'in', ids).execute();
+      await otherWork();
+    }
   }
 }
 
@@ -101,13 +106,15 @@ export async function trashItem(
 export function trashFiles(context: Context, ownerId: string, ids: string[]): Promise<void> {
   return editDrive(context, ownerId, ['drive', 'papers', 'shares'], async (edit) => {
     const { db, clock, version } = edit;
-    for (const batch of batches(ids))
+    for (const batch of batches(ids)) {
       await db
         .updateTable('files')
         .set((file) => ({ trashedAt: clock.now(), trashedWith: file.ref('id'), version }))
         .where('id', 'in', batch)
         .where('trashedAt', 'is', null)
         .execute();
+      await otherWork();
+    }
   });
 }
 

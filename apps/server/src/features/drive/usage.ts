@@ -5,6 +5,7 @@ const NO_CHANGE = {
   usedBytes: 0,
   versionsBytes: 0,
   reservedBytes: 0,
+  previewBytes: 0,
   fileCount: 0,
   folderCount: 0,
 };

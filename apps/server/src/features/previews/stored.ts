@@ -8,9 +8,11 @@ import { notFound } from '../../platform/basics/refusals';
 import type { Context } from '../../platform/context';
 import { prepared } from '../../platform/database/prepared';
 import { editDrive } from '../drive/edit';
+import { addUsage } from '../drive/usage';
 
-/** Previews are outside the quota, so later pages are drawn each time. */
+// Previews are outside the quota, so those past either bound are drawn each time.
 const LAST_KEPT_PAGE = 20;
+const KEPT_SHARE_OF_QUOTA = 0.5;
 
 export type Source = ContentRef & { ownerId: string };
 
@@ -65,7 +67,9 @@ export async function keepPreview(
   };
   await writeContent(context, { id: row.contentId, ownerId, bytes }, (content) =>
     editDrive(context, ownerId, [], async (edit) => {
-      const { db } = edit;
+      const { db, owner } = edit;
+      if (owner.previewBytes + bytes.length > owner.quotaBytes * KEPT_SHARE_OF_QUOTA)
+        throw new ApiError('storageFull', 'There is no room for more previews');
       await db
         .selectFrom('contents')
         .select('id')
@@ -78,9 +82,10 @@ export async function keepPreview(
         .returning('page')
         .executeTakeFirstOrThrow(() => new ApiError('conflict', 'Another request has kept it'));
       await recordContent(edit, content, { madeFrom: sourceId });
+      await addUsage(edit, { previewBytes: bytes.length });
     })
   ).catch((error: unknown) => {
-    if (!hasCode(error, 'notFound', 'conflict'))
+    if (!hasCode(error, 'notFound', 'conflict', 'storageFull'))
       context.log.warn({ err: error }, 'A preview could not be stored');
   });
 }

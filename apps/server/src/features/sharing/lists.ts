@@ -75,7 +75,7 @@ export async function listShares(
   if (itemId) shares = shares.where(await covering(context, userId, itemId));
   const rows = await shares.$call(inPage('shares.createdAt', { cursor, limit })).execute();
   const key = await keys.of(db, userId);
-  const page = toPage(rows, limit, byCreation, async (row) => {
+  const page = await toPage(rows, limit, byCreation, async (row) => {
     const share = await presentShare(context, origin, row);
     const { itemId: id, selection } = share;
     if (!itemId || id === itemId) return share;

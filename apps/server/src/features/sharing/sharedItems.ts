@@ -97,7 +97,7 @@ export async function readSelectionContent(
     .where(selectedIn(id))
     .$call(inPage('createdAt', { cursor, limit: FILES_PER_PAGE }))
     .execute();
-  const page = toPage(rows, FILES_PER_PAGE, byCreation, (row) => presentFile(key, row));
+  const page = await toPage(rows, FILES_PER_PAGE, byCreation, (row) => presentFile(key, row));
   return {
     folders: folders.map((row) => presentFolder(key, row)),
     files: page.items,

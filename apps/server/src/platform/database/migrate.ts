@@ -1,6 +1,7 @@
 import { Migrator, type Migration } from 'kysely';
 
 import * as accounts from './migrations/accounts';
+import * as boundedHistory from './migrations/boundedHistory';
 import * as connectors from './migrations/connectors';
 import * as contents from './migrations/contents';
 import * as dav from './migrations/dav';
@@ -32,6 +33,7 @@ export const migrations: Record<string, Migration> = {
   '012-no-purge-lease': noPurgeLease,
   '013-errands': errands,
   '014-dav': dav,
+  '015-bounded-history': boundedHistory,
 };
 
 export async function migrate(db: Database): Promise<void> {

@@ -2,6 +2,8 @@ import { ApiError, Id, type Page, type PageQuery } from '@docvault/protocol';
 import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { z } from 'zod';
 
+import { mapInBatches } from './batches';
+
 /** Reads the sort key of the last item that a client saw. */
 export function readCursor<Key>(cursor: string | undefined, key: z.ZodType<Key>): Key | undefined {
   if (cursor === undefined) return undefined;
@@ -54,15 +56,15 @@ export const byCreation = (row: { createdAt: number; id: string }): unknown => [
 ];
 
 /** `rows` were selected with `limit + 1`: the extra one shows that more follow. */
-export function toPage<Row, Item>(
+export async function toPage<Row, Item>(
   rows: Row[],
   limit: number,
   sortKey: (row: Row) => unknown,
   present: (row: Row) => Item
-): Page<Item> {
+): Promise<Page<Item>> {
   const last = rows.length > limit ? rows[limit - 1] : undefined;
   return {
-    items: rows.slice(0, limit).map(present),
+    items: await mapInBatches(rows.slice(0, limit), present),
     nextCursor: last ? writeCursor(sortKey(last)) : null,
   };
 }

@@ -1,4 +1,5 @@
 import { ApiError, KiB, MINUTE, SECOND } from '@docvault/protocol';
+import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
@@ -108,6 +109,8 @@ export async function createApp(
     done(null, typeof body === 'string' && body.length > 64 * KiB ? Buffer.from(body) : body)
   );
 
+  // A compressed reply's length tells of its content, so each route decides for itself.
+  await app.register(compress, { global: false });
   await app.register(cookie);
   await app.register(rateLimit, {
     global: false,

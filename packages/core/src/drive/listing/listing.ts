@@ -1,4 +1,4 @@
-import { changesApi, SECOND, type Changes } from '@docvault/protocol';
+import { changesApi, filesApi, foldersApi, SECOND, type Changes } from '@docvault/protocol';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { entryOf } from './entry';
@@ -8,6 +8,8 @@ import { coalesce } from '../../api/coalesce';
 import type { Account } from '../../session/account';
 
 const RETRY_AFTER = 30 * SECOND;
+/** Few enough to arrive at once on a slow link. */
+const FIRST_ROWS = 200;
 
 export interface ListingState {
   /** Changed in place: each change sets a new state object. */
@@ -64,7 +66,18 @@ export function createListing(account: Account, onReset: (reset: Reset) => Promi
   });
 
   const read = (from?: string): Promise<Changes> =>
-    account.api.call(changesApi.list, { query: { cursor: from } });
+    account.api.call(changesApi.list, { query: from ? { cursor: from } : { limit: FIRST_ROWS } });
+
+  /** The feed goes by age, so a new device might get its first screen last. Later pages correct these. */
+  async function readTopFolder(): Promise<void> {
+    const query = { limit: FIRST_ROWS };
+    const [folders, files] = await Promise.all([
+      account.api.call(foldersApi.list, { query }),
+      account.api.call(filesApi.list, { query }),
+    ]);
+    for (const folder of folders.items) tree.put(entryOf({ ...folder, type: 'folder' }));
+    for (const file of files.items) tree.put(entryOf({ ...file, type: 'file' }));
+  }
 
   async function rebuild(first: Changes): Promise<void> {
     let reset: Reset = { before: tree, after: new DriveTree(), knownIds: new Set() };
@@ -74,7 +87,7 @@ export function createListing(account: Account, onReset: (reset: Reset) => Promi
       for (const id of apply(reset.after, page)) reset.knownIds.add(id);
       if (!page.hasMore) break;
     }
-    if (first.reset) await onReset(reset);
+    if (first.reset && !first.expired) await onReset(reset);
     [tree, cursor, lacksHashes] = [reset.after, page.cursor, false];
     state.setState({ tree, known: true, error: undefined });
     await saved.write(cursor, tree);
@@ -84,6 +97,7 @@ export function createListing(account: Account, onReset: (reset: Reset) => Promi
     const page = await read(cursor);
     if (page.reset || lacksHashes) return rebuild(page);
     const changedIds = apply(tree, page);
+    if (!cursor && page.hasMore) await readTopFolder();
     const { known, error } = state.getState();
     // Most reads bring nothing, and a new state has each screen go through the tree again.
     if (changedIds.length > 0 || !known || error) state.setState({ known: true, error: undefined });

@@ -28,6 +28,10 @@ interface HolderRow {
 export interface DriveTables {
   users: {
     versionsBytes: Generated<number>;
+    /** Of stored previews, which are outside the quota. */
+    previewBytes: Generated<number>;
+    /** The change feed may lack deletions up to this version. */
+    forgottenUpTo: Generated<number>;
     /** Versions count as files. */
     fileCount: Generated<number>;
     folderCount: Generated<number>;
