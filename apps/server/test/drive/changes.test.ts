@@ -99,8 +99,13 @@ describe('change feed', () => {
 
   test('a long page is compressed, and no other list is', async () => {
     const { server, user } = await startWithUser();
-    await Promise.all(Array.from({ length: 30 }, (_, n) => uploadFile(user, `${n}`.padEnd(250, 'x'))));
-    const headers = { authorization: `Bearer ${user.tokens.accessToken}`, 'accept-encoding': 'br, gzip' };
+    await Promise.all(
+      Array.from({ length: 30 }, (_, n) => uploadFile(user, `${n}`.padEnd(250, 'x')))
+    );
+    const headers = {
+      authorization: `Bearer ${user.tokens.accessToken}`,
+      'accept-encoding': 'br, gzip',
+    };
     const feed = await fetch(`${server.url}/changes`, { headers });
     const folder = await fetch(`${server.url}/files`, { headers });
 

@@ -21,7 +21,7 @@ export async function searchTransactions(
     const query = transactionsOf(context.db, ownerId).$call(
       inPage('transactions.date', { cursor, limit }, 'desc', CalendarDate)
     );
-    const { items, nextCursor } = toPage(
+    const { items, nextCursor } = await toPage(
       await read(context, ownerId, query),
       limit,
       ({ date, id }) => [date, id],

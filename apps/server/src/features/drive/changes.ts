@@ -89,15 +89,18 @@ export async function listChanges(
   { cursor, limit }: PageQuery
 ): Promise<Changes> {
   const { db, keys } = context;
-  const [seen, witness, forgottenBefore = 0] = readCursor(cursor, Cursor) ?? [BEGINNING, NO_VERSION];
+  const [seen, witness, forgottenBefore = 0] = readCursor(cursor, Cursor) ?? [
+    BEGINNING,
+    NO_VERSION,
+  ];
   const latest = await latestVersion(context, ownerId);
   const quiet = latest.mark === witness.mark;
   const reset =
     !quiet && (await latestVersion(context, ownerId, witness.version)).mark !== witness.mark;
   const isCurrent = quiet && seen[1] === null;
   const rows = isCurrent
-      ? []
-      : await rowsBetween(context, ownerId, reset ? BEGINNING : seen, latest.version, limit + 1);
+    ? []
+    : await rowsBetween(context, ownerId, reset ? BEGINNING : seen, latest.version, limit + 1);
   // After the rows, so that a trim that ran meanwhile is noticed.
   const forgotten = (await selectForgotten(db, { id: ownerId })).rows[0]?.forgottenUpTo ?? 0;
   if (cursor && !isCurrent && forgotten > forgottenBefore && seen[0] <= forgotten)
@@ -106,8 +109,8 @@ export async function listChanges(
   const key = await keys.of(db, ownerId);
   return {
     changes: await mapInBatches(rows.slice(0, limit), (row): Change =>
-        'nameHash' in row ? presentItem(key, row) : { type: 'deleted', id: row.id }
-      ),
+      'nameHash' in row ? presentItem(key, row) : { type: 'deleted', id: row.id }
+    ),
     cursor: writeCursor([
       last ? [last.version, last.id] : [latest.version, null],
       latest,

@@ -85,8 +85,7 @@ export class WordIndex {
     this.delete(id);
     const numbers: number[] = [];
     for (const part of ['name', 'paper', 'text'] as const)
-      if (this.sizeBytes < ROOM_FOR[part])
-        this.#collect(file[part], PARTS[part], numbers);
+      if (this.sizeBytes < ROOM_FOR[part]) this.#collect(file[part], PARTS[part], numbers);
     const words = distinct(new Int32Array(numbers).sort());
     this.#entries.set(id, { id, folderId, createdAt, words });
     this.#heldBytes += ENTRY_BYTES + words.byteLength;
