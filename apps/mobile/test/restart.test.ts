@@ -56,6 +56,7 @@ async function pickAndDie() {
     });
     drive.upload([film, ...bills], null, async () => 'keepBoth');
   });
+  copying.mockRestore();
   // Leave to read what was picked ends with the process.
   for (const { uri } of bills) disk.provided.delete(uri);
   return { film, bills: bills.map(({ name }) => name) };

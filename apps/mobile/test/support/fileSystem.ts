@@ -10,6 +10,7 @@ import { Platform } from 'react-native';
 // The native halves of expo-file-system, over a real folder. They refuse what the real ones refuse.
 
 const root = fs.mkdtempSync(path.join(tmpdir(), 'docvault-phone-'));
+for (const folder of ['cache', 'documents']) fs.mkdirSync(path.join(root, folder));
 const uriOf = (...parts: string[]) => pathToFileURL(path.join(root, ...parts)).href;
 
 export const disk = {
