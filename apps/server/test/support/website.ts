@@ -24,3 +24,6 @@ export const stuckOn = (obstacle: string, step = 'signingIn') => ({
   dueAt: null,
   progress: { step, obstacle },
 });
+
+/** For suites in which a test is several whole runs. */
+export const AT_A_PERSONS_PACE = { timeout: 180_000 };

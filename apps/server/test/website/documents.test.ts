@@ -4,7 +4,7 @@ import { describe, expect, test } from 'vitest';
 import { hasPrograms } from '../../../../scripts/programs';
 import { papersOf } from '../support/connectors';
 import { billOf, MENU, tableOf, type Area, type Routes } from '../support/customerArea';
-import { connectArea, stuckOn } from '../support/website';
+import { AT_A_PERSONS_PACE, connectArea, stuckOn } from '../support/website';
 
 const SAVING = `<script>
   const save = (href) => Object.assign(document.createElement('a'), { href, download: 'f.pdf' }).click();
@@ -103,7 +103,7 @@ const shop = (area: Area): Routes => ({
   },
 });
 
-describe.runIf(hasPrograms('chromium'))('a customer area', () => {
+describe.runIf(hasPrograms('chromium'))('a customer area', AT_A_PERSONS_PACE, () => {
   test('C2: each way of delivering a PDF works, and later runs sign in and double nothing', async () => {
     const { area, account, user } = await connectArea(
       (area) => ({

@@ -10,11 +10,11 @@ import { connectService } from '../support/connectors';
 import { billOf, MENU, tableOf } from '../support/customerArea';
 import { httpClient, scratchFolder } from '../support/server';
 import { startServerProcess } from '../support/serverProcess';
-import { connectArea } from '../support/website';
+import { AT_A_PERSONS_PACE, connectArea } from '../support/website';
 
 const link = ({ id }) => `<a href="/in/file?id=${id}">Télécharger</a>`;
 
-describe.runIf(hasPrograms('chromium', 'ps'))('limits', () => {
+describe.runIf(hasPrograms('chromium', 'ps'))('limits', AT_A_PERSONS_PACE, () => {
   test('a download and a page that never end: what arrived is kept', async () => {
     vi.spyOn(LIMITS, 'pages', 'get').mockReturnValue(3);
     const tall = (id: number) => `<div style="height: 2000px">${tableOf([billOf(id)], link)}</div>`;

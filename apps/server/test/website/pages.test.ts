@@ -49,6 +49,10 @@ describe.runIf(hasPrograms('chromium'))('reading a page', () => {
     ['whole rows with a button to pay', `<table>${rows((n) => `<tr class=x onclick="go()"><td>F-00${n}<td>0${n}/01/2026<td>9,00 €<td><button>Payer</button>`)}</table>`],
     ['a file in a row that listens too', `<table>${rows((n) => `<tr onclick="go()"><td>0${n}/01/2026<td>9,00 €<td><a class=x href=/d/${n}>PDF</a>`)}</table>`],
     ['short numbers', `<table>${rows((n) => `<tr><td><a class=x href=/order/${n}>${n}</a><td><a href=/plan/1>Standard</a><td>Jan. ${n}, 2026<td>9.00 EUR`)}</table>`],
+    ['a grid with no rows', `<div style="display: grid">${rows((n) => `<div>0${n}/01/2026</div><div>9,00 €</div><div><a href=/v/${n}>Voir</a></div><div><button class=x>Télécharger</button></div>`)}</div>`],
+    ['a definition list', `<dl>${rows((n) => `<dt>${n} May 2026<dd>Net pay £900.00 <a class=x href=/d/${n}>View payslip</a>`)}</dl>`],
+    ['plain lines', rows((n) => `Facture du 0${n}/01/2026 : <a class=x href=/d/${n}>cliquez ici</a> <a href=/p>régler</a><br>`)],
+    ['whole orders, whatever was bought', rows((n) => `<a class=x href=/o/${n}><p>Gift set<p>${n} May 2026<p>£9.00</p></a>`) + '<a href=/1><p>1 May 2026<p>£9.00<p>Pay now</p></a>'],
     ['closed menus', rows((n) => `<div class=r>${n} May 2026 £5.00 <button aria-haspopup=menu>Actions</button><ul hidden><li><a href=/e/${n}>Email invoice</a><li><a class=x href=/d/${n}>Download</a></ul></div>`)],
     ['a second list for narrow screens', `<table>${rows((n) => `<tr><td>0${n}/01/2026<td>9,00 €<td><button class=x>Télécharger</button>`)}</table><div hidden>${rows((n) => `<p>0${n}/01/2026 9,00 € <button>Télécharger</button>`)}</div>`],
     ['rows that read alike', `<table>${rows((n) => `<tr><td>05/01/2026<td>9,00 €<td><a class=x href=/d/${n}>Télécharger</a>`)}</table>`],
@@ -57,10 +61,11 @@ describe.runIf(hasPrograms('chromium'))('reading a page', () => {
     ['titles that name an act', `<ul><li><a class=x href=/1>Renewal letter, 3 March 2026 (PDF)</a><li><a class=x href=/2>Télécharger l’attestation de résiliation</a><li><a class=x href=/3>Pay statement, May 2026</a></ul>`],
     ['orders', rows((n) => `<section class=o><header>Order placed ${n} March 2026 Total £9.00 Order # 40${n}-11</header><ul><li><a href=/p/1>USB cable 100 W</a> <a href=/b>Buy it again</a><li><a href=/p/2>Lamp 2000</a> <a href=/b>Buy it again</a></ul><footer><a class=x href=/i/${n}>Invoice</a> <a href=/t/${n}>Track parcel</a></footer></section>`)],
     ['acts that mention an invoice', `<table>${rows((n) => `<tr><td>0${n}/01/2026<td>9,00 €<td><a href=/1>Régler la facture</a><button>Contester la facture</button><button>Recevoir le PDF par e-mail</button><a href=/2>Télécharger et accepter</a><a href=/invoice/${n}/pay>Invoice</a><form method=post><button>Facture groupée</button></form><button>Split this bill</button>`)}</table>`],
-  ])('documents: %s', async (_name, html) => {
+  ])('documents: %s', async (name, html) => {
     const view = await viewOf(`<h1>Documents</h1>${html}`);
     const items = listed(view);
     expect(items.map(({ control }) => inBrief(control))).toEqual(marked(view).map(inBrief));
+    if (!name.includes('alike')) expect(items.filter(({ identity }) => identity.endsWith('|2'))).toEqual([]);
     expect(new Set(items.map(({ identity }) => identity)).size).toBe(items.length);
   });
 
@@ -86,6 +91,7 @@ describe.runIf(hasPrograms('chromium'))('reading a page', () => {
     [undefined, '<form><input type=password placeholder="Current password"><input type=password placeholder="New password"><button>Submit</button></form>'],
     [undefined, '<p>Un code promo vous a été envoyé</p><label>Code promo <input name=code></label><button>Valider</button>'],
     ['code', '<h1>Check your email</h1><p>We sent a 6-digit code.</p><input name=code><button>Verify</button><button>Resend code</button>'],
+    ['code', `<h1>Confirmez votre identité</h1>${'<input maxlength=1>'.repeat(6)}`],
     ['sendCode', '<h1>Vérification</h1><button>Recevoir un code par SMS</button>'],
     ['sendCode', '<p>Où envoyer votre code de sécurité ?</p><label><input type=radio checked> SMS</label><button>Continuer</button>'],
     [undefined, '<p>Set up two-factor authentication</p><button>Continue</button>'],

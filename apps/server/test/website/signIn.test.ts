@@ -11,7 +11,7 @@ import {
   type Routes,
 } from '../support/customerArea';
 import { everyByteUnder } from '../support/server';
-import { connectArea, stuckOn } from '../support/website';
+import { AT_A_PERSONS_PACE, connectArea, stuckOn } from '../support/website';
 
 const CODE_PAGE = `<h1>Vérification</h1><p>Saisissez le code envoyé au 06 •• •• •• 42.</p><form method="post" action="/code">
   ${'<input name="d" maxlength="1" oninput="this.nextElementSibling.focus()">'.repeat(6)}
@@ -29,7 +29,7 @@ const withCode = (area: Area): Routes => ({
   },
 });
 
-describe.runIf(hasPrograms('chromium'))('signing in', () => {
+describe.runIf(hasPrograms('chromium'))('signing in', AT_A_PERSONS_PACE, () => {
   test('from a home page, past a cookie wall, in two steps inside a frame', async () => {
     const { area, account, server } = await connectArea(
       () => ({

@@ -11,7 +11,7 @@ import {
   type Routes,
 } from '../support/customerArea';
 import { A_JPEG, takeOver } from '../support/takeOver';
-import { connectArea, stuckOn } from '../support/website';
+import { AT_A_PERSONS_PACE, connectArea, stuckOn } from '../support/website';
 
 const AT_THE_BOTTOM = 'style="position: fixed; left: 0; bottom: 0; width: 100%; height: 60px"';
 const BOTTOM = { x: 100, y: 540 };
@@ -28,7 +28,7 @@ const puzzling = (area: Area): Routes => ({
   '/in/corner': () => tableOf(area.bills, ({ id }) => `<a href="/in/file?id=${id}">Ouvrir</a>`),
 });
 
-describe.runIf(hasPrograms('chromium'))('taking over', () => {
+describe.runIf(hasPrograms('chromium'))('taking over', AT_A_PERSONS_PACE, () => {
   test('the user passes a captcha and shows the documents, which serves later runs', async () => {
     const { area, account, server, user } = await connectArea(puzzling, 1);
     expect(await account.run()).toMatchObject(stuckOn('captcha'));

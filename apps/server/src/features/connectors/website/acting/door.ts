@@ -12,7 +12,7 @@ import { linesOf, newLines } from '../deciding/words';
 import type { View } from '../view/view';
 
 const MOST_GATES = 8;
-const APPROVAL_SECONDS = 10;
+const REPLY_SECONDS = 10;
 /** A refusal may be on show for a moment only. */
 const GLANCE_MS = 600;
 const CODE_FIELD = { name: 'code', label: 'Code', type: 'text', required: true } as const;
@@ -122,12 +122,28 @@ export class Door {
     }
     const sending =
       submit && !submit.disabled ? tab.press(submit) : tab.pressEnter((password ?? login)!);
-    const seen = await this.#watch(sending);
+    const seen = await this.#watch(sending.then(() => this.#awaitReply(before)));
     if (this.#objection) throw new Stuck(this.#objection.obstacle, this.#objection.domain);
     const after = await tab.view();
     const isOutside = signInFormOf(after) !== undefined || !offersSignOut(after);
     if (isOutside && [...seen, after].some((each) => refuses(before, each)))
       throw new RunFailure('loginFailed');
+  }
+
+  /** A slow site may show nothing at all for a while. */
+  async #awaitReply(before: View): Promise<void> {
+    const { tab } = this.errand;
+    for (let waited = 0; waited < REPLY_SECONDS && !this.#objection; waited++) {
+      const view = await tab.view();
+      const isSameForm = view.fields.some(
+        ({ id, visible }) => visible && before.fields.some((old) => old.id === id)
+      );
+      const hasSpoken = newLines(before, view).some(
+        (line) => !view.controls.some(({ text }) => text === line)
+      );
+      if (!isSameForm || hasSpoken || view.fields.length !== before.fields.length) return;
+      await tab.linger(SECOND);
+    }
   }
 
   async #watch(act: Promise<unknown>): Promise<View[]> {
@@ -149,7 +165,9 @@ export class Door {
     if (still?.kind !== 'code') return;
     const { boxes, submit } = still.form;
     if (boxes[0]!.filled && !complaintIn(newLines(view, typed)))
-      await (submit ? tab.press(submit) : tab.pressEnter(boxes.at(-1)!));
+      await (submit ? tab.press(submit) : tab.pressEnter(boxes.at(-1)!)).then(() =>
+        this.#awaitReply(typed)
+      );
     const after = await tab.view();
     if (this.gateIn(after)?.kind === 'code')
       throw ask('code', complaintIn(linesOf(after)) ?? message);
@@ -161,7 +179,7 @@ export class Door {
     this.#answers = undefined;
     if (done) await tab.press(done);
     for (let waited = 0; this.gateIn(await tab.view())?.kind === 'approval'; waited++) {
-      if (waited === APPROVAL_SECONDS) throw ask('approval', message);
+      if (waited === REPLY_SECONDS) throw ask('approval', message);
       await tab.linger(SECOND);
     }
   }

@@ -88,7 +88,7 @@ export class Search {
     // A home page shows a few documents in other words than their own list does.
     if (rank > LAST_SURE_RANK) yield* this.#followLeads(stop, sure);
     yield* this.#takeItems(stop);
-    if (stop.isListing) yield* this.#goThroughList(stop);
+    if (stop.isListing || stop.items.length > 1) yield* this.#goThroughList(stop);
     yield* this.#followLeads(stop, sure);
     for (const target of contractsOf(view, controls)) {
       const isLink = 'control' in target && target.control.href;

@@ -7,6 +7,7 @@ import type { Walker } from './walker';
 import { RunFailure } from '../../kit/connector';
 import { isDocument, isErrorPage, type Caught } from '../browser/catcher';
 import {
+  hasReplaced,
   isBeingPrepared,
   isDocumentItself,
   isListOfItsOwn,
@@ -18,6 +19,8 @@ import { isMarked } from '../deciding/marks';
 import { dialogCloser } from '../deciding/overlays';
 import { outageOf } from '../deciding/pages';
 import { stepTo } from '../deciding/steps';
+import { kindIn } from '../deciding/subjects';
+import { saying } from '../deciding/words';
 import { LIMITS } from '../view/limits';
 import type { View } from '../view/view';
 
@@ -119,10 +122,8 @@ export class Taker {
     if (depth === 0 && isListOfItsOwn(before, opened, inner)) return { list: onward };
     if (inner.length > 0)
       return yield* this.#openEach({ trail: onward, view: opened }, inner, descent);
-    if (
-      isDocumentItself(list, opened) &&
-      (item.way !== 'file' || opened.url !== before.url || item.prints)
-    ) {
+    const mayBePage = item.way !== 'file' || opened.url !== before.url || item.prints;
+    if (mayBePage && hasReplaced(opened, row.control) && isDocumentItself(list, opened)) {
       yield { identity, item: described, file: { content: await tab.print() } };
       return 'taken';
     }
@@ -145,7 +146,9 @@ export class Taker {
   /** The row's own document has the row's identity, whichever way it is reached. */
   async *#openEach(opened: Spot, items: Item[], descent: Descent): Taking {
     const { row, place, depth } = descent;
-    const own = items.find(({ kind }) => kind === row.kind) ?? (depth > 0 ? items[0] : undefined);
+    const own =
+      items.find(({ kind }) => kind === row.kind) ??
+      items.find(({ control }) => depth > 0 || !kindIn(saying(control)));
     const outcomes: Outcome[] = [];
     for (const item of items) {
       const inherits = item === own && (isMarked(row.marks) || !isMarked(item.marks));
@@ -167,7 +170,9 @@ export class Taker {
       const met = this.ledger.whereMet(item, place);
       if (met?.item === row)
         return after.url !== before.url || item.control.text !== row.control.text;
-      return met?.place !== place;
+      // A panel inside a list may seem to belong to the row beside it.
+      const isItsOwn = item.control.text === met?.item.control.text || /\d/.test(item.control.text);
+      return met?.place !== place || (after.url === before.url && !isItsOwn);
     });
   }
 }

@@ -55,6 +55,11 @@ export function isListOfItsOwn(before: View, after: View, items: Item[]): boolea
 export const isBeingPrepared = (before: View, after: View): boolean =>
   lineWith(newLines(before, after), PREPARING) !== undefined;
 
+/** A row that has merely unfolded is not worth printing. */
+export const hasReplaced = ({ controls }: View, pressed: Control): boolean =>
+  !controls.some(({ id, visible }) => visible && id === pressed.id) ||
+  controls.some(({ zone, visible }) => visible && zone === 'dialog');
+
 /** The page that was opened from a list is itself the invoice, and not an order that awaits one. */
 export function isDocumentItself(list: View, opened: View): boolean {
   const lines = newLines(list, opened);

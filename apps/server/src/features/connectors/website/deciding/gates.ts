@@ -1,7 +1,7 @@
 import type { Obstacle } from '@docvault/protocol';
 
 import { groupsOf, signInFormOf, submitOf, takesText, type Group, type SignInForm } from './forms';
-import { isShort } from './pages';
+import { isShort, listsRecords } from './pages';
 import { onlyReads } from './safety';
 import { namesDocuments } from './subjects';
 import {
@@ -97,7 +97,10 @@ export function gateOf(view: View, afterPassword: boolean): Gate | undefined {
     ...view.controls.map(({ text }) => text),
   ]);
   const aboutCode = linesOf(view).filter((line) => words.CODE.test(plain(line)));
-  const codeForm = codeFormOf(view, aboutCode.length > 0);
+  const codeForm = codeFormOf(
+    view,
+    aboutCode.length > 0 || (afterPassword && isShort(view) && !listsRecords(view))
+  );
   if (codeForm) {
     const [message] = aboutCode
       .filter((line) => !labels.has(line))

@@ -30,7 +30,9 @@ function unfolds(control: Control): boolean {
     words.MENU_SIGN.test(text) ||
     words.MENU_IN_MARKUP.test(said || plainMarkup(hints)) ||
     /^(plus|more)$/.test(said) ||
-    /[▾▼⌄]/.test(text);
+    /[▾▼⌄]/.test(text) ||
+    (control.zone === 'menu' &&
+      (words.OWN_MENU.test(`${said} ${plainMarkup(hints)}`) || /^[A-Z]{2}$|@/.test(text)));
   return (
     visible && !href && expanded !== true && (opensMenu || expanded === false || looksLikeMenu)
   );
@@ -39,7 +41,9 @@ function unfolds(control: Control): boolean {
 function sectionOf(control: Control): (typeof RANKS)[number] | undefined {
   const said = saying(control);
   // A card's first line is its title.
-  const title = said.length > LONGEST_LABEL ? plain(control.text.split('\n')[0]!) : said;
+  const lines = control.text.split('\n').map(plain).filter(Boolean);
+  const title =
+    lines.length > 1 && (said.length > LONGEST_LABEL || sectionIn(lines[0]!)) ? lines[0]! : said;
   if (
     title.length > LONGEST_LABEL ||
     words.NOT_PERSONAL.test(title) ||

@@ -68,9 +68,12 @@ function isFile(clues: Clues): boolean {
   return clues.isExpected && Boolean(clues.inDetail || isMarked(own) || isMarked(ofRow) || isNamed);
 }
 
-/** A word that is not known may be a verb, so a control that has one must be dated. */
+/** A word that is not known may be a verb, so a button that has one must be dated. */
 function isNamed({ control, title, own, column, markup, inDetail }: Clues): boolean {
-  if (namesOne(title)) return !saysMoreThanItsKind(title) || (isMarked(own) && !control.posts);
+  if (namesOne(title))
+    return (
+      !saysMoreThanItsKind(title) || (!control.posts && (isMarked(own) || control.role === 'link'))
+    );
   if (control.role === 'tab') return inDetail && namesDocuments(title);
   return control.role === 'link' && !saysMore(title) && kindIn(`${column} ${markup}`) !== undefined;
 }
@@ -93,7 +96,9 @@ function opensItsRow(clues: Clues): boolean {
     return true;
   const leadsToOne =
     /\d/.test(address) &&
-    (namesDocuments(address) || words.ORDER.test(address) || namesOne(address));
+    (namesDocuments(address) ||
+      namesOne(address) ||
+      [words.ORDER, words.VIEW_IN_MARKUP].some((each) => each.test(address)));
   const isReference = /^[#\dA-Z/-]*$/.test(control.text);
   return (
     (isReference && leadsToOne) ||

@@ -1,11 +1,11 @@
 import { isLoopback } from '@docvault/protocol';
 import { getDomain } from 'tldts';
 
-import { namesDocuments } from './subjects';
-import { addressWords } from './words';
+import { marksIn } from './marks';
+import { addressWords, remembering } from './words';
 import type { Control } from '../view/view';
 import { ACTS, ACTS_IN_MARKUP, CHANGES, HARMLESS_START, STARTS_WITH_VERB } from '../wording/danger';
-import { DOWNLOAD, STATUS, VIEW } from '../wording/documents';
+import { DOWNLOAD, INVITES_TO_READ, SECTIONS, STATUS } from '../wording/documents';
 import { plain, plainMarkup, without } from '../wording/phrases';
 
 /** A whole row can be one control, and "à payer" in it is a state. */
@@ -19,30 +19,35 @@ function announcesAnAct(words: string): boolean {
 export const targetAddress = ({ role, form, href }: Control): string | undefined =>
   role === 'submit' ? form?.action : href;
 
-/** Nothing about the control suggests that it changes anything. It still needs a reason to be used. */
-export function onlyReads(control: Control): boolean {
-  const { text, label, hints, href, disabled } = control;
-  if (disabled || (href && !/^(https?|blob|data):/.test(href))) return false;
-  const [title = '', ...blurb] = text.split('\n').map(plain);
+/** The parts of a control's text that say what it does. */
+function headlinesOf({ text, posts }: Control): string[] {
+  const [title = '', ...rest] = text.split('\n').map(plain).filter(Boolean);
+  if (posts || rest.length === 0) return [plain(text)];
+  // A whole record names what was bought, in any words. An act would start one of its lines.
+  const { date, amount } = marksIn(text.split('\n'));
+  if (date && amount)
+    return [title, ...rest].filter((line) => without(line, STATUS).search(ACTS) === 0);
   // A card that is titled "Mes factures" may go on to say all that can be done there.
   const isCard =
-    href &&
-    !control.posts &&
-    blurb.length > 0 &&
-    namesDocuments(title) &&
-    !/\d/.test(title) &&
-    blurb.every((line) => VIEW.test(line) || DOWNLOAD.test(line));
-  const said = [isCard ? title : plain(text), plain(label)];
+    Object.values(SECTIONS).some((section) => section.test(title)) &&
+    rest.every((line) => INVITES_TO_READ.test(line) || !announcesAnAct(line));
+  return [isCard ? title : plain(text)];
+}
+
+/** Nothing about the control suggests that it changes anything. It still needs a reason to be used. */
+export const onlyReads = remembering((control: Control): boolean => {
+  const { label, hints, href, disabled } = control;
+  if (disabled || (href && !/^(https?|blob|data):/.test(href))) return false;
+  const said = [...headlinesOf(control), plain(label)];
   if (said.some(announcesAnAct)) return false;
   const target = targetAddress(control);
   if (/\.pdf($|[?#])/i.test(target ?? '')) return true;
   if (ACTS_IN_MARKUP.test(addressWords(target))) return false;
   const words = said.join(' ');
-  return (
-    DOWNLOAD.test(words) ||
-    !(CHANGES.test(withoutState(words)) || ACTS_IN_MARKUP.test(plainMarkup(hints)))
-  );
-}
+  const hintsAtChange =
+    CHANGES.test(withoutState(words)) || ACTS_IN_MARKUP.test(plainMarkup(hints));
+  return DOWNLOAD.test(words) || !hintsAtChange;
+});
 
 /** The registrable domain, where customers of one hosting platform count as strangers. */
 export function domainOf(address: string): string {

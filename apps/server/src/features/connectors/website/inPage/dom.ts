@@ -1,5 +1,5 @@
 export interface Dom {
-  idOf(element: Element): number;
+  idOf(node: Node): number;
   elementOf(id: number): HTMLElement | undefined;
   /** The element and those above it, through shadow roots and slots. */
   lineage(element: Element): Element[];
@@ -20,8 +20,8 @@ export function createDom(): Dom {
   const UNREAD = 'script,style,noscript,template,svg,select,textarea,iframe,object,head';
   const ICON = 'mat-icon,[class*=material-icons],[class*=material-symbols]';
 
-  const ids = new WeakMap<Element, number>();
-  const elements: WeakRef<Element>[] = [];
+  const ids = new WeakMap<Node, number>();
+  const elements: WeakRef<Node>[] = [];
   // Ids start anywhere, so that one from an earlier page names nothing here.
   const firstId = Math.floor(Math.random() * 2 ** 40);
   let texts = new Map<Element, string>();

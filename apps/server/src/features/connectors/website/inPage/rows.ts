@@ -7,9 +7,10 @@ export type FindRow = (control: Element) => Pick<Control, 'row' | 'column'>;
 export function createRowFinder(dom: Dom, controls: Element[]): FindRow {
   const LONGEST_ROW = 1500;
   const LONGEST_LONE_ROW = 400;
-  const MOST_ALIKE = 4;
+  const MOST_LOOSE_CELLS = 8;
+  const YEAR = /\b20\d\d\b/;
   const TABLE_ROW = 'tr,[role=row]';
-  const TOO_WIDE = 'body,main,nav,dialog,table,[role=main],[role=dialog],:has(h1,table,nav)';
+  const TOO_WIDE = 'body,main,nav,dialog,table,tbody,[role=main],[role=dialog],:has(h1,table,nav)';
 
   const shapeOf = (element: Element): string =>
     `${element.localName}.${element.classList[0] ?? ''}`;
@@ -39,6 +40,39 @@ export function createRowFinder(dom: Dom, controls: Element[]): FindRow {
     );
   }
 
+  /** Two controls that are the same but for their figures are in different rows. */
+  function holdsTwinOf(control: Element, element: Element): boolean {
+    const lookOf = (each: Element): string =>
+      `${shapeOf(each)} ${each.innerHTML.slice(0, 200).replace(/\d+/g, '')}`;
+    const look = lookOf(control);
+    return (
+      controlsIn.get(element)?.some((each) => each !== control && lookOf(each) === look) ?? false
+    );
+  }
+
+  const textIn = (node: Node): string =>
+    node instanceof Element ? dom.textOf(node) : node instanceof Text ? node.data.trim() : '';
+
+  /** In a grid, a definition list or plain lines, nothing wraps a row: it is what comes before the control. */
+  function looseRowOf(control: Element): Row | undefined {
+    const cell = dom.lineage(control).findLast((each) => !YEAR.test(dom.textOf(each)));
+    if (!cell || holdsTwinOf(control, cell) || !holdsTwinOf(control, cell.parentElement ?? cell))
+      return undefined;
+    const nodes: Node[] = [cell];
+    for (
+      let node = cell.previousSibling;
+      node && nodes.length < MOST_LOOSE_CELLS;
+      node = node.previousSibling
+    ) {
+      if (node instanceof Element && (node.matches('br,hr,h1,h2') || holdsTwinOf(control, node)))
+        break;
+      if (textIn(node)) nodes.unshift(node);
+    }
+    const dated = nodes.find((node) => YEAR.test(textIn(node)));
+    const cells = nodes.map((node) => ({ text: textIn(node), header: '' }));
+    return dated && { id: dom.idOf(dated), shape: 'loose', cells };
+  }
+
   function holderOf(control: Element): Element | undefined {
     const lineage = dom.lineage(control);
     const tableRow = lineage.find((each) => each.matches(TABLE_ROW));
@@ -51,10 +85,8 @@ export function createRowFinder(dom: Dom, controls: Element[]): FindRow {
       if (saysSomething(element) && hasLookAlike(element, control) && !element.matches(':has(h1)'))
         return element;
       if (element.matches(TOO_WIDE)) break;
-      // Several controls like this one make a list, and not a row.
-      const alike = controlsIn.get(element)!.filter((each) => shapeOf(each) === shapeOf(control));
-      if (alike.length > MOST_ALIKE) break;
-      const isDated = lone && /\b20\d\d\b/.test(dom.textOf(lone));
+      if (holdsTwinOf(control, element)) break;
+      const isDated = lone && YEAR.test(dom.textOf(lone));
       if (!isDated && length <= LONGEST_LONE_ROW && saysSomething(element)) lone = element;
     }
     return lone;
@@ -62,10 +94,16 @@ export function createRowFinder(dom: Dom, controls: Element[]): FindRow {
 
   function cellsOf(holder: Element): Row['cells'] {
     if (!holder.matches(TABLE_ROW))
-      return dom
-        .textOf(holder)
-        .split('\n')
-        .map((text) => ({ text, header: '' }));
+      return (
+        controlsIn
+          .get(holder)!
+          .map(dom.textOf)
+          // Buttons come and go, so each gets a line of its own.
+          .filter((text) => /^\D{4,}$/.test(text))
+          .reduce((all, text) => all.replace(text, () => `\n${text}\n`), dom.textOf(holder))
+          .split('\n')
+          .flatMap((text) => (text.trim() ? { text: text.trim(), header: '' } : []))
+      );
     const top = holder.closest('table,[role=table],[role=grid]')?.querySelector(TABLE_ROW);
     const isHeader = top && top !== holder && !/\d{2}/.test(dom.textOf(top));
     const headers = isHeader ? [...top.children].map(dom.textOf) : [];
@@ -77,7 +115,11 @@ export function createRowFinder(dom: Dom, controls: Element[]): FindRow {
 
   return (control) => {
     const holder = holderOf(control);
-    if (!holder) return { column: '' };
+    // Look-alikes that follow each other wrap their rows whole.
+    const neighbours = [holder?.previousElementSibling, holder?.nextElementSibling];
+    const isWhole = neighbours.some((each) => each && holdsTwinOf(control, each));
+    const loose = isWhole ? undefined : looseRowOf(control);
+    if (loose || !holder) return { row: loose, column: '' };
     const cells = cellsOf(holder);
     const place = [...holder.children].findIndex((cell) => cell.contains(control));
     return {

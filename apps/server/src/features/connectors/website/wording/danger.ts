@@ -15,7 +15,7 @@ export const ACTS = among(`
   retourne[rz], rembourse[rz], mensualise[rz], reporte[rz], echelonne[rz], marque[rz], recharge[rz],
   renouvele[rz], suspend(re|ez), cloture[rz], ferme[rz], quitte[rz], deconnexion, deconnecte[rz],
   par (e ?mail|mail|courriel|courrier|sms|la poste|voie postale), papier, payante?,
-  pay(?! ?(slip|stub|statement|check|history)), (make|schedule|retry) (a )?payment, settle, check ?out,
+  (?<!(my|your|net|gross) )pay(?! ?(slip|stub|statement|check|history|date|period|and (tax|benefits))), (make|schedule|retry) (a )?payment, settle, check ?out,
   buy, re ?order, (order|purchase) (again|now|more|an?|this|new|duplicates?|cop(y|ies)), (place|new|repeat) (an )?(order|invoice), add, top up,
   cancel, terminate, close, delete, remove, erase, clear, hide, discard, void, ^archive [a-z]+,
   (un)?subscribe, upgrade, downgrade, enroll?, opt (in|out), renew, pause, suspend, stop,
@@ -55,7 +55,7 @@ export const HARMLESS_START = new RegExp(
     among(`
       (tout )?(voir|afficher|consulter), consultez, affichez, (re)?telecharge[rz], (pre)?visualise[rz], ouvr(ir|ez), lire,
       accede[rz], aller, retrouve[rz], gere[rz], suiv(re|ez), imprime[rz], obten(ir|ez), recuperer, exporter, generer, editer,
-      enregistrer, decouvr(ir|ez), parcourir, trouve[rz], lister, charger, deplier, choisir, selectionner, filtrer, rechercher,
+      clique[rz], enregistrer, decouvr(ir|ez), parcourir, trouve[rz], lister, charger, deplier, choisir, selectionner, filtrer, rechercher,
       view, see, show, open, read, preview, download, print, get, find, access, browse, check, manage, track, export, load, select, all, about,
       avoir, centre, registre, trimestre, subscriber, meter, quarter, cover, summer, winter, votre, autre, dernier, premier, dossier, fichier, courrier, lettre, echeancier, calendrier, loyer, janvier, fevrier,
       order, older, earlier, other, customer, member, user, water, power, letter, (septem|octo|novem|decem)ber

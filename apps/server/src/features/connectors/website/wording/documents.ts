@@ -64,7 +64,7 @@ export const SECTIONS = {
   ),
   documents: among(`
     documents, attestations, certificate?s, justificatifs, recus, quittances, avoirs, releves, decomptes, courriers,
-    bulletins, fiches de pa[iy]e, (mes|vos) avis, appels de (fonds|cotisations?), coffre fort, ma paie,
+    bulletins, fiches de pa[iy]e, (mes|vos) avis, appels de (fonds|cotisations?), coffre fort, ma paie, salaires, papiers, documentaire, document (cent(er|re)|library), (my|your) pay,
     receipts, statements, pay ?(slips|stubs), credit (notes|slips), letters, tax forms, paperwork, correspond[ae]nces?
   `),
   orders: among(
@@ -74,11 +74,11 @@ export const SECTIONS = {
     'contrats, (mes|vos) (lignes|logements), contracts, (my|your) (policies|properties|lines)'
   ),
   payments: among(
-    'paiements, reglements, remboursements, cotisations, echeances, loyers, historique, archives?, telechargements, comptabilite, finances?, payments, transactions, history, downloads, payroll'
+    'paiements, reglements, remboursements, cotisations, echeances, loyers, historique, archives?, telechargements, comptabilite, finances?, administratif, impots, budget, situation, solde, charges, frais, dons, billets, suivi de commande, messagerie, money, fees, balance, rent, donations, files, inbox, payments?, transactions, history, downloads, payroll'
   ),
   account: among(`
-    compte, espace, tableau de bord, contrat, abonnements?, conso, consommations?, (mon|ma|mes) (offres?|forfaits?|lignes?|logements?|dossiers?|demarches|services),
-    account, dashboard, overview, (client|customer|member) (area|portal), subscriptions?, membership, plan, contract, policy
+    compte, espace, tableau de bord, contrat, abonnements?, conso, consommations?, (mon|ma|mes) (offres?|forfaits?|lignes?|logements?|dossiers?|demarches|services|assurances?|bail|adhesion), gestion,
+    account, dashboard, overview, (client|customer|member) (area|portal), subscriptions?, membership, plan, usage, tenancy, contract, policy
   `),
   profile: among('profile?, parametres, reglages, settings, ^accueil$, ^home$'),
 };
@@ -91,10 +91,13 @@ export const DOWNLOAD_IN_MARKUP = among(
 export const DOWNLOAD_SIGN = /[⬇↓⤓⇩⭳📥💾📄🧾]/u;
 export const PRINT = among('imprime[rz], imprimable, impression, print, printable, printer');
 export const VIEW = among(
-  'voir, consulte[rz], affiche[rz], (pre)?visualiser, apercu, ouvrir, lire, details?, view, see, show, open, read, preview'
+  'voir, consulte[rz], affiche[rz], (pre)?visualiser, apercu, ouvrir, lire, obtenir, recuperer, acceder, (clique[rz] )?ici, details?, (click )?here, get, view, see, show, open, read, preview'
+);
+export const INVITES_TO_READ = among(
+  'voir, consulte[rz], retrouve[rz], telecharge[rz], suivez, accede[rz], view, see, find, download'
 );
 export const VIEW_IN_MARKUP = among(
-  'eye, view, visibility, details?, preview, (chevron|arrow|angle) (right|down)'
+  'eye, oeil, loupe, zoom, magnif[a-z]*, voir, file, fichier, doc(ument)?, description, view, visibility, details?, preview, (chevron|arrow|angle) (right|down)'
 );
 export const VIEW_SIGN = /[👁🔍›→]/u;
 export const STARTS_AS_A_BUTTON = /^(telecharger|download|voir|view) /;
@@ -104,6 +107,8 @@ export const ROW_MENU = exactly(
 export const MENU_IN_MARKUP = among(
   'more (vert|horiz), ellipsis, kebab, three dots, dots (vertical|horizontal), burger, hamburger, menu, avatar, navbar toggler?'
 );
+/** The button that bears the customer's name. */
+export const OWN_MENU = among('bonjour, hello, hi, user, utilisateur, profile?, account, dropdown');
 export const MENU_SIGN = /^([⋮⋯…☰≡]|\.{3}|[•·]{3})$/;
 
 /** What any visitor is offered, and help about documents. */

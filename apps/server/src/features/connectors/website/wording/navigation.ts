@@ -2,7 +2,7 @@ import { among, exactly } from './phrases';
 
 export const MORE = among(`
   (voir|afficher|charger|montrer) (plus|davantage|la suite|[0-9]+ .*(de plus|supplementaires|autres)), (voir|afficher|charger) (les|d) ([0-9]+ )?autres,
-  plus (de (factures|documents|resultats|commandes)|anciens?|anciennes?), (precedent|suivant|anterieur|archive)e?s, ancien(ne)?s, tout (afficher|voir), (voir|afficher) tout,
+  plus (de (factures|documents|resultats|commandes)|anciens?|anciennes?), (precedent|suivant|anterieur|archive)e?s, ancien(ne)?s, tout (afficher|voir), (voir|afficher) tout, tout l historique, historique complet, full history,
   (load|show|see|view) ([0-9]+ )?(more|all$), ^more( (invoices|bills|documents|results|orders|receipts|statements))?$, older, earlier, annee precedente, previous year, (previous|past|archived) [a-z]+s
 `);
 export const NOT_MORE = among(

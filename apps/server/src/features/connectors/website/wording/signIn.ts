@@ -49,7 +49,7 @@ export const NEW_PASSWORD = among(
   'nouveau, ancien, actuel, confirm[a-z]*, choisi[a-z]+, new, old, repeat, retype, again, verify, choose, create'
 );
 export const REMEMBER = among(`
-  souvenir, souvenez, rester connectee?, memoriser, retenir, confiance, ne plus (me )?(le )?(re)?demander, (cet appareil|ce navigateur), garder ma session,
+  souvenir, souvenez, rester connectee?, memoriser, retenir, confiance, ne plus (me )?(le )?(re)?demander, cet (appareil|ordinateur), ce navigateur, garder ma session,
   remember ?(me)?, (keep me|stay) (signed|logged|connected), trust(ed)?, (not|t) ask, this (device|browser|computer)
 `);
 
@@ -67,7 +67,7 @@ export const OTHER_CAUSE = among(
 );
 
 export const CODE = among(`
-  code (de |d )?(verification|securite|confirmation|validation|connexion|authentification|controle), code (a usage unique|unique|temporaire|recu|envoye|sms|[ad]e? ([0-9]|six|quatre|huit) chiffres),
+  code (de |d )?(verification|securite|confirmation|validation|connexion|authentification|controle), (envoye|envoyer|sent)( vous| you)? (un|an?) (sms|e ?mail|courriel|text), code (a usage unique|unique|temporaire|recu|envoye|sms|[ad]e? ([0-9]|six|quatre|huit) chiffres),
   code [a-z0-9 ]{0,40}(envoye|recu|transmis|sent|texted|e ?mailed|authenticator), (envoye|envoyer|sent|texted|e ?mailed) [a-z0-9 ]{0,40}code,
   (verification|security|confirmation|authentication|login|sign in|sms|digit|time) (code|passcode|password|pin), (two|2) (factor|step), deux (facteurs|etapes), double authentification, t?otp, 2fa, mfa
 `);
