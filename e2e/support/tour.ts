@@ -73,6 +73,8 @@ export async function prepareTour(server: TestServer, phone: Phone): Promise<Sto
     ['search', '/search', phone.text.search.start.title],
     ['settings/index', '/settings', 'owner@example.org'],
     ['settings/two-factor', '/settings/two-factor', settings.twoFactor.offTitle],
+    ['settings/computers', '/settings/computers', settings.computers.none],
+    ['settings/app-password', '/settings/app-password', settings.computers.addSubtitle],
     ['settings/delete-account', '/settings/delete-account', settings.deletion.warning],
     ['share', `/share?type=file&id=${file.id}&name=${file.name}`, 'guest@example.org'],
     ['shared/index', '/shared', received.name],

@@ -2,9 +2,10 @@ import { z } from 'zod';
 
 import { SecondFactor } from './account';
 import type { Endpoints } from './endpoint';
+import { limits } from './limits';
 import { ById, Id, pageOf, PageQuery, Timestamp } from './primitives';
 
-export const AppPasswordLabel = z.string().trim().min(1).max(100);
+const Label = z.string().trim().min(1).max(limits.nameCharacters);
 
 export const AppPassword = z.object({
   id: Id,
@@ -23,7 +24,7 @@ export const appPasswordsApi = {
     method: 'POST',
     path: '/app-passwords',
     summary: 'Makes a password for WebDAV, shown once. With two-factor on, it takes a code.',
-    body: z.object({ label: AppPasswordLabel, code: SecondFactor.optional() }),
+    body: z.object({ label: Label, code: SecondFactor.optional() }),
     reply: NewAppPassword,
     status: 201,
   },

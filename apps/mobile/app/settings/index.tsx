@@ -57,6 +57,11 @@ export default function SettingsScreen(): ReactElement {
           title={t('settings.storage.manage')}
           onPress={() => router.push('/settings/storage')}
         />
+        <SettingsRow
+          icon="device-desktop"
+          title={t('settings.computers.title')}
+          onPress={() => router.push('/settings/computers')}
+        />
         <LanguageRow />
         <SettingsRow icon="download" title={t('settings.export.title')} onPress={exportData.run} />
         <SettingsRow icon="sign-out" title={t('settings.signOut.title')} onPress={signOut.run} />

@@ -10,6 +10,7 @@ import { startWithDav } from '../support/dav';
 import { namesAt, replaceFile, uploadFile } from '../support/drive';
 import { findProgram, hasPrograms } from '../support/programs';
 import { scratchFolder } from '../support/server';
+import { onSharedStores } from '../support/sharedStores';
 import { connectSocket } from '../support/socket';
 
 const run = promisify(execFile);
@@ -25,6 +26,9 @@ test.runIf(hasPrograms('litmus'))('every test of litmus passes, with no warning'
   const passed = [...stdout.matchAll(/summary for `(\w+)'.* 100\.0%/g)].map(([, suite]) => suite);
   expect(passed).toEqual(['basic', 'copymove', 'props', 'locks', 'http']);
 });
+
+// What rclone sends does not depend on the kind of store.
+const rcloneTest = test.runIf(hasPrograms('rclone') && !onSharedStores);
 
 const TREE = {
   ['Impôts/avis été.pdf'.normalize('NFC')]: 'composed',
@@ -55,7 +59,7 @@ async function startWithRclone() {
   return { ...started, local, rclone };
 }
 
-test.runIf(hasPrograms('rclone'))('rclone syncs a tree, and sends nothing twice', async () => {
+rcloneTest('rclone syncs a tree, and sends nothing twice', async () => {
   const { server, user, fileNamed, local, rclone } = await startWithRclone();
   const app = await connectSocket(server.url, user);
   const sync = () => rclone('sync', local, 'vault:', '--create-empty-src-dirs');
@@ -93,7 +97,7 @@ test.runIf(hasPrograms('rclone'))('rclone syncs a tree, and sends nothing twice'
   expect((await rclone('check', local, asNextcloud)).stderr).not.toContain('could not be checked');
 });
 
-test.runIf(hasPrograms('rclone'))('rclone bisync carries changes both ways', async () => {
+rcloneTest('rclone bisync carries changes both ways', async () => {
   const { user, dav, fileNamed, local, rclone } = await startWithRclone();
   await rclone('bisync', local, 'vault:', '--resync');
   await replaceFile(user, await fileNamed('list.txt'), 'eggs');
@@ -113,7 +117,7 @@ test.runIf(hasPrograms('rclone'))('rclone bisync carries changes both ways', asy
   expect((await rclone('bisync', local, 'vault:', '-v')).stderr).toContain('No changes found');
 });
 
-test.runIf(hasPrograms('rclone'))('rclone loses no file to a name in another case', async () => {
+rcloneTest('rclone loses no file to a name in another case', async () => {
   const { user, dav, local, rclone } = await startWithRclone();
   await dav.put('LIST.txt', 'first');
   await expect(rclone('copy', local, 'vault:')).rejects.toThrow('differs only in case');
