@@ -10,7 +10,6 @@ export const DAY = 24 * HOUR;
 export const limits = {
   pageItems: 5000,
   chunkBytes: 8 * MiB,
-  wholeFileBytes: MiB,
   fileBytes: 2 * GiB - 1,
   nameCharacters: 255,
   folderDepth: 64,

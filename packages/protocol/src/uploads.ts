@@ -108,7 +108,7 @@ export const uploadsApi = {
   putWhole: {
     method: 'PUT',
     path: '/uploads/:id',
-    summary: `Stores a file of up to 1 MiB in one call. Its ${WHOLE_FILE_HEADER} header describes it.`,
+    summary: `Stores a file of up to 8 MiB in one call. Its ${WHOLE_FILE_HEADER} header describes it.`,
     params: ById,
     reply: z.union([File, Skipped]),
   },

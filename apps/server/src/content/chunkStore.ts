@@ -8,8 +8,8 @@ export interface ChunkAddress {
 export interface ChunkStore {
   /** Set, until a restart, once this node's own disk has failed. */
   readonly fault?: Error;
-  /** Resolves only once all `length` bytes would survive a power cut. */
-  write(address: ChunkAddress, pieces: AsyncIterable<Buffer>, length: number): Promise<void>;
+  /** Resolves only once all the bytes would survive a power cut. */
+  write(address: ChunkAddress, bytes: Buffer | AsyncIterable<Buffer>): Promise<void>;
   /** The bytes from `start` up to, and not including, `end`. */
   read(address: ChunkAddress, start: number, end: number): AsyncIterable<Buffer>;
   /** An object that is not there is no error. */

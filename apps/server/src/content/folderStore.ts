@@ -1,10 +1,9 @@
-import { MiB } from '@docvault/protocol';
 import { LRUCache } from 'lru-cache';
 import { createReadStream, existsSync } from 'node:fs';
 import { mkdir, readdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 
-import { joined, SEALED_SEGMENT_BYTES } from './chunkCipher';
+import { SEALED_SEGMENT_BYTES } from './chunkCipher';
 import type { ChunkAddress, ChunkStore } from './chunkStore';
 import { streamDurably, syncFolder, writeDurably } from './durableFiles';
 import { batches } from '../platform/database/batches';
@@ -14,7 +13,6 @@ const LONG_READ = 16 * SEALED_SEGMENT_BYTES;
 const SHORT_READ = 2 * SEALED_SEGMENT_BYTES;
 /** Long reads are faster, but a download that stalls keeps two in memory. */
 const LONG_READERS = 16;
-const HELD_BYTES = MiB / 2;
 const DISK_FAULTS: unknown[] = ['EIO', 'EROFS'];
 
 /** Chunks as files: `<root>/<ownerId>/<chunkId>`. */
@@ -25,13 +23,11 @@ export class FolderStore implements ChunkStore {
 
   constructor(private readonly root: string) {}
 
-  async write(address: ChunkAddress, pieces: AsyncIterable<Buffer>, length: number): Promise<void> {
+  async write(address: ChunkAddress, bytes: Buffer | AsyncIterable<Buffer>): Promise<void> {
     const file = this.#fileOf(address);
     try {
       await this.#makeFolder(address.ownerId);
-      await (length > HELD_BYTES
-        ? streamDurably(file, pieces)
-        : writeDurably(file, await joined(pieces)));
+      await (Buffer.isBuffer(bytes) ? writeDurably(file, bytes) : streamDurably(file, bytes));
     } catch (error) {
       if (error instanceof Error && 'code' in error && DISK_FAULTS.includes(error.code))
         this.fault = error;

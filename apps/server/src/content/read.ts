@@ -47,9 +47,10 @@ export function readChunk(
   end = Infinity
 ): AsyncGenerator<Buffer> {
   const length = chunkLength(content, chunk.position);
-  return new ChunkCipher(content.key, { ...chunk, contentId: content.id }, length).open(
+  return new ChunkCipher(content.key, { ...chunk, contentId: content.id }).open(
     (from, to) =>
       chunk.content ? [chunk.content.subarray(from, to)] : chunks.read(chunk, from, to),
+    length,
     start,
     Math.min(end, length)
   );

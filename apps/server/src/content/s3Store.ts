@@ -80,14 +80,15 @@ export class S3Store implements ChunkStore {
   }
 
   /** By way of a scratch file, since any S3 store may ask for a write to be sent again. */
-  async write(address: ChunkAddress, pieces: AsyncIterable<Buffer>, length: number): Promise<void> {
+  async write(address: ChunkAddress, bytes: Buffer | AsyncIterable<Buffer>): Promise<void> {
     const name = path.join(this.scratchFolder, `sending-${randomUUID()}`);
     const scratch = await open(name, 'wx+', 0o600);
     try {
       // Without a name, it is gone even if the server is killed.
       await rm(name);
-      await writeFile(scratch, pieces);
-      const response = await accepted(() => this.#put(address, scratch, length));
+      await writeFile(scratch, bytes);
+      const { size } = await scratch.stat();
+      const response = await accepted(() => this.#put(address, scratch, size));
       await response.arrayBuffer();
     } finally {
       await scratch.close();

@@ -1,8 +1,8 @@
-import { limits } from '@docvault/protocol';
-import { createHash } from 'node:crypto';
+import { KiB, limits } from '@docvault/protocol';
 
-import type { Pieces } from './chunkCipher';
 import { drawKey, wrapKey, type ContentRow } from './content';
+import { inRuns, type Pieces, type Run } from './pieces';
+import { ThreadedHash } from './threadedHash';
 import { abandonChunk, recordChunk, writeChunk } from './writeChunk';
 import type { Context } from '../platform/context';
 import { prepared } from '../platform/database/prepared';
@@ -11,9 +11,9 @@ import type { Row } from '../platform/database/schema';
 export interface NewContent {
   id: string;
   ownerId: string;
-  /** Their length need not be known. One chunk of them is held at a time. */
+  /** Their length need not be known. They are stored as they come. */
   bytes: Uint8Array | Pieces;
-  /** Is told the size so far before each full chunk is stored, and throws to refuse the rest. */
+  /** Is told the size so far after each chunk but the last, and throws to refuse the rest. */
   admit?: (sizeBytes: number) => Promise<void>;
 }
 
@@ -23,22 +23,40 @@ export interface WrittenContent extends ContentRow {
   chunks: Row<'chunks'>[];
 }
 
-async function* inChunks(bytes: NewContent['bytes']): AsyncGenerator<Buffer[]> {
-  const pieces =
-    bytes instanceof Uint8Array
-      ? [Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length)]
-      : bytes;
-  let parts: Buffer[] = [];
-  let room = limits.chunkBytes;
-  for await (let piece of pieces) {
-    while (piece.length >= room) {
-      yield [...parts, piece.subarray(0, room)];
-      [piece, parts, room] = [piece.subarray(room), [], limits.chunkBytes];
-    }
-    parts.push(piece);
-    room -= piece.length;
+/** A whole number of these make a chunk. */
+const RUN_BYTES = 256 * KiB;
+
+/** Hands out bytes a chunk at a time, and counts and hashes them on the way. */
+class Intake {
+  readonly hash = new ThreadedHash();
+  sizeBytes = 0;
+  isOver = false;
+  readonly #runs: AsyncGenerator<Run>;
+
+  constructor(bytes: NewContent['bytes']) {
+    const pieces =
+      bytes instanceof Uint8Array
+        ? [Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length)]
+        : bytes;
+    this.#runs = inRuns(pieces, RUN_BYTES);
   }
-  if (room < limits.chunkBytes) yield parts;
+
+  async *nextChunk(onEnd: () => void): AsyncGenerator<Buffer> {
+    do {
+      const { parts, isLast }: Run = (await this.#runs.next()).value;
+      this.isOver = isLast;
+      for (const part of parts) {
+        await this.hash.update(part);
+        this.sizeBytes += part.length;
+      }
+      yield* parts;
+    } while (!this.isOver && this.sizeBytes % limits.chunkBytes > 0);
+    onEnd();
+  }
+
+  async close(): Promise<void> {
+    await this.#runs.return(undefined);
+  }
 }
 
 /**
@@ -51,22 +69,28 @@ export async function writeContent<Result>(
   keep: (content: WrittenContent) => Promise<Result>
 ): Promise<Result> {
   const key = drawKey();
-  const hash = createHash('sha256');
-  const chunks: Row<'chunks'>[] = [];
-  let sizeBytes = 0;
+  const intake = new Intake(bytes);
+  const writes: Promise<Row<'chunks'>>[] = [];
   try {
-    for await (const parts of inChunks(bytes)) {
-      for (const part of parts) {
-        hash.update(part);
-        sizeBytes += part.length;
-      }
-      if (sizeBytes % limits.chunkBytes === 0) await admit?.(sizeBytes);
-      chunks.push(await writeChunk(context, { id, ownerId, key, sizeBytes }, chunks.length, parts));
+    while (!intake.isOver) {
+      if (writes.length > 0) await admit?.(intake.sizeBytes);
+      // One chunk is synced while the next comes in.
+      await new Promise<void>((resolve, reject) => {
+        const plain = intake.nextChunk(resolve);
+        const write = writeChunk(context, { id, ownerId, key }, writes.length, plain);
+        writes.push(write);
+        write.catch(reject);
+      });
+      await writes.at(-2);
     }
+    const { sizeBytes, hash } = intake;
+    const [sha256, ...chunks] = await Promise.all([hash.digest(), ...(sizeBytes ? writes : [])]);
     const wrappedKey = wrapKey(await context.keys.of(context.db, ownerId), id, sizeBytes, key);
-    return await keep({ id, ownerId, sizeBytes, wrappedKey, sha256: hash.digest('hex'), chunks });
+    return await keep({ id, ownerId, sizeBytes, wrappedKey, sha256, chunks });
   } catch (error) {
-    for (const chunk of chunks) await abandonChunk(context, chunk);
+    for (const write of await Promise.allSettled(writes))
+      if (write.status === 'fulfilled') await abandonChunk(context, write.value);
+    await intake.close();
     throw error;
   }
 }

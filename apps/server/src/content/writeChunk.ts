@@ -1,14 +1,17 @@
 import { ApiError, DAY, KiB } from '@docvault/protocol';
 import { randomUUID } from 'node:crypto';
 
-import { ChunkCipher, joined, type Pieces } from './chunkCipher';
-import { chunkLength, type Content } from './content';
+import { ChunkCipher, TAG_BYTES } from './chunkCipher';
+import type { Content } from './content';
+import { joinedIfShort, type Pieces } from './pieces';
 import type { Context } from '../platform/context';
 import { prepared } from '../platform/database/prepared';
 import type { Row } from '../platform/database/schema';
 
 /** Up to here, a row is cheaper than an object: it is synced by a commit that happens anyway. */
-const INLINE_BYTES = 32 * KiB;
+const INLINE_BYTES = 32 * KiB + TAG_BYTES;
+/** Up to here, a chunk is stored in one write. A longer one is never held whole. */
+const HELD_BYTES = 512 * KiB;
 
 /** A chunk that took longer is refused, so that an older object with no row is surely an orphan. */
 export const LONGEST_WRITE = DAY / 2;
@@ -21,7 +24,7 @@ export function writtenAt(chunkId: string): number {
 /** Encrypts and stores a chunk. It counts for nothing until `recordChunk` commits. */
 export async function writeChunk(
   context: Context,
-  content: Omit<Content, 'wrappedKey'>,
+  content: Pick<Content, 'id' | 'ownerId' | 'key'>,
   position: number,
   plain: Pieces
 ): Promise<Row<'chunks'>> {
@@ -34,12 +37,14 @@ export async function writeChunk(
     content: null,
     keptUntil: 0,
   };
-  const length = chunkLength(content, position);
-  const cipher = new ChunkCipher(content.key, chunk, length);
-  if (length <= INLINE_BYTES) return { ...chunk, content: await joined(cipher.seal(plain)) };
+  const sealing = new ChunkCipher(content.key, chunk).seal(plain);
+  const sealed = await joinedIfShort(sealing, HELD_BYTES);
+  if (Buffer.isBuffer(sealed) && sealed.length <= INLINE_BYTES)
+    return { ...chunk, content: sealed };
   try {
-    await context.chunks.write(chunk, cipher.seal(plain), cipher.sealedLength);
+    await context.chunks.write(chunk, sealed);
   } catch (error) {
+    await sealing.return(undefined);
     await abandonChunk(context, chunk);
     throw error;
   }

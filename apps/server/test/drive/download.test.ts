@@ -124,16 +124,13 @@ describe('encryption at rest', () => {
         fc.nat(),
         fc.nat(),
         async (length, size, a, b) => {
-          const cipher = new ChunkCipher(
-            randomBytes(32),
-            { id: 'a', contentId: 'b', position: 0 },
-            length
-          );
+          const cipher = new ChunkCipher(randomBytes(32), { id: 'a', contentId: 'b', position: 0 });
           const sealed = await buffer(cipher.seal(split(source.subarray(0, length), size)));
-          expect(sealed.length).toBe(cipher.sealedLength);
+          expect(sealed.length).toBe(length + Math.ceil(length / 65_536) * 16);
           const [start, last] = [a % length, b % length].sort((x, y) => x - y);
           const opened = cipher.open(
             (from, to) => split(sealed.subarray(from, to), size),
+            length,
             start,
             last + 1
           );
@@ -155,7 +152,7 @@ describe('encryption at rest', () => {
     );
     async function replaceSecond(damaged?: Buffer) {
       await chunks.remove(rows[1]);
-      if (damaged) await chunks.write(rows[1], Readable.from([damaged]), damaged.length);
+      if (damaged) await chunks.write(rows[1], damaged);
     }
     async function expectFailure(damage: string) {
       const received: Uint8Array[] = [];

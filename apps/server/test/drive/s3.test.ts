@@ -54,11 +54,7 @@ describe.skipIf(onSharedStores || !hasPrograms('weed'))('on an S3 store', () => 
     const ownerId = randomUUID();
     const lane = async () => {
       for (let n = 0; n < 101; n++)
-        await server.context.chunks.write(
-          { ownerId, id: randomUUID() },
-          Readable.from([Buffer.of(1)]),
-          1
-        );
+        await server.context.chunks.write({ ownerId, id: randomUUID() }, Buffer.of(1));
     };
     await Promise.all(Array.from({ length: 10 }, lane));
     expect(await storedObjects(server, ownerId)).toHaveLength(1010);
@@ -100,7 +96,7 @@ describe.skipIf(onSharedStores || !hasPrograms('weed'))('on an S3 store', () => 
   test('a read that is cut goes on from where it was', async () => {
     const { chunks } = (await startTestServer(seaweed.env)).context;
     const [address, bytes] = [{ ownerId: randomUUID(), id: randomUUID() }, randomBytes(1000)];
-    await chunks.write(address, Readable.from([bytes]), bytes.length);
+    await chunks.write(address, Readable.from([bytes]));
     async function* cut() {
       yield bytes.subarray(100, 300);
       throw new TypeError('terminated');

@@ -1,6 +1,5 @@
 import { DAY, HOUR, MiB } from '@docvault/protocol';
 import { randomBytes, randomUUID } from 'node:crypto';
-import { Readable } from 'node:stream';
 import { describe, expect, test } from 'vitest';
 
 import { storeFile } from '../../src/features/drive/storeFile';
@@ -101,7 +100,7 @@ describe('objects without a file', () => {
     const { server, user } = await withTree();
     const used = await storedObjects(server, user.id);
     async function plant(id = `${server.clock.now()}-${randomUUID()}`) {
-      await server.context.chunks.write({ ownerId: user.id, id }, Readable.from([Buffer.of(1)]), 1);
+      await server.context.chunks.write({ ownerId: user.id, id }, Buffer.of(1));
       return id;
     }
     const orphan = await plant();

@@ -1,3 +1,4 @@
+import { KiB, limits } from '@docvault/protocol';
 import { randomBytes, randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 
@@ -29,6 +30,20 @@ test('a small file is stored in one call, and repeats of it, even at once, store
 
   await user.delete(`/folders/${folder.id}`);
   expect((await send()).body.id).toBe(id);
+});
+
+test('any size up to a chunk goes in one call, and each of many at once gets its own hash', async () => {
+  const user = await (await startTestServer()).signIn();
+  const edges = [0, 32 * KiB, 256 * KiB, 512 * KiB, limits.chunkBytes - 1];
+  const sizes = edges.flatMap((size) => [size, size + 1]);
+  await Promise.all(
+    sizes.map(async (size) => {
+      const bytes = randomBytes(size);
+      const file = (await putWhole(user, `${size}`, bytes)).body;
+      const stored = (await user.get(`/files/${file.id}/content`)).bytes;
+      expect([file.sha256, stored.equals(bytes)]).toEqual([sha256(bytes), true]);
+    })
+  );
 });
 
 test('a known sourceRef is skipped', async () => {
@@ -69,7 +84,7 @@ test("bad input, or a stranger's id, is refused and changes nothing", async () =
     user.put(`/uploads/${randomUUID()}`, Buffer.from('no header')),
     putWhole(user, 'a/b', 'x'),
     putWhole(user, 'short', 'x', { sizeBytes: 2 }),
-    putWhole(user, 'large', randomBytes(2 ** 20 + 1)),
+    putWhole(user, 'large', Buffer.alloc(limits.chunkBytes + 1)),
     putWhole(user, 'theirs', 'same', { id }),
   ]);
   expect(refusals.map(({ code }) => code)).toEqual([

@@ -77,6 +77,32 @@ test('F7: a transfer that stops moving times out, and is tried again', async () 
   expect(phone.names()).toEqual(['a.jpg']);
 });
 
+test('on a fast link a photo takes one call, but after a refusal the next asks before it is sent', async () => {
+  const { phone, proxy } = await phoneAndServer({ DOCVAULT_QUOTA_BYTES: String(5 * MiB) });
+  async function callsFor(name: string) {
+    proxy.seen.length = 0;
+    await phone.pick(name, Buffer.alloc(2 * MiB));
+    await phone.drive.queue.idle();
+    return proxy.seen.filter((call) => call.includes('/uploads')).map((call) => call.split(' ')[0]);
+  }
+  expect(await callsFor('first')).toEqual(['POST', 'PUT', 'POST']);
+  expect(await callsFor('second')).toEqual(['PUT']);
+  expect(await callsFor('refused')).toEqual(['PUT']);
+  expect(await callsFor('refused too')).toEqual(['POST']);
+});
+
+test('a photo that was begun in steps still arrives once the link is fast', async () => {
+  const { phone, proxy, storedNames } = await phoneAndServer();
+  proxy.handle = (call) => (call.method === 'PUT' ? 'drop' : call.forward());
+  await phone.pick('begun', Buffer.alloc(2 * MiB));
+  await phone.drive.queue.idle();
+  proxy.behave();
+  await phone.pick('other', Buffer.alloc(2 * MiB));
+  await phone.drive.queue.idle();
+  await phone.drive.sync();
+  expect(await storedNames()).toEqual(['begun', 'other']);
+});
+
 test('five transfers run at once, and bad items block none of the others', async () => {
   const { phone, proxy, storedNames } = await phoneAndServer({ DOCVAULT_QUOTA_BYTES: '5000' });
   proxy.handle = (call) =>

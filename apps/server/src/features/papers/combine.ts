@@ -1,7 +1,7 @@
 import { ApiError, type File, type papersApi, type Parsed } from '@docvault/protocol';
 
 import { ownFile } from './papers';
-import { joined } from '../../content/chunkCipher';
+import { joined } from '../../content/pieces';
 import { readContent } from '../../content/read';
 import type { Context } from '../../platform/context';
 import type { Row } from '../../platform/database/schema';

@@ -2,7 +2,7 @@ import { ApiError, type ErrorCode, type PreviewQuery } from '@docvault/protocol'
 import type { FastifyReply } from 'fastify';
 
 import { findPreview, keepPreview, type Preview, type Source } from './stored';
-import { joined } from '../../content/chunkCipher';
+import { joined } from '../../content/pieces';
 import { readContent } from '../../content/read';
 import type { Context } from '../../platform/context';
 import type { Exchange } from '../../platform/router';

@@ -1,6 +1,6 @@
 import { KiB } from '@docvault/protocol';
 
-import { joined } from '../../content/chunkCipher';
+import { joined } from '../../content/pieces';
 import { readContent, type ContentRef } from '../../content/read';
 import type { Context } from '../../platform/context';
 import { formatOf, TELLING_BYTES, type Format } from '../../reading/basics/format';

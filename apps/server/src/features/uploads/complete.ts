@@ -28,6 +28,7 @@ export async function completeUpload(
   const running = hashes.of(upload);
   if (!(await running.catchUp(context, upload)))
     throw new ApiError('chunksMissing', 'Some chunks have not arrived');
+  const sha256 = await running.digest();
   hashes.forget(upload);
 
   return editDrive(context, ownerId, ['drive', 'account'], async (edit) => {
@@ -41,7 +42,7 @@ export async function completeUpload(
     if (ownerId !== userId) await requireDestination(edit, userId, placement);
     if (upload.sourceRefHash) await settleOriginal(edit, userId, upload.sourceRefHash);
     await addUsage(edit, { reservedBytes: -sizeBytes });
-    const content = { id, ownerId, sizeBytes, wrappedKey, sha256: running.digest(), chunks: [] };
+    const content = { id, ownerId, sizeBytes, wrappedKey, sha256, chunks: [] };
     return placeContent(edit, content, placement);
   });
 }

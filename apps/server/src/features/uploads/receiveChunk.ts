@@ -1,12 +1,12 @@
 import { ApiError } from '@docvault/protocol';
-import { createHash } from 'node:crypto';
 import type { IncomingMessage } from 'node:http';
 
 import { noSuchUpload, requireUpload } from './rows';
 import type { Arrival, RunningHashes } from './runningHash';
-import type { Pieces } from '../../content/chunkCipher';
 import { chunkCount, chunkLength, unlockContent, type Content } from '../../content/content';
+import type { Pieces } from '../../content/pieces';
 import { findChunk, readChunk } from '../../content/read';
+import { digestOf } from '../../content/threadedHash';
 import { abandonChunk, recordChunk, writeChunk } from '../../content/writeChunk';
 import { inTransaction, type Context } from '../../platform/context';
 import { prepared } from '../../platform/database/prepared';
@@ -26,7 +26,7 @@ export async function* bodyOf(
     for await (const piece of request.iterator({ destroyOnReturn: false })) {
       received += (piece as Buffer).length;
       if (received > length) break;
-      arrival?.update(piece as Buffer);
+      await arrival?.update(piece as Buffer);
       yield piece as Buffer;
     }
   } catch {
@@ -34,12 +34,6 @@ export async function* bodyOf(
   }
   if (received !== length) throw wrongLength();
   arrival?.received();
-}
-
-async function digestOf(pieces: Pieces): Promise<string> {
-  const hash = createHash('sha256');
-  for await (const piece of pieces) hash.update(piece);
-  return hash.digest('hex');
 }
 
 async function requireSameBytes(

@@ -49,8 +49,8 @@ export const uploads: Feature = ({ context, route, jobs, app }) => {
   );
   route(
     uploadsApi.putWhole,
-    ({ userId, params, request: { raw } }) =>
-      receiveWholeFile(context, userId, params.id, raw).finally(() => raw.resume()),
+    ({ userId, sessionId, params, request: { raw } }) =>
+      receiveWholeFile(context, { userId, sessionId }, params.id, raw).finally(() => raw.resume()),
     asBytes
   );
   route(uploadsApi.complete, ({ userId, params }) =>

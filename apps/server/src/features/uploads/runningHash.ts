@@ -1,9 +1,9 @@
 import { LRUCache } from 'lru-cache';
-import { createHash, type Hash } from 'node:crypto';
 import { EventEmitter, once } from 'node:events';
 
 import { chunkCount, unlockContent, type ContentRow } from '../../content/content';
 import { findChunk, readChunk } from '../../content/read';
+import { ThreadedHash } from '../../content/threadedHash';
 import type { Context } from '../../platform/context';
 
 /**
@@ -12,11 +12,9 @@ import type { Context } from '../../platform/context';
  */
 const PATIENCE_MS = 200;
 
-const digestOf = (hash: Hash): string => hash.copy().digest('hex');
-
 /** Follows one attempt to send a chunk. */
 export interface Arrival {
-  update(piece: Buffer): void;
+  update(piece: Buffer): Promise<void> | undefined;
   /** The last byte has come, so the next chunk may go on from here while this one is synced. */
   received(): void;
   settle(committed: boolean): void;
@@ -27,12 +25,12 @@ export interface Arrival {
  * move to another node, it catches up by reading the stored chunks back.
  */
 export class RunningHash {
-  #hash = createHash('sha256');
+  #hash = new ThreadedHash();
   #hashedChunks = 0;
   /** By position, the likely state before a chunk: it rests on chunks that may yet fail. */
-  readonly #likely = new Map<number, Hash>();
+  readonly #likely = new Map<number, ThreadedHash>();
   /** By position, committed chunks. A step counts only if it began from the true state. */
-  readonly #steps = new Map<number, { from: string; to: Hash }>();
+  readonly #steps = new Map<number, { from: ThreadedHash; to: ThreadedHash }>();
   readonly #arriving = new Set<{ position: number }>();
   readonly #events = new EventEmitter().setMaxListeners(0);
   #turn: Promise<unknown> = Promise.resolve();
@@ -51,8 +49,7 @@ export class RunningHash {
       received: () => hash && this.#expect(position + 1, hash),
       settle: (committed) => {
         this.#arriving.delete(attempt);
-        if (committed && before && hash)
-          this.#steps.set(position, { from: digestOf(before), to: hash });
+        if (committed && before && hash) this.#steps.set(position, { from: before, to: hash });
       },
     };
   }
@@ -63,7 +60,8 @@ export class RunningHash {
       while (this.#hashedChunks < chunkCount(upload)) {
         const position = this.#hashedChunks;
         const step = this.#steps.get(position);
-        const next = step?.from === this.digest() ? step.to : await this.#readBack(context, upload);
+        const follows = step && (await step.from.digest()) === (await this.digest());
+        const next = follows ? step.to : await this.#readBack(context, upload);
         if (!next) return false;
         this.#steps.delete(position);
         this.#hash = next;
@@ -77,25 +75,26 @@ export class RunningHash {
     return caughtUp;
   }
 
-  digest(): string {
-    return digestOf(this.#hash);
+  digest(): Promise<string> {
+    return this.#hash.digest();
   }
 
-  #before(position: number): Hash | undefined {
+  #before(position: number): ThreadedHash | undefined {
     return position === this.#hashedChunks ? this.#hash : this.#likely.get(position);
   }
 
-  #expect(position: number, before: Hash): void {
+  #expect(position: number, before: ThreadedHash): void {
+    before.flush();
     this.#likely.set(position, before);
     this.#events.emit(String(position));
   }
 
-  async #readBack(context: Context, upload: ContentRow): Promise<Hash | undefined> {
+  async #readBack(context: Context, upload: ContentRow): Promise<ThreadedHash | undefined> {
     const chunk = await findChunk(context, upload.id, this.#hashedChunks);
     if (!chunk) return undefined;
     const content = await unlockContent(context, upload);
     const hash = this.#hash.copy();
-    for await (const piece of readChunk(context, content, chunk)) hash.update(piece);
+    for await (const piece of readChunk(context, content, chunk)) await hash.update(piece);
     return hash;
   }
 }

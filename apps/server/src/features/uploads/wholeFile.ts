@@ -13,10 +13,14 @@ import { placementOf, requireDestination } from './destination';
 import { bodyOf } from './receiveChunk';
 import { requireUpload } from './rows';
 import { hashSourceRef, knownSourceRefs, settleOriginal } from './sourceRefs';
-import { joined } from '../../content/chunkCipher';
-import { readContent } from '../../content/read';
+import { readContent, type ContentRef } from '../../content/read';
+import { digestOf } from '../../content/threadedHash';
+import { writeContent } from '../../content/write';
+import type { Caller } from '../../platform/basics/caller';
 import type { Context } from '../../platform/context';
-import { storeFile } from '../drive/storeFile';
+import { keepStamp } from '../auth/stamps';
+import type { DriveEdit } from '../drive/edit';
+import { keepAsFile } from '../drive/storeFile';
 
 function describedIn({ headers }: IncomingMessage): WholeFile {
   let json: unknown;
@@ -30,8 +34,8 @@ function describedIn({ headers }: IncomingMessage): WholeFile {
     const problems = error.issues.map(({ path, message }) => `${path.join('/')}: ${message}`);
     throw new ApiError('invalidRequest', problems.join('; '));
   }
-  if (data.sizeBytes > limits.wholeFileBytes)
-    throw new ApiError('tooLarge', 'Send a file over 1 MiB in chunks');
+  if (data.sizeBytes > limits.chunkBytes)
+    throw new ApiError('tooLarge', 'Send a file over 8 MiB in chunks');
   return data;
 }
 
@@ -39,42 +43,52 @@ function describedIn({ headers }: IncomingMessage): WholeFile {
 async function storedBefore(
   context: Context,
   userId: string,
-  id: string,
-  bytes: Buffer
+  content: ContentRef,
+  hashSent: () => Promise<string>
 ): Promise<File | undefined> {
-  const earlier = await requireUpload(context, userId, id).catch(() => undefined);
-  if (earlier?.sizeBytes !== bytes.length || !('file' in earlier)) return undefined;
-  const stored = await joined(readContent(context, { contentId: id, sizeBytes: bytes.length }));
-  return stored.equals(bytes) ? earlier.file : undefined;
+  const earlier = await requireUpload(context, userId, content.contentId).catch(() => undefined);
+  if (earlier?.sizeBytes !== content.sizeBytes || !('file' in earlier)) return undefined;
+  const isSame = (await hashSent()) === (await digestOf(readContent(context, content)));
+  return isSame ? earlier.file : undefined;
 }
 
-/** A small file in one call and one commit, where starting, sending and completing take three. */
+/** A file in one call and one commit, where starting, sending and completing take three. */
 export async function receiveWholeFile(
   context: Context,
-  userId: string,
+  caller: Caller,
   id: string,
   request: IncomingMessage
 ): Promise<File | { skipped: true }> {
+  const { userId } = caller;
   const described = describedIn(request);
   const { sizeBytes, sourceRef } = described;
-  const bytes = await joined(bodyOf(request, sizeBytes));
+  const placement = placementOf(userId, described);
   const isKnown = async (within: Context): Promise<boolean> =>
     sourceRef !== undefined && (await knownSourceRefs(within, userId, [sourceRef])).length > 0;
   if (await isKnown(context)) return { skipped: true };
 
+  async function settle(edit: DriveEdit): Promise<void> {
+    // An editor may have been revoked meanwhile.
+    if (edit.owner.id !== userId) await requireDestination(edit, userId, placement);
+    else await keepStamp(edit, caller, edit.version);
+    if (await isKnown(edit)) throw new Failure('sentMeanwhile');
+    if (sourceRef) await settleOriginal(edit, userId, await hashSourceRef(edit, userId, sourceRef));
+  }
+
+  const bytes = bodyOf(request, sizeBytes);
+  let sha256: string | undefined;
   try {
-    const placement = placementOf(userId, described);
-    const place = await requireDestination(context, userId, placement);
-    return await storeFile(context, { id, bytes, ...placement, ...place }, async (edit) => {
-      // An editor may have been revoked meanwhile.
-      if (place.ownerId !== userId) await requireDestination(edit, userId, placement);
-      if (await isKnown(edit)) throw new Failure('sentMeanwhile');
-      if (sourceRef)
-        await settleOriginal(edit, userId, await hashSourceRef(edit, userId, sourceRef));
+    const { ownerId, folderId } = await requireDestination(context, userId, placement);
+    return await writeContent(context, { id, ownerId, bytes }, (content) => {
+      sha256 = content.sha256;
+      return keepAsFile(context, content, { ...placement, folderId }, settle);
     });
   } catch (error) {
     if (hasCode(error, 'sentMeanwhile')) return { skipped: true };
-    const file = error instanceof ApiError && (await storedBefore(context, userId, id, bytes));
+    const hashSent = async (): Promise<string> => sha256 ?? digestOf(bytes);
+    const file =
+      error instanceof ApiError &&
+      (await storedBefore(context, userId, { contentId: id, sizeBytes }, hashSent));
     if (!file) throw error;
     return file;
   }

@@ -2,6 +2,7 @@ import {
   Failure,
   hasCode,
   limits,
+  MiB,
   MINUTE,
   uploadsApi,
   WHOLE_FILE_HEADER,
@@ -83,19 +84,29 @@ async function sendChunks(parts: Transfer, { chunkBytes, received }: Upload): Pr
 const complete = (api: Api, id: string): Promise<File> =>
   api.call(uploadsApi.complete, { params: { id } }, { timeout: COMPLETION_TIMEOUT });
 
-/**
- * One attempt, which sends what the server lacks. Repeating it is harmless. It gives nothing for an
- * original that the server was sent before.
- */
-export async function transfer(parts: Transfer): Promise<File | undefined> {
+async function sendInSteps(parts: Transfer): Promise<File | undefined> {
   const { api, upload, signal } = parts;
-  if (upload.sizeBytes > 0 && upload.sizeBytes <= limits.wholeFileBytes) return sendWhole(parts);
   // Starting and completing are never aborted, since they could overtake their own cancellation.
   const started = await api.call(uploadsApi.start, { body: upload }).catch(refuseAsFolderGone);
   if ('skipped' in started) return undefined;
   await sendChunks(parts, started);
   if (signal.aborted) throw new Failure('cancelled');
   return complete(api, upload.id);
+}
+
+/**
+ * One attempt, which sends what the server lacks. Repeating it is harmless. It gives nothing for an
+ * original that the server was sent before.
+ */
+export function transfer(parts: Transfer): Promise<File | undefined> {
+  const { sizeBytes } = parts.upload;
+  // One call saves round trips, but a refusal wastes its bytes. After one, no link counts as fast.
+  const mostInOneCall = parts.link.isFast() ? limits.chunkBytes : MiB;
+  if (sizeBytes === 0 || sizeBytes > mostInOneCall) return sendInSteps(parts);
+  return sendWhole(parts).catch((error: unknown) =>
+    // An earlier attempt began in steps.
+    hasCode(error, 'conflict') ? sendInSteps(parts) : Promise.reject(error)
+  );
 }
 
 function unlessGone(error: unknown): undefined {
