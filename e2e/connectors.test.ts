@@ -19,7 +19,7 @@ async function openForm(phone: Phone, name: string) {
   await phone.press(connectors.add);
   await phone.see(connectors.catalogue.noneConfirmed);
   await phone.fill(connectors.catalogue.search, name.toLowerCase());
-  await phone.gone('Gmail');
+  await phone.gone('Ameli');
   await phone.press(new RegExp(name));
   await setUpVault(phone);
 }
@@ -63,7 +63,7 @@ describe.skipIf(!hasBrowser)('connectors', () => {
     await server.context.runs.idle();
     await phone.press(new RegExp(connectors.seeDocuments));
     await expect
-      .poll(() => phone.page.getByRole('button', { name: /Demo Telecom/ }).count())
+      .poll(() => phone.page.getByRole('button', { name: /Demo Telecom.*€/s }).count())
       .toBe(6);
 
     // A browser keeps no key, so after a reload the vault has to be unlocked.

@@ -42,9 +42,11 @@ export async function prepareTour(server: TestServer, phone: Phone): Promise<Sto
     ['banks/index', '/banks', bankAccount.label],
     ['banks/[id]', `/banks/${bankAccount.id}`, banks.spending],
     ['connectors/index', '/connectors', 'Demo Telecom'],
-    ['connectors/catalogue', '/connectors/catalogue', 'Gmail'],
+    ['connectors/catalogue', '/connectors/catalogue', 'Ameli'],
     ['connectors/connect/[slug]', '/connectors/connect/imap', connectors.form.privacy],
     ['connectors/[id]/index', `/connectors/${service}`, connectors.facts.lastRun],
+    // With no site on show, it leads to the account.
+    ['connectors/[id]/take-over', `/connectors/${service}/take-over`, connectors.facts.lastRun],
     ['connectors/[id]/edit', `/connectors/${service}/edit`, connectors.form.save],
     ['files/[id]', `/files/${file.id}`, file.name],
     ['files/backup', '/files/backup', drive.backup.phoneOnlyTitle],
