@@ -107,7 +107,7 @@ describe.skipIf(!hasBrowser)('papers and banks', () => {
     await phone.expectAccessible();
     await phone.screenshot('papers');
     await phone.press(papers.filter.title);
-    await phone.page.getByRole('dialog').getByText('Demo Telecom').click();
+    await phone.page.getByRole('dialog').getByText('Demo Telecom').first().click();
     await phone.gone('Nuance Mobile');
     await phone.press(papers.types.identity);
     await phone.press(papers.filter.clear);
