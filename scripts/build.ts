@@ -1,7 +1,8 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { gzipSync } from 'node:zlib';
+import { promisify } from 'node:util';
+import { brotliCompress, gzip } from 'node:zlib';
 
 import { bundleServer } from './bundleServer';
 import { EXPO_ENVIRONMENT, EXPO_EXPORT, run } from './run';
@@ -19,7 +20,13 @@ function sourcesUnder(folder: string): string[] {
     );
 }
 
-function buildWebApp(): void {
+/** Browsers ask for Brotli only over HTTPS or from their own machine. */
+async function precompress(file: string): Promise<void> {
+  for (const [ending, compress] of Object.entries({ br: brotliCompress, gz: gzip }))
+    writeFileSync(`${file}.${ending}`, await promisify(compress)(readFileSync(file)));
+}
+
+async function buildWebApp(): Promise<void> {
   const hash = createHash('sha256');
   for (const file of [
     'package-lock.json',
@@ -33,10 +40,10 @@ function buildWebApp(): void {
     cwd: 'apps/mobile',
     env: { ...EXPO_ENVIRONMENT, DOCVAULT_WEB_BASE: '/app' },
   });
-  for (const file of sourcesUnder('dist/web/_expo'))
-    writeFileSync(`${file}.gz`, gzipSync(readFileSync(file)));
+  const compressible = sourcesUnder('dist/web').filter((file) => /\.(js|css|ttf|ico)$/.test(file));
+  await Promise.all(compressible.map(precompress));
   writeFileSync(WEB_STAMP, sources);
 }
 
 await bundleServer('dist');
-buildWebApp();
+await buildWebApp();

@@ -6,5 +6,6 @@ module.exports = (api) => {
       ['babel-preset-expo', { jsxImportSource: 'nativewind', unstable_transformImportMeta: true }],
       'nativewind/babel',
     ],
+    env: { production: { plugins: ['react-native-paper/babel'] } },
   };
 };

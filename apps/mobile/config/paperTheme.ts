@@ -1,12 +1,13 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, type MD3Theme } from 'react-native-paper';
 
 import { fonts, palettes, radii } from '~/constants/theme';
 
-function paperTheme(base: MD3Theme): MD3Theme {
-  const colors = palettes[base.dark ? 'dark' : 'light'];
+/** Not built on `MD3DarkTheme`, whose import brings all of Paper past its Babel plugin. */
+function paperTheme(scheme: 'light' | 'dark'): Partial<MD3Theme> {
+  const colors = palettes[scheme];
   const { page, card, raised, ink, muted, accentText, accentTint } = colors;
   return {
-    ...base,
+    dark: scheme === 'dark',
     roundness: radii.card,
     fonts: configureFonts({
       config: { fontFamily: fonts.regular, fontWeight: 'normal', letterSpacing: 0 },
@@ -41,7 +42,7 @@ function paperTheme(base: MD3Theme): MD3Theme {
       inversePrimary: accentTint,
       outline: colors.outline,
       outlineVariant: colors.hairline,
-      shadow: base.colors.shadow,
+      shadow: 'black',
       scrim: colors.scrim,
       backdrop: colors.scrim,
       elevation: {
@@ -56,4 +57,4 @@ function paperTheme(base: MD3Theme): MD3Theme {
   };
 }
 
-export const paperThemes = { light: paperTheme(MD3LightTheme), dark: paperTheme(MD3DarkTheme) };
+export const paperThemes = { light: paperTheme('light'), dark: paperTheme('dark') };

@@ -1,14 +1,14 @@
 import type { VaultPlatform } from '@docvault/core/vault';
 import { KiB, sealing } from '@docvault/protocol';
 
-import { sodium, sodiumReady } from './sodium';
+import { loadSodium } from './sodium';
 
 /**
  * For browsers and iOS, where react-native-argon2 is not linked: it defines the same symbols as
  * libsodium. libsodium always uses one lane, which is what the format asks for.
  */
 export const argon2id: VaultPlatform['argon2id'] = async (password, salt, params) => {
-  await sodiumReady;
+  const sodium = await loadSodium();
   return sodium.crypto_pwhash(
     sealing.keyBytes,
     password,

@@ -3,7 +3,7 @@ import { sealedStorage } from '@docvault/core/sealing';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
 
-import { sodium, sodiumReady } from './sodium';
+import { loadSodium } from './sodium';
 
 const KEY_SLOT = 'storageSecret';
 
@@ -28,5 +28,5 @@ export const deviceStorage = sealedStorage(
     get: () => SecureStore.getItemAsync(KEY_SLOT, afterFirstUnlock),
     set: (key) => SecureStore.setItemAsync(KEY_SLOT, key, afterFirstUnlock),
   },
-  () => sodiumReady.then(() => sodium)
+  loadSodium
 );

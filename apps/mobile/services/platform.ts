@@ -8,7 +8,7 @@ import { afterFirstUnlock, deviceStorage } from './deviceStorage';
 import { t } from './i18n';
 import { networkCost } from './networkCost';
 import { backoffMs, clock, createLocks, uuidFrom } from './platformParts';
-import { sodium } from './sodium';
+import { randomBytes } from './sodium';
 
 function guardOf(slot: KeystoreSlot): SecureStore.SecureStoreOptions {
   if (slot !== 'vaultKey') return afterFirstUnlock;
@@ -49,7 +49,7 @@ export const platform: Platform = {
   keystore,
   clock,
   network: watchNetwork(),
-  randomId: () => uuidFrom(sodium.randombytes_buf(16)),
+  randomId: () => uuidFrom(randomBytes(16)),
   exclusive: createLocks(),
   retryDelayMs: (attempt) =>
     System.OS === 'android' && AppState.currentState !== 'active' ? null : backoffMs(attempt),

@@ -2,6 +2,7 @@ import type { Keystore, KeystoreSlot, Network, Platform, Tabs } from '@docvault/
 
 import { deviceStorage } from './deviceStorage';
 import { backoffMs, clock, createLocks, uuidFrom } from './platformParts';
+import { randomBytes } from './sodium';
 
 // A browser has no safe place for a key, so none outlives the page.
 const secrets = new Map<KeystoreSlot, string>();
@@ -42,7 +43,7 @@ export const platform: Platform = {
   network,
   tabs,
   // A page from `serve --lan` is not a secure context: it has no `randomUUID` and no Web Locks.
-  randomId: () => uuidFrom(crypto.getRandomValues(new Uint8Array(16))),
+  randomId: () => uuidFrom(randomBytes(16)),
   exclusive: window.isSecureContext
     ? async (name, task) => await navigator.locks.request(name, task)
     : createLocks(),

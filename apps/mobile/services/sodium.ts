@@ -5,4 +5,6 @@ import sodium from 'react-native-libsodium';
 export { sodium };
 
 /** `sodium` may be used once this resolves. */
-export const sodiumReady: Promise<void> = sodium.ready;
+export const loadSodium = (): Promise<typeof sodium> => sodium.ready.then(() => sodium);
+
+export const randomBytes = (count: number): Uint8Array => sodium.randombytes_buf(count);

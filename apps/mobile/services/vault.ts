@@ -2,13 +2,10 @@ import type { Account } from '@docvault/core';
 import { createVault, type Vault, type VaultPlatform } from '@docvault/core/vault';
 
 import { argon2id } from './argon2';
-import { sodium, sodiumReady } from './sodium';
+import { loadSodium } from './sodium';
 
 export const vaultPlatform: VaultPlatform = {
-  async loadSodium() {
-    await sodiumReady;
-    return sodium;
-  },
+  loadSodium,
   argon2id,
   uptime: () => performance.now(),
 };

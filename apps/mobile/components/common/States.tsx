@@ -1,15 +1,10 @@
 import { hasCode } from '@docvault/protocol';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
 
 import { Button, type ButtonProps } from './Button';
 import { IconTile, type IconName } from './Icon';
+import { Pulse } from './Pulse';
 import { Text } from './Text';
 
 import type { Tone } from '~/constants/theme';
@@ -74,13 +69,8 @@ export function ErrorState({ error, onRetry }: ErrorStateProps): ReactElement {
 }
 
 export function Skeleton({ rows = 5 }: { rows?: number }): ReactElement {
-  const opacity = useSharedValue(1);
-  useEffect(() => {
-    opacity.set(withRepeat(withTiming(0.45, { duration: 800 }), -1, true));
-  }, [opacity]);
-  const pulse = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   return (
-    <Animated.View accessible role="progressbar" aria-label={t('common.loading')} style={pulse}>
+    <Pulse accessible role="progressbar" aria-label={t('common.loading')}>
       {Array.from({ length: rows }, (_, row) => (
         <View key={row} className="mb-2 flex-row items-center gap-3 rounded-card bg-card p-3">
           <View className="size-11 rounded-full bg-hairline" />
@@ -90,6 +80,6 @@ export function Skeleton({ rows = 5 }: { rows?: number }): ReactElement {
           </View>
         </View>
       ))}
-    </Animated.View>
+    </Pulse>
   );
 }

@@ -2,7 +2,8 @@ import { Failure } from '@docvault/protocol';
 import * as Linking from 'expo-linking';
 import { useState, type ComponentProps, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
+
+import { QrCode } from './QrCode';
 
 import { oneTimeCode, SecondFactorInput } from '~/components/auth/SecondFactorInput';
 import { Button, Card, FormScreen, Input, RoundButton, Text } from '~/components/common';
@@ -55,7 +56,7 @@ export function ScanStep({ enrolment: { secret, otpauthUrl }, turnOn }: ScanProp
           aria-label={t('settings.twoFactor.qr')}
           className="self-center rounded-card p-4"
           style={{ backgroundColor: palettes.light.page }}>
-          <QRCode value={otpauthUrl} size={168} />
+          <QrCode value={otpauthUrl} size={168} />
         </View>
         <View className="flex-row items-center gap-2">
           <View className="flex-1">

@@ -3,11 +3,11 @@ import { StatusBar } from 'expo-status-bar';
 import { vars } from 'nativewind';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider, Portal } from 'react-native-paper';
 
 import { AppLock } from './AppLock';
 import { DoubleTapGuard } from './DoubleTapGuard';
+import { GestureRoot } from './GestureRoot';
 import { MenuSheet } from './MenuSheet';
 import { QuestionDialog } from './QuestionDialog';
 import { Toasts } from './Toasts';
@@ -44,7 +44,7 @@ function Overlays(): ReactElement {
 export function Providers({ children }: { children: ReactNode }): ReactElement {
   const scheme = useScheme();
   return (
-    <GestureHandlerRootView style={{ flex: 1, backgroundColor: palettes[scheme].page }}>
+    <GestureRoot style={{ flex: 1, backgroundColor: palettes[scheme].page }}>
       <DoubleTapGuard>
         <View className="flex-1 items-center" style={colorVariables[scheme]}>
           <View className="w-full flex-1 overflow-hidden" style={{ maxWidth: COLUMN_WIDTH }}>
@@ -61,6 +61,6 @@ export function Providers({ children }: { children: ReactNode }): ReactElement {
         </View>
       </DoubleTapGuard>
       <StatusBar style="auto" />
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

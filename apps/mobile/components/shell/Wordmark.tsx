@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Svg, { Path, Rect } from 'react-native-svg';
+
+import { Path, Rect, Svg } from './shapes';
 
 import { Text } from '~/components/common';
 import { useColors } from '~/hooks/common/useColors';

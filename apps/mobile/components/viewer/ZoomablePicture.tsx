@@ -10,7 +10,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { swiping, type Step } from './Swipe';
+import { swiping, type Step } from './Swipe.tsx';
 
 import { RoundButton, Spinner } from '~/components/common';
 import { t } from '~/services/i18n';

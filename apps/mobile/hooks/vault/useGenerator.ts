@@ -1,7 +1,7 @@
 import { generatePassword, type Recipe } from '@docvault/core/passwords';
 import { useState } from 'react';
 
-import { sodium } from '~/services/sodium';
+import { randomBytes } from '~/services/sodium';
 import { useVaultView } from '~/stores/vaultView';
 
 export interface Generator {
@@ -12,7 +12,7 @@ export interface Generator {
 }
 
 const generate = (recipe: Recipe): string =>
-  generatePassword(recipe, (count) => sodium.randombytes_buf(count));
+  generatePassword(recipe, randomBytes);
 
 export function useGenerator(): Generator {
   const recipe = useVaultView((view) => view.recipe);

@@ -8,5 +8,4 @@ export {
   type Recipe,
 } from './generator';
 export { emptyLogin, loginFields, tidyLogin } from './login';
-export { createStrengthMeter, strengths, type Strength } from './strength';
 export { parseWebsite } from './website';

@@ -5,7 +5,6 @@ import { describe, expect, test } from 'vitest';
 
 import {
   characterClasses,
-  createStrengthMeter,
   defaultRecipe,
   emptyLogin,
   generatePassword,
@@ -13,6 +12,7 @@ import {
   parseWebsite,
   toBitwardenJson,
 } from '../../src/passwords';
+import { createStrengthMeter } from '../../src/strength';
 
 function seededBytes(seed = 1) {
   const stream = createCipheriv('aes-128-ctr', Buffer.alloc(16, seed), Buffer.alloc(16));

@@ -1,0 +1,3 @@
+import { standIn } from '~/components/deferred/standIn';
+
+export const OpenSheet = standIn('OpenSheet');
