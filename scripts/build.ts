@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { promisify } from 'node:util';
-import { brotliCompress, gzip } from 'node:zlib';
+import { brotliCompress, constants, gzipSync } from 'node:zlib';
 
 import { bundleServer } from './bundleServer';
 import { EXPO_ENVIRONMENT, EXPO_EXPORT, run } from './run';
@@ -22,8 +22,11 @@ function sourcesUnder(folder: string): string[] {
 
 /** Browsers ask for Brotli only over HTTPS or from their own machine. */
 async function precompress(file: string): Promise<void> {
-  for (const [ending, compress] of Object.entries({ br: brotliCompress, gz: gzip }))
-    writeFileSync(`${file}.${ending}`, await promisify(compress)(readFileSync(file)));
+  const bytes = readFileSync(file);
+  // The highest quality takes over twice as long, to save a seventieth.
+  const params = { [constants.BROTLI_PARAM_QUALITY]: 10 };
+  writeFileSync(`${file}.br`, await promisify(brotliCompress)(bytes, { params }));
+  writeFileSync(`${file}.gz`, gzipSync(bytes));
 }
 
 async function buildWebApp(): Promise<void> {

@@ -1,11 +1,12 @@
 module.exports = (api) => {
-  api.cache(true);
+  const isWeb = api.caller((caller) => caller?.platform === 'web');
   return {
     presets: [
       // libsodium reads `import.meta`, which a plain script does not have.
       ['babel-preset-expo', { jsxImportSource: 'nativewind', unstable_transformImportMeta: true }],
       'nativewind/babel',
     ],
-    env: { production: { plugins: ['react-native-paper/babel'] } },
+    // It leaves out the parts of Paper that the app does not use.
+    plugins: isWeb ? ['react-native-paper/babel'] : [],
   };
 };

@@ -64,4 +64,3 @@ export function OpenSheet({ onClose, title, children }: OpenSheetProps): ReactEl
     </ActionSheet>
   );
 }
-

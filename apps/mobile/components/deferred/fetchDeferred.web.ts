@@ -12,6 +12,7 @@ export async function fetchDeferred(): Promise<void> {
     useArrivedParts.setState(await import('./parts'));
     await loadSodium();
     useArrivedParts.setState(await import('../vault/StrengthMeter.tsx'));
+    await Promise.allSettled(Array.from(document.fonts, (subset) => subset.load()));
   } catch {
     setTimeout(fetchDeferred, RETRY_AFTER);
   }

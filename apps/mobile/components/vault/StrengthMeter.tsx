@@ -44,4 +44,3 @@ export function StrengthMeter({ password }: { password: string }): ReactElement 
     </View>
   );
 }
-

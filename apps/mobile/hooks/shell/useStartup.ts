@@ -18,9 +18,13 @@ export function useStartup(): boolean {
   const account = useStore(session.state, currentAccount);
 
   useEffect(() => {
-    Promise.allSettled([loadTypeface(), Octicons.loadFont(), loadPreferences(), resumeClearing(), session.restore()]).then(() =>
-      setReady(true)
-    );
+    Promise.allSettled([
+      loadTypeface(),
+      Octicons.loadFont(),
+      loadPreferences(),
+      resumeClearing(),
+      session.restore(),
+    ]).then(() => setReady(true));
   }, []);
   useEffect(() => {
     // Once per sign-in: Android can mount the screens anew while the rest keeps running.

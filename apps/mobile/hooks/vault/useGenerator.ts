@@ -11,8 +11,7 @@ export interface Generator {
   draw(change?: Partial<Recipe>): void;
 }
 
-const generate = (recipe: Recipe): string =>
-  generatePassword(recipe, randomBytes);
+const generate = (recipe: Recipe): string => generatePassword(recipe, randomBytes);
 
 export function useGenerator(): Generator {
   const recipe = useVaultView((view) => view.recipe);
