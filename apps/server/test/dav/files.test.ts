@@ -59,7 +59,7 @@ test('PUT streams with no length, and one that is cut or overtaken changes nothi
   expect(sha256((await dav.send('GET', 'film.mp4')).bytes)).toBe(sha256(bytes));
 });
 
-test('past the quota it is 507, and a folder is copied whole or not at all', async () => {
+test('past the quota it is 507, and a copy that cannot fit is not begun', async () => {
   const { user, dav } = await startWithDav({ DOCVAULT_QUOTA_BYTES: '100' });
   await dav.send('MKCOL', 'from');
   await dav.send('MKCOL', 'to');

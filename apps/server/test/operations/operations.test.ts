@@ -71,6 +71,7 @@ test('stopping lets a request that is under way finish', async () => {
 test('promote moves the key out, keeps the files, and voids what the trial handed out', async () => {
   const { server, user, file, hashFor, settings, elsewhere } = await trialWithAFile();
   await connectService(server, user, 'demo-bank');
+  expect((await user.post('/app-passwords', { label: 'Laptop' })).status).toBe(201);
   const { secret } = (await user.post('/me/totp')).body;
   await user.post('/me/totp/confirm', {
     code: new TOTP({ secret }).generate({ timestamp: server.clock.now() }),
@@ -98,6 +99,7 @@ test('promote moves the key out, keeps the files, and voids what the trial hande
   );
   const owner = await hosted.signIn(url);
   expect(await hashFor(owner)).toBe(file.sha256);
+  expect((await owner.get('/app-passwords')).body.items).toEqual([]);
   expect((await owner.get('/connectors/accounts')).body.items).toMatchObject([
     { state: 'disconnected' },
   ]);

@@ -17,12 +17,13 @@ const LISTED = ['id', 'details', 'nameHash', 'sizeBytes', 'createdAt', 'modified
 export type Listed = FolderItem | FileItem<Pick<Row<'files'>, (typeof LISTED)[number]>>;
 
 async function* pagesOf<Item>(
+  limit: number,
   read: (query: PageQuery) => Promise<Page<Item>>
 ): AsyncGenerator<Item[]> {
   let cursor: string | undefined;
   do {
-    const page = await read({ cursor, limit: BATCH_ROWS });
-    yield page.items;
+    const page = await read({ cursor, limit });
+    if (page.items.length > 0) yield page.items;
     cursor = page.nextCursor ?? undefined;
     if (cursor) await setImmediate();
   } while (cursor);
@@ -31,7 +32,8 @@ async function* pagesOf<Item>(
 /** What is directly in a folder, a batch at a time. */
 export async function* membersOf(
   { db, keys }: Context,
-  { ownerId, folderId }: Place
+  { ownerId, folderId }: Place,
+  limit = BATCH_ROWS
 ): AsyncGenerator<Listed[]> {
   const key = await keys.of(db, ownerId);
   const folders = db
@@ -40,7 +42,7 @@ export async function* membersOf(
     .where('parentId', folderId ? '=' : 'is', folderId)
     .where('ownerId', '=', ownerId)
     .where('trashedAt', 'is', null);
-  yield* pagesOf(async (query) => {
+  yield* pagesOf(limit, async (query) => {
     const rows = await folders.$call(inPage('createdAt', query)).execute();
     return toPage(rows, query.limit, byCreation, (row) => folderItem(key, row));
   });
@@ -50,7 +52,7 @@ export async function* membersOf(
     .where('folderId', folderId ? '=' : 'is', folderId)
     .where('ownerId', '=', ownerId)
     .where('trashedAt', 'is', null);
-  yield* pagesOf(async (query) => {
+  yield* pagesOf(limit, async (query) => {
     const rows = await files.$call(inPage('createdAt', query)).execute();
     return toPage(rows, query.limit, byCreation, (row) => fileItem(key, row));
   });

@@ -9,10 +9,18 @@ import { pathInHeader } from './paths';
 import { DavError } from './refusals';
 import { moveFile, moveOver, overwrite } from './saving';
 import { requireMember, requireParent, resolve, type Item, type Target } from './target';
+import type { Context } from '../../platform/context';
 import { copyFile } from '../drive/copy';
-import type { DriveEdit } from '../drive/edit';
+import { editDrive, type DriveEdit } from '../drive/edit';
 import { createFolder, updateFolder } from '../drive/folders';
+import { freeBytes } from '../drive/quota';
 import { trashItem } from '../drive/trash';
+import { subtree } from '../drive/tree';
+
+const COPIED_AT_ONCE = 50;
+
+/** The ids of a folder and of its copy. */
+type FolderCopy = Record<'from' | 'to', string>;
 
 interface Transfer {
   item: Item;
@@ -65,36 +73,63 @@ export const move: Method = async (context, call) => {
   return call.reply.code(replaced ? 204 : 201).send();
 };
 
+/** Gives the id of the copy. That of a folder is empty. */
 async function copyItem(
   edit: DriveEdit,
   item: Listed,
-  { folderId, name }: { folderId: string | null; name: string },
-  deep: boolean
-): Promise<void> {
-  const ownerId = edit.owner.id;
+  folderId: string | null,
+  name = item.name
+): Promise<string> {
   const { id } = await (item.type === 'file'
-    ? copyFile(edit, ownerId, item.id, { folderId, name })
-    : createFolder(edit, ownerId, { parentId: folderId, name }));
+    ? copyFile(edit, edit.owner.id, item.id, { folderId, name })
+    : createFolder(edit, edit.owner.id, { parentId: folderId, name }));
   await copyProperties(edit, item, { type: item.type, id });
-  if (item.type === 'file' || !deep) return;
-  for await (const members of membersOf(edit, { ownerId, folderId: item.id }))
-    for (const member of members)
-      await copyItem(edit, member, { folderId: id, name: member.name }, deep);
+  return id;
+}
+
+/** In short transactions, so that a large folder does not hold up everyone else. */
+async function fillCopies(
+  context: Context,
+  ownerId: string,
+  unfilled: FolderCopy[]
+): Promise<void> {
+  for (const { from, to } of unfilled)
+    for await (const members of membersOf(context, { ownerId, folderId: from }, COPIED_AT_ONCE))
+      await editDrive(context, ownerId, [], async (edit) => {
+        for (const member of members) {
+          const id = await copyItem(edit, member, to);
+          if (member.type === 'folder') unfilled.push({ from: member.id, to: id });
+        }
+      });
+}
+
+async function requireCopiable(edit: DriveEdit, folderId: string): Promise<void> {
+  if (await isHugeTree(edit, { ownerId: edit.owner.id, folderId }))
+    throw new ApiError('tooManySelected', `Copy at most ${TREE_ITEMS} items at once`);
+  const files = await edit.db
+    .selectFrom('files')
+    .select('sizeBytes')
+    .where('folderId', 'in', subtree(folderId))
+    .where('trashedAt', 'is', null)
+    .execute();
+  if (files.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0) > freeBytes(edit.owner))
+    throw new ApiError('storageFull', 'Storage full');
 }
 
 export const copy: Method = async (context, call) => {
-  const deep = choiceOf(call, 'depth', ['infinity', '0']) === 'infinity';
-  if (call.target.item?.type === 'folder') await call.holds.take('bulks');
+  const deep =
+    call.target.item?.type === 'folder' && choiceOf(call, 'depth', ['infinity', '0']) !== '0';
+  if (deep) await call.holds.take('bulks');
+  const unfilled: FolderCopy[] = [];
   const replaced = await editTarget(context, call, [], async (edit, source) => {
     const { item, destination, folderId } = await clearWay(edit, call, source);
     const { name, item: original } = destination;
-    const tree = { ownerId: edit.owner.id, folderId: item.id };
-    if (deep && item.type === 'folder' && (await isHugeTree(edit, tree)))
-      throw new ApiError('tooManySelected', `Copy at most ${TREE_ITEMS} items at once`);
+    if (deep) await requireCopiable(edit, item.id);
     if (item.type === 'file' && original?.type === 'file')
       await overwrite(edit, original, item, 'kept');
-    else await copyItem(edit, item, { folderId, name }, deep);
+    else unfilled.push({ from: item.id, to: await copyItem(edit, item, folderId, name) });
     return original;
   });
+  if (deep) await fillCopies(context, call.holder.userId, unfilled);
   return call.reply.code(replaced ? 204 : 201).send();
 };
