@@ -1,4 +1,3 @@
-import '../platform/tuneMemory';
 import { runCommand } from './commandLine';
 
 try {

@@ -1,4 +1,4 @@
-import { limits, MiB } from '@docvault/protocol';
+import { MiB } from '@docvault/protocol';
 import fs from 'node:fs';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
@@ -9,11 +9,6 @@ import { promisify } from 'node:util';
 const fsync = (descriptor: number): Promise<void> => promisify(fs.fsync)(descriptor);
 const { O_WRONLY, O_CREAT, O_EXCL, O_DSYNC } = fs.constants;
 const OWNER_ONLY = 0o600;
-
-// A file's chunks are taken in one after another, to be hashed. With room for a whole chunk, one
-// is still being written while the next comes in. Only a few get that room, to bound the memory.
-const ROOMY_STREAMS = 4;
-let openStreams = 0;
 
 /** A new name survives a power cut only once the folder that holds it is synced. */
 export async function syncFolder(folder: string): Promise<void> {
@@ -39,8 +34,7 @@ export async function writeDurably(file: string, bytes: Buffer): Promise<void> {
 
 /** The same, for bytes that are too many to hold. */
 export async function streamDurably(file: string, pieces: AsyncIterable<Buffer>): Promise<void> {
-  const highWaterMark = ++openStreams <= ROOMY_STREAMS ? limits.chunkBytes : MiB;
-  const options = { flags: 'wx', mode: OWNER_ONLY, flush: true, highWaterMark };
-  await pipeline(pieces, fs.createWriteStream(file, options)).finally(() => openStreams--);
+  const options = { flags: 'wx', mode: OWNER_ONLY, flush: true, highWaterMark: MiB };
+  await pipeline(pieces, fs.createWriteStream(file, options));
   await syncFolder(path.dirname(file));
 }

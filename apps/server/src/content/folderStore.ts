@@ -9,9 +9,9 @@ import { streamDurably, syncFolder, writeDurably } from './durableFiles';
 import { batches } from '../platform/database/batches';
 
 // Whole segments, so that none has to be pieced together.
-const LONG_READ = 16 * SEALED_SEGMENT_BYTES;
-const SHORT_READ = 2 * SEALED_SEGMENT_BYTES;
-/** Long reads are faster, but a download that stalls keeps two in memory. */
+const LONG_READ = 8 * SEALED_SEGMENT_BYTES;
+const SHORT_READ = SEALED_SEGMENT_BYTES;
+/** Long reads are faster, but a download that stalls keeps four in memory. */
 const LONG_READERS = 16;
 const DISK_FAULTS: unknown[] = ['EIO', 'EROFS'];
 

@@ -1,32 +1,33 @@
 import { KiB } from '@docvault/protocol';
 import { createHash } from 'node:crypto';
-import { availableParallelism } from 'node:os';
 
-import { BATCH_BYTES, HashThread } from './hashThread';
+import { leastBusyThread, LONGEST_BACKLOG, type CryptoThread } from './cryptoThread';
 import type { Pieces } from './pieces';
 
-const MOST_THREADS = Math.min(availableParallelism(), 2);
+const BATCH_BYTES = 512 * KiB;
 /** Up to here, a message costs more than the hash. */
 const TINY_BYTES = 32 * KiB;
 
-const threads: HashThread[] = [];
+const spareMemory: ArrayBuffer[] = [];
 let lastId = 0;
 
-function leastBusyThread(): HashThread {
-  if (threads.length < MOST_THREADS && threads.every(({ backlog }) => backlog > 1))
-    threads.push(new HashThread());
-  return threads.reduce((best, thread) => (thread.backlog < best.backlog ? thread : best));
-}
-
-const unreachable = new FinalizationRegistry<[HashThread, number]>(([thread, id]) =>
-  thread.forget(id)
+const unreachable = new FinalizationRegistry<[CryptoThread, number]>(([thread, id]) =>
+  thread.run('forget', id)
 );
+
+async function hashBatch(thread: CryptoThread, id: number, parts: Buffer[]): Promise<string> {
+  const bytes = new Uint8Array(spareMemory.pop() ?? new ArrayBuffer(BATCH_BYTES));
+  const length = parts.reduce((offset, part) => offset + part.copy(bytes, offset), 0);
+  const { result, memory } = await thread.run('hash', { id }, bytes.subarray(0, length));
+  if (spareMemory.length < LONGEST_BACKLOG) spareMemory.push(memory);
+  return result;
+}
 
 /** A SHA-256 on another thread. On the main one, it would be the larger part of an upload's work. */
 export class ThreadedHash {
   readonly #id = ++lastId;
-  #thread: HashThread | undefined;
-  #held: Buffer[] = [];
+  #thread: CryptoThread | undefined;
+  readonly #held: Buffer[] = [];
   #heldBytes = 0;
   #digest: Promise<string> | undefined;
 
@@ -47,8 +48,9 @@ export class ThreadedHash {
   flush(): void {
     if (this.#heldBytes === 0) return;
     const thread = this.#thread ?? this.#settleOn(leastBusyThread());
-    this.#digest = thread.update(this.#id, this.#held);
-    [this.#held, this.#heldBytes] = [[], 0];
+    this.#digest = hashBatch(thread, this.#id, this.#held);
+    this.#held.length = 0;
+    this.#heldBytes = 0;
   }
 
   /** In hexadecimal, of the bytes so far. More may follow. */
@@ -60,11 +62,15 @@ export class ThreadedHash {
   copy(): ThreadedHash {
     this.flush();
     const copy = new ThreadedHash();
-    if (this.#thread) copy.#digest = copy.#settleOn(this.#thread).update(copy.#id, [], this.#id);
+    if (this.#thread)
+      copy.#digest = copy
+        .#settleOn(this.#thread)
+        .run('hash', { id: copy.#id, from: this.#id })
+        .then(({ result }) => result);
     return copy;
   }
 
-  #settleOn(thread: HashThread): HashThread {
+  #settleOn(thread: CryptoThread): CryptoThread {
     unreachable.register(this, [thread, this.#id]);
     return (this.#thread = thread);
   }

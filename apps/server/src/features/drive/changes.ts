@@ -39,20 +39,23 @@ const selectForgotten = prepared((db, { id }: { id: string }) =>
   db.selectFrom('users').select('forgottenUpTo').where('id', '=', id)
 );
 
-async function latestVersion(
-  { db }: Context,
-  ownerId: string,
-  upTo = Number.MAX_SAFE_INTEGER
-): Promise<Witness> {
-  const latest = await db
+const selectLatest = prepared((db, { ownerId, upTo }: { ownerId: string; upTo: number }) =>
+  db
     .selectFrom('driveVersions')
     .select(['version', 'mark'])
     .where('ownerId', '=', ownerId)
     .where('version', '<=', upTo)
     .orderBy('version', 'desc')
-    .limit(1)
-    .executeTakeFirst();
-  return latest ?? NO_VERSION;
+    // SQLite would plan the query again at each call for a limit that is a parameter.
+    .limit(sql.lit(1))
+);
+
+async function latestVersion(
+  { db }: Context,
+  ownerId: string,
+  upTo = Number.MAX_SAFE_INTEGER
+): Promise<Witness> {
+  return (await selectLatest(db, { ownerId, upTo })).rows[0] ?? NO_VERSION;
 }
 
 async function rowsBetween(

@@ -1,7 +1,7 @@
 import { ApiError, hasCode, type PreviewQuery } from '@docvault/protocol';
 import { randomUUID } from 'node:crypto';
 
-import { joined } from '../../content/chunkCipher';
+import { joined } from '../../content/pieces';
 import { readContent, type ContentRef } from '../../content/read';
 import { recordContent, writeContent } from '../../content/write';
 import { notFound } from '../../platform/basics/refusals';
