@@ -13,7 +13,7 @@ import { wholePicture } from '~/services/files/wholePicture';
 /** The original, after its thumbnail. The server draws a format that this device cannot. */
 export function PictureStage({ file, onStep }: StageProps): ReactElement {
   const { viewer } = useDrive();
-  const [isForeign, setForeign] = useState(isHeic(file) && Platform.OS !== 'ios');
+  const [isForeign, setForeign] = useState(isHeic(file) && Platform.OS === 'web');
   const giveUp = useCallback(() => setForeign(true), []);
   const thumbnail = usePicture(file).value;
   const { value, error, retry } = useLoaded({

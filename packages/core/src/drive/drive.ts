@@ -90,7 +90,7 @@ export function createDrive(account: Account, device: DrivePlatform): Drive {
     listing,
     previews,
     copies: device.keptCopies,
-    areCopiesInUse: () => queue.count('preparing') > 0,
+    isResending: (id) => queue.get(id) !== undefined,
   });
   const viewer: Viewer = createViewer({ api, listing, previews, kept, opened });
   const folders = createFolders(account, listing);

@@ -24,9 +24,10 @@ export interface Results {
   snippetOf: Map<string, string>;
 }
 
-const once = <Item extends { id: string }>(items: Item[]): Item[] => [
-  ...new Map(items.map((item) => [item.id, item])).values(),
-];
+function once<Item extends { id: string }>(items: Item[]): Item[] {
+  const seen = new Set<string>();
+  return items.filter(({ id }) => !seen.has(id) && seen.add(id));
+}
 
 /** What the device finds at once comes first, so that no row moves when the `answer` arrives. */
 export function resultsOf(typed: string, { tree, papers, notes }: Held, answer?: Answer): Results {
@@ -47,7 +48,7 @@ export function resultsOf(typed: string, { tree, papers, notes }: Held, answer?:
   return {
     papers: documents.filter(({ id }) => paperOf.has(id)),
     files: documents.filter(({ id }) => !paperOf.has(id)),
-    notes: once([...byFirstWords, ...(answer?.notes ?? []), ...byFirstWords]),
+    notes: once([...byFirstWords, ...(answer?.notes ?? [])]),
     payments: answer?.payments ?? [],
     paperOf,
     snippetOf: new Map(answer?.files.map(({ file, snippet }) => [file.id, snippet])),

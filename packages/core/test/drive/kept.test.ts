@@ -6,6 +6,7 @@ import { createFolder, replaceFile, uploadFile } from '../../../../apps/server/t
 import { lockedPdf, textPdf } from '../../../../apps/server/test/support/pdfs';
 import { share } from '../../../../apps/server/test/support/sharing';
 import { keepingOf } from '../../src/drive';
+import { backUpServer } from '../support/backup';
 
 type Phone = Awaited<ReturnType<typeof createPhone>>;
 
@@ -101,4 +102,15 @@ test('a wish made offline waits, and a file with no room holds up no other', asy
   phone.system.freeBytes = Infinity;
   await kept.sync();
   expect([kept.state.getState().error, keeping(phone, house)]).toEqual([undefined, 'kept']);
+});
+
+test('a kept file that a restored server has lost is sent back, and stays kept', async () => {
+  const { phone, server, storedNames } = await phoneAndServer();
+  const restore = await backUpServer(server);
+  const deed = await phone.upload('Deed', Buffer.from('only copy'));
+  await keep(phone, 'file', deed);
+  await restore();
+  await expect.poll(() => phone.drive.sync().then(storedNames)).toEqual(['Deed']);
+  await phone.drive.kept.sync();
+  expect([keptTexts(phone), String(await phone.download(deed.id))]).toEqual([['only copy'], 'only copy']);
 });

@@ -34,19 +34,19 @@ export interface Kept extends KeptContents {
 
 export function keepingOf({ marks, files }: KeptState, id: string): 'kept' | 'coming' | undefined {
   const mark = marks.get(id);
-  return files.has(id) || mark?.isWhole ? 'kept' : mark && 'coming';
+  return files.has(id) || (mark?.type === 'folder' && mark.isWhole) ? 'kept' : mark && 'coming';
 }
 
 interface KeptParts {
   copies: KeptCopies;
   listing: Listing;
   previews: Previews;
-  /** A server that has lost a file may be about to get it back from its kept copy. */
-  areCopiesInUse(): boolean;
+  /** A server that was restored from a backup is getting this file back from the device. */
+  isResending(id: string): boolean;
 }
 
 export function createKept(account: Account, parts: KeptParts): Kept {
-  const { copies, listing, previews, areCopiesInUse } = parts;
+  const { copies, listing, previews, isResending } = parts;
   const storedMarks = createStoredMap<Mark>(account, 'keptMarks');
   const storedFiles = createStoredMap<KeptFile>(account, 'keptFiles');
   const state = createStore<KeptState>(() => ({
@@ -85,7 +85,7 @@ export function createKept(account: Account, parts: KeptParts): Kept {
     if (marks.size > 0) await listing.refresh();
     for (const each of marks.values()) {
       const files = await reachOf(account.api, listing.state.getState().tree, each);
-      if (!files) await mark([[each.id, undefined]]);
+      if (!files && !isResending(each.id)) await mark([[each.id, undefined]]);
       for (const file of files ?? [])
         wanted.set(file.id, {
           ...file,
@@ -101,7 +101,6 @@ export function createKept(account: Account, parts: KeptParts): Kept {
   async function dropAllBut(wanted: Wanted): Promise<void> {
     const { files } = state.getState();
     await record([...files.keys()].filter((id) => !wanted.has(id)).map((id) => [id, undefined]));
-    if (areCopiesInUse()) return;
     const needed = new Set([...wanted.values(), ...files.values()].map(({ sha256 }) => sha256));
     for (const key of await copies.keys()) if (!needed.has(key)) await copies.drop(key);
     isEmpty = needed.size === 0;
