@@ -27,7 +27,13 @@ describe.skipIf(!hasBrowser)('errands in Drive', () => {
     const owner = await server.signIn();
     const { id: folderId } = await createFolder(owner, 'Work');
     for (const month of ['April', 'May']) {
-      const pdf = await textPdf([`Salary for ${month}`, 'Paid by transfer to your usual bank account, after tax and contributions'], { pages: 2 });
+      const pdf = await textPdf(
+        [
+          `Salary for ${month}`,
+          'Paid by transfer to your usual bank account, after tax and contributions',
+        ],
+        { pages: 2 }
+      );
       await uploadFile(owner, `${month}.pdf`, pdf, { folderId });
       await server.advance(SECOND);
     }
@@ -48,14 +54,24 @@ describe.skipIf(!hasBrowser)('errands in Drive', () => {
     await phone.press('Select all');
     await phone.expectAccessible();
     await phone.press('Send');
-    const [zip] = await Promise.all([phone.page.waitForEvent('download'), phone.press('Download a ZIP')]);
-    expect((await unzipped(await readFile(await zip.path()))).names()).toEqual(['April.pdf', 'May.pdf']);
+    const [zip] = await Promise.all([
+      phone.page.waitForEvent('download'),
+      phone.press('Download a ZIP'),
+    ]);
+    expect((await unzipped(await readFile(await zip.path()))).names()).toEqual([
+      'April.pdf',
+      'May.pdf',
+    ]);
 
     await phone.press('More');
     await phone.press('Keep on this device');
     await phone.see('Ready to open with no network');
     await expect
-      .poll(() => phone.page.evaluate('navigator.serviceWorker.ready.then(() => caches.match("/app")).then(Boolean)'))
+      .poll(() =>
+        phone.page.evaluate(
+          'navigator.serviceWorker.ready.then(() => caches.match("/app")).then(Boolean)'
+        )
+      )
       .toBe(true);
     await server.stop();
     await phone.go('/files/kept');
@@ -67,7 +83,10 @@ describe.skipIf(!hasBrowser)('errands in Drive', () => {
   test('photos swipe to the next, and several are deleted, undone and restored together', async () => {
     const server = await startApp();
     const owner = await server.signIn();
-    for (const [name, mime] of [['a.jpg', 'image/jpeg'], ['b.heic', 'image/heic']])
+    for (const [name, mime] of [
+      ['a.jpg', 'image/jpeg'],
+      ['b.heic', 'image/heic'],
+    ])
       await uploadFile(owner, name, await photo(), { mime });
     const phone = await (await openPhone(server)).signIn();
     await phone.tab('Drive');

@@ -3,7 +3,7 @@ import { createNotes } from '@docvault/core/notes';
 import { createPapers } from '@docvault/core/papers';
 import { lookInside, resultsOf, type Results } from '@docvault/core/search';
 import type { FoundNote, Payment } from '@docvault/protocol';
-import { useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useAccount } from '../account/useAccount';
@@ -18,10 +18,9 @@ export type Kind = (typeof KINDS)[number];
 export type ResultRow = Kind | DriveEntry | FoundNote | Payment;
 
 export interface Search {
-  text: string;
-  setText(text: string): void;
-  /** What the results are for. Both are empty until something is typed. */
   words: string;
+  setWords(words: string): void;
+  /** Undefined until something is typed. */
   results: Results | undefined;
   /** Those that have results, and the only one that is shown. */
   kinds: Kind[];
@@ -43,10 +42,9 @@ export function useSearch(): Search {
   const listing = useListing();
   const papers = useFinder(useStore(account.feature(createPapers).state).value);
   const notes = useStore(account.feature(createNotes).state).value;
-  const [text, setText] = useState('');
+  const [words, setWords] = useState('');
   const [chosenKind, setKind] = useState<Kind>();
   const [askedInFull, askInFull] = useState<string>();
-  const words = useDeferredValue(text.trim());
 
   const first = useAnswer(words || undefined, (typed) => lookInside(account, typed));
   const wantsAll = askedInFull === words;
@@ -98,9 +96,8 @@ export function useSearch(): Search {
   };
 
   return {
-    text,
-    setText,
     words,
+    setWords,
     results,
     kinds,
     kind,

@@ -112,5 +112,8 @@ test('a kept file that a restored server has lost is sent back, and stays kept',
   await restore();
   await expect.poll(() => phone.drive.sync().then(storedNames)).toEqual(['Deed']);
   await phone.drive.kept.sync();
-  expect([keptTexts(phone), String(await phone.download(deed.id))]).toEqual([['only copy'], 'only copy']);
+  expect([keptTexts(phone), String(await phone.download(deed.id))]).toEqual([
+    ['only copy'],
+    'only copy',
+  ]);
 });
