@@ -5,6 +5,7 @@ import { distanceToIssuer, LOOSEST_NAMING, wordsOf } from './issuerMatch';
 import { openWording } from './wording';
 import { announce } from '../../platform/announce';
 import { inTransaction, type Context } from '../../platform/context';
+import { mapInBatches } from '../../platform/database/batches';
 import { lockOwner } from '../../platform/database/lockOwner';
 import type { Database, Row } from '../../platform/database/schema';
 import type { SealingKey } from '../../platform/keys/sealingKey';
@@ -91,12 +92,16 @@ function paymentsOf(db: Database, ownerId: string, amounts?: number[]): Promise<
 }
 
 /** Gives the invoice's id for each transaction's id: one to one, the best fits first. */
-function pair(key: SealingKey, invoices: Invoice[], payments: Payment[]): Map<string, string> {
+async function pair(
+  key: SealingKey,
+  invoices: Invoice[],
+  payments: Payment[]
+): Promise<Map<string, string>> {
   const slots = new Map<string, { payment: Payment; label?: string[] }[]>();
-  for (const payment of payments) {
+  await mapInBatches(payments, (payment) => {
     const name = slot(payment.currency, payment.amountCents, dayOf(payment.date));
     if (!slots.get(name)?.push({ payment })) slots.set(name, [{ payment }]);
-  }
+  });
   const links = new Map<string, string>();
 
   function link(invoice: Invoice, { sign, naming, offset }: Fit): boolean {
@@ -119,7 +124,10 @@ function pair(key: SealingKey, invoices: Invoice[], payments: Payment[]): Map<st
   // Trashed invoices choose last: they take nobody's payment, and come back linked if restored.
   for (const trashed of [false, true]) {
     let unlinked = payable.filter(({ trashedAt }) => (trashedAt !== null) === trashed);
-    for (const fit of FITS) unlinked = unlinked.filter((invoice) => !link(invoice, fit));
+    for (const fit of FITS) {
+      const linked = await mapInBatches(unlinked, (invoice) => link(invoice, fit));
+      unlinked = unlinked.filter((_invoice, index) => !linked[index]);
+    }
   }
   return links;
 }
@@ -140,7 +148,7 @@ export async function matchInvoices(
     await lockOwner(db, ownerId);
     const payments = await paymentsOf(db, ownerId, amounts);
     if (payments.length === 0) return false;
-    const links = pair(
+    const links = await pair(
       await keys.of(db, ownerId),
       await invoicesOf(db, ownerId, amounts),
       payments

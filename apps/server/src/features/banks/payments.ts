@@ -32,7 +32,11 @@ async function around(
     const offset = Date.parse(date) - Date.parse(day);
     return offset < 0 ? -offset * DAYS_AFTER_PER_DAY_BEFORE : offset;
   }
-  return (await Promise.all(sides)).flat().sort((a, b) => distanceOf(a) - distanceOf(b));
+  return (await Promise.all(sides))
+    .flat()
+    .map((payment) => ({ payment, distance: distanceOf(payment) }))
+    .sort((a, b) => a.distance - b.distance)
+    .map(({ payment }) => payment);
 }
 
 /** Free transactions of its amount: those that name its issuer or, since banks use aliases, any. */

@@ -3,6 +3,7 @@ import type { SelectQueryBuilder } from 'kysely';
 
 import { openWording } from './wording';
 import type { Context } from '../../platform/context';
+import { mapInBatches } from '../../platform/database/batches';
 import type { Database, Row, Tables } from '../../platform/database/schema';
 import { fold } from '../../reading/basics/text';
 
@@ -27,7 +28,7 @@ export async function read(
   query: Query
 ): Promise<Payment[]> {
   const key = await keys.of(db, ownerId);
-  return (await query.execute()).map(({ wording, ...row }) =>
+  return mapInBatches(await query.execute(), ({ wording, ...row }) =>
     Object.assign(row, openWording(key, { id: row.id, wording }))
   );
 }

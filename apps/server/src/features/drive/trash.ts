@@ -6,7 +6,6 @@ import {
   type PageQuery,
   type Topic,
 } from '@docvault/protocol';
-import { setImmediate as otherWork } from 'node:timers/promises';
 
 import { editDrive, mayWriteIn, survivingPlace, type DriveEdit } from './edit';
 import { requireFile } from './files';
@@ -59,10 +58,8 @@ async function markTrashed(
       .where(table === 'files' ? 'folderId' : 'id', 'in', subtree(item.id))
       .where('trashedWith', item.trashedWith ? '=' : 'is', item.trashedWith)
       .execute();
-    for (const ids of batches(rows.map(({ id }) => id))) {
+    for (const ids of batches(rows.map(({ id }) => id)))
       await db.updateTable(table).set(marks).where('id', 'in', ids).execute();
-      await otherWork();
-    }
   }
 }
 
@@ -106,15 +103,13 @@ export async function trashItem(
 export function trashFiles(context: Context, ownerId: string, ids: string[]): Promise<void> {
   return editDrive(context, ownerId, ['drive', 'papers', 'shares'], async (edit) => {
     const { db, clock, version } = edit;
-    for (const batch of batches(ids)) {
+    for (const batch of batches(ids))
       await db
         .updateTable('files')
         .set((file) => ({ trashedAt: clock.now(), trashedWith: file.ref('id'), version }))
         .where('id', 'in', batch)
         .where('trashedAt', 'is', null)
         .execute();
-      await otherWork();
-    }
   });
 }
 

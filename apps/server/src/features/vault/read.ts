@@ -4,6 +4,7 @@ import { currentNonces, noVault } from './currentKey';
 import { measureItems } from './writeItems';
 import { toTimestamp } from '../../platform/basics/clock';
 import type { Context } from '../../platform/context';
+import { mapInBatches } from '../../platform/database/batches';
 
 export async function readKey({ db, keys }: Context, ownerId: string): Promise<VaultKeyInfo> {
   const { keyInfo } = await db
@@ -48,7 +49,13 @@ export async function readContents(context: Context, ownerId: string): Promise<V
   return {
     keyNonce,
     index: { cipher: indexCipher, nonce: indexNonce },
-    items: rows.map((row) => ({ ...row, ownerId, updatedAt: toTimestamp(row.updatedAt) })),
+    items: await mapInBatches(rows, ({ id, cipher, nonce, updatedAt }) => ({
+      id,
+      cipher,
+      nonce,
+      ownerId,
+      updatedAt: toTimestamp(updatedAt),
+    })),
   };
 }
 

@@ -11,6 +11,7 @@ import pg from 'pg';
 
 import type { Database, Tables } from './schema';
 import { SqliteDriver } from './sqliteDriver';
+import { timeSlices } from './timeSlice';
 import type { Settings } from '../basics/settings';
 
 export function sqliteFile({ dataDir }: Settings): string {
@@ -50,5 +51,6 @@ export function openDatabase(settings: Settings): Database {
     dialect: databaseUrl
       ? new PostgresDialect({ pool: openPool(databaseUrl) })
       : sqliteDialect(sqliteFile(settings)),
+    plugins: databaseUrl ? [] : [timeSlices()],
   });
 }
