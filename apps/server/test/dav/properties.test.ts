@@ -19,6 +19,19 @@ test('XML with a DOCTYPE, an unknown entity or too many bytes is refused', async
   expect((await dav.note('', `<more xmlns="">${'x'.repeat(9000)}</more>`)).status).toBe(507);
 });
 
+test('a long namespace, which each of its elements would repeat, is refused', async () => {
+  const { dav } = await startWithDav();
+  const spaces = `xmlns="DAV:" xmlns:x="urn:${'x'.repeat(4 * KiB)}"`;
+  const many = '<x:a/>'.repeat(200);
+  const bodies = {
+    PROPFIND: `<propfind ${spaces}><prop>${many}</prop></propfind>`,
+    PROPPATCH: `<propertyupdate ${spaces}><set><prop>${remark(many)}</prop></set></propertyupdate>`,
+    LOCK: `<lockinfo ${spaces}><lockscope><shared/></lockscope><owner>${many}</owner></lockinfo>`,
+  };
+  for (const [method, body] of Object.entries(bodies))
+    expect((await dav.send(method, '', body, { depth: '0' })).status, method).toBe(400);
+});
+
 test('properties and locks are sealed, stay text, and go with their file', async () => {
   const { server, user, dav } = await startWithDav();
   const name = `Secret <b> & "c".txt`;

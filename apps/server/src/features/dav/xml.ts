@@ -1,5 +1,11 @@
 import { ApiError } from '@docvault/protocol';
-import { DOMParser, onWarningStopParsing, XMLSerializer, type Element } from '@xmldom/xmldom';
+import {
+  DOMParser,
+  NAMESPACE,
+  onWarningStopParsing,
+  XMLSerializer,
+  type Element,
+} from '@xmldom/xmldom';
 import type { FastifyReply } from 'fastify';
 import { STATUS_CODES } from 'node:http';
 import type { Readable } from 'node:stream';
@@ -14,20 +20,35 @@ const PREFIXES = new Map([
 ]);
 const NAMESPACES = [...PREFIXES].map(([space, prefix]) => `xmlns:${prefix}="${space}"`).join(' ');
 const MOST_PROPERTIES = 256;
+/** A request declares a namespace once, but each element that is written apart repeats it. */
+const NAMESPACE_CHARACTERS = 200;
 /** The parser lets these through, and one that was stored would spoil every listing of its folder. */
 const UNWRITABLE = /[^\t\n\r -\ud7ff\ue000-\ufffd\u{10000}-\u{10ffff}]/u;
 
 const parser = new DOMParser({ onError: onWarningStopParsing, locator: false });
 
+const hasShortNamespaces = ({ attributes }: Element): boolean =>
+  [...attributes].every(
+    ({ namespaceURI, value }) =>
+      namespaceURI !== NAMESPACE.XMLNS || value.length <= NAMESPACE_CHARACTERS
+  );
+
+const isWritable = (root: Element): boolean =>
+  [root, ...root.getElementsByTagName('*')].every(hasShortNamespaces) &&
+  !UNWRITABLE.test(serialize(root));
+
 /** The root element, which must be that one of WebDAV's. */
 export function parseXml(text: string, rootName: string): Element {
   try {
     const { doctype, documentElement: root } = parser.parseFromString(text, 'application/xml');
-    if (!doctype && root && isDav(root, rootName) && !UNWRITABLE.test(serialize(root))) return root;
+    if (!doctype && root && isDav(root, rootName) && isWritable(root)) return root;
   } catch {
     // Refused below, like any other body that cannot be used.
   }
-  throw new ApiError('invalidRequest', `Expected a well-formed <${rootName}>, with no DOCTYPE`);
+  throw new ApiError(
+    'invalidRequest',
+    `Expected a well-formed <${rootName}>, with no DOCTYPE and no namespace over ${NAMESPACE_CHARACTERS} characters`
+  );
 }
 
 export const isDav = (element: Element, name: string): boolean =>
