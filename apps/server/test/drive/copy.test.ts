@@ -1,8 +1,10 @@
 import { limits, MiB } from '@docvault/protocol';
 import { randomBytes, randomUUID } from 'node:crypto';
+import { setMaxListeners } from 'node:events';
 import { expect, test } from 'vitest';
 
 import { storeFile } from '../../src/features/drive/storeFile';
+import { capacities, LONGEST_QUEUE } from '../../src/platform/limits/load';
 import {
   createFolder,
   namesAt,
@@ -56,6 +58,25 @@ test("a viewer's copy is their own, and outlives the owner's file", async () => 
   expect(copy).toMatchObject({ ownerId: viewer.id, name: 'film.mp4', sha256: file.sha256 });
   expect(sha256((await viewer.get(`/files/${copy.id}/content`)).bytes)).toBe(file.sha256);
   expect((await viewer.get('/me')).body.usedBytes).toBe(file.sizeBytes);
+});
+
+test('a copy into another drive counts as an upload, and one within a drive does not', async () => {
+  const { server, user } = await startWithUser();
+  const viewer = await server.signIn('viewer@example.org');
+  const [shared, own] = [await uploadFile(user, 'shared'), await uploadFile(viewer, 'own')];
+  await share(user, 'file', shared, viewer.email);
+  const copy = async ({ id }) => (await viewer.post(`/files/${id}/copy`)).status;
+  const others = new AbortController();
+  const startOthers = (count: number) => {
+    for (let n = 0; n < count; n++)
+      server.context.load.waitFor('uploads', viewer.id, others.signal).catch(() => undefined);
+  };
+  startOthers(capacities.uploads.each - 1);
+  expect([await copy(shared), await copy(shared)]).toEqual([201, 201]);
+  setMaxListeners(0, others.signal);
+  startOthers(1 + LONGEST_QUEUE);
+  expect([await copy(shared), await copy(own)]).toEqual([429, 201]);
+  others.abort();
 });
 
 test('a stream of unknown length is stored whole, or not at all if it is cut or endless', async () => {

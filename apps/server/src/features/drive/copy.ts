@@ -44,7 +44,10 @@ async function rewriteContent(
     original
   );
   const file = { ...copy, mime, modifiedAt, bytes: readContent(context, original) };
-  return storeFile(context, file, (edit) => requirePlace(edit, userId, copy.folderId, 'write'));
+  const release = await context.load.take('uploads', userId);
+  return storeFile(context, file, (edit) =>
+    requirePlace(edit, userId, copy.folderId, 'write')
+  ).finally(release);
 }
 
 /** With no folder named, it goes beside the original, or to the root of one who may not write there. */
