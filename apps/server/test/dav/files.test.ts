@@ -1,4 +1,4 @@
-import { limits, MINUTE } from '@docvault/protocol';
+import { limits, MINUTE, SECOND } from '@docvault/protocol';
 import { randomBytes } from 'node:crypto';
 import { expect, test } from 'vitest';
 
@@ -156,6 +156,39 @@ test.each(Object.keys(SAVES))('an editor that %s keeps shares, paper and history
   expect(versions).toMatchObject([{ sizeBytes: 2 }, { sizeBytes: 1 }]);
   expect(await namesAt(user, '/trash')).toEqual([]);
   expect((await user.get('/me')).body).toMatchObject({ usedBytes: 3, versionsBytes: 3 });
+});
+
+test.each(Object.keys(SAVES))('an editor that %s keeps the link of a selection', async (way) => {
+  const { server, user, dav, fileNamed } = await startWithDav();
+  await dav.put('lease.txt', '1');
+  const { id } = await fileNamed('lease.txt');
+  const { linkToken } = (await user.post('/shares/selection', { fileIds: [id] })).body;
+  await dav.put('~1.tmp', '22');
+  await SAVES[way](dav);
+  expect(String((await server.anonymous.get(`/s/${linkToken}/content?id=${id}`)).bytes)).toBe('22');
+});
+
+test('a first save that sets the original aside keeps its id, and starts its history', async () => {
+  const { user, dav, fileNamed } = await startWithDav();
+  await dav.put('lease.txt', '1');
+  const { id } = await fileNamed('lease.txt');
+  await dav.put('~1.tmp', '22');
+  await SAVES['sets the original aside first'](dav);
+  expect((await user.get('/files')).body.items).toMatchObject([{ id, sizeBytes: 2 }]);
+  expect((await user.get(`/files/${id}/versions`)).body.items).toMatchObject([{ sizeBytes: 1 }]);
+  expect(await namesAt(user, '/trash')).toEqual([]);
+});
+
+test('a text that was passed over under its temporary name is found once it is saved', async () => {
+  const { server, user, dav } = await startWithDav();
+  await dav.put('lease.txt', 'draft');
+  for (const name of ['lease.txt', 'new.txt']) {
+    await dav.put('~1.tmp', 'deposit');
+    await server.advance(SECOND);
+    await dav.move('~1.tmp', name);
+  }
+  await server.advance(SECOND);
+  expect((await user.get('/search?q=deposit')).body.items).toHaveLength(2);
 });
 
 test('what is not a save inherits no share, and loses no history', async () => {

@@ -27,7 +27,8 @@ async function hasPast({ db }: DriveEdit, { id, row }: FileItem): Promise<boolea
     .where('fileId', '=', id)
     .union(db.selectFrom('papers').select('fileId').where('fileId', '=', id))
     .$castTo<{ fileId: string | null }>()
-    .union(db.selectFrom('shares').select('fileId').where('fileId', '=', id));
+    .union(db.selectFrom('shares').select('fileId').where('fileId', '=', id))
+    .union(db.selectFrom('selectedItems').select('itemId as fileId').where('itemId', '=', id));
   return row.source === 'connector' || (await traces.executeTakeFirst()) !== undefined;
 }
 
@@ -109,7 +110,8 @@ export async function removeFile(edit: DriveEdit, file: FileItem): Promise<void>
     .where('renamedAt', '>', clock.now() - SAVE_DURATION)
     .executeTakeFirst();
   const heir = left && (await itemNamed(edit, ownerKey, left.nameHash));
-  if (heir?.type !== 'file' || !(await isSaveOf(edit, file, heir)))
+  // Even with no past: it would never get one, and devices keep a file by its id.
+  if (heir?.type !== 'file' || (await hasPast(edit, heir)))
     return trashItem(edit, owner.id, 'file', file.id);
   await overwrite(edit, file, heir, 'spent');
   await updateFile(edit, owner.id, file.id, { name: heir.name, folderId: heir.row.folderId });

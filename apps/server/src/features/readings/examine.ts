@@ -40,8 +40,11 @@ function encodingOf(bytes: Buffer): string {
   return String(bytes).slice(0, -1).includes('\ufffd') ? 'windows-1252' : 'utf-8';
 }
 
+export const isPlainText = ({ name, mime }: Pick<FileDetails, 'name' | 'mime'>): boolean =>
+  mime.startsWith('text/') || /\.(txt|md|csv)$/i.test(name);
+
 async function readPlainText(context: Context, file: Examined): Promise<Reading> {
-  if (!file.mime.startsWith('text/') && !/\.(txt|md|csv)$/i.test(file.name)) return UNREAD;
+  if (!isPlainText(file)) return UNREAD;
   const bytes = await firstBytes(context, file, PLAIN_TEXT_BYTES);
   return { ...UNREAD, text: new TextDecoder(encodingOf(bytes)).decode(bytes) };
 }
