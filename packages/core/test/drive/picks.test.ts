@@ -210,3 +210,17 @@ test('the editor of one file gives it a new version, though its folder is not th
   await editor.drive.uploadVersion(listed, editor.file('b', Buffer.from('edited')));
   expect([await contents(editor), await contents(phone)]).toEqual([{}, { a: 'edited' }]);
 });
+
+test('an editor who has lost that right is told that the new version became a file of their own', async () => {
+  const { phone, server, owner } = await phoneAndServer();
+  const inviteeEmail = 'editor@example.org';
+  const editor = await createPhone(server.url, inviteeEmail);
+  const file = await phone.upload('a', Buffer.from('first'));
+  await owner.post('/shares', { itemType: 'file', itemId: file.id, role: 'viewer', inviteeEmail });
+  await editor.drive.uploadVersion(file, editor.file('a', Buffer.from('edited')));
+  expect([await contents(editor), await contents(phone)]).toEqual([
+    { a: 'edited' },
+    { a: 'first' },
+  ]);
+  expect(editor.notices).toMatchObject([{ kind: 'elsewhere', files: [{ name: 'a' }] }]);
+});

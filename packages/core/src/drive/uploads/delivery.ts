@@ -8,7 +8,7 @@ import type { Folders } from '../editing/folders';
 
 export interface Arrival {
   file: File;
-  /** False if its folder was gone. */
+  /** False if its folder, or the file that it was to replace, was out of reach. */
   isInPlace: boolean;
 }
 
@@ -26,6 +26,9 @@ const dateOf = (milliseconds: number | undefined): string | undefined =>
 function ifFolderGone<Result>(next: () => Promise<Result>): (error: unknown) => Promise<Result> {
   return (error) => (hasCode(error, 'folderGone') ? next() : Promise.reject(error));
 }
+
+const displaced = (arrival: Arrival | undefined): Arrival | undefined =>
+  arrival && { ...arrival, isInPlace: false };
 
 export function createDelivery(api: Api, link: Link, folders: Folders): Deliver {
   return (upload, watch, home = async () => upload.folderId) => {
@@ -59,15 +62,11 @@ export function createDelivery(api: Api, link: Link, folders: Folders): Deliver 
         // What went may be only the file to replace, or a folder that can be made again.
         ifFolderGone(async () => {
           await folders.refresh();
-          return sendUnder(await home());
+          const arrival = await sendUnder(await home());
+          return upload.replaces ? displaced(arrival) : arrival;
         })
       );
     if (!upload.mayGoToTop) return atHome;
-    return atHome.catch(
-      ifFolderGone(async () => {
-        const arrival = await sendUnder(null);
-        return arrival && { ...arrival, isInPlace: false };
-      })
-    );
+    return atHome.catch(ifFolderGone(() => sendUnder(null).then(displaced)));
   };
 }
