@@ -72,12 +72,13 @@ async function describePaper(
   reading: (Reading & { contentId: string }) | undefined
 ): Promise<void> {
   const { ownerId, contentId } = file;
-  if (reading?.contentId === contentId && !reading.needsOcr)
-    return saveReading(context, file, reading);
+  const isCurrent = reading?.contentId === contentId;
+  if (isCurrent && !reading.needsOcr) return saveReading(context, file, reading);
   const fields = await paperFieldsOf(context, file);
-  await (fields
-    ? fillPapers(context, { ownerId, contentId, fields })
-    : readSoon(context, contentId));
+  if (fields) return fillPapers(context, { ownerId, contentId, fields });
+  // What its own text says need not wait for OCR.
+  if (isCurrent) await saveReading(context, file, reading);
+  await readSoon(context, contentId);
 }
 
 /** A file is one paper: filing it again edits that paper, unless the same request is repeated. */
