@@ -3,7 +3,9 @@ import { existsSync, readFileSync } from 'node:fs';
 import { PDFDocument, StandardFonts } from 'pdf-lib';
 import { describe, expect, test } from 'vitest';
 
+import { americanHousehold } from './americanHousehold';
 import { americanLayouts } from './americanLayouts';
+import { frenchHousehold } from './frenchHousehold';
 import { frenchLayouts } from './frenchLayouts';
 import { layouts } from './layouts';
 import { fold } from '../../src/reading/basics/text';
@@ -20,15 +22,20 @@ async function readPdf(bytes: Uint8Array) {
 }
 const read = async (text: string) => readPdf(await drawPdf(text));
 
-test.each(Object.entries({ ...layouts, ...frenchLayouts, ...americanLayouts }))(
-  'reads %s',
-  async (_, [text, expected]) => {
-    const { kind, issuer, amountCents, currency, issuedOn } = await read(text);
-    expect([issuer, amountCents, currency, issuedOn, kind]).toEqual(
-      [...expected, 'invoice'].slice(0, 5)
-    );
-  }
-);
+test.each(
+  Object.entries({
+    ...layouts,
+    ...frenchLayouts,
+    ...frenchHousehold,
+    ...americanLayouts,
+    ...americanHousehold,
+  })
+)('reads %s', async (_, [text, expected]) => {
+  const { kind, issuer, amountCents, currency, issuedOn } = await read(text);
+  expect([issuer, amountCents, currency, issuedOn, kind]).toEqual(
+    [...expected, 'invoice'].slice(0, 5)
+  );
+});
 
 test.each([
   ['boilerplate', '# Conditions générales de vente\nToute facture impayée entraîne 40 € de frais.'],

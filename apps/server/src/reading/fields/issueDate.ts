@@ -18,6 +18,7 @@ const LABEL_WEIGHTS: Record<Label, number> = {
   printed: 3.5,
   balance: 3,
   departure: 3,
+  town: 2,
   none: 1.5,
   someDate: 1,
   unknown: -0.5,
@@ -29,6 +30,7 @@ const LABEL_WEIGHTS: Record<Label, number> = {
 const EXCEPTIONS: Record<string, Partial<typeof LABEL_WEIGHTS>> = {
   payslip: { paid: 12, periodEnd: 4, none: 0 },
   insurance: { effective: 2, none: 2.5 },
+  statement: { periodEnd: 4 },
   creditNote: { ofInvoice: -10 },
 };
 const WEIGHTS = {
@@ -97,7 +99,10 @@ function labelOf(cell: Cell, dates: WrittenDate[], nth: number): Label {
     beside && tidy(lead).length < LABEL_CHARACTERS
       ? labelIn(`${beside.folded} ${lead}`)
       : undefined;
-  return labelIn(lead) ?? begun ?? 'unknown';
+  // "Votre facture" may stand over "du 5 mars".
+  const wrapped =
+    tidy(lead) === 'du' && cell.above ? labelIn(`${cell.above.folded} du`) : undefined;
+  return labelIn(lead) ?? begun ?? wrapped ?? 'unknown';
 }
 
 /** The way round that puts an ambiguous date just before the mail that brought it. */

@@ -1,3 +1,4 @@
+import { datesIn } from './dates';
 import type { Sum } from './sums';
 import type { Role } from './wording/sums';
 import { addUp } from '../basics/numbers';
@@ -47,6 +48,16 @@ export class Ledger {
     return isPaidOff ? 0 : Math.abs(previous.size - addUp(received));
   }
 
+  /** The printed amounts that are an amount due, without what is carried. */
+  get dueLessCarried(): number[] {
+    const isInCredit = this.sums.find(({ role }) => role === 'forward')?.isNegative;
+    const carried = isInCredit ? -this.carried : this.carried;
+    return this.sums
+      .filter(({ role, size }) => role === 'due' && size > 0 && carried !== 0)
+      .map(({ size, isNegative }) => (isNegative ? -size : size) - carried)
+      .filter((size) => size > 0 && this.#bySize.has(size));
+  }
+
   /** The printed amounts that are an amount before tax, plus the tax. */
   get withTax(): number[] {
     const taxes = [...this.of('tax'), addUp(this.of('tax'))].filter(Boolean);
@@ -91,9 +102,25 @@ export class Ledger {
     );
   }
 
+  /** Whether an amount is due in a row of a schedule of dated payments. */
+  isInstalment(size: number): boolean {
+    const dated = this.mentions(size)
+      .filter(({ role, cell }) => role === 'due' && datesIn(cell.before?.folded ?? '').length > 0)
+      .map(({ cell }) => cell);
+    return dated.some(({ below }) => below && dated.includes(below));
+  }
+
   /** Whether `due` is the bill's `total` with an earlier balance, or less what was paid. */
   isBalanceAfter(due: number, total: number): boolean {
-    if (due === total || !this.of('due', 'total').includes(due)) return false;
+    if (due === total) return false;
+    // A yearly settlement calls what is left after the monthly payments its total with tax.
+    if (
+      this.of('gross').includes(due) &&
+      total !== 2 * due &&
+      this.of('received').includes(total - due)
+    )
+      return true;
+    if (!this.of('due', 'total').includes(due)) return false;
     if (Math.abs(due - total) === this.carried) return true;
     const paid = this.of('received', 'paid');
     return due < total

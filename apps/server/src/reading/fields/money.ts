@@ -46,6 +46,8 @@ const AMOUNT = new RegExp(
 const OTHER_UNIT_AFTER =
   /^ ?(?:(?!¤)\p{Sc}|(?!ht|ttc|net|due|paid|tvac)\p{L}{1,4}\.?(?:$|\n| \|))/u;
 const OTHER_UNIT_BEFORE = /(?!¤)\p{Sc} ?$/u;
+// Brackets after a sum in words hold its figure, and are no minus.
+const AFTER_WORDS = /[a-z] (?:euros?|dollars?) $/;
 const AFTER_A_DAY = new RegExp(`\\d ${MONTH}\\.? $`);
 
 /** The sums in folded text. A number counts only with two decimals or a currency beside it. */
@@ -61,7 +63,8 @@ export function amountsIn(folded: string): Money[] {
     // "1,250 €" is a thousand to some and a unit price to others.
     if (!decimals && after && groups.group === ',' && SIGNS[after] === 'EUR') return [];
     const cents = Number(units.replace(/\D/g, '') + (decimals ?? '').padEnd(2, '0'));
-    const isNegative = minus ?? innerMinus ?? (close === ')' ? open : close);
+    const isNegative =
+      minus ?? innerMinus ?? (close === ')' ? open && !AFTER_WORDS.test(lead) : close);
     return {
       cents: isNegative ? 0 - cents : cents,
       currency: sign && SIGNS[sign],

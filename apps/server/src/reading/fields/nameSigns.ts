@@ -7,12 +7,16 @@ import {
   CIVILITY,
   CONTACT,
   EMPLOYER,
+  LANDLORD,
   LEGAL_NOTICE,
   PAYEE,
   POSTCODE,
+  REGISTRATION,
   SELLER,
   SENTENCES,
   STREET,
+  TENANT,
+  TITLE_OF_PERSON,
   WITH_LEGAL_FORM,
 } from './wording/names';
 import { walk, type Cell, type Layout } from '../layout/layout';
@@ -33,6 +37,7 @@ export type Sighting = [name: string | undefined, sign: PageSign, strength?: num
 const BLOCK_LINES = 4;
 const LETTERHEAD_ROWS = 8;
 const LETTERHEAD_DEPTH = 0.12;
+const FOOTER_DEPTH = 0.9;
 const UNDER_THE_TOP = 0.85;
 const SHORT_WORD = 5;
 // In font sizes.
@@ -78,10 +83,10 @@ function namesAfter(label: Cell): string[] {
     const end = block.findIndex(isAddress);
     return block.slice(0, end < 0 ? 2 : end + 1).map(({ text }) => text);
   });
-  return [rest, ...texts].flatMap((text) => nameIn(text) ?? []);
+  return [rest, ...texts].flatMap((text) => nameIn(text.replace(TITLE_OF_PERSON, '')) ?? []);
 }
 
-function* labelled(cell: Cell, isPayslip: boolean): Generator<Sighting> {
+function* labelled(cell: Cell, seller: RegExp, isPayslip: boolean): Generator<Sighting> {
   const label = labelOf(cell);
   // A short word is a label only with its colon, or over an address.
   if (
@@ -90,7 +95,7 @@ function* labelled(cell: Cell, isPayslip: boolean): Generator<Sighting> {
     ![...blockUnder(cell), ...blockBeside(cell)].some(isWhereabouts)
   )
     return;
-  if ((isPayslip ? EMPLOYER : SELLER).test(label)) yield [namesAfter(cell)[0], 'seller'];
+  if (seller.test(label)) yield [namesAfter(cell)[0], 'seller'];
   if (PAYEE.test(label) && !isPayslip)
     yield [namesAfter(cell).find((name) => !BANKS.test(name)), 'payee'];
   if (BUYER.test(label)) for (const name of namesAfter(cell)) yield [name, 'buyer'];
@@ -103,6 +108,8 @@ function* inSentence(text: string, cell?: Cell): Generator<Sighting> {
   for (const [sign, sentence] of Object.entries(SENTENCES))
     yield [nameOpening(sentence.exec(text)?.[1]), sign as PageSign];
   yield [nameIn(WITH_LEGAL_FORM.exec(text)?.[1]), 'legalForm'];
+  if (cell && cell.depth > FOOTER_DEPTH && REGISTRATION.test(cell.folded))
+    yield [nameIn(text), 'legalNotice', 0.7];
   const notice = text.search(LEGAL_NOTICE);
   if (notice < 0) return;
   const named = nameIn(text.slice(0, notice));
@@ -155,10 +162,14 @@ function* byPlace(cells: Cell[]): Generator<Sighting> {
 }
 
 /** Every name that the pages put forward, by what they say of it or where they put it. */
-export function* sightingsIn({ cells, margins }: Layout, isPayslip: boolean): Generator<Sighting> {
+export function* sightingsIn(
+  { cells, margins, text }: Layout,
+  isPayslip: boolean
+): Generator<Sighting> {
+  const seller = TENANT.test(text) ? LANDLORD : SELLER;
   yield* byPlace(cells);
   for (const cell of cells) {
-    yield* labelled(cell, isPayslip);
+    yield* labelled(cell, isPayslip ? EMPLOYER : seller, isPayslip);
     yield* inSentence(cell.text, cell);
   }
   for (const margin of margins) yield* inSentence(margin);

@@ -1,16 +1,20 @@
 import { areClose, headsItems, withLineAbove } from './labels';
 import { amountsIn, type Money } from './money';
 import { wordingOf } from './sumRole';
+import { SAID_AFTER } from './wording/sums';
 import { addUp } from '../basics/numbers';
 import { walk, type Cell } from '../layout/layout';
 
 const LONGEST_ROW = 8;
 const HIGHEST_TAX = 1.28;
 const LONGEST_LABEL = 50;
+export const LARGE = 1.25;
 // A code or a speck beside an amount, which does not make it part of a sentence.
 const STRAY_LETTERS = 3;
 // The second line of a label, which says only when or how.
 const CONTINUATION = /^(?:\(|(?:by|on|if|after|before|au|le|avant|due|ttc|ht|a payer|en)\b|\d)/;
+// A column's heading that leaves the naming to its table's.
+const THIS_PERIOD = 'this period';
 
 const hasWords = (folded: string): boolean =>
   /[a-z]{2}/.test(wordingOf(folded).replace(/\b(?:ttc|cr)\b/, ''));
@@ -76,12 +80,21 @@ function labelOnLineBefore(figure: Cell, previous: Cell | undefined): Cell | und
     : undefined;
 }
 
+/** A large figure may have its label as a caption. */
+function captionOf(figure: Cell): Cell | undefined {
+  const { below, prominence } = figure;
+  if (!below || prominence < LARGE || !areClose(figure, below)) return undefined;
+  const isTaken = [below.after, below.below].some((next) => next && endsInAmount(next));
+  return isTaken || /\d/.test(below.folded) ? undefined : below;
+}
+
 /** The ways to read a label that may span two lines, the likeliest first. */
 function readingsOf(label: Cell): string[] {
   const { above, before, folded } = label;
   const isFree =
     above && amountsIn(above.folded).length === 0 && !(above.after && isFigure(above.after));
   const joined = isFree ? withLineAbove(label) : undefined;
+  if (before && wordingOf(folded) === THIS_PERIOD) return [before.folded, folded];
   if (!CONTINUATION.test(folded)) return [folded];
   const begunBefore =
     before && /^(?:\(|ht|ttc)/.test(folded) ? `${before.folded} ${folded}` : undefined;
@@ -97,10 +110,10 @@ export function labelsOf(
 ): string[] {
   const tail = cell.folded.slice(money.end);
   const suffix = /^ ?(ht|ttc)\b/.exec(tail)?.[0] ?? '';
-  const verb = /^(?: [a-z]{3})? (?:was |is )?(due|paid)\b/.exec(tail)?.[1];
+  const said = SAID_AFTER.find(([, words]) => words.test(tail))?.[0];
   const suffixed = (label: string): string[] => (suffix ? [`${label} ${suffix}`, label] : [label]);
   const own = hasWords(lead) ? suffixed(lead) : [];
-  if (verb) return [...own, `amount ${verb}`];
+  if (said) return [...own, said];
   if (wordingOf(lead).length > STRAY_LETTERS) return own;
   // A label after its figure is set off by a dash, unlike the rest of a sentence.
   if (wordingOf(tail).length > 2 * STRAY_LETTERS) return tail.startsWith(' - ') ? [tail] : own;
@@ -109,5 +122,8 @@ export function labelsOf(
   // Terms of payment often run down the side of the totals.
   const around =
     beside && beside.folded.length > LONGEST_LABEL ? [heading, beside] : [beside, heading];
-  return [...own, ...around.flatMap((label) => (label ? readingsOf(label) : [])).flatMap(suffixed)];
+  const readings = [...around, lead ? undefined : captionOf(cell)].flatMap((label) =>
+    label ? readingsOf(label) : []
+  );
+  return [...own, ...readings.flatMap(suffixed)];
 }

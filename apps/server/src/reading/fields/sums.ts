@@ -1,7 +1,7 @@
 import { amountsIn, currenciesIn } from './money';
 import { labelsOf } from './sumLabels';
 import { roleOf, wordingOf } from './sumRole';
-import type { Role, Rules } from './wording/sums';
+import { REFUND, type Role, type Rules } from './wording/sums';
 import type { Cell, Layout } from '../layout/layout';
 
 /** An amount on a page, with what its label says of it. */
@@ -26,11 +26,12 @@ export function sumsOf({ cells }: Layout, rules: Rules, takesFirst = false): Sum
           : labelsOf([cells[index - 1], cell], money, lead, takesFirst);
       const roles = labels.map((label) => roleOf(label, rules));
       const found = roles.findIndex(Boolean);
+      const label = labels[found] ?? '';
       return {
         role: roles[found],
         size: Math.abs(money.cents),
-        isNegative: money.cents < 0,
-        currency: money.currency ?? currenciesIn(labels[found] ?? '')[0],
+        isNegative: money.cents < 0 || REFUND.test(label),
+        currency: money.currency ?? currenciesIn(label)[0],
         cell,
       };
     })

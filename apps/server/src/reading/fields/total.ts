@@ -1,5 +1,6 @@
 import { Ledger } from './ledger';
 import { currencyOf } from './money';
+import { LARGE } from './sumLabels';
 import type { Sum } from './sums';
 import { heaviest, weigh, type Signs } from './weighing';
 import { INSTALMENTS, NO_TAX, type Role } from './wording/sums';
@@ -36,7 +37,6 @@ const ENOUGH = 6;
 const LEAD = 1.5;
 const MOST_REPEATS = 3;
 const MOST_CANDIDATES = 40;
-const LARGE = 1.25;
 const SURE_PRINT = 0.8;
 
 const OWN_TOTALS: Role[] = ['gross', 'current', 'total', 'someTotal', 'net'];
@@ -77,7 +77,7 @@ function signsOf(size: number, ledger: Ledger, document: string): Signs<typeof W
     paid: has('paid'),
     someTotal: has('someTotal'),
     netWithNoTax: has('net') && isUntaxed,
-    dueLessCarried: carried > 0 && ledger.of('due').includes(size + carried),
+    dueLessCarried: ledger.dueLessCarried.includes(size),
     netPlusTax,
     addsUp,
     repeated: Math.min(mentions.length - 1, MOST_REPEATS),
@@ -96,7 +96,9 @@ function signsOf(size: number, ledger: Ledger, document: string): Signs<typeof W
       totals.some(
         (other) => ledger.isBalanceAfter(size, other) && !ledger.of('due').includes(other)
       ) ||
-      (isOnlyDue && !netPlusTax && (carried > 0 || INSTALMENTS.test(document))),
+      (isOnlyDue &&
+        !netPlusTax &&
+        (carried > 0 || INSTALMENTS.test(document) || ledger.isInstalment(size))),
     doubtfulPrint: !netPlusTax && !addsUp && isDoubtful(mentions, ledger),
   };
 }
@@ -115,13 +117,10 @@ export function readTotal({ text }: Layout, all: Sum[]): Total | undefined {
     ledger.mentions(0).some(({ role }) => role === 'gross') &&
     ledger.of('gross', 'due', 'paid').length === 0;
   if (!currency || isNothing) return undefined;
-  const derived = [
-    ...ledger.withTax,
-    ...ledger.of('due').map((due) => due - ledger.carried),
-  ].filter((size) => size > 0 && ledger.mentions(size).length > 0);
   const candidates = new Set([
     ...ledger.of(...TOTALS, 'paid'),
-    ...derived,
+    ...ledger.withTax,
+    ...ledger.dueLessCarried,
     ...ledger.of('someTotal', 'net'),
   ]);
   const weighed = [...candidates]

@@ -11,6 +11,12 @@ export const SELLER = whole(
   "(?:[a-z] )?(?:employer|payer|.*lender)'s name.*",
   'verkaufer|lieferant|rechnungsersteller'
 );
+/** On other papers than a tenant's, the owner is who pays. */
+export const LANDLORD = whole(
+  SELLER.source,
+  '(?:le |nom du )?(?:proprietaire|bailleur)(?:\\W+bailleur\\W?)?|landlord(?: name)?'
+);
+export const TENANT = anyOf('quittance de loyer|rent receipt');
 export const EMPLOYER = whole(
   "employeur|entreprise|societe|etablissement|raison sociale|(?:employer|company)(?:'s)?(?: name)?"
 );
@@ -28,12 +34,14 @@ export const BUYER = whole(
 );
 /** A payment goes to the issuer through these. */
 export const BANKS = /bank\b|banque|lockbox|morgan|wells fargo/i;
+export const TITLE_OF_PERSON = /^(?:m|mr|mrs|ms|mme|monsieur|madame)\.? /i;
 export const CIVILITY =
   /^(?:m|mr|mrs|ms|miss|mme|mlle|monsieur|madame|herr|frau|attn|c\/o|dear|cher|chere)\b[.: ]/;
 
 /** Sentences, as printed, whose first group starts with the issuer's name. */
 export const SENTENCES = {
-  seller: /(?:(?:receipt|invoice|bill) from|vendu par|sold by|issued by)\s*:?\s+(.+)/i,
+  seller:
+    /(?:(?:receipt|invoice|bill) from|vendu par|facture [ée]mise par|sold by|issued by)\s*:?\s+(.+)/i,
   payee:
     /(?:payable to|(?:remit|send|mail|make) payments? to|remit to|[àa] l['’]ordre d[e'’]|in favou?r of|to the account of)\s*:?\s*(.+)/i,
   thanked:
@@ -44,6 +52,8 @@ export const SENTENCES = {
 /** What follows the issuer's name in its legal notice. */
 export const LEGAL_NOTICE =
   /(?:^|[\s,–—-]+)(?:(?:S\.?A\.?(?:S\.?U?|R\.?L\.?)?|EURL|SNC|SCA|soci[ée]t[ée] (?:anonyme|par|[àa]|coop|en|d['’]ass)[\p{L} ]{0,50}?)[\s,–—-]+(?:au capital|[àa] capital|R\.?C\.?S|SIRE[NT])|au capital|(?:is )?(?:a company )?registered (?:in|office)|is a (?:registered trademark|trading name))/iu;
+/** At the foot of a page, the line that has this starts with the issuer's name. */
+export const REGISTRATION = anyOf('siret|siren|rcs');
 export const WITH_LEGAL_FORM = new RegExp(
   `^(.{2,50}?,? (?:${FORMS}|company)\\.?|(?:sarl|sas|sasu|eurl|sci) [^,|–-]{2,40}?)(?:$|\\s*[,|•·]|\\s[–-]\\s|\\s\\d)`,
   'i'
@@ -66,6 +76,7 @@ export const NOT_A_NAME = anyOf(
   'details?|informations?|summary|account|statement|period|periode|eur|usd|gbp|address|adresse|charges?|usage|order|commande|qty|quantity',
   'policy|declarations?|notice|cashier|server|terms|conditions|sample|specimen|confidential|signature|contact|messages?|nom|name|objet',
   'issued|filed|application|terminal|id|loi|remise|visit|call|effective|subject|purchase|from|dept|box',
+  'checking|(?:auto|micro)-? ?entrepr[a-z]+|entrepr[a-z]+ individuel(?:le)?|capital social',
   'floor|flr|etage|report|contract|contrat|member|(?:bay|unit|suite|table|room) \\d+|(?:rd|ave|blvd)(?=\\.?$)'
 );
 /** Nor is it only these. */

@@ -33,9 +33,15 @@ const TAXED = `(?: (?:${WITH_TAX}))?`;
 const DISCOUNT =
   'remises?|reductions?|rabais|geste commercial|discounts?|coupon|promo(?:tion)?|rabatt';
 const THIS_INVOICE =
-  '(?:de |du |d )?(?:la |l |votre |cette |ma )?(?:facture|avoir|quittance|devis)';
+  '(?:de |du |d )?(?:la |l |votre |cette |ma )?(?:facture|avoir|quittance|devis|note)';
 const TOTAL =
   '(?:montant |prix |somme )?tot(?:ale?)?|total (?:amount|price|cost|net)|montant|amount|totaal|summe|gesamt';
+const THIS_CALL = '(?:de l |de la |du )?(?:echeance|appel(?: de [a-z]+)?|terme|periode|mois|avis)';
+export const AMOUNTS_TO = '(?:est de|s eleve a)(?: ttc)?';
+const IN_WORDS =
+  '(?: (?:et|un|deux|trois|quatre|cinq|six|sept|huit|neuf|dix|[a-z]+ze|vingts?|[a-z]+[ae]nte|cents?|mille|centimes))*';
+const OWED_TO_YOU =
+  'vous (?:est|sera) (?:remboursee?|restituee?)|a vous rembourser|(?:montant|total|somme)(?: ttc)? en votre faveur|refund due';
 const CARDS =
   'visa|master ?card|amex|american express|discover|(?:credit|debit)(?: card)? (?:tend|sale|purchase)|(?:credit|debit) card|debit|card|carte(?: bancaire| bleue| de credit)?|cb|paypal';
 
@@ -45,6 +51,7 @@ export const BILL_RULES: Rules = [
     anyOf(
       'prochaine?s?|next|capital|penalites?|indemnite|dont|of which|average|moyen(?:ne)?|minimum|limit|plafond',
       '(?:due|pay|paid|paying|received|amount|payable|total|postmarked)(?: [a-z]+){0,2} after(?! (?:tax|discount|vat))|after (?:the )?due|if late|(?:with|including) (?:late|penalty)|late amount',
+      '^after (?:this date )?(?:please )?(?:pay|amount|total)|(?:late payment|delinquent|penalty) (?:amount|total)|apres le|majoree?',
       'savings?|saved|economies?|economise|avantages?|fidelite|points|change|rendu|monnaie|suggested',
       'ytd|(?:year|paid) to date|last year|derniers mois|cumul|enclosed|per (?:day|kwh)'
     ),
@@ -52,8 +59,8 @@ export const BILL_RULES: Rules = [
   [
     'forward',
     anyOf(
-      'forward(?:ed)?|past due|overdue|arrears|unpaid|(?:remaining|outstanding) (?:balance )?from|balance remaining|balance (?:at billing|before|from)',
-      'solde (?:anterieur|reporte)|report|impayes?|arrieres?'
+      'forward(?:ed)?|past due|overdue|arrears|unpaid|(?:remaining|outstanding) (?:balance )?from|^credit balance$|balance remaining|balance (?:at billing|before|from)',
+      'solde (?:anterieur|reporte)|^(?:votre )?solde (?:debiteur |crediteur )?au$|report|impayes?|arrieres?'
     ),
   ],
   [
@@ -82,8 +89,9 @@ export const BILL_RULES: Rules = [
     'gross',
     whole(
       `(?:${TOTAL}|net)(?: general| net| ${THIS_INVOICE})? (?:${WITH_TAX})(?: ${THIS_INVOICE})?|ttc|brutto`,
-      `(?:votre |le )?(?:${TOTAL})(?: general)? ${THIS_INVOICE}(?: (?:est de|s eleve a))?`,
-      `(?:votre )?(?:facture|avoir) (?:total|${WITH_TAX}|d un montant de)`,
+      `(?:votre |le )?(?:${TOTAL})(?: general)? ${THIS_INVOICE}(?: ${AMOUNTS_TO})?`,
+      `(?:${TOTAL}) (?:des )?honoraires|your (?:total )?bill(?: total)? is`,
+      `(?:votre )?(?:facture|avoir) (?:total|${WITH_TAX}|d un montant de|${AMOUNTS_TO})`,
       `(?:grand total|total general|gross (?:total|amount|worth)|total gross|(?:invoice|bill|credit note|receipt|quote|estimate) (?:total|amount))${TAXED}`,
       'total (?:amount )?(?:for |of )?(?:this |the )?(?:invoiced?|bill|billed|credit)(?: amount| value)?',
       `(?:${TOTAL})(?: ttc)? (?:apres|after) (?:${DISCOUNT})`,
@@ -95,7 +103,8 @@ export const BILL_RULES: Rules = [
     whole(
       '(?:your |plus )?(?:total )?(?:of )?(?:new|current)(?: month(?: s|ly)?| period| billing| bill| account)? (?:charges?|bill(?:ing)?|activity)(?: due| total| amount)?',
       '(?:your |plus )?(?:total|charges|total charges) (?:for |from )?this (?:billing )?(?:period|month|bill|statement)',
-      '(?:plus |total )?this (?:month|period) s charges(?: and credits)?'
+      '(?:plus |total )?this (?:month|period) s charges(?: and credits)?',
+      `(?:montant|total) (?:${THIS_CALL}|appele)|total (?:du )?loyer (?:et )?charges|loyer charges comprises`
     ),
   ],
   [
@@ -104,6 +113,7 @@ export const BILL_RULES: Rules = [
       `(?:a (?:payer|regler|prelever|rembourser)|(?:montant|total|solde|reste|restant|somme) due?|(?:montant|total|somme)(?: ttc)? prelevee?|prelevement|vous devez(?: payer)?)${TAXED}`,
       `(?:(?:amount|amt|total|balance|payment|charges|current|net) ?(?:now )?(?:due|payable|owing|owed)(?: now| upon receipt)?|to pay|please (?:pay|remit)|pay this amount|you owe)${TAXED}`,
       '(?:to|will) be (?:paid|charged|debited|drafted|deducted)|auto ?pay amount|^new balance|^due',
+      OWED_TO_YOU,
       'zahlbetrag|zu zahlen(?:der betrag)?|te betalen|a pagar'
     ),
   ],
@@ -111,7 +121,8 @@ export const BILL_RULES: Rules = [
     'paid',
     whole(
       `(?:(?:${TOTAL}) )?(?:paid|charged|received|payee?|reglee?|debite|encaisse|refunded|rembourse)${TAXED}`,
-      'you paid|paid amount|vous avez paye|(?:total )?(?:payment|paiement|reglement)(?: amount)?|(?:transaction|purchase|sale) amount|.*la somme de',
+      'you paid|paid amount|vous avez paye|(?:total )?(?:payment|paiement|reglement)(?: amount)?|(?:transaction|purchase|sale) amount',
+      `.*la somme de${IN_WORDS}`,
       `(?:(?!gift)[a-z]+ (?:by |with |par )?)?(?:${CARDS})(?: (?:${CARDS}|payment|tender(?:ed)?|emv|sans contact|x+))*`
     ),
   ],
@@ -122,6 +133,7 @@ export const BILL_RULES: Rules = [
       '(?:montant )?total (?:de (?:la|votre) )?commande|(?:montant|total).* ttc(?: pour .*)?|totaal(?:bedrag)?|summe|gesamt'
     ),
   ],
+  ['someTotal', whole('current [a-z]+ charges')],
   ['discount', anyOf(DISCOUNT)],
   ['tax', anyOf(TAX, 'taxe')],
   [
@@ -130,58 +142,20 @@ export const BILL_RULES: Rules = [
   ],
 ];
 
-/** What reaches the bank, after the tax withheld. */
-export const PAYSLIP_RULES: Rules = [
-  ['aside', anyOf('ytd|to date|cumul[a-z]*|imposable|fiscal|social|taxable|annuel|dont')],
-  ['paid', anyOf('net (?:a payer )?avant')],
-  [
-    'gross',
-    anyOf(
-      'net (?:paye|verse|a payer|a verser)',
-      'net (?:pay(?:ment|able)?|salary|wages|earnings|check|amount)|take home'
-    ),
-  ],
-  [
-    'total',
-    whole(
-      '(?:salaire |total |montant )?net|(?:check|deposit) amount|amount paid|total direct deposits?'
-    ),
-  ],
+/** What the rest of a sentence says of the amount before it, as a label would. */
+export const SAID_AFTER: [label: string, RegExp][] = [
+  ['amount due after', /^ (?:(?:is )?due |if [a-z]+ )?after (?!tax|vat|discount)/],
+  ['amount due', /^(?: [a-z]{3})? (?:was |is )?due\b/],
+  ['amount due', /^ (?:is scheduled|will be (?:automatically )?(?:debited|drafted|withdrawn))/],
+  ['amount due', /^(?: ttc)? ser(?:a|ont) prelev/],
+  ['amount paid', /^(?: [a-z]{3})? (?:was |is )?paid\b/],
 ];
 
-// Policies and tax forms are full of totals that nobody pays.
-const NAMED_TOTALS = BILL_RULES.filter(([role]) => role !== 'total' && role !== 'someTotal');
-
-export const INSURANCE_RULES: Rules = [
-  ['aside', anyOf('vehicle \\w?$|discounts?|limits?|deductible|franchise|subtotal')],
-  [
-    'gross',
-    whole(
-      '(?:your )?total(?: (?:policy|annual|net|full|term|six|twelve|month|monthly|estimated|[a-z]+ policy))* premium(?: due| and fees| for (?:this|the|your) policy(?: period)?)?',
-      '(?:policy )?premium (?:and|with|including) fees',
-      '(?:montant |total )?(?:de )?(?:la |votre |vos )?(?:cotisation|prime)s?(?: annuelle| totale)*(?: ttc| annuelle| totale)'
-    ),
-  ],
-  ['total', ending('(?:policy|annual|month|term|total|final) premium(?: total)?')],
-  ...NAMED_TOTALS,
-];
-
-export const TAX_RULES: Rules = [
-  ['aside', anyOf('half|install?ment|income|wages|revenus? (?:fiscal|brut|imposable)|value')],
-  [
-    'gross',
-    ending(
-      'montant de (?:votre|vos|l) (?:impots?|taxes?(?: foncieres?| d habitation)?)',
-      'total (?:property |annual |current )?tax(?:es)?(?: due| bill(?:ed)?| amount| and (?:fees|assessments))|full year(?: due)?'
-    ),
-  ],
-  ...NAMED_TOTALS,
-];
-
+export const REFUND = anyOf(OWED_TO_YOU);
 export const INSTALMENTS = anyOf('(?:en|par) \\d+ (?:fois|mensualites)|in \\d+ install?ments');
 export const NO_TAX = anyOf(
   'tva non applicable|autoliquidation|reverse charge|not (?:vat registered|subject to vat)'
 );
 /** What a label may end with, once its date is gone. */
 export const TIMING =
-  /(?: (?:a partir du|au plus tard|avant|vers|le|au|du|on|or|by|before|as of|if paid|is|of|est de|de))+$/;
+  /(?: (?:a partir du|au plus tard|avant|vers|le|au|du|on|or|by|before|as of|if paid|if received|(?:the )?due date|this date|is|of|est de|de))+$/;

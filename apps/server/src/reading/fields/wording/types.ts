@@ -2,7 +2,15 @@ import { anyOf } from '../../basics/text';
 
 /** Finer than a paper's type, since each has its amount and date in its own way, or none. */
 export type Genre =
-  'invoice' | 'payslip' | 'tax' | 'insurance' | 'identity' | 'quote' | 'record' | 'boilerplate';
+  | 'invoice'
+  | 'payslip'
+  | 'tax'
+  | 'insurance'
+  | 'identity'
+  | 'quote'
+  | 'statement'
+  | 'record'
+  | 'boilerplate';
 
 export const CREDIT_NOTE =
   "(?:facture d')?avoir|note de credit|credit (?:note|memo)|gutschrift|creditnota|creditfactuur";
@@ -18,10 +26,11 @@ export const TITLES: Record<Genre, RegExp> = {
   ),
   tax: anyOf(
     "avis d'impo(?:ts?|sition)|avis de (?:situation declarative|non-? ?imposition|degrevement)|taxes? (?:foncieres?|d'habitation)",
-    'declaration (?:automatique |preremplie )?des? revenus|revenus imposables|impots locaux|cotisation fonciere|recu fiscal',
+    'declaration (?:automatique |preremplie )?des? revenus|revenus imposables|impots locaux|cotisation fonciere',
+    'impots? (?:et prelevements sociaux )?sur les revenus|recu (?:fiscal|au titre des dons)',
     '(?:property|estate|income|council|excise|vehicle|school|county) tax (?:bill|statement|notice|return|receipt)',
     'tax (?:return|bill|notice|assessment|statement|transcript|calculation)|notice of (?:re)?assessment',
-    'form (?:w-?2|1040|109[589])[a-z-]*|109[89]-[a-z]{1,4}|w-2|p60|notice cp ?\\d+'
+    'form (?:w-?2|1040|5498|(?:[a-z]{3}-)?109[589])[a-z-]*|109[89]-[a-z]{1,4}|w-2|p60|notice cp ?\\d+'
   ),
   insurance: anyOf(
     "(?:attestation|certificat|contrat|police|carte internationale|quittance|devis) d'assurance|carte verte|international motor",
@@ -38,15 +47,21 @@ export const TITLES: Record<Genre, RegExp> = {
     'devis|pro ?-?forma|bon de commande|proposition commerciale|offre de prix',
     'quote|quotation|estimate|purchase order|proposal|angebot'
   ),
+  statement: anyOf(
+    '(?:releve|extrait) de (?:vos |votre )?comptes?|releve (?:bancaire|de situation|de portefeuille)',
+    '(?:bank|card|checking|savings|plan|retirement|ira|investment|brokerage|portfolio)(?: account)? statement',
+    'escrow (?:account )?(?:analysis|disclosure|review)'
+  ),
   record: anyOf(
-    "bon de livraison|releve (?:de comptes?|d'identite bancaire)|extrait de compte|echeancier|calendrier de paiement",
+    "bon de livraison|releve d'identite bancaire|echeancier|calendrier de paiement",
     'attestation|contrat de (?:travail|location|bail|pret)|accuse de reception|curriculum vitae|proces-verbal',
-    'delivery note|packing (?:slip|list)|(?:bank|card) statement|bill of lading|agreement|employment contract|boarding pass'
+    'delivery note|packing (?:slip|list)|bill of lading|agreement|employment contract|boarding pass'
   ),
   invoice: anyOf(
     CREDIT_NOTE,
-    "factures?|recu|quittance|note d'honoraires|ticket (?:de caisse|client)|justificatif (?:d'achat|de paiement)|appel de fonds",
-    'invoice|receipt|bill(?! to)|billing (?:statement|summary)|(?:energy|utility) statement|folio',
+    "factures?|recu|quittance|note d'honoraires|ticket (?:de caisse|client)|justificatif (?:d'achat|de paiement)",
+    'appel de (?:fonds|provisions?|charges|loyers?)|avis des sommes a payer',
+    'invoice|receipt|bill(?! to)|billing (?:statement|summary)|(?:energy|utility|mortgage|loan|patient) statement|folio',
     '[a-z]*rechnung|rechnungskorrektur|factuur|factura|fattura'
   ),
   boilerplate: anyOf(
@@ -87,10 +102,12 @@ export const VOCABULARY: Record<Genre, RegExp[]> = {
   quote: terms(
     "bon pour accord; (?:duree|date|fin) de validite|valable jusqu|validite de l'offre|validite du devis; valid (?:until|for|through); (?:quote|quotation|estimate) (?:date|total)|date du devis"
   ),
-  record: terms(
-    '(?:beginning|opening) balance; (?:ending|closing) balance; deposits; withdrawals; credit (?:limit|line); minimum payment; annual percentage; overdraft',
-    'solde crediteur|solde debiteur; total des operations; date de valeur; the parties|les parties; hereby|soussignee?s?'
+  statement: terms(
+    '(?:beginning|opening) balance; (?:ending|closing) balance; deposits; withdrawals; credit (?:limit|(?:access )?line); minimum payment; annual percentage; overdraft',
+    'cash advances?; available credit; (?:opening|beginning|closing|ending) value; (?:account|portfolio) value; employer contributions|vested',
+    'solde crediteur|solde debiteur; total des (?:operations|mouvements); date de valeur'
   ),
+  record: terms('the parties|les parties; hereby|soussignee?s?'),
   invoice: terms(
     "avis d'echeance; loyer; total ttc|montant ttc|t\\.t\\.c; total ht|montant ht|hors taxes?; tva; a payer|a regler; (?:n°|no|numero) de (?:la )?facture|facture n[o°]?; date de factur[a-z]+|facture du",
     'carte bancaire|especes|cb; visite|caisse|a bientot; \\d\\d:\\d\\d; table ?\\d+|thank you; sub ?-?total|sous-total; (?:amount|balance|total) due|pay this amount; statement date; (?:invoice|receipt) (?:number|no|#|date)|bill(?:ing)? date',
