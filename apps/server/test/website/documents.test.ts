@@ -177,6 +177,24 @@ describe.runIf(hasPrograms('chromium'))('a customer area', AT_A_PERSONS_PACE, ()
     expect(await account.run()).toMatchObject({ state: 'ok', docCount: 4 });
   });
 
+  test('the latest bill does not end the search, and a row that fails is not passed over', async () => {
+    const { account } = await connectArea(
+      (area) => ({
+        '/in/home':
+          () => `<a href="/in/account">Mon compte</a><a href="/trap/14">Déconnexion</a><h1>Bonjour</h1>
+          <section>Dernière facture : ${area.bills[0].date}, ${area.bills[0].total} <a href="/in/file?id=3">Télécharger</a></section>`,
+        '/in/account': () =>
+          `<h1>Factures</h1><p id="toast"></p>${tableOf(area.bills, ({ id }) =>
+            id > 1
+              ? `<a href="/in/file?id=${id}">Voir</a>`
+              : `<button onclick="toast.append('Une erreur est survenue')">Voir</button>`
+          )}`,
+      }),
+      3
+    );
+    expect(await account.run()).toMatchObject({ lastError: 'incomplete', docCount: 2 });
+  });
+
   test('C1: a download that is a page is left out, and asked for again', async () => {
     let isBroken = true;
     const { account } = await connectArea((area) => ({

@@ -5,6 +5,7 @@ import { findProgram, hasPrograms } from '../../../../scripts/programs';
 import { agentScript, readFrames } from '../../src/features/connectors/website/browser/agent';
 import { gateOf, waysIn } from '../../src/features/connectors/website/deciding/gates';
 import { itemsOf } from '../../src/features/connectors/website/deciding/items';
+import { leadsOf } from '../../src/features/connectors/website/deciding/leads';
 import * as lists from '../../src/features/connectors/website/deciding/lists';
 import { cookieRefusal } from '../../src/features/connectors/website/deciding/overlays';
 import { NEWSLETTER, SIGN_IN_FORM } from '../support/customerArea';
@@ -60,6 +61,9 @@ describe.runIf(hasPrograms('chromium'))('reading a page', () => {
     ['yearly papers', rows((n) => `<div class=c><h3>Avis d’impôt 202${n} sur les revenus</h3><button class=x>Consulter</button></div>`)],
     ['titles that name an act', `<ul><li><a class=x href=/1>Renewal letter, 3 March 2026 (PDF)</a><li><a class=x href=/2>Télécharger l’attestation de résiliation</a><li><a class=x href=/3>Pay statement, May 2026</a></ul>`],
     ['orders', rows((n) => `<section class=o><header>Order placed ${n} March 2026 Total £9.00 Order # 40${n}-11</header><ul><li><a href=/p/1>USB cable 100 W</a> <a href=/b>Buy it again</a><li><a href=/p/2>Lamp 2000</a> <a href=/b>Buy it again</a></ul><footer><a class=x href=/i/${n}>Invoice</a> <a href=/t/${n}>Track parcel</a></footer></section>`)],
+    ['a way out to a hosted invoice', `<table>${rows((n) => `<tr><td>Mar ${n}, 2026<td>$12.00<td><a class=x href=/i/${n}><svg class=lucide-external-link width=9 height=9></svg></a>`)}</table>`],
+    ['bare buttons under a header', `<table><tr><th>Date<th>Facture<th>${rows((n) => `<tr><td>0${n}/01/2026<td><button class=x></button><td><button></button>`)}</table>`],
+    ['pictures of acts', `<table>${rows((n) => `<tr><td>0${n}/01/2026<td>9,00 €<td><a href=/delete/${n}.pdf><img width=9 height=9></a><a href=/d?f=${n}.pdf><i class=fa-trash></i></a><button><i class=fa-file-signature></i></button><button><i class=send-pdf></i></button>`)}</table>`],
     ['acts that mention an invoice', `<table>${rows((n) => `<tr><td>0${n}/01/2026<td>9,00 €<td><a href=/1>Régler la facture</a><button>Contester la facture</button><button>Recevoir le PDF par e-mail</button><a href=/2>Télécharger et accepter</a><a href=/invoice/${n}/pay>Invoice</a><form method=post><button>Facture groupée</button></form><button>Split this bill</button>`)}</table>`],
   ])('documents: %s', async (name, html) => {
     const view = await viewOf(`<h1>Documents</h1>${html}`);
@@ -67,6 +71,29 @@ describe.runIf(hasPrograms('chromium'))('reading a page', () => {
     expect(items.map(({ control }) => inBrief(control))).toEqual(marked(view).map(inBrief));
     if (!name.includes('alike')) expect(items.filter(({ identity }) => identity.endsWith('|2'))).toEqual([]);
     expect(new Set(items.map(({ identity }) => identity)).size).toBe(items.length);
+  });
+
+  test('equal bills differ by their month, and by the year and the line that are chosen', async () => {
+    const identities = new Set();
+    for (const [month, year, line] of [
+      ['mai', 2026, 11],
+      ['juin', 2026, 11],
+      ['mai', 2025, 11],
+      ['mai', 2026, 22],
+    ]) {
+      const view =
+        await viewOf(`<select><option>${year}</select><button aria-haspopup=listbox>06 00 00 00 ${line}</button>
+        <h1>Factures</h1><table><tr><td>${month}<td>9,99 €<td><button>Télécharger</button></table>`);
+      identities.add(listed(view)[0].identity);
+    }
+    expect(identities.size).toBe(4);
+  });
+
+  test('a charge is unfolded on any page', async () => {
+    const view = await viewOf(
+      `<h1>Activity</h1>${rows((n) => `<p><button aria-expanded=false>May ${n}, 2026 Gas £70.10</button>`)}`
+    );
+    expect(listed(view, false)).toHaveLength(2);
   });
 
   test('a document keeps its identity as it is paid, and as its list grows', async () => {
@@ -114,6 +141,29 @@ describe.runIf(hasPrograms('chromium'))('reading a page', () => {
       'Espace abonné',
       'Necessary only',
     ]);
+  });
+
+  // prettier-ignore
+  test.each([
+    ['switches', [], '<button role=switch>Monthly receipts</button><div role=checkbox onclick="go()">Factures</div>'],
+    ['radio buttons', ['Factures'], ['Facture en ligne', 'Relevés trimestriels', 'Factures'].map((text) => `<label><input type=radio>${text}</label>`).join('')],
+    ['unknown verbs', ['Manage billing', 'Tax documents'], ['Annual billing', 'Facturation annuelle', 'Consolidate invoices', 'Manage billing', 'Tax documents'].map((text) => `<button>${text}</button>`).join('')],
+    ['plans on sale', [], `<ul>${rows((n) => `<li>Abonnement ${n}00 Go, 1${n},99 € <button>Choisir</button>`)}</ul><h2>Nos offres</h2><button>Contrat 365</button>`],
+    ['the steps of a payment', [], '<h1>Payer mes factures</h1><form method=post><select><option>5 mai 2027<option>5 juin 2027</select><button>Suivant</button></form>'],
+    ['contracts named by what they cover', ['3 quai Vert', 'Habitation'], '<h1>Mes documents</h1><select><option>12 rue Haute<option>3 quai Vert</select><select><option>Plus récents<option>Plus anciens</select><p role=option>Habitation'],
+    ['a posted way to a portal', ['Manage billing'], '<form method=post><button>Manage billing</button><button>Consolidate billing</button></form>'],
+    ['a search', ['Rechercher'], '<header><button>Search</button></header><h1>Factures</h1><form method=post><input type=date><button>Rechercher</button></form>'],
+    ['folders', ['Acme (12)', 'Santé'], '<h1>Mes documents</h1><a href=/1>Acme (12)</a><a href=/2>Divers (0)</a><a href=/3><i class=icon-folder></i>Santé</a>'],
+  ])('ways on: %s', async (_, expected, html) => {
+    const view = await viewOf(html);
+    const controls = lists.freeControls(view, []);
+    const targets: any[] = [
+      ...leadsOf(controls, () => true),
+      ...lists.contractsOf(view, controls),
+      ...lists.periodsOf(view, controls),
+      { control: lists.nextPage(controls, 1) ?? lists.searchButton(controls) },
+    ];
+    expect(targets.flatMap(({ option, control }) => option ?? control?.text ?? [])).toEqual(expected);
   });
 
   test('years and contracts are chosen, and settings are not', async () => {

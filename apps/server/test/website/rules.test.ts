@@ -31,7 +31,8 @@ test('a control that leads to documents is followed', () => {
   const leads = list(`
     Mes factures | Factures et paiements | Paiements et factures | Conso & factures | Consulter mes factures | Factures payées
     Historique et détails de mes commandes | Mes attestations | Bulletins de paie | Relevés | Voir toutes mes factures | Mon échéancier
-    Billing | Bills & payments | Plan and billing | Order history | Your receipts | Pay slips | View all invoices | Past bills | Tax documents | My pay`);
+    Billing | Bills & payments | Plan and billing | Order history | Your receipts | Pay slips | View all invoices | Past bills | Tax documents | My pay
+    Mon coffre | Activity | Organization`);
   expect(leads.filter((text) => !isFollowed(text))).toEqual([]);
 });
 

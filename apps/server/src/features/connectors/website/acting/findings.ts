@@ -4,12 +4,14 @@ import type { Memory } from './memory';
 import type { Spot } from './taker';
 import { leadsOnly, type Trail } from './trail';
 import { RunFailure } from '../../kit/connector';
+import type { Item } from '../deciding/items';
 import { LAST_SURE_RANK } from '../deciding/leads';
-import { listsRecords, outageOf, saysThereIsNothing } from '../deciding/pages';
+import { listsRecords, outageOf, saysItFailed, saysThereIsNothing } from '../deciding/pages';
 
 /** What a search has come upon, and how that ends its run. */
 export class Findings {
   hasDocuments = false;
+  #hasMainList = false;
   readonly #places = new Map<string, Trail>();
   /** The best rank of a page that said it was empty, and of one whose rows gave nothing. */
   readonly #ranks = { empty: Infinity, mute: Infinity };
@@ -30,11 +32,13 @@ export class Findings {
 
   /** The site's documents have been located, whether or not they could be had. */
   get isLocated(): boolean {
-    return this.hasDocuments || this.#ranks.empty === 0 || this.#setback?.code === 'incomplete';
+    return this.#hasMainList || this.#ranks.empty === 0 || this.#setback?.code === 'incomplete';
   }
 
-  noteDocument(trail: Trail): void {
+  noteDocument(trail: Trail, { type, isTeaser }: Item): void {
     this.hasDocuments = true;
+    // A certificate, or the latest bill on a home page, does not show where the bills are kept.
+    this.#hasMainList ||= type !== undefined && !isTeaser && trail.legs.length > 0;
     this.#notePlace(trail);
   }
 
@@ -47,6 +51,8 @@ export class Findings {
     const outage = outageOf(view);
     if (outage === 'rateLimited') throw new RunFailure(outage);
     if (outage) return this.noteSetback(new RunFailure(outage));
+    if (rank <= LAST_SURE_RANK && saysItFailed(view))
+      return this.noteSetback(new RunFailure('incomplete'));
     const verdict = saysThereIsNothing(view) ? 'empty' : listsRecords(view) && 'mute';
     if (verdict) this.#ranks[verdict] = Math.min(this.#ranks[verdict], rank, LAST_SURE_RANK + 1);
     if (verdict === 'empty') this.#notePlace(trail);

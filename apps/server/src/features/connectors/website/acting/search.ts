@@ -11,8 +11,16 @@ import { Walker } from './walker';
 import { RunFailure } from '../../kit/connector';
 import { isDocument } from '../browser/catcher';
 import { isNewestFirst, itemsOf, type Item } from '../deciding/items';
-import { LAST_SURE_RANK, leadsOf, type Lead } from '../deciding/leads';
-import { contractsOf, freeControls, nextPage, periodsOf, startOf, tabsOf } from '../deciding/lists';
+import { isOwnMenu, LAST_SURE_RANK, leadsOf, type Lead } from '../deciding/leads';
+import {
+  contractsOf,
+  freeControls,
+  nextPage,
+  periodsOf,
+  searchButton,
+  startOf,
+  tabsOf,
+} from '../deciding/lists';
 import { listsRecords } from '../deciding/pages';
 import { domainOf } from '../deciding/safety';
 import type { Target } from '../deciding/steps';
@@ -21,6 +29,7 @@ import type { Control } from '../view/view';
 
 const SURVEY_EVERY = 30 * DAY;
 const MOST_LEADS_IN_A_ROW = 4;
+const MOST_MENUS = 3;
 const MOST_PAGES_IN_VAIN = 25;
 /** A list is given up when this many rows, or pages, have led to nothing. */
 const BARREN = { rows: 8, pages: 3 };
@@ -95,6 +104,23 @@ export class Search {
       yield* this.#follow(stop, target, 'contract', isLink ? '' : lastStep(trail, 'lead'));
     }
     yield* this.#followLeads(stop, leads.slice(sure.length));
+    if (trail.legs.length === 0) yield* this.#lookInMenus(stop, leads);
+  }
+
+  /** The customer's own menu may hold sections that show nowhere else. */
+  async *#lookInMenus(home: Stop, leads: Lead[]): Finds {
+    for (const { control, rank } of leads
+      .filter((lead) => isOwnMenu(lead.control))
+      .slice(0, MOST_MENUS)) {
+      const arrival = await this.#walker.followOnce(
+        home,
+        { control },
+        'lead',
+        lastStep(home.trail, 'contract')
+      );
+      const menu = typeof arrival === 'object' && (await this.#arrive(arrival.trail, rank));
+      if (menu) yield* this.#followLeads(menu, this.#leadsFrom(menu));
+    }
   }
 
   /** Undefined where there is nothing to do. */
@@ -136,7 +162,7 @@ export class Search {
     const fresh: Item[] = [];
     for (const item of this.ledger.meet(items, place)) {
       if (await this.ledger.isKnown(item)) {
-        this.#findings.noteDocument(trail);
+        this.#findings.noteDocument(trail, item);
         this.#knownUpTo.set(
           place,
           [this.#knownUpTo.get(place) ?? '', item.marks.date ?? ''].sort()[1]!
@@ -153,7 +179,7 @@ export class Search {
       barren = outcome === 'nothing' ? barren + 1 : 0;
       missed = outcome === 'missed' ? missed + 1 : 0;
       if (missed === BARREN.rows) throw new RunFailure('incomplete');
-      if (outcome === 'taken') this.#findings.noteDocument(trail);
+      if (outcome === 'taken') this.#findings.noteDocument(trail, item);
       if (outcome === 'missed') this.#findings.noteSetback(new RunFailure('incomplete'));
       if (typeof outcome === 'object') yield* this.#visit(outcome.list, rank);
     }
@@ -177,6 +203,8 @@ export class Search {
       if (control) yield* this.#follow(stop, { control }, 'page', String(this.#walker.pages));
       else if (await this.#walker.scrollsForMore(view)) yield* this.#visit(trail, rank);
     }
+    const search = items.length === 0 && searchButton(controls);
+    if (search) yield* this.#follow(stop, { control: search }, 'period', place);
     for (const period of periodsOf(view, controls)) {
       const known = this.#isSurvey ? undefined : this.#knownUpTo.get(place);
       if (known === undefined || startOf(period) > known)
@@ -188,13 +216,16 @@ export class Search {
 
   #leadsFrom({ trail, view, controls }: Stop): Lead[] {
     const { trust, memory } = this.errand;
-    const legs = legsSince(trail, 'contract');
+    const legs = legsSince(trail, 'contract', 'tab');
     const isWithinList = legs.some(({ kind }) => kind !== 'lead');
     const isWanted = this.#isSurvey || legs.length < trail.legs.length;
     if (isWithinList || legs.length >= MOST_LEADS_IN_A_ROW || !isWanted) return [];
+    const isInTab = legsSince(trail, 'contract').length > legs.length;
     const domains = [...trust.domains, domainOf(memory.home ?? view.url)];
     return leadsOf(controls, (address) => domains.includes(domainOf(address))).filter(
-      ({ control }) => control.href !== view.url
+      ({ control }) =>
+        control.href !== view.url &&
+        (!isInTab || (control.zone === 'main' && control.role !== 'tab'))
     );
   }
 
@@ -211,8 +242,11 @@ export class Search {
   async *#follow(stop: Stop, target: Target, kind: Leg['kind'], scope: string): Finds {
     const { trail, view, rank } = stop;
     const arrival = await this.#walker.followOnce(stop, target, kind, scope);
-    if (!arrival)
-      return kind === 'page' ? this.#findings.noteSetback(new RunFailure('incomplete')) : undefined;
+    if (typeof arrival === 'string') {
+      const isLost = arrival === 'gone' && kind === 'period' && startOf(target) !== '';
+      if (isLost || kind === 'page') this.#findings.noteSetback(new RunFailure('incomplete'));
+      return;
+    }
     // "My certificate" may be a page, or the document itself.
     const file = arrival.files.find(isDocument);
     const controls =
@@ -224,7 +258,7 @@ export class Search {
       { aboutDocuments: true, inDetail: true, taught: [] }
     );
     if (!file || !item) return yield* this.#visit(arrival.trail, rank);
-    this.#findings.noteDocument(trail);
+    this.#findings.noteDocument(trail, item);
     if (this.ledger.meet([item], placeOf(trail)).length > 0)
       yield { identity: this.ledger.identityOf(item), item, file };
   }

@@ -7,6 +7,7 @@ import type { Walker } from './walker';
 import { RunFailure } from '../../kit/connector';
 import { isDocument, isErrorPage, type Caught } from '../browser/catcher';
 import {
+  hasFailed,
   hasReplaced,
   isBeingPrepared,
   isDocumentItself,
@@ -127,7 +128,8 @@ export class Taker {
       yield { identity, item: described, file: { content: await tab.print() } };
       return 'taken';
     }
-    return (item.way === 'file' && isMarked(row.marks)) || outageOf(opened) ? 'missed' : 'nothing';
+    const wasPromised = item.way === 'file' && isMarked(row.marks);
+    return wasPromised || hasFailed(list, opened) || outageOf(opened) ? 'missed' : 'nothing';
   }
 
   async #awaitFile(before: View, descent: Descent): Promise<Caught[]> {

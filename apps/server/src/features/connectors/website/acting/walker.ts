@@ -18,13 +18,13 @@ export class Walker {
 
   constructor(private readonly errand: Errand) {}
 
-  /** Undefined if the target is gone, or has been followed within `scope`. */
+  /** Once within `scope`. */
   async followOnce(
     { trail, view }: { trail: Trail; view: View },
     wanted: Target,
     kind: Leg['kind'],
     scope: string
-  ): Promise<{ trail: Trail; files: Caught[] } | undefined> {
+  ): Promise<{ trail: Trail; files: Caught[] } | 'followed' | 'gone'> {
     const step = stepTo(wanted, view);
     const control = 'control' in wanted ? wanted.control : undefined;
     // By its words too, since an address may hold a token that is new on each page.
@@ -32,11 +32,12 @@ export class Walker {
     const names = [words, control?.href ?? words].map((name) =>
       JSON.stringify([kind, scope, name])
     );
-    if (names.some((name) => this.#followed.has(name))) return undefined;
+    if (names.some((name) => this.#followed.has(name))) return 'followed';
     for (const name of names) this.#followed.add(name);
     this.#countPage();
     const target = await this.find(trail, step, kind);
-    return target && { files: await this.#use(target), trail: this.extend(trail, step, kind) };
+    if (!target) return 'gone';
+    return { files: await this.#use(target), trail: this.extend(trail, step, kind) };
   }
 
   /** Whether a list gets longer when it is scrolled to its end. */

@@ -5,7 +5,7 @@ import { kindIn, namesDocuments } from './subjects';
 import { linesOf, lineWith, newLines } from './words';
 import type { Control, View } from '../view/view';
 import { CHANGES } from '../wording/danger';
-import { NOT_PERSONAL, NOT_READY, ORDER, PREPARING, TOTAL } from '../wording/documents';
+import { FAILED, NOT_PERSONAL, NOT_READY, ORDER, PREPARING, TOTAL } from '../wording/documents';
 import { plain } from '../wording/phrases';
 
 const LONGEST_TITLE = 60;
@@ -55,6 +55,9 @@ export function isListOfItsOwn(before: View, after: View, items: Item[]): boolea
 export const isBeingPrepared = (before: View, after: View): boolean =>
   lineWith(newLines(before, after), PREPARING) !== undefined;
 
+export const hasFailed = (before: View, after: View): boolean =>
+  lineWith(newLines(before, after), FAILED) !== undefined;
+
 /** A row that has merely unfolded is not worth printing. */
 export const hasReplaced = ({ controls }: View, pressed: Control): boolean =>
   !controls.some(({ id, visible }) => visible && id === pressed.id) ||
@@ -72,7 +75,13 @@ export function isDocumentItself(list: View, opened: View): boolean {
     .filter((line) => line.length <= LONGEST_TITLE && !CHANGES.test(line))
     .find((line) => kindIn(line) ?? ORDER.test(line));
   const kind = title && !NOT_PERSONAL.test(title) && kindIn(title.split(ORDER)[0]!);
-  if (!kind || lineWith(lines, NOT_READY) || isBeingPrepared(list, opened)) return false;
+  if (
+    !kind ||
+    lineWith(lines, NOT_READY) ||
+    hasFailed(list, opened) ||
+    isBeingPrepared(list, opened)
+  )
+    return false;
   const all = linesOf(opened);
   return (
     kind.type !== 'invoice' ||

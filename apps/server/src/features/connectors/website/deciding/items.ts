@@ -1,12 +1,13 @@
-import { isMarked, linesIn, NAMES_A_MONTH, type Marks } from './marks';
+import { choicesOn, type Choices } from './choices';
+import { isMarked, lastingLines, linesIn, monthIn, NAMES_A_MONTH, type Marks } from './marks';
 import { offerOf, WAYS, type Offer, type Setting } from './offers';
 import { kindIn, particulars } from './subjects';
-import { best, fieldWords, groupBy } from './words';
+import { best, groupBy } from './words';
 import type { DocumentFacts } from '../../kit/connector';
 import type { Control, View } from '../view/view';
 import { LATEST, ORDER, PRINT, SECTIONS } from '../wording/documents';
-import { CONTRACT, YEAR } from '../wording/navigation';
-import { plain, without } from '../wording/phrases';
+import { YEAR } from '../wording/navigation';
+import { plain } from '../wording/phrases';
 
 /** One document that a page lists, or one row that may hold some. */
 export interface Item {
@@ -30,35 +31,21 @@ export interface Item {
   isTeaser: boolean;
 }
 
-/** Two lines of one household can be billed the same sum on the same day. */
-function contractOn({ fields, headings, controls }: View): string {
-  const picker = fields.find(
-    (field) => field.options.length > 0 && CONTRACT.test(fieldWords(field))
-  );
-  const tabs = controls
-    .filter(({ role, current }) => role === 'tab' && current)
-    .map(({ text }) => text);
-  const title = [...headings, ...tabs]
-    .map(plain)
-    .find((text) => CONTRACT.test(text) && /\d\d/.test(text));
-  return plain(
-    picker?.options.find(({ selected }) => selected)?.text ??
-      without(title ?? '', /\b20\d\d\b|page \d+/)
-  );
-}
-
 const kindOf = ({ title, control, rowTitle }: Offer): ReturnType<typeof kindIn> =>
   kindIn(title) ?? kindIn(plain(control.column)) ?? kindIn(rowTitle);
 
-function toItem(offer: Offer, amongSeveral: boolean, contract: string): Item {
+function toItem(offer: Offer, amongSeveral: boolean, { contract, year }: Choices): Item {
   const { control, way, title, rowTitle, own, ofRow } = offer;
   const [first, second] = amongSeveral && isMarked(own) ? [own, {}] : [ofRow, own];
+  const dates = [first.date, second.date, YEAR.exec(control.heading)?.[0], year];
+  const date = best(dates, (each) => each?.length ?? 0);
+  const month =
+    (date ?? '').length > 4 || amongSeveral || !control.row
+      ? undefined
+      : monthIn(lastingLines(control.row));
   const marks: Marks = {
     number: first.number ?? second.number,
-    date: best(
-      [first.date, second.date, YEAR.exec(control.heading)?.[0]],
-      (date) => date?.length ?? 0
-    ),
+    date: date && month ? `${date}-${month}` : date,
     amount: first.amount ?? second.amount,
   };
   const heading = plain(control.heading);
@@ -85,7 +72,7 @@ function toItem(offer: Offer, amongSeveral: boolean, contract: string): Item {
     contract,
     identity: [
       kind,
-      marks.date,
+      marks.date ?? month,
       marks.number ?? `${marks.amount ?? ''}@${contract}`,
       distinction,
     ].join('|'),
@@ -101,7 +88,7 @@ function toItem(offer: Offer, amongSeveral: boolean, contract: string): Item {
 }
 
 /** A row often offers one document in several ways, and sometimes several documents. */
-function itemsOfRow(offers: Offer[], contract: string): Item[] {
+function itemsOfRow(offers: Offer[], choices: Choices): Item[] {
   const rank = ({ way, control }: Offer): number =>
     WAYS.indexOf(way) * 2 + (control.visible ? 0 : 1) + (control.opensMenu ? 1.5 : 0);
   const [surest, ...rest] = offers.sort((a, b) => rank(a) - rank(b)) as [Offer, ...Offer[]];
@@ -119,7 +106,7 @@ function itemsOfRow(offers: Offer[], contract: string): Item[] {
           : NAMES_A_MONTH.test(title) || kindIn(title) !== undefined;
       const distinct = groupBy(equals, ({ title }) => particulars(title)).map(([first]) => first!);
       const several = distinct.length > 1 && distinct.some(isOwn);
-      return (several ? distinct : [ofKind[0]!]).map((offer) => toItem(offer, several, contract));
+      return (several ? distinct : [ofKind[0]!]).map((offer) => toItem(offer, several, choices));
     }
   );
 }
@@ -153,7 +140,8 @@ function tellTwinsApart(twins: Item[], oldestFirst: boolean): Item[] {
 
 /** In the page's order, with teasers last. */
 export function itemsOf(view: View, setting: Setting): Item[] {
-  const contract = contractOn(view) || (setting.contract ?? '');
+  const choices = choicesOn(view);
+  choices.contract ||= setting.contract ?? '';
   const offers = view.controls
     .flatMap((control) => offerOf(control, setting) ?? [])
     // A hidden control with no record of its own belongs to a dialog that is not open.
@@ -166,7 +154,7 @@ export function itemsOf(view: View, setting: Setting): Item[] {
     offers,
     ({ control }) => `${control.frame} ${control.row?.id ?? control.id}`
   );
-  const items = rows.flatMap((row) => itemsOfRow(row, contract));
+  const items = rows.flatMap((row) => itemsOfRow(row, choices));
   const teasers = groupBy(
     items.filter(({ isTeaser }) => isTeaser),
     ({ kind }) => kind

@@ -1,10 +1,10 @@
 import { linesIn } from './marks';
-import { kindIn, saysMore, saysMoreThanItsKind } from './subjects';
+import { isOnSale, kindIn, saysMore, saysMoreThanItsKind } from './subjects';
 import { addressWords, saying } from './words';
 import type { Control } from '../view/view';
 import * as words from '../wording/documents';
 import { BACK, BY_CONTINUING, CARRY_ON, ENTER } from '../wording/navigation';
-import { plain, plainMarkup } from '../wording/phrases';
+import { plain, plainMarkup, without } from '../wording/phrases';
 
 const { SECTIONS } = words;
 const LONGEST_LABEL = 70;
@@ -38,6 +38,40 @@ function unfolds(control: Control): boolean {
   );
 }
 
+/** Not a shop's departments, which unfold too. */
+export function isOwnMenu(control: Control): boolean {
+  const said = saying(control);
+  const isOwn =
+    !saysMore(said, words.MENU_IN_MARKUP) ||
+    words.OWN_MENU.test(said) ||
+    sectionIn(said) !== undefined;
+  return control.zone === 'menu' && isOwn && unfolds(control);
+}
+
+/** A verb comes first, so an unknown word there may be one: "Consolidate invoices". */
+function mayBeAnAct(
+  { role, zone, opensMenu, expanded }: Control,
+  title: string,
+  section: RegExp
+): boolean {
+  if (role === 'link' || role === 'tab' || zone === 'menu' || opensMenu || expanded !== undefined)
+    return false;
+  const start = without(
+    title.slice(0, title.search(section)),
+    ...Object.values(SECTIONS),
+    words.BEFORE_A_SECTION,
+    words.STATUS
+  );
+  return saysMoreThanItsKind(start);
+}
+
+/** Among documents, a folder may have any name. */
+function isFolder({ text, hints, heading, zone }: Control): boolean {
+  const looksLikeOne =
+    words.FOLDER_IN_MARKUP.test(plainMarkup(hints)) || /\([1-9]\d*\)$/.test(text);
+  return looksLikeOne && zone === 'main' && SECTIONS.documents.test(plain(heading));
+}
+
 function sectionOf(control: Control): (typeof RANKS)[number] | undefined {
   const said = saying(control);
   // A card's first line is its title.
@@ -51,12 +85,18 @@ function sectionOf(control: Control): (typeof RANKS)[number] | undefined {
   )
     return undefined;
   const worded = sectionIn(title);
-  // What posts a form is used only if it says nothing but the section's name.
-  if (control.posts)
-    return worded && !saysMore(title, SECTIONS[worded], ENTER) ? worded : undefined;
+  // What posts a form, or may choose a setting, is used only if it says nothing but the section's name.
+  if (control.posts || control.role === 'radio')
+    return worded && !saysMore(title, SECTIONS[worded], ENTER, words.BEFORE_A_SECTION)
+      ? worded
+      : undefined;
+  if (worded && mayBeAnAct(control, title, SECTIONS[worded])) return undefined;
   if (worded === 'invoices') return worded;
   if (kindIn(title))
     return control.role === 'link' || !saysMoreThanItsKind(title) ? 'documents' : undefined;
+  if (isFolder(control)) return 'documents';
+  // Under "Nos offres", a button named "Contrat Sérénité" takes that contract.
+  if (worded === 'account' && isOnSale(control)) return undefined;
   if (worded) return worded;
 
   // "See all" takes its meaning from what it stands under.

@@ -1,8 +1,8 @@
 import type { Item } from './items';
-import { lastingLines, marksIn, marksOfRow } from './marks';
+import { lastingLines, linesIn, marksIn, marksOfRow } from './marks';
 import { onlyReads } from './safety';
 import { buttonAfter, filterButton, type Target } from './steps';
-import { saysMore } from './subjects';
+import { isAboutDocuments, isOnSale, namesContract, namesCover, saysMore } from './subjects';
 import { addressWords, best, fieldWords, saying, weigh } from './words';
 import type { Control, Field, View } from '../view/view';
 import { ACTS, CHANGES } from '../wording/danger';
@@ -12,6 +12,9 @@ import { plain, plainMarkup, without } from '../wording/phrases';
 
 const LONGEST_LABEL = 70;
 const SECTION_WORDS = [SECTIONS.invoices, SECTIONS.documents, SECTIONS.orders];
+
+/** "Suivant" and "Choisir" mean what their heading says, which may be "Payer mes factures". */
+const isPartOfAnAct = ({ heading }: Control | Field): boolean => plain(heading).search(ACTS) === 0;
 
 /** The harmless controls that are not some record's own. */
 export function freeControls(view: View, items: Item[]): Control[] {
@@ -34,6 +37,7 @@ export function nextPage(controls: Control[], page: number): Control | undefined
     const said = saying(control);
     const markup = plainMarkup(control.hints);
     if (words.CAROUSEL.test(markup) || said.length > LONGEST_LABEL) return 0;
+    if (!control.href && isPartOfAnAct(control)) return 0;
     const isSign = !said && !control.posts;
     return weigh(
       [words.NEXT.test(said), 8],
@@ -45,6 +49,17 @@ export function nextPage(controls: Control[], page: number): Control | undefined
   });
 }
 
+/** Some lists stay empty until they are asked for. */
+export const searchButton = (controls: Control[]): Control | undefined =>
+  controls.findLast(
+    (control) =>
+      control.visible &&
+      control.zone === 'main' &&
+      !control.href &&
+      words.SEARCH.test(saying(control)) &&
+      !isPartOfAnAct(control)
+  );
+
 /** A list beside "Save" is a setting. */
 function isFilter(list: Field, view: View): boolean {
   const button = buttonAfter(list, view);
@@ -52,6 +67,7 @@ function isFilter(list: Field, view: View): boolean {
   return (
     !list.disabled &&
     !saves &&
+    !isPartOfAnAct(list) &&
     !CHANGES.test(plain(list.label)) &&
     !words.SETTING.test(fieldWords(list))
   );
@@ -116,23 +132,31 @@ export function tabsOf(view: View, controls: Control[]): Target[] {
   ];
 }
 
+function mayTakeAnOffer(control: Control): boolean {
+  const card = linesIn(control.row?.cells ?? []).join(' ');
+  const picksAPlan = words.PICKS.test(saying(control)) && words.PLAN.test(card);
+  return picksAPlan || isOnSale(control) || isPartOfAnAct(control);
+}
+
 /** The customer's other contracts. They have numbers or addresses, where plans have names and prices. */
 export function contractsOf(view: View, controls: Control[]): Target[] {
-  const namesContract = (text: string): boolean =>
-    words.CONTRACT.test(text) && /\d ?\d ?\d/.test(text);
+  const isListing = isAboutDocuments(view);
   const pressed = controls.filter((control) => {
     const said = saying(control);
-    if (!isOnOffer(control) || NOT_PERSONAL.test(said)) return false;
+    if (!isOnOffer(control) || NOT_PERSONAL.test(said) || mayTakeAnOffer(control)) return false;
     const row = plain(control.row ? lastingLines(control.row).join(' ') : '');
     const isListed = SECTIONS.contracts.test(plain(control.heading)) && control.zone === 'main';
     const chooses = words.CHOOSE.test(without(said, words.CONTRACT, FILLER));
     if (chooses) return isListed || namesContract(row);
+    if (isListing && (control.opensMenu || control.role === 'option') && namesCover(said))
+      return true;
     const isLinked = words.CONTRACT_ADDRESS.test(addressWords(control.href));
     return !control.posts && (namesContract(said) || ((isListed || isLinked) && /\d/.test(said)));
   });
   const chosen = choicesOf(view, (list, options) => {
     const named =
       words.SURE_CONTRACT.test(fieldWords(list)) ||
+      (isListing && options.map(plain).some(namesCover)) ||
       (words.CONTRACT.test(fieldWords(list)) && /\d\d/.test(options.join()));
     return named && !words.PLAN.test(options.join()) ? options : [];
   });

@@ -84,6 +84,13 @@ export function marksIn(lines: string[]): Marks {
   };
 }
 
+/** MM, for a row that leaves its year to the page. */
+export function monthIn(lines: string[]): string | undefined {
+  const { groups } =
+    NAMES_A_MONTH.exec(lines.map((line) => plain(line).split(STATUS)[0]).join(' ')) ?? {};
+  return groups && toDate(groups).slice(-2);
+}
+
 export const linesIn = (cells: Row['cells']): string[] =>
   cells.flatMap(({ text }) => text.split('\n'));
 

@@ -75,15 +75,21 @@ function isNamed({ control, title, own, column, markup, inDetail }: Clues): bool
       !saysMoreThanItsKind(title) || (!control.posts && (isMarked(own) || control.role === 'link'))
     );
   if (control.role === 'tab') return inDetail && namesDocuments(title);
-  return control.role === 'link' && !saysMore(title) && kindIn(`${column} ${markup}`) !== undefined;
+  const isBare =
+    control.role === 'link' ? !saysMore(title) : !title && !control.posts && !control.opensMenu;
+  return isBare && kindIn(control.role === 'link' ? `${column} ${markup}` : column) !== undefined;
 }
 
 /** A contract's row leads to a list, which grows. */
-function holdsOneDocument({ title, rowTitle, own, ofRow, isExpected, inDetail }: Clues): boolean {
+function holdsOneDocument(clues: Clues): boolean {
+  const { control, title, rowTitle, own, ofRow, isExpected, inDetail } = clues;
   const said = `${title} ${rowTitle}`;
   const isBilled = (own.date ?? ofRow.date) && (own.amount ?? ofRow.amount ?? kindIn(said));
+  const unfoldsACharge = control.expanded === false && Boolean(own.amount ?? ofRow.amount);
   return (
-    !inDetail && (isExpected || words.ORDER.test(said)) && Boolean(isBilled ?? !CONTRACT.test(said))
+    !inDetail &&
+    (isExpected || unfoldsACharge || words.ORDER.test(said)) &&
+    Boolean(isBilled ?? !CONTRACT.test(said))
   );
 }
 

@@ -1,7 +1,7 @@
 import { marksIn } from './marks';
 import { linesOf, lineWith } from './words';
 import type { View } from '../view/view';
-import { NOTHING_HERE } from '../wording/documents';
+import { FAILED, NOTHING_HERE } from '../wording/documents';
 import { OUTAGE } from '../wording/signIn';
 
 /** It only tells, or asks, one thing. */
@@ -9,6 +9,8 @@ export const isShort = ({ text }: View): boolean => text.length < 1500;
 
 export const saysThereIsNothing = (view: View): boolean =>
   lineWith(linesOf(view), NOTHING_HERE) !== undefined;
+
+export const saysItFailed = (view: View): boolean => lineWith(linesOf(view), FAILED) !== undefined;
 
 export const countDates = (view: View): number =>
   linesOf(view).filter((line) => /\d/.test(line) && (marksIn([line]).date ?? '').length > 4).length;

@@ -4,9 +4,18 @@ import { getDomain } from 'tldts';
 import { marksIn } from './marks';
 import { addressWords, remembering } from './words';
 import type { Control } from '../view/view';
-import { ACTS, ACTS_IN_MARKUP, CHANGES, HARMLESS_START, STARTS_WITH_VERB } from '../wording/danger';
+import {
+  ACT_ICONS,
+  ACTS,
+  ACTS_IN_MARKUP,
+  CHANGES,
+  HARMLESS_START,
+  STARTS_WITH_VERB,
+} from '../wording/danger';
 import { DOWNLOAD, INVITES_TO_READ, SECTIONS, STATUS } from '../wording/documents';
 import { plain, plainMarkup, without } from '../wording/phrases';
+
+const PDF_NAME = /(?<=[/=])[^/=]*\.pdf(?=$|[?#])/i;
 
 /** A whole row can be one control, and "à payer" in it is a state. */
 const withoutState = (words: string): string => (/\d/.test(words) ? without(words, STATUS) : words);
@@ -36,16 +45,17 @@ function headlinesOf({ text, posts }: Control): string[] {
 
 /** Nothing about the control suggests that it changes anything. It still needs a reason to be used. */
 export const onlyReads = remembering((control: Control): boolean => {
-  const { label, hints, href, disabled } = control;
-  if (disabled || (href && !/^(https?|blob|data):/.test(href))) return false;
+  const { label, hints, href, disabled, toggles } = control;
+  if (disabled || toggles || (href && !/^(https?|blob|data):/.test(href))) return false;
   const said = [...headlinesOf(control), plain(label)];
   if (said.some(announcesAnAct)) return false;
-  const target = targetAddress(control);
-  if (/\.pdf($|[?#])/i.test(target ?? '')) return true;
-  if (ACTS_IN_MARKUP.test(addressWords(target))) return false;
-  const words = said.join(' ');
+  const [words, target = ''] = [said.join(' ').trim(), targetAddress(control)];
+  if (words && PDF_NAME.test(target)) return true;
+  if (ACTS_IN_MARKUP.test(addressWords(target.replace(PDF_NAME, '')))) return false;
+  const markup = plainMarkup(hints);
   const hintsAtChange =
-    CHANGES.test(withoutState(words)) || ACTS_IN_MARKUP.test(plainMarkup(hints));
+    ACTS_IN_MARKUP.test(markup) ||
+    (words ? CHANGES.test(withoutState(words)) : ACT_ICONS.test(markup));
   return DOWNLOAD.test(words) || !hintsAtChange;
 });
 

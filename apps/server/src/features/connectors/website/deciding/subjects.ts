@@ -2,6 +2,7 @@ import { NAMES_A_MONTH } from './marks';
 import { addressWords, saying } from './words';
 import type { Control, View } from '../view/view';
 import * as words from '../wording/documents';
+import { CONTRACT, COVERED, ON_SALE } from '../wording/navigation';
 import { plain, plainMarkup, without } from '../wording/phrases';
 
 const ACTION_WORDS = [words.DOWNLOAD, words.PRINT, words.VIEW, words.FILLER];
@@ -21,6 +22,15 @@ export function isAboutDocuments({ title, headings, frames }: View): boolean {
   const signs = [...[title, ...headings.slice(0, 3)].map(plain), ...frames.map(addressWords)];
   return signs.some((sign) => namesDocuments(sign) || kindIn(sign));
 }
+
+export const namesContract = (text: string): boolean =>
+  CONTRACT.test(text) && /\d ?\d ?\d/.test(text);
+
+/** In a picker, what a contract covers is enough to name it. */
+export const namesCover = (text: string): boolean => COVERED.test(text) || namesContract(text);
+
+export const isOnSale = ({ heading, zone }: Control): boolean =>
+  zone !== 'menu' && ON_SALE.test(plain(heading));
 
 /** It has words beyond a month, "see" or "download", and those that `besides` find. */
 export const saysMore = (text: string, ...besides: RegExp[]): boolean =>

@@ -64,6 +64,8 @@ export function createControlReader(dom: Dom, watch: Watch): ControlReader {
     )
       return 'tab';
     if (hrefOf(element)) return 'link';
+    if (element.matches('label,[role$=radio]')) return 'radio';
+    if (element.matches('[role=option],[role^=menuitem],.dropdown-item')) return 'option';
     const { form, type } = element as HTMLInputElement;
     return form && (type === 'submit' || type === 'image') ? 'submit' : 'button';
   }
@@ -121,6 +123,7 @@ export function createControlReader(dom: Dom, watch: Watch): ControlReader {
         href: hrefOf(element),
         saves: element.hasAttribute('download'),
         posts: posts(element),
+        toggles: element.matches('[role=switch],[role$=checkbox]'),
         opensMenu: element.matches(
           '[aria-haspopup]:not([aria-haspopup=false]),[role=combobox],.dropdown-toggle'
         ),

@@ -36,7 +36,7 @@ const Row = z.object({
 export type Row = z.infer<typeof Row>;
 
 const Control = Part.extend({
-  role: z.enum(['link', 'submit', 'tab', 'button']),
+  role: z.enum(['link', 'submit', 'tab', 'option', 'radio', 'button']),
   /** Without that of the controls inside it. */
   text: text(),
   /** Only where it leads somewhere. */
@@ -45,6 +45,8 @@ const Control = Part.extend({
   saves: z.boolean(),
   /** It sends a request that is not a GET, as far as the markup tells. */
   posts: z.boolean(),
+  /** It is a switch or a tick box. */
+  toggles: z.boolean(),
   opensMenu: z.boolean(),
   expanded: z.boolean().optional(),
   /** It is the tab or the page that is on show. */

@@ -35,7 +35,9 @@ export const CHANGES = among(`
   mensualisation, dematerialisation, prelevement automatique, facture (electronique|dematerialisee), e facture,
   adresses?, (moyens?|modes?|delais?) de, preferences?, alertes?, notifications?, coordonnees,
   cancellation, auto ?pay, direct debit, e ?billing, address(es)?, payment (methods?|details|plan), alerts?,
-  billing (data|info[a-z]*|settings|cycle|frequency)
+  billing (data|info[a-z]*|settings|cycle|frequency),
+  (pro|premium) (plan|account), (plan|abonnement) (pro|premium|annuel), (annual|yearly|quarterly|monthly|budget|automatic|consolidated) (billing|invoicing),
+  facturation (annuelle|mensuelle|[a-z]+mestrielle|electronique|groupee|au reel)
 `);
 
 /** In an address or in markup, where many of the words above are harmless. */
@@ -45,6 +47,12 @@ export const ACTS_IN_MARKUP = among(`
   cancel, annuler, resilier, resiliation, terminate, delete, destroy, remove, supprimer, trash,
   (un)?subscribe, souscrire, upgrade, accepter, approve, (de)?activate, (des)?activer, enable, disable,
   paperless, dispute, contester, resend, envoyer
+`);
+
+/** The picture on a control that has no words. */
+export const ACT_ICONS = among(`
+  power (off|settings), exit, door, edit, pen(cil)?, signature, upload, send, envelope, paper plane, mail, share,
+  credit card, cart, undo, redo, repeat, file (x|xmark|plus|minus|check)
 `);
 
 /** A control that starts with a verb does something, which must be known to be harmless. */

@@ -64,7 +64,7 @@ export const SECTIONS = {
   ),
   documents: among(`
     documents, attestations, certificate?s, justificatifs, recus, quittances, avoirs, releves, decomptes, courriers,
-    bulletins, fiches de pa[iy]e, (mes|vos) avis, appels de (fonds|cotisations?), coffre fort, ma paie, salaires, papiers, documentaire, document (cent(er|re)|library), (my|your) pay,
+    bulletins, fiches de pa[iy]e, (mes|vos) avis, appels de (fonds|cotisations?), coffre, ged, porte documents, ma paie, salaires, papiers, documentaire, document (cent(er|re)|library), (my|your) pay,
     receipts, statements, pay ?(slips|stubs), credit (notes|slips), letters, tax forms, paperwork, correspond[ae]nces?
   `),
   orders: among(
@@ -74,14 +74,21 @@ export const SECTIONS = {
     'contrats, (mes|vos) (lignes|logements), contracts, (my|your) (policies|properties|lines)'
   ),
   payments: among(
-    'paiements, reglements, remboursements, cotisations, echeances, loyers, historique, archives?, telechargements, comptabilite, finances?, administratif, impots, budget, situation, solde, charges, frais, dons, billets, suivi de commande, messagerie, money, fees, balance, rent, donations, files, inbox, payments?, transactions, history, downloads, payroll'
+    'paiements, reglements, remboursements, cotisations, echeances, loyers, historique, archives?, telechargements, comptabilite, finances?, administratif, impots, budget, situation, solde, charges, frais, dons, billets, suivi de commande, messagerie, activite, operations, prestations, indemnites, allocations, remuneration, paie, activity, costs?, spend(ing)?, earnings, money, fees, balance, rent, donations, files, inbox, payments?, transactions, history, downloads, payroll'
   ),
   account: among(`
-    compte, espace, tableau de bord, contrat, abonnements?, conso, consommations?, (mon|ma|mes) (offres?|forfaits?|lignes?|logements?|dossiers?|demarches|services|assurances?|bail|adhesion), gestion,
+    compte, espace, tableau de bord, contrat, abonnements?, conso, consommations?, (mon|ma|mes) (offres?|forfaits?|lignes?|logements?|dossiers?|demarches|services|assurances?|bail|adhesion|entreprise|societe|box|mutuelle|garanties|droits|retraite|location|copropriete), gestion,
     account, dashboard, overview, (client|customer|member) (area|portal), subscriptions?, membership, plan, usage, tenancy, contract, policy
   `),
-  profile: among('profile?, parametres, reglages, settings, ^accueil$, ^home$'),
+  profile: among(
+    'profile?, parametres, reglages, administration, organi[sz]ation, workspace, ^(my |your )?(team|company|admin)$, settings, ^accueil$, ^home$'
+  ),
 };
+/** What may stand before a section's name on a button. */
+export const BEFORE_A_SECTION = among(`
+  gerer, gerez, suivi, suivre, liste, retrouve[rz], recherche[rz], tout, toutes, tous, plus, autres, ancien(ne)?s, derniere?s, aller, vers,
+  manage, track, browse, find, search, list, more, other, past, previous, older, recent, archived, personal, insurance, returns
+`);
 export type Section = keyof typeof SECTIONS;
 
 export const DOWNLOAD = among('(re)?telecharge[rz], telechargement, download, pdf');
@@ -97,9 +104,9 @@ export const INVITES_TO_READ = among(
   'voir, consulte[rz], retrouve[rz], telecharge[rz], suivez, accede[rz], view, see, find, download'
 );
 export const VIEW_IN_MARKUP = among(
-  'eye, oeil, loupe, zoom, magnif[a-z]*, voir, file, fichier, doc(ument)?, description, view, visibility, details?, preview, (chevron|arrow|angle) (right|down)'
+  'eye, oeil, loupe, zoom, magnif[a-z]*, voir, file, fichier, doc(ument)?, description, view, visibility, details?, preview, receipt, invoice, (chevron|arrow|angle) (right|down), external link, open in new, launch, arrow (up|top) right'
 );
-export const VIEW_SIGN = /[👁🔍›→]/u;
+export const VIEW_SIGN = /[👁🔍›→↗]/u;
 export const STARTS_AS_A_BUTTON = /^(telecharger|download|voir|view) /;
 export const ROW_MENU = exactly(
   '(plus d |autres |more |open |row |menu )?(actions?|options|menu)( .*)?, plus, more, documents'
@@ -109,6 +116,7 @@ export const MENU_IN_MARKUP = among(
 );
 /** The button that bears the customer's name. */
 export const OWN_MENU = among('bonjour, hello, hi, user, utilisateur, profile?, account, dropdown');
+export const FOLDER_IN_MARKUP = among('folder, dossier, repertoire');
 export const MENU_SIGN = /^([⋮⋯…☰≡]|\.{3}|[•·]{3})$/;
 
 /** What any visitor is offered, and help about documents. */
@@ -152,9 +160,12 @@ export const FILLER = among(`
 
 export const TOTAL = among('total, montant, net a payer, amount');
 export const NOT_READY = among(`
-  indisponible, (pas encore|sera|bientot|non) disponible, introuvable, erreur est survenue,
-  unavailable, (not( yet)?|will be) (available|ready), not found, error (has )?occurred, went wrong
+  indisponible, (pas encore|sera|bientot|non) disponible, introuvable,
+  unavailable, (not( yet)?|will be) (available|ready), not found
 `);
+export const FAILED = among(
+  'erreur (est survenue|s est produite|technique), veuillez reessayer, error (has )?occurred, went wrong, please try again'
+);
 export const PREPARING = among(
   'preparation, generation, patiente[rz], va (commencer|demarrer), prepar(ing|ed), generat(ing|ed), please wait, will (start|begin)'
 );

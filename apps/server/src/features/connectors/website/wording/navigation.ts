@@ -22,7 +22,7 @@ export const COUNTER = among('cart, basket, panier, badge, notifications?');
 export const NEIGHBOUR = among('precedente?, suivante?, prochaine?, previous, prev, next');
 /** Shows more of a list than what is still to be paid. */
 export const WIDER = exactly(
-  'tout, toutes, tous, (payee|reglee|archivee|terminee|livree|passee)s, historique, archives?, all, paid, past, completed, delivered, archived, history'
+  'tout, toutes, tous, (paye|regle|archive|termine|livre|passe)e?s, historique, archives?, all, paid, past, completed, delivered, archived, history'
 );
 
 export const YEAR = /(?<!\d)20\d\d(?!\d)/;
@@ -42,17 +42,27 @@ export const CONTRACT = among(
 export const SURE_CONTRACT = among(
   'contrats?, logements?, compteurs?, contracts?, propert(y|ies), premises'
 );
+/** A risk, a supply, a line or a home. */
+export const COVERED = among(`
+  auto, moto, habitation, sante, prevoyance, electricite, gaz, car, motor, electricity, gas,
+  0[1-9]( ?[0-9]{2}){4}, [0-9]+ (bis |ter )?(rue|avenue|av|boulevard|bd|chemin|allee|impasse|place|quai|route), [0-9]+ [a-z ]+ (street|road|lane|avenue)
+`);
+export const PICKS = among('choisir, selectionner, select, choose');
+export const ON_SALE = among('nos, our, (?<!(mes|vos|my|your) )(offres|formules|offers|plans)');
 export const CONTRACT_ADDRESS =
   /(contra[ct]+|ligne|line|logement|site|account|compte|policy|property)s?( id)? [a-z]{0,3} ?\d+$/;
 export const PLAN = /[€$£]|\d ?(g[ob]|kva)\b/i;
 export const SETTING = among(
-  'principale?, defaut, expiration, naissance, langue, frequence, primary, default, expiry, birth, language, frequency'
+  'principale?, defaut, expiration, naissance, langue, frequence, prelevement, mensualites?, date d effet, primary, default, expiry, birth, language, frequency, renewal, next'
 );
 export const KIND_PICKER = among(
   'types? de documents?, categories?, rubrique, document types?, category'
 );
 export const CHOOSE = exactly(
   'choisir, selectionner, acceder, gerer, voir, consulter, ouvrir, select, choose, manage, view, open, (voir le |view )?details?'
+);
+export const SEARCH = exactly(
+  'rechercher, lancer la recherche, afficher, filtrer, search, show, filter'
 );
 export const APPLY_FILTER = exactly(
   'ok, go, valider, (afficher|voir|filtrer|rechercher|appliquer|actualiser|choisir|selectionner|show|view|filter|search|apply|refresh|select)( (les |le )?(factures|documents|resultats|filtres?|invoices|bills|results|filters?))?'
