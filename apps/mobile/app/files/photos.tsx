@@ -39,7 +39,7 @@ export default function PhotosScreen(): ReactElement {
     );
 
   return (
-    <Screen actions={photos.length > 0 && <SelectButton selection={selection} />}>
+    <Screen>
       <List
         items={listing.known ? rows : undefined}
         error={listing.error}
@@ -52,8 +52,9 @@ export default function PhotosScreen(): ReactElement {
             title={t('drive.photos.title')}
             subtitle={
               folder && listing.tree.get(folder) ? folderName(listing.tree, folder) : undefined
-            }
-          />
+            }>
+            {photos.length > 0 && <SelectButton selection={selection} />}
+          </Title>
         }
         empty={{
           icon: 'image',

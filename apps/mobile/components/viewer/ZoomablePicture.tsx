@@ -96,6 +96,8 @@ export function ZoomablePicture({
           <Animated.View style={[{ flex: 1, justifyContent: 'center' }, zoomed]}>
             {uri ? (
               <Image
+                accessible
+                role="img"
                 accessibilityLabel={name}
                 source={{ uri }}
                 resizeMode="contain"
