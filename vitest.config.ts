@@ -37,7 +37,8 @@ export default defineConfig({
           ...shared,
           name: 'e2e',
           include: ['e2e/**/*.test.ts'],
-          testTimeout: 120_000,
+          // A story has up to a hundred steps, and each step has a short limit of its own.
+          testTimeout: 300_000,
           isolate: true,
         },
       },
