@@ -189,4 +189,27 @@ export const americanHousehold: Record<string, [string, unknown[]]> = {
      Invoice total | $800.00 | $4,000.00`,
     ['Alder Plumbing LLC', 80000, 'USD', '2026-03-16'],
   ],
+  'a late amount in a sentence': [
+    `Elk River Water District | | # WATER BILL
+     PO Box 10, Elkton, KY 42220 | | Billing date: 03/28/2026
+     Amount due: $63.20
+     If received later, amount due is $69.52`,
+    ['Elk River Water District', 6320, 'USD', '2026-03-28'],
+  ],
+  'a total on a paper that is no bill': [
+    `Keel Agency LLC | | # Commissions
+     PO Box 10, Boston, MA 02101 | | Date: 03/28/2026
+     Total | $1,200.00`,
+    ['Keel Agency LLC', null, null, '2026-03-28', 'other'],
+  ],
+  'an unpaid bill and its late fee under a total of their own': [
+    `Prairie Gas Company | | Bill date: 02/09/2026
+     PO Box 10, Omaha, NE 68101
+     Charges from previous bill | $80.00
+     Late payment charge | $1.20
+     Total other charges | $81.20
+     Total new charges | $64.10
+     Total amount due | $145.30`,
+    ['Prairie Gas Company', 6410, 'USD', '2026-02-09'],
+  ],
 };

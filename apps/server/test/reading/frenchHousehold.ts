@@ -157,4 +157,11 @@ export const frenchHousehold: Record<string, [string, unknown[]]> = {
      Montant facturé | | 19,99 €`,
     ['Nuance Mobile', 1999, 'EUR', '2026-03-05'],
   ],
+  'a bill in French from outside the euro': [
+    `Eaux du Lagon | | # Facture
+     www.eaux-du-lagon.com | | Date de facture : 14/04/2026
+     Prix en XPF
+     Total TTC | | 4 200,00`,
+    ['Eaux du Lagon', null, null, '2026-04-14'],
+  ],
 };

@@ -2,7 +2,6 @@ import { sumsOf } from './sums';
 import { readTotal, type Total } from './total';
 import {
   BILL_VARIANTS,
-  CLAIM,
   INSURANCE_RULES,
   INVOICE_NUMBER,
   PAYSLIP_RULES,
@@ -11,7 +10,7 @@ import {
   WITHHELD,
 } from './wording/genreSums';
 import { BILL_RULES } from './wording/sums';
-import type { Genre } from './wording/types';
+import { CLAIM, type Genre } from './wording/types';
 import type { Layout } from '../layout/layout';
 
 const HEAD_OF_PAGE = 0.5;
@@ -76,6 +75,7 @@ export function amountOf(
       return readTotal(layout, sumsOf(layout, TAX_RULES));
     case 'statement':
     case 'record':
+    case undefined:
       return undefined;
     default:
       return asBill;

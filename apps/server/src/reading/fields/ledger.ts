@@ -125,6 +125,9 @@ export class Ledger {
     const paid = this.of('received', 'paid');
     return due < total
       ? [...paid, addUp(paid)].includes(total - due)
-      : this.of('forward').includes(due - total);
+      : this.mentions(due - total).some(
+          (gap) =>
+            gap.role === 'forward' || this.addendsOf(gap).some(({ role }) => role === 'previous')
+        );
   }
 }

@@ -84,7 +84,7 @@ const DECLARED = new RegExp(`(?:devise|currency|wahrung|amounts (?:are )?in)[ :|
 const PLAIN_CODES = /\b(?:eur(?:os?)?|usd|gbp|chf|cad|aud|nzd|sgd|hkd|mxn|inr)\b/g;
 // French and English are spoken where these are spent.
 const OTHER_MONEY =
-  /\b(?:dirhams?|dhs|dinars?|f?cfa|ariary|pesos?|rupiah|ringgit|naira|shillings?)\b/;
+  /\b(?:dirhams?|dhs|dinars?|f?cfa|ariary|pesos?|rupiah|ringgit|naira|shillings?|gourdes|htg|x[aop]f|dzd|tnd|mga)\b/;
 const DOLLARS = ['USD', 'CAD', 'AUD', 'NZD', 'SGD', 'HKD', 'MXN'];
 
 function commonest(codes: string[]): string | undefined {

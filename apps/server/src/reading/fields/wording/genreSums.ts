@@ -83,7 +83,5 @@ export const WITHHELD = anyOf('a la source');
 /** The headings of two columns, of which only the first is this bill's. */
 export const RUNNING_TOTALS =
   /(?:current|this (?:period|invoice))(?: amount)? \| (?:cumulative|ytd|(?:year.)?to.date)/;
-/** An insurer's account of what others billed and it paid. */
-export const CLAIM = anyOf('explanation of benefits');
 export const INVOICE_NUMBER =
   /^(?:(?:invoice|facture) ?(?:n[o°]|number|#)|(?:n°|numero) de (?:la )?facture)[ .:#]*([a-z-]*\d[\w/-]*)/;

@@ -50,7 +50,7 @@ export const BILL_RULES: Rules = [
     'aside',
     anyOf(
       'prochaine?s?|next|capital|penalites?|indemnite|dont|of which|average|moyen(?:ne)?|minimum|limit|plafond',
-      '(?:due|pay|paid|paying|received|amount|payable|total|postmarked)(?: [a-z]+){0,2} after(?! (?:tax|discount|vat))|after (?:the )?due|if late|(?:with|including) (?:late|penalty)|late amount',
+      '(?:due|pay|paid|paying|received|amount|payable|total|postmarked)(?: [a-z]+){0,2} after(?! (?:tax|discount|vat))|after (?:the )?due|if (?:paid |received )?later?|(?:with|including) (?:late|penalty)|late amount',
       '^after (?:this date )?(?:please )?(?:pay|amount|total)|(?:late payment|delinquent|penalty) (?:amount|total)|apres le|majoree?',
       'savings?|saved|economies?|economise|avantages?|fidelite|points|change|rendu|monnaie|suggested',
       'ytd|(?:year|paid) to date|last year|derniers mois|cumul|enclosed|per (?:day|kwh)'

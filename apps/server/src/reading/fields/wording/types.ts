@@ -16,6 +16,8 @@ export const CREDIT_NOTE =
   "(?:facture d')?avoir|note de credit|credit (?:note|memo)|gutschrift|creditnota|creditfactuur";
 // German calls a self-billed invoice a Gutschrift too.
 export const SELF_BILLED = anyOf('selbst[a-z]*');
+/** An insurer's account of what others billed and it paid. */
+export const CLAIM = anyOf('(?:explanation|estimate|predetermination) of (?:benefits|payment)');
 
 /** What each genre calls itself. A title that fits several is the first one's. */
 export const TITLES: Record<Genre, RegExp> = {
@@ -35,7 +37,8 @@ export const TITLES: Record<Genre, RegExp> = {
   insurance: anyOf(
     "(?:attestation|certificat|contrat|police|carte internationale|quittance|devis) d'assurance|carte verte|international motor",
     "attestation (?:de )?(?:responsabilite civile|tiers payant|scolaire)|releve (?:d'informations?|de prestations)",
-    '(?:policy|renewal|business|homeowners|auto) declarations?|declarations? page|coverage summary|explanation of (?:benefits|payment)',
+    '(?:policy|renewal|business|homeowners|auto) declarations?|declarations? page|coverage summary',
+    CLAIM.source,
     '(?:certificate|evidence|proof) of (?:[a-z]+ )?insurance|policy (?:schedule|summary)',
     'insurance (?:policy|certificate|(?:id |identification )?card|renewal|quote|bill|binder)|premium notice'
   ),
@@ -61,7 +64,7 @@ export const TITLES: Record<Genre, RegExp> = {
     CREDIT_NOTE,
     "factures?|recu|quittance|note d'honoraires|ticket (?:de caisse|client)|justificatif (?:d'achat|de paiement)",
     'appel de (?:fonds|provisions?|charges|loyers?)|avis des sommes a payer',
-    'invoice|receipt|bill(?! to)|billing (?:statement|summary)|(?:energy|utility|mortgage|loan|patient) statement|folio',
+    'invoice|receipt|bill(?! to)|billing (?:statement|summary)|(?:energy|utility|mortgage|patient) statement|folio',
     '[a-z]*rechnung|rechnungskorrektur|factuur|factura|fattura'
   ),
   boilerplate: anyOf(
@@ -94,7 +97,8 @@ export const VOCABULARY: Record<Genre, RegExp[]> = {
     "avis d'echeance|appel de cotisation; code des assurances|code de la mutualite; assureur; d.assurance; vignette|carte verte|bureau central; assuree?s?; societaire|souscripteur; sinistres?; responsabilite civile; franchises?",
     "cotisation (?:annuelle|ttc|mensuelle)|prime (?:annuelle|ttc|d'assurance); assurance (?:habitation|auto|automobile|sante|scolaire|vie); garanties; ticket moderateur|frais de sante",
     'policy (?:number|no|#); policy (?:period|term)|coverage period; insureds?|policyholder; deductibles?; coverages; underwritten|insurer',
-    '(?:total|policy|annual|monthly|term) premium|premiums; bodily injury|personal liability; endorsements?; insurance (?:company|co|corp)'
+    '(?:total|policy|annual|monthly|term) premium|premiums; bodily injury|personal liability; endorsements?; insurance (?:company|co|corp)',
+    'claim (?:number|summary|totals?); not a bill'
   ),
   identity: terms(
     'nationalite|nationality; date de naissance|date of birth|dob|nee?\\(e\\) le; lieu de naissance|place of birth; sexe?; prenom\\(?s|given names?; surname; taille|hgt|eyes'
