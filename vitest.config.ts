@@ -37,8 +37,9 @@ export default defineConfig({
           ...shared,
           name: 'e2e',
           include: ['e2e/**/*.test.ts'],
-          // A story has up to a hundred steps, and each step has a short limit of its own.
+          // A story has up to a hundred steps, and each step has a limit of its own.
           testTimeout: 300_000,
+          expect: { poll: { ...shared.expect.poll, timeout: 60_000 } },
           isolate: true,
         },
       },

@@ -15,8 +15,6 @@ describe.skipIf(!hasBrowser)('websites', () => {
   test('a service is found by its everyday name, and a captcha is passed by taking over', async () => {
     const server = await startApp();
     const phone = await (await openPhone(server)).signIn();
-    // The server's browser shares the machine with this one.
-    phone.context.setDefaultTimeout(60_000);
     const { connectors } = phone.text;
     await phone.go('/connectors/catalogue');
     await phone.see(connectors.categories.mostUsed);

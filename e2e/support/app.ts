@@ -45,7 +45,8 @@ export async function openPhone(
     colorScheme,
     locale,
   });
-  context.setDefaultTimeout(20_000);
+  // A step may wait for the server to start a decoder or a browser, on the same machine.
+  context.setDefaultTimeout(60_000);
   const page = await context.newPage();
   const text = locale === 'fr-FR' ? fr : en;
 
