@@ -12,7 +12,7 @@ import { unlockData } from '../platform/keys/identity';
 import { loadMasterKey, localKeyFile } from '../platform/keys/masterKey';
 import { lockDataFolder } from '../platform/lockDataFolder';
 
-const STAND_INS = ['demo-bank', 'demo-telecom'];
+const STAND_INS = ['demo-bank', 'demo-telecom', 'demo-energy'];
 
 async function saveKey(file: string, key: Buffer): Promise<void> {
   const line = `DOCVAULT_MASTER_KEY=${key.toString('base64')}\n`;
