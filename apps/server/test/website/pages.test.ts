@@ -150,7 +150,7 @@ describe.runIf(hasPrograms('chromium'))('reading a page', () => {
     ['unknown verbs', ['Manage billing', 'Tax documents'], ['Annual billing', 'Facturation annuelle', 'Consolidate invoices', 'Manage billing', 'Tax documents'].map((text) => `<button>${text}</button>`).join('')],
     ['plans on sale', [], `<ul>${rows((n) => `<li>Abonnement ${n}00 Go, 1${n},99 € <button>Choisir</button>`)}</ul><h2>Nos offres</h2><button>Contrat 365</button>`],
     ['the steps of a payment', [], '<h1>Payer mes factures</h1><form method=post><select><option>5 mai 2027<option>5 juin 2027</select><button>Suivant</button></form>'],
-    ['contracts named by what they cover', ['3 quai Vert', 'Habitation'], '<h1>Mes documents</h1><select><option>12 rue Haute<option>3 quai Vert</select><select><option>Plus récents<option>Plus anciens</select><p role=option>Habitation'],
+    ['contracts named by what they cover', ['3 quai Vert', 'Habitation'], '<nav><button role=menuitem>Auto</button></nav><h1>Mes documents</h1><select><option>12 rue Haute<option>3 quai Vert</select><select><option>Plus récents<option>Plus anciens</select><p role=option>Habitation'],
     ['a posted way to a portal', ['Manage billing'], '<form method=post><button>Manage billing</button><button>Consolidate billing</button></form>'],
     ['a search', ['Rechercher'], '<header><button>Search</button></header><h1>Factures</h1><form method=post><input type=date><button>Rechercher</button></form>'],
     ['folders', ['Acme (12)', 'Santé'], '<h1>Mes documents</h1><a href=/1>Acme (12)</a><a href=/2>Divers (0)</a><a href=/3><i class=icon-folder></i>Santé</a>'],

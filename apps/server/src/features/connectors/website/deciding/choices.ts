@@ -1,4 +1,4 @@
-import { namesCover } from './subjects';
+import { isOfAPicker, namesCover } from './subjects';
 import { fieldWords } from './words';
 import type { Field, View } from '../view/view';
 import { CONTRACT, YEAR } from '../wording/navigation';
@@ -15,7 +15,7 @@ const choiceIn = ({ options }: Field): string =>
 
 export function choicesOn({ fields, headings, controls }: View): Choices {
   const tabs = controls.filter(({ role, current }) => role === 'tab' && current);
-  const pickers = controls.filter(({ opensMenu, visible }) => opensMenu && visible);
+  const pickers = controls.filter((each) => each.opensMenu && each.visible && isOfAPicker(each));
   const chosen = [...fields.map(choiceIn), ...[...pickers, ...tabs].map(({ text }) => plain(text))];
   const list = fields.find((field) => field.options.length > 0 && CONTRACT.test(fieldWords(field)));
   const title = [...headings, ...tabs.map(({ text }) => text)]

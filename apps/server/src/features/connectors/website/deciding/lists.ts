@@ -2,7 +2,14 @@ import type { Item } from './items';
 import { lastingLines, linesIn, marksIn, marksOfRow } from './marks';
 import { onlyReads } from './safety';
 import { buttonAfter, filterButton, type Target } from './steps';
-import { isAboutDocuments, isOnSale, namesContract, namesCover, saysMore } from './subjects';
+import {
+  isAboutDocuments,
+  isOfAPicker,
+  isOnSale,
+  namesContract,
+  namesCover,
+  saysMore,
+} from './subjects';
 import { addressWords, best, fieldWords, saying, weigh } from './words';
 import type { Control, Field, View } from '../view/view';
 import { ACTS, CHANGES } from '../wording/danger';
@@ -148,8 +155,7 @@ export function contractsOf(view: View, controls: Control[]): Target[] {
     const isListed = SECTIONS.contracts.test(plain(control.heading)) && control.zone === 'main';
     const chooses = words.CHOOSE.test(without(said, words.CONTRACT, FILLER));
     if (chooses) return isListed || namesContract(row);
-    if (isListing && (control.opensMenu || control.role === 'option') && namesCover(said))
-      return true;
+    if (isListing && isOfAPicker(control) && namesCover(said)) return true;
     const isLinked = words.CONTRACT_ADDRESS.test(addressWords(control.href));
     return !control.posts && (namesContract(said) || ((isListed || isLinked) && /\d/.test(said)));
   });

@@ -29,6 +29,10 @@ export const namesContract = (text: string): boolean =>
 /** In a picker, what a contract covers is enough to name it. */
 export const namesCover = (text: string): boolean => COVERED.test(text) || namesContract(text);
 
+/** A drawn list, or one of its entries. In a site's menu, "Auto" alone is a range of products. */
+export const isOfAPicker = ({ opensMenu, role, zone, text }: Control): boolean =>
+  (opensMenu || role === 'option') && (zone !== 'menu' || /\d/.test(text));
+
 export const isOnSale = ({ heading, zone }: Control): boolean =>
   zone !== 'menu' && ON_SALE.test(plain(heading));
 
