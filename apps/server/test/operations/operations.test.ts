@@ -70,7 +70,7 @@ test('stopping lets a request that is under way finish', async () => {
 
 test('promote moves the key out, keeps the files, and voids what the trial handed out', async () => {
   const { server, user, file, hashFor, settings, elsewhere } = await trialWithAFile();
-  await connectService(server, user, 'demo-bank');
+  for (const slug of ['demo-bank', 'demo-energy']) await connectService(server, user, slug);
   expect((await user.post('/app-passwords', { label: 'Laptop' })).status).toBe(201);
   const { secret } = (await user.post('/me/totp')).body;
   await user.post('/me/totp/confirm', {
@@ -101,6 +101,7 @@ test('promote moves the key out, keeps the files, and voids what the trial hande
   expect(await hashFor(owner)).toBe(file.sha256);
   expect((await owner.get('/app-passwords')).body.items).toEqual([]);
   expect((await owner.get('/connectors/accounts')).body.items).toMatchObject([
+    { state: 'disconnected' },
     { state: 'disconnected' },
   ]);
 });
