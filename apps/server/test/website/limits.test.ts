@@ -5,6 +5,7 @@ import { describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { bundleServer } from '../../../../scripts/bundleServer';
 import { hasPrograms } from '../../../../scripts/programs';
+import { Catcher } from '../../src/features/connectors/website/browser/catcher';
 import { LIMITS } from '../../src/features/connectors/website/view/limits';
 import { connectService } from '../support/connectors';
 import { billOf, MENU, tableOf } from '../support/customerArea';
@@ -13,6 +14,20 @@ import { startServerProcess } from '../support/serverProcess';
 import { AT_A_PERSONS_PACE, connectArea } from '../support/website';
 
 const link = ({ id }) => `<a href="/in/file?id=${id}">Télécharger</a>`;
+
+test('downloads without end meet the limit of one press', async () => {
+  const overLimit = vi.fn();
+  const catcher = new Catcher(undefined, overLimit);
+  async function press(files: number) {
+    for (let count = 0; count < files; count++)
+      await catcher.addFrom('data:application/pdf,%25PDF-');
+    return catcher.take();
+  }
+  expect(await press(LIMITS.downloads)).toHaveLength(LIMITS.downloads);
+  expect(overLimit).not.toHaveBeenCalled();
+  await press(LIMITS.downloads + 1);
+  expect(overLimit).toHaveBeenCalledOnce();
+});
 
 describe.runIf(hasPrograms('chromium', 'ps'))('limits', AT_A_PERSONS_PACE, () => {
   test('a download and a page that never end: what arrived is kept', async () => {
