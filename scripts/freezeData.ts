@@ -2,6 +2,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { existsSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { setTimeout } from 'node:timers/promises';
 
 import { readSettings } from '../apps/server/src/platform/basics/settings';
 import { startServer } from '../apps/server/src/server';
@@ -30,12 +31,18 @@ async function call<Reply = { id: string }>(
   return JSON.parse(text || 'null') as Reply;
 }
 
-async function upload(name: string, bytes: Buffer, folderId?: string): Promise<string> {
+async function upload(
+  name: string,
+  bytes: Buffer,
+  folderId?: string,
+  replaces?: object
+): Promise<string> {
   const { id } = await call('POST', '/uploads', {
     name,
     mime: 'text/plain',
     sizeBytes: bytes.length,
     folderId,
+    replaces,
   });
   await call('PUT', `/uploads/${id}/chunks/0`, bytes);
   return (await call('POST', `/uploads/${id}/complete`)).id;
@@ -58,6 +65,10 @@ await call('DELETE', `/files/${await upload('trashed.txt', Buffer.from('old'))}`
 const binned = await call('POST', '/folders', { name: 'Binned' });
 await upload('inside.txt', Buffer.alloc(40_000, 'i'), binned.id);
 await call('DELETE', `/folders/${binned.id}`);
+const edited = await upload('budget.txt', Buffer.from('First draft'));
+const { sha256 } = await call<{ sha256: string }>('POST', `/files/${edited}/copy`, { folderId });
+await upload('budget.txt', Buffer.from('Second draft'), undefined, { fileId: edited, sha256 });
+await call('POST', '/app-passwords', { label: 'Laptop' });
 // Only the last of its two chunks has arrived.
 const unfinished = await call('POST', '/uploads', {
   name: 'film.mp4',
@@ -109,11 +120,18 @@ for (const slug of ['demo-telecom', 'demo-bank']) {
   await server.context.runs.idle();
 }
 
+// Stored files are read in the background.
+while ((await call<{ items: object[] }>('GET', '/search?q=draft')).items.length < 2)
+  await setTimeout(200);
+
 const banks = await call<{ items: { id: string }[] }>('GET', '/banks');
 const routes = [
   '/me',
   '/folders',
   '/files/recent',
+  `/files/${edited}/versions`,
+  '/search?q=second',
+  '/app-passwords',
   '/trash',
   `/uploads/${unfinished.id}`,
   '/papers',

@@ -51,14 +51,12 @@ async function thaw(name: string, statement = '') {
 async function expectIntact(user: TestUser, count: number) {
   const files = (await user.get('/files/recent')).body.items;
   expect(files).toHaveLength(count);
-  for (const file of files) {
+  for (const file of files)
     expect(sha256((await user.get(`/files/${file.id}/content`)).bytes)).toBe(file.sha256);
-    expect(file.modifiedAt).toBe(file.createdAt);
-  }
   return files;
 }
 
-async function expectToOpenWhole(env: Record<string, string>) {
+async function expectToOpenWhole(env: Record<string, string>, fileCount = 7) {
   const { frozenAt, link, replies } = JSON.parse(
     readFileSync(path.join(env.DOCVAULT_DATA_DIR, 'expected.json'), 'utf8')
   );
@@ -66,15 +64,24 @@ async function expectToOpenWhole(env: Record<string, string>) {
   const user = await server.signIn();
   for (const [route, reply] of Object.entries(replies))
     expect((await user.get(route)).body, route).toMatchObject(reply);
-  await expectIntact(user, 7);
+  const files = await expectIntact(user, fileCount);
   expect(
     (await server.anonymous.get(`${link}/content`)).bytes.equals(Buffer.alloc(300_000, 'é'))
   ).toBe(true);
-  return { server, user };
+  return { server, user, files };
 }
 
 test('a data folder of format 1 opens whole', async () => {
-  await expectToOpenWhole(await thaw('data-format-1'));
+  const { files } = await expectToOpenWhole(await thaw('data-format-1'));
+  for (const file of files) expect(file.modifiedAt).toBe(file.createdAt);
+});
+
+test.skipIf(onSharedStores)('a data folder of format 2 opens whole', async () => {
+  const { user, files } = await expectToOpenWhole(await thaw('data-format-2'), 9);
+  const { id } = files.find(({ name, folderId }) => name === 'budget.txt' && !folderId);
+  const [version] = (await user.get(`/files/${id}/versions`)).body.items;
+  await user.post(`/files/${id}/versions/${version.id}/restore`);
+  expect(String((await user.get(`/files/${id}/content`)).bytes)).toBe('First draft');
 });
 
 test('after an upgrade that was killed halfway, uploads resume and the trash comes back', async () => {
@@ -94,6 +101,7 @@ test('after an upgrade that was killed halfway, uploads resume and the trash com
     await user.post(`/trash/${id}/restore`);
 
   for (const file of await expectIntact(user, 10)) {
+    expect(file.modifiedAt).toBe(file.createdAt);
     await replaceFile(user, file, 'new');
     await user.delete(`/files/${file.id}`);
   }
