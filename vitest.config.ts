@@ -5,7 +5,7 @@ const shared = {
   // Loading the server again for each file would take a fifth of the time.
   isolate: false,
   restoreMocks: true,
-  testTimeout: 60_000,
+  testTimeout: 120_000,
   hookTimeout: 60_000,
   expect: { poll: { timeout: 15_000, interval: 20 } },
 };

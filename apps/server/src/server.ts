@@ -30,14 +30,15 @@ import { createRouter } from './platform/router';
 import { Realtime } from './platform/sockets/realtime';
 import { TrustedTime } from './platform/time/trustedTime';
 import { watchClock } from './platform/watchClock';
-import { Readers, type ReaderOptions } from './reading/readers';
+import { Readers } from './reading/readers';
 
 export interface Surroundings {
   /** Takes the log and, in local mode, the mail. */
   print: (text: string) => void;
   clock?: Clock;
   webRoot?: string;
-  readers?: ReaderOptions;
+  /** Reader processes that are shared with other servers, and so outlive this one. */
+  readers?: Readers;
 }
 
 export interface RunningServer {
@@ -76,7 +77,7 @@ export async function startServer(
     tokens: new SignedTokens(keys.master.derive('tokens'), clock),
     sendMail: createMailer(settings, print, app.log, clock),
     realtime: new Realtime(app.server, settings, app.load, callerOf),
-    readers: new Readers(readers),
+    readers: readers ?? new Readers(),
     catalogue: new Catalogue(),
     runs: new ActiveRuns(),
   };
@@ -87,7 +88,7 @@ export async function startServer(
   async function stop(): Promise<void> {
     // Closing the transport, unlike a disconnect, lets clients reconnect by themselves.
     context.realtime.io.engine.close();
-    context.readers.stop();
+    if (!readers) context.readers.stop();
     await closeGracefully(app);
     await jobs.stop();
     await leaveOtherNodes?.();

@@ -7,12 +7,17 @@ import { TestClock } from './clock';
 import { httpClient } from './httpClient';
 import { storesFor } from './sharedStores';
 import { readSettings } from '../../src/platform/basics/settings';
+import { Readers } from '../../src/reading/readers';
 import { startServer } from '../../src/server';
 
 export { httpClient };
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 export type TestUser = Awaited<ReturnType<TestServer['signIn']>>;
+
+// Starting a reader costs more than most tests. Those also keep the cores busy, and would starve a
+// backlog of low priority.
+const readers = new Readers({ backlogNiceness: 0 });
 
 export async function scratchFolder() {
   const folder = await mkdtemp(path.join(tmpdir(), 'docvault-'));
@@ -42,8 +47,7 @@ export async function startTestServer(
       {
         clock,
         webRoot,
-        // Other tests keep the cores busy, and would starve a backlog.
-        readers: { backlogNiceness: 0 },
+        readers,
         print: (text) => printed.push(text),
       }
     );
