@@ -11,7 +11,7 @@ const config: ExpoConfig = {
   name: 'Document Vault',
   slug: 'docvault',
   scheme: 'docvault',
-  version: '0.1.0',
+  version: '0.2.0',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
