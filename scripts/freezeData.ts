@@ -120,9 +120,12 @@ for (const slug of ['demo-telecom', 'demo-bank']) {
   await server.context.runs.idle();
 }
 
-// Stored files are read in the background.
-while ((await call<{ items: object[] }>('GET', '/search?q=draft')).items.length < 2)
-  await setTimeout(200);
+// Replies change until every stored file has been read.
+const unread = server.context.db
+  .selectFrom('contents')
+  .select('id')
+  .where('queuedAs', 'is not', null);
+while (await unread.executeTakeFirst()) await setTimeout(200);
 
 const banks = await call<{ items: { id: string }[] }>('GET', '/banks');
 const routes = [
